@@ -1,0 +1,49 @@
+import { createHash } from 'node:crypto';
+import {
+  copyFileSync,
+  existsSync,
+  mkdirSync,
+  readFileSync,
+  readdirSync,
+  writeFileSync,
+} from 'node:fs';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { ROOT, run } from './run.js';
+
+const APP = join(ROOT, 'apps/mobile');
+const DIST = join(APP, 'dist');
+const STAMP = join(DIST, '.inputs');
+const NOT_INPUTS =
+  /^(node_modules|dist|ios|android|\.expo|canvaskit\.wasm)$|\.test\.|\.tsbuildinfo$/;
+const fromApp = createRequire(join(APP, 'package.json'));
+
+function filesUnder(folder) {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(({ name }) => !NOT_INPUTS.test(name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? filesUnder(join(folder, entry.name)) : join(folder, entry.name),
+    );
+}
+
+function inputsDigest() {
+  const hash = createHash('sha256').update(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+  const folders = ['apps/mobile', 'packages', 'scripts'].map((folder) => join(ROOT, folder));
+  for (const file of [join(ROOT, 'pnpm-lock.yaml'), ...folders.flatMap(filesUnder)]) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+const digest = inputsDigest();
+if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== digest) {
+  mkdirSync(join(APP, 'public'), { recursive: true });
+  copyFileSync(
+    fromApp.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
+    join(APP, 'public/canvaskit.wasm'),
+  );
+  run(process.execPath, [fromApp.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
+    cwd: APP,
+  });
+  writeFileSync(STAMP, digest);
+}
