@@ -1,0 +1,7 @@
+export * from './colours';
+export * from './geometry';
+export * from './moves';
+export * from './notation';
+export * from './pieces';
+export * from './scramble';
+export * from './validity';

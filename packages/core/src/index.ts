@@ -1,0 +1,4 @@
+// The stable entry points. The app imports each folder by its own path, so that opening the timer
+// loads only what the timer needs.
+export { applyMoves, validateCube, type Face } from './cube';
+export { averageOf } from './stats';

@@ -1,0 +1,3 @@
+export type * from './clock';
+export type * from './key-value-store';
+export type * from './keyword-listener';

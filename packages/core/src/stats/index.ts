@@ -1,0 +1,4 @@
+export * from './averages';
+export * from './session-tally';
+export * from './solve-stats';
+export * from './weakest-stage';

@@ -1,0 +1,5 @@
+export * from './days';
+export * from './format';
+export * from './results';
+export * from './stages';
+export * from './goal';
