@@ -1,0 +1,27 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppRoot } from './src/navigation/AppRoot';
+import { useUserProfile } from './src/store/user-profile';
+import { PaletteProvider } from './src/ui/palette';
+import { ToastHost } from './src/ui/toasts';
+
+export function App(): ReactElement {
+  const { theme } = useUserProfile();
+  const systemScheme = useColorScheme();
+  const dark = (theme === 'system' ? systemScheme : theme) === 'dark';
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <PaletteProvider dark={dark}>
+          <StatusBar style={dark ? 'light' : 'dark'} />
+          <ToastHost>
+            <AppRoot />
+          </ToastHost>
+        </PaletteProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,43 @@
+import type { Repair } from '@cube-timer/core/storage';
+import type { ReactElement } from 'react';
+import { dismissRepair, openRecords, useStartup } from '../flows/startup';
+import { AppText } from '../ui/AppText';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Button } from '../ui/Button';
+import { EmptyNotice } from '../ui/EmptyNotice';
+import { Page } from '../ui/Page';
+import { MainStack } from './MainStack';
+
+const REPAIR_NOTICES: Record<Repair, string> = {
+  restored:
+    'Some stored records were missing or damaged. They were restored from the app’s second copy.',
+  salvaged:
+    'Some stored records were damaged, and there was no sound second copy. Every record that could be read was kept. Importing an export, or syncing, can bring back the rest.',
+};
+
+export function AppRoot(): ReactElement | null {
+  const { opened, failure, repair } = useStartup();
+  if (failure !== null) {
+    return (
+      <Page>
+        <EmptyNotice
+          title="Your data could not be opened"
+          detail={failure}
+          action={{ label: 'Try again', onPress: openRecords }}
+        />
+      </Page>
+    );
+  }
+  if (!opened) return null;
+  return (
+    <>
+      <MainStack />
+      {repair && (
+        <BottomSheet title="Storage repaired" onClose={dismissRepair}>
+          <AppText>{REPAIR_NOTICES[repair]}</AppText>
+          <Button kind="primary" label="OK" onPress={dismissRepair} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { RADII, SIZES, SPACE, TYPE_SCALE } from '@cube-timer/shared/tokens';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type { ComponentType, ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TimerScreen } from '../screens/timer/TimerScreen';
+import { useAnyClockRunning } from '../store/quiet';
+import { userProfile } from '../store/user-profile';
+import type { TabParams } from '../types/routes';
+import { Icon, type IconName } from '../ui/Icon';
+import { useIsTablet } from '../ui/layout';
+import type { PagePlace } from '../ui/Page';
+import { usePalette } from '../ui/palette';
+import { lazyScreen } from './lazy-screen';
+import { ScreenFrame } from './ScreenFrame';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TABS: { name: keyof TabParams; icon: IconName; component: ComponentType }[] = [
+  { name: 'Timer', icon: 'timer-outline', component: TimerScreen },
+  {
+    name: 'Stats',
+    icon: 'stats-chart-outline',
+    component: lazyScreen(async () => (await import('../screens/stats/StatsScreen')).StatsScreen),
+  },
+  {
+    name: 'Learn',
+    icon: 'school-outline',
+    component: lazyScreen(async () => (await import('../screens/learn/LearnScreen')).LearnScreen),
+  },
+  {
+    name: 'Train',
+    icon: 'barbell-outline',
+    component: lazyScreen(async () => (await import('../screens/train/TrainScreen')).TrainScreen),
+  },
+  {
+    name: 'Settings',
+    icon: 'settings-outline',
+    component: lazyScreen(
+      async () => (await import('../screens/settings/PreferencesScreen')).PreferencesScreen,
+    ),
+  },
+];
+
+const BAR_HEIGHT = 60;
+const ABOVE_BAR: PagePlace = { edges: ['top', 'left', 'right'] };
+const BESIDE_RAIL: PagePlace = { edges: ['top', 'right', 'bottom'] };
+const ALONE: PagePlace = { edges: ['top', 'right', 'bottom', 'left'] };
+
+function useBarOptions(wide: boolean, hidden: boolean): BottomTabNavigationOptions {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  const size = wide ? { width: SIZES.rail, minWidth: SIZES.rail } : { height: BAR_HEIGHT + bottom };
+  return {
+    headerShown: false,
+    tabBarPosition: wide ? 'left' : 'bottom',
+    tabBarLabelPosition: wide ? 'beside-icon' : 'below-icon',
+    tabBarActiveTintColor: palette.onPrimary,
+    tabBarActiveBackgroundColor: palette.primary,
+    tabBarInactiveTintColor: palette.muted,
+    tabBarLabelStyle: { ...TYPE_SCALE[wide ? 'label' : 'caption'], fontFamily: 'System' },
+    // Five labels can't grow and still fit across a phone.
+    tabBarAllowFontScaling: wide || fontScale <= 1.2,
+    tabBarItemStyle: {
+      borderRadius: RADII.control,
+      overflow: 'hidden',
+      margin: wide ? 0 : SPACE.xs / 2,
+    },
+    tabBarStyle: hidden ? { display: 'none' } : { ...size, backgroundColor: palette.page },
+  };
+}
+
+/** A bottom bar on a phone and a rail on a tablet. Both hide while a clock runs. */
+export function MainTabs(): ReactElement {
+  const wide = useIsTablet();
+  const solving = useAnyClockRunning();
+  const place = solving ? ALONE : wide ? BESIDE_RAIL : ABOVE_BAR;
+  return (
+    <Tab.Navigator
+      initialRouteName={userProfile().level === 'never' ? 'Learn' : 'Timer'}
+      backBehavior="history"
+      screenOptions={useBarOptions(wide, solving)}
+      screenLayout={({ children }) => <ScreenFrame place={place}>{children}</ScreenFrame>}
+    >
+      {TABS.map(({ name, icon, component }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            tabBarAccessibilityLabel: name,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={22} tone={focused ? 'onPrimary' : 'muted'} />
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Suspense, type ReactElement, type ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { causeOf, logFault } from '../lib/device/faults';
+import { EmptyNotice } from '../ui/EmptyNotice';
+import { Page, PagePlaceContext, type PagePlace } from '../ui/Page';
+import { usePalette } from '../ui/palette';
+
+function ScreenFault({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+  return (
+    <Page title="Something went wrong">
+      <EmptyNotice
+        title="This screen could not be shown"
+        detail={`Your solves and progress are safe. ${causeOf(error)}`}
+        action={{ label: 'Try again', onPress: resetErrorBoundary }}
+      />
+    </Page>
+  );
+}
+
+/** What every screen stands in: a fault or a slow load in one leaves the others working. */
+export function ScreenFrame({
+  place,
+  children,
+}: {
+  place: PagePlace;
+  children: ReactNode;
+}): ReactElement {
+  // In a browser, a tab that is only covered would still be reached by the Tab key.
+  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const spinner = (
+    <ActivityIndicator aria-label="Loading" color={usePalette().muted} style={styles.fill} />
+  );
+  return (
+    <PagePlaceContext value={place}>
+      <View style={hidden ? styles.hidden : styles.fill}>
+        <ErrorBoundary FallbackComponent={ScreenFault} onError={logFault}>
+          <Suspense fallback={spinner}>{children}</Suspense>
+        </ErrorBoundary>
+      </View>
+    </PagePlaceContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,30 @@
+import { lazyScreen, type RouteTable } from '../lazy-screen';
+
+declare global {
+  interface StackRoutes {
+    Library: { set?: string } | undefined;
+    CaseDetail: { caseId: string };
+    Rung: { rungId: string };
+  }
+}
+
+export const CFOP_ROUTES: RouteTable = {
+  Library: {
+    path: 'library',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/library/LibraryScreen')).LibraryScreen,
+    ),
+  },
+  CaseDetail: {
+    path: 'case/:caseId',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/library/CaseDetailScreen')).CaseDetailScreen,
+    ),
+  },
+  Rung: {
+    path: 'rung/:rungId',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/ladder/RungScreen')).RungScreen,
+    ),
+  },
+};

@@ -1,0 +1,17 @@
+import { lazyScreen, type RouteTable } from '../lazy-screen';
+
+declare global {
+  interface StackRoutes {
+    KeywordTest: undefined;
+  }
+}
+
+export const VOICE_ROUTES: RouteTable = {
+  KeywordTest: {
+    path: 'keyword-test',
+    component: lazyScreen(
+      async () =>
+        (await import('../../screens/settings/voice/KeywordTestScreen')).KeywordTestScreen,
+    ),
+  },
+};

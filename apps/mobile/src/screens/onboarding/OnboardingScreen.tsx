@@ -1,0 +1,101 @@
+import { parseGoal } from '@cube-timer/core/times';
+import type { SolverLevel } from '@cube-timer/shared/records';
+import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
+import { useState, type ReactElement } from 'react';
+import { finishOnboarding } from '../../flows/onboarding';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/layout';
+import { Page } from '../../ui/Page';
+import { themedStyles } from '../../ui/palette';
+import { TextField } from '../../ui/TextField';
+import { Touchable } from '../../ui/Touchable';
+
+const LEVELS: { level: SolverLevel; label: string; detail: string }[] = [
+  { level: 'never', label: 'Never solved', detail: 'Learn in seven steps, on your own cube.' },
+  { level: 'can', label: 'Can solve', detail: 'Time solves by voice, and get faster.' },
+  { level: 'subGoal', label: 'Sub-goal', detail: 'Train the stage that keeps you from your goal.' },
+];
+
+export function OnboardingScreen(): ReactElement {
+  const styles = useStyles();
+  const [level, setLevel] = useState<SolverLevel | null>(null);
+  const [goalText, setGoalText] = useState('');
+  const [goalError, setGoalError] = useState<string>();
+  const asksForGoal = level === 'can' || level === 'subGoal';
+
+  const finish = (): void => {
+    const goal = parseGoal(asksForGoal ? goalText : '');
+    setGoalError(goal.error);
+    if (level && goal.error === undefined) void finishOnboarding(level, goal.goalMs);
+  };
+
+  return (
+    <Page>
+      <Column gap="xxl" style={styles.sheet}>
+        <Column gap="sm">
+          <AppText role="heading" variant="hint">
+            Voice Cube Timer
+          </AppText>
+          <AppText tone="muted">
+            Say Go, Check after each stage, then Done. Get split times with any cube, offline.
+          </AppText>
+        </Column>
+        <Column gap="sm" role="radiogroup" aria-label="Where are you now?">
+          <AppText variant="heading">Where are you now?</AppText>
+          {LEVELS.map((option) => {
+            const chosen = option.level === level;
+            return (
+              <Touchable
+                key={option.level}
+                role="radio"
+                aria-label={option.label}
+                aria-checked={chosen}
+                accessibilityHint={option.detail}
+                onPress={() => setLevel(option.level)}
+                style={[styles.option, chosen && styles.chosen]}
+              >
+                <AppText bold tone={chosen ? 'onPrimary' : 'text'}>
+                  {option.label}
+                </AppText>
+                <AppText variant="label" tone={chosen ? 'onPrimary' : 'muted'}>
+                  {option.detail}
+                </AppText>
+              </Touchable>
+            );
+          })}
+        </Column>
+        {asksForGoal && (
+          <TextField
+            label="Goal time in seconds (optional)"
+            help="From 5 to 300. You can change it in Settings."
+            inputMode="decimal"
+            value={goalText}
+            onChangeText={setGoalText}
+            onSubmitEditing={finish}
+            error={goalError}
+          />
+        )}
+        <Button kind="primary" label="Continue" disabled={level === null} onPress={finish} />
+      </Column>
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  sheet: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.sheet,
+    paddingVertical: SPACE.lg,
+  },
+  option: {
+    padding: SPACE.md,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADII.card,
+  },
+  chosen: { backgroundColor: palette.primary, borderColor: palette.primary },
+}));

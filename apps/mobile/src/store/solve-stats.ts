@@ -1,0 +1,5 @@
+import { SolveStats } from '@cube-timer/core/stats';
+import { sessionSolves } from './records';
+
+/** Read it through `useFromRecords`. Bests are final only once the history has loaded. */
+export const solveStats = new SolveStats(sessionSolves);

@@ -1,0 +1,98 @@
+import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { Button, IconButton } from './Button';
+import { Inline, useIsTablet } from './layout';
+import { themedStyles } from './palette';
+
+interface BottomSheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open for as long as it is rendered: at the bottom of a phone, and centred on a tablet. */
+export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const wide = useIsTablet();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, wide && styles.centred, { paddingTop: top + SPACE.lg }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.panel, wide ? styles.floating : { paddingBottom: bottom }]}>
+          <Inline style={styles.head}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton label="Close" icon="close" onPress={onClose} />
+          </Inline>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ConfirmSheetProps extends Omit<BottomSheetProps, 'children'> {
+  detail: string;
+  confirmLabel: string;
+  onConfirm: () => void;
+}
+
+/** Asks before something that can't be undone. */
+export function ConfirmSheet({
+  title,
+  detail,
+  confirmLabel,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      <AppText>{detail}</AppText>
+      <Inline>
+        <Button grow label="Cancel" onPress={onClose} />
+        <Button grow kind="danger" label={confirmLabel} onPress={onConfirm} />
+      </Inline>
+    </BottomSheet>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: palette.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZES.sheet,
+    borderWidth: 1,
+    borderColor: palette.border,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+    backgroundColor: palette.card,
+  },
+  floating: { borderRadius: RADII.card, marginBottom: SPACE.lg },
+  head: { paddingLeft: SPACE.lg, padding: SPACE.sm },
+  title: { flex: 1 },
+  body: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+}));

@@ -1,0 +1,82 @@
+import { SIZES, SPACE } from '@cube-timer/shared/tokens';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { AppText } from './AppText';
+import { IconButton } from './Button';
+import { Column, Inline } from './layout';
+import { themedStyles } from './palette';
+
+export interface PagePlace {
+  /** The edges that the page must keep clear of the system's bars by itself. */
+  edges: readonly Edge[];
+  goBack?: () => void;
+}
+
+/** The navigator tells each page where it stands. */
+export const PagePlaceContext = createContext<PagePlace>({
+  edges: ['top', 'right', 'bottom', 'left'],
+});
+
+interface PageProps {
+  /** Leave it out for a page with no top bar. */
+  title?: string;
+  /** Controls at the right of the top bar. */
+  actions?: ReactNode;
+  /** The main action, which stays in view below the content. */
+  footer?: ReactNode;
+  /** Off for a page that fills the screen, or has a list of its own. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+export function Page({ title, actions, footer, scroll = true, children }: PageProps): ReactElement {
+  const styles = useStyles();
+  const { edges, goBack } = useContext(PagePlaceContext);
+  return (
+    <SafeAreaView edges={edges} style={styles.page}>
+      {title !== undefined && (
+        <Inline gap="xs" style={[styles.measure, styles.bar, goBack && styles.barWithBack]}>
+          {goBack && <IconButton label="Back" icon="chevron-back" onPress={goBack} />}
+          <AppText role="heading" variant={goBack ? 'heading' : 'title'} style={styles.fill}>
+            {title}
+          </AppText>
+          {actions}
+        </Inline>
+      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {scroll ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.measure, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.measure, styles.content, styles.fill]}>{children}</View>
+        )}
+        {footer ? (
+          <Column gap="sm" style={[styles.measure, styles.footer]}>
+            {footer}
+          </Column>
+        ) : null}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  fill: { flex: 1 },
+  measure: {
+    width: '100%',
+    maxWidth: SIZES.content,
+    alignSelf: 'center',
+    paddingHorizontal: SPACE.lg,
+  },
+  bar: { minHeight: 56 },
+  barWithBack: { paddingLeft: SPACE.xs },
+  content: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
+  footer: { paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+}));

@@ -1,0 +1,55 @@
+import { SIZES, SPACE } from '@cube-timer/shared/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, useWindowDimensions, type ViewProps } from 'react-native';
+
+export function useIsTablet(): boolean {
+  return useWindowDimensions().width >= SIZES.tabletFrom;
+}
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof SPACE;
+}
+
+export function Column({ gap = 'md', style, ...rest }: StackProps): ReactElement {
+  return <View {...rest} style={[{ gap: SPACE[gap] }, style]} />;
+}
+
+export function Inline({
+  gap = 'sm',
+  wrap,
+  spread,
+  style,
+  ...rest
+}: StackProps & { wrap?: boolean; spread?: boolean }): ReactElement {
+  return (
+    <View
+      {...rest}
+      style={[
+        styles.inline,
+        { gap: SPACE[gap] },
+        wrap && styles.wrap,
+        spread && styles.spread,
+        style,
+      ]}
+    />
+  );
+}
+
+/** Side by side on a tablet, and one above the other on a phone. */
+export function TwoPanes({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
+  const wide = useIsTablet();
+  return (
+    <Column gap={wide ? 'xxl' : 'md'} style={wide && styles.panes}>
+      <Column style={wide && styles.pane}>{first}</Column>
+      <Column style={wide && styles.pane}>{second}</Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+  panes: { flexDirection: 'row' },
+  pane: { flex: 1 },
+});

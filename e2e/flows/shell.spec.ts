@@ -1,0 +1,19 @@
+import { expect, onboard, openTab, test } from '../support/test';
+
+test('onboarding is asked once, and the browser’s back button retraces the tabs', async ({
+  page,
+}) => {
+  await onboard(page);
+  await openTab(page, 'Settings');
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Timer' })).toBeVisible();
+});
+
+test('a screen opened by its address has a way back', async ({ page }) => {
+  await onboard(page);
+  await page.goto('/sessions');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('heading', { name: 'Timer' })).toBeVisible();
+});

@@ -1,0 +1,34 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { startServer, type RunningServer } from './server';
+
+export { expect };
+
+/** Playwright's `test`, against the real server. An uncaught error in the page fails the test. */
+export const test = base.extend<object, { server: RunningServer }>({
+  server: [
+    async ({ browserName: _ }, provide) => {
+      const server = await startServer();
+      await provide(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+  baseURL: ({ server }, provide) => provide(server.url),
+  page: async ({ page }, provide) => {
+    const errors: Error[] = [];
+    page.on('pageerror', (error) => errors.push(error));
+    await provide(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+export async function onboard(page: Page, level = 'Can solve'): Promise<void> {
+  await page.goto('/');
+  await page.getByRole('radio', { name: level }).click();
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByRole('tab', { name: 'Timer' })).toBeVisible();
+}
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
