@@ -1,0 +1,2 @@
+export * from './cross-scramble';
+export * from './solve-cross';
