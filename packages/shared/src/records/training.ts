@@ -8,12 +8,17 @@ import {
   recordIdSchema,
 } from './fields';
 
-/** Its id is its case id. The counts and dates are derived from the case's drill attempts. */
+const caseStatusSchema = z.enum(['new', 'learning', 'known']);
+
+/**
+ * Its id is its case id. Only `setByHand` and `userAlg` are the user's edits. The rest is derived
+ * from them and the case's drill attempts, and is rewritten under the same `updatedAt`.
+ */
 export const algProgressSchema = recordBaseSchema.extend({
   caseId: recordIdSchema,
-  status: z.enum(['new', 'learning', 'known']),
-  /** When the user last set the status by hand, which holds until a later attempt changes it. */
-  statusSetAt: datetimeSchema.nullable(),
+  status: caseStatusSchema,
+  /** The status that the user last chose, which holds until a later attempt changes it. */
+  setByHand: z.object({ status: caseStatusSchema, at: datetimeSchema }).nullable().default(null),
   userAlg: z.string().max(USER_ALG_MAX_CHARS).nullable(),
   attempts: z.int().min(0),
   successes: z.int().min(0),
@@ -29,14 +34,22 @@ export const drillAttemptSchema = recordBaseSchema.extend({
   day: localDaySchema,
 });
 
+const routineBlockSchema = z.object({
+  type: z.enum(['steps', 'coach', 'learn', 'review', 'cross', 'warmUp', 'solves', 'slowSolves']),
+  caseIds: z.array(recordIdSchema),
+  minutes: z.int().min(1),
+  /** How many attempts, crosses or solves fill those minutes. */
+  target: z.int().min(1),
+  /** When the user last opened it from the routine. */
+  openedAt: datetimeSchema.nullable(),
+});
+
 /** Its id is its date. */
 export const routinePlanSchema = recordBaseSchema.extend({
   date: localDaySchema,
   goalMs: durationSchema,
   weakestStage: z.enum(['cross', 'f2l', 'oll', 'pll', 'none']),
-  blocks: z.array(
-    z.object({ type: z.string(), caseIds: z.array(recordIdSchema), minutes: z.int().min(1) }),
-  ),
+  blocks: z.array(routineBlockSchema),
   completedBlocks: z.int().min(0),
 });
 
@@ -44,3 +57,4 @@ export type AlgProgress = z.infer<typeof algProgressSchema>;
 export type CaseStatus = AlgProgress['status'];
 export type DrillAttempt = z.infer<typeof drillAttemptSchema>;
 export type RoutinePlan = z.infer<typeof routinePlanSchema>;
+export type RoutineBlock = RoutinePlan['blocks'][number];

@@ -1,0 +1,2 @@
+export * from './case-ledger';
+export * from './spacing';
