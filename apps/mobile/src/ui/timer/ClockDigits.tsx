@@ -1,0 +1,59 @@
+import { SPACE, TYPE_SCALE } from '@cube-timer/shared/tokens';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { AppText, type Tone } from '../AppText';
+
+// The widest system fonts, in ems. `adjustsFontSizeToFit` does nothing in a browser.
+const DIGIT_EMS = 0.66;
+const SEPARATOR_EMS = 0.36;
+const LINE_EMS = TYPE_SCALE.clock.lineHeight / TYPE_SCALE.clock.fontSize;
+
+export interface ClockLook {
+  /** The largest font size. The digits shrink from it to fit the width. */
+  size?: number;
+  tone?: Tone;
+  testID?: string;
+}
+
+function widthInEms(text: string): number {
+  return Array.from(text).reduce(
+    (ems, character) => ems + (/[.:() ]/.test(character) ? SEPARATOR_EMS : DIGIT_EMS),
+    0,
+  );
+}
+
+/** A time in large digits. Its height stays the same as they shrink, so nothing around it moves. */
+export function ClockDigits({
+  text,
+  size = TYPE_SCALE.clock.fontSize,
+  tone,
+  testID,
+}: ClockLook & { text: string }): ReactElement {
+  const windowWidth = useWindowDimensions().width;
+  const [measuredWidth, setMeasuredWidth] = useState(0);
+  const width = measuredWidth || windowWidth - 2 * SPACE.lg;
+  const fontSize = Math.min(size, Math.floor(width / widthInEms(text)));
+  return (
+    <View
+      style={[styles.line, { height: size * LINE_EMS }]}
+      onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
+    >
+      <AppText
+        testID={testID}
+        variant="clock"
+        tone={tone}
+        tabular
+        centred
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: fontSize * LINE_EMS }}
+      >
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignSelf: 'stretch', justifyContent: 'center' },
+});
