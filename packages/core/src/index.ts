@@ -2,3 +2,4 @@
 // loads only what the timer needs.
 export { applyMoves, validateCube, type Face } from './cube';
 export { averageOf } from './stats';
+export { readImport } from './transfer';

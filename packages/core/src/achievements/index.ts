@@ -1,0 +1,2 @@
+export * from './active-days';
+export * from './badges';

@@ -1,0 +1,5 @@
+export * from './export-file';
+export * from './import-file';
+export * from './merge-import';
+export * from './read-import';
+export * from './steps';

@@ -1,0 +1,92 @@
+import type { Penalty } from '@cube-timer/shared/records';
+import { PLUS_TWO_MS } from '../times';
+import { FOREIGN_DATE_MAX_MS, ForeignFile, type ForeignSolve } from './foreign-file';
+import { ImportError, type ImportFile, type LeftOutSession } from './import-file';
+import { RECORDS_A_STEP, type Steps } from './steps';
+
+// Twisty Timer escapes neither quotes nor new lines in a comment, so no CSV library can read it.
+// A row is found by the six fields before its comment, which then runs up to the next row. A
+// spreadsheet may have dropped the quotes and changed the separator.
+const HEADER =
+  /^"?Puzzle\W+Category\W+Time ?\(millis\)\W+Date ?\(millis\)\W+Scramble\W+Penalty\W+Comment.*$/im;
+const ROW_START =
+  /^("?)(\w{1,20})\1([;,\t])("?)(.{0,200}?)\4\3("?)(\d+)\6\3("?)(\d+)\8\3("[^"]*"|[^"\n]*?)\3("?)(\d+)\11(?:\3|$)/gm;
+const BROKEN_ROW = /^"?(?:(\d)\1\1|skewb|mega|pyra|sq1|clock)(?:"|[;,\t].*[;,\t])|^".*";".*";"/m;
+const EMPTY_ROWS = /(?:\n[ ;,\t]*)+$/;
+const PENALTIES: Record<string, Penalty | undefined> = { 0: 'none', 1: 'plus2', 2: 'dnf' };
+/** Marks a row that only keeps an empty category alive. */
+const PLACEHOLDER_PENALTY = '10';
+
+export function isTwistyBackup(text: string): boolean {
+  return HEADER.test(text.slice(0, 2000));
+}
+
+function rowError(text: string, at: number, cause: string): ImportError {
+  const line = text.slice(0, at).split('\n').length;
+  return new ImportError(
+    `Line ${line} of the Twisty Timer backup ${cause}. Export the backup again, and import it unedited.`,
+  );
+}
+
+function commentOf(text: string, row: RegExpExecArray, end: number): string {
+  const start = row.index + row[0].length;
+  const field = text.slice(start, end).replace(EMPTY_ROWS, '').trimEnd();
+  if (field === '""') return '';
+  const broken = BROKEN_ROW.exec(field.replace(/^.*/, (first) => ' '.repeat(first.length)));
+  if (broken) throw rowError(text, start + broken.index, 'is damaged or cut off');
+  const fromTheApp = row[1] === '"' && row[3] === ';' && row[6] === '"';
+  const quoted = field.length > 1 && field.startsWith('"') && field.endsWith('"');
+  if (!quoted && (fromTheApp || /^"|\n/.test(field)))
+    throw rowError(text, row.index, 'is damaged or cut off');
+  if (!quoted) return field;
+  return fromTheApp ? field.slice(1, -1) : field.slice(1, -1).replace(/""/g, '"');
+}
+
+function solveOf(text: string, row: RegExpExecArray, note: string): ForeignSolve {
+  const penalty = PENALTIES[row[12]];
+  if (!penalty) throw rowError(text, row.index, `has the unknown penalty ${row[12]}`);
+  // The file's time already includes the +2.
+  const timeMs = Number(row[7]) - (penalty === 'plus2' ? PLUS_TWO_MS : 0);
+  const createdAt = Number(row[9]);
+  if (timeMs < 0 || Math.max(timeMs, createdAt) > FOREIGN_DATE_MAX_MS)
+    throw rowError(text, row.index, 'has an impossible time or date');
+  return {
+    timeMs,
+    penalty,
+    splitsMs: null,
+    scramble: row[10].replace(/^"|"$/g, ''),
+    note,
+    createdAt,
+  };
+}
+
+export function* readTwisty(saved: string): Steps<ImportFile> {
+  const text = saved.replace(/\r\n?/g, '\n');
+  const rows = new RegExp(ROW_START);
+  const header = HEADER.exec(text) as RegExpExecArray;
+  const bodyAt = (rows.lastIndex = header.index + header[0].length);
+  let row = rows.exec(text);
+  const stray = text.slice(bodyAt, row?.index).search(/[^\s;,]/);
+  if (stray >= 0) throw rowError(text, bodyAt + stray, 'is damaged or cut off');
+
+  const file = new ForeignFile('Twisty Timer');
+  const categories = new Map<string, (solve: ForeignSolve) => void>();
+  const leftOut = new Map<string, LeftOutSession>();
+  for (let count = 1; row; count++) {
+    const next = rows.exec(text);
+    const note = commentOf(text, row, next?.index ?? text.length);
+    const { 2: puzzle, 5: name } = row;
+    if (row[12] !== PLACEHOLDER_PENALTY && puzzle === '333') {
+      const add = categories.get(name) ?? file.session(name);
+      categories.set(name, add);
+      add(solveOf(text, row, note));
+    } else if (row[12] !== PLACEHOLDER_PENALTY) {
+      const key = `${puzzle} ${name}`;
+      leftOut.set(key, { name, puzzle, solveCount: (leftOut.get(key)?.solveCount ?? 0) + 1 });
+    }
+    if (count % RECORDS_A_STEP === 0) yield row.index / text.length;
+    row = next;
+  }
+  for (const session of leftOut.values()) file.leaveOut(session);
+  return file.contents;
+}
