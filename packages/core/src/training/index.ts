@@ -1,2 +1,3 @@
 export * from './case-ledger';
+export * from './recent-average';
 export * from './spacing';
