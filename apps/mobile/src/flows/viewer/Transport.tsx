@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, IconButton } from '../../ui/Button';
+import type { PlaybackControls } from '../../ui/cube/use-playback';
+import { Inline } from '../../ui/layout';
+
+export function Transport({ playback }: { playback: PlaybackControls }): ReactElement {
+  const { position, turning, playing, finished, send } = playback;
+  const main = playing
+    ? ({ label: 'Pause', icon: 'pause' } as const)
+    : finished
+      ? ({ label: 'Play again', icon: 'refresh' } as const)
+      : ({ label: 'Play', icon: 'play' } as const);
+  return (
+    <Inline>
+      <IconButton
+        label="Step back"
+        icon="play-skip-back"
+        kind="outline"
+        disabled={position === 0 && turning === null}
+        onPress={() => send({ type: 'back' })}
+        style={styles.step}
+      />
+      <Button {...main} grow onPress={() => send({ type: playing ? 'pause' : 'play' })} />
+      <IconButton
+        label="Step forward"
+        icon="play-skip-forward"
+        kind="outline"
+        disabled={finished}
+        onPress={() => send({ type: 'forward' })}
+        style={styles.step}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { alignSelf: 'stretch', width: '22%' },
+});

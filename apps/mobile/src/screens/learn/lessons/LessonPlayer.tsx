@@ -1,0 +1,97 @@
+import { startingStickers, type Lesson } from '@cube-timer/core/lessons';
+import { useState, type ReactElement } from 'react';
+import { reportingFailure } from '../../../flows/report-failure';
+import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { lessonPlaces } from '../../../store/lesson-place';
+import { AppText } from '../../../ui/AppText';
+import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
+import { Column, Inline } from '../../../ui/layout';
+import { Page } from '../../../ui/Page';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { CheckQuestion } from './CheckQuestion';
+import type { Verdict } from './exercise-props';
+import { TryExercise } from './TryExercise';
+
+interface LessonPlayerProps {
+  lesson: Lesson;
+  /** The last page was passed. Recording that the lesson is complete is the caller's job. */
+  onDone: () => void;
+}
+
+function keepPlace(lessonId: string, index: number): void {
+  void reportingFailure(lessonPlaces.set({ ...lessonPlaces.get(), [lessonId]: index }));
+}
+
+/** A whole screen that takes the learner through a lesson, from the page where they left it. */
+export function LessonPlayer({ lesson, onDone }: LessonPlayerProps): ReactElement {
+  const { id, title, pages } = lesson;
+  const [index, setIndex] = useState(() => Math.min(lessonPlaces.get()[id] ?? 0, pages.length - 1));
+  const [verdict, setVerdict] = useState<Verdict | null>(null);
+  const page = pages[index];
+  const isLast = index === pages.length - 1;
+
+  const open = (target: number): void => {
+    setIndex(target);
+    setVerdict(null);
+    keepPlace(id, target);
+  };
+  const previous = (): void => open(Math.max(0, index - 1));
+  const next = (): void => {
+    if (!isLast) return open(index + 1);
+    keepPlace(id, 0);
+    onDone();
+  };
+
+  const intro = (
+    <Column gap="xs" aria-live="polite">
+      <AppText role="heading" aria-level={2} variant="heading">
+        {page.title}
+      </AppText>
+      <AppText>{page.text}</AppText>
+    </Column>
+  );
+  const unanswered = (page.kind === 'try' || page.kind === 'check') && !verdict?.right;
+  return (
+    <Page
+      title={title}
+      actions={
+        <AppText variant="label" tone="muted" tabular>
+          {index + 1} of {pages.length}
+        </AppText>
+      }
+      footer={
+        <>
+          {verdict && <Banner text={verdict.text} tone={verdict.right ? 'success' : 'warning'} />}
+          <Inline>
+            {index > 0 && <Button label="Previous" onPress={previous} />}
+            <Button
+              label={unanswered ? 'Skip' : isLast ? 'Finish' : 'Next'}
+              kind={unanswered ? 'outline' : 'primary'}
+              grow
+              onPress={next}
+            />
+          </Inline>
+        </>
+      }
+    >
+      <ProgressBar label="Lesson" done={index + 1} total={pages.length} />
+      {page.kind === 'try' ? (
+        <TryExercise key={index} page={page} intro={intro} onVerdict={setVerdict} />
+      ) : page.kind === 'check' ? (
+        <CheckQuestion key={index} page={page} intro={intro} onVerdict={setVerdict} />
+      ) : (
+        <MoveViewer
+          stickers={startingStickers(page.cube)}
+          moves={page.kind === 'watch' ? page.moves : ''}
+          view={page.cube.view}
+          labels={page.cube.labels}
+          intro={intro}
+          narration={`${page.title}. ${page.text}`}
+          onPastEnd={next}
+          onBeforeStart={previous}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,130 @@
+import { FACES, type Face } from '@cube-timer/core/cube';
+import type { LessonCube, Viewpoint } from '@cube-timer/core/lessons';
+import { RADII, SPACE } from '@cube-timer/shared/tokens';
+import { useIsFocused } from '@react-navigation/native';
+import { Suspense, lazy, useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { View, useWindowDimensions } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { logFault } from '../../lib/device/faults';
+import { AppText } from '../AppText';
+import { IconButton } from '../Button';
+import { useIsTablet } from '../layout';
+import { themedStyles, usePalette } from '../palette';
+import { CubeNet } from './CubeNet';
+import { CubePicture } from './CubePicture';
+import { FaceLabels } from './FaceLabels';
+import type { CubeSceneProps } from './scene/CubeScene';
+import { FACE_NAMES, describeStickers } from './sticker-look';
+import { useOrbit } from './use-orbit';
+import { VIEWPOINTS } from './viewpoints';
+
+const CubeScene = lazy(async () => ({ default: (await import('./scene/CubeScene')).CubeScene }));
+
+const LABELS = {
+  names: FACES.map((face): [Face, string] => [face, FACE_NAMES[face]]),
+  letters: FACES.map((face): [Face, string] => [face, face]),
+  frontOnly: [['F', FACE_NAMES.F]] as [Face, string][],
+};
+
+const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, tabletShare: 0.5 };
+/** How much of the stage's height the cube spans. */
+const CUBE_SHARE = 0.86;
+
+function useFittingHeight(): number {
+  const { width, height } = useWindowDimensions();
+  const fitting = useIsTablet()
+    ? Math.min(height, width * 0.9) * HEIGHT.tabletShare
+    : height * HEIGHT.phoneShare;
+  return Math.round(Math.max(HEIGHT.least, Math.min(HEIGHT.most, fitting)));
+}
+
+export interface Cube3DProps extends Pick<CubeSceneProps, 'stickers' | 'arrow' | 'turn'> {
+  view?: Viewpoint;
+  /** By default it suits the window. */
+  height?: number;
+  /** A line under the cube, such as how to hold it. */
+  caption?: string;
+  labels?: LessonCube['labels'];
+  /** When this changes, a cube that has been dragged round goes back to `view`. */
+  subject?: string;
+}
+
+/** The cube in 3D. A drag on it turns it, and a drag beside it scrolls the page. */
+export function Cube3D({
+  view = 'top',
+  height: fixedHeight,
+  caption,
+  labels,
+  subject,
+  ...scene
+}: Cube3DProps): ReactElement {
+  const styles = useStyles();
+  const { surface } = usePalette();
+  const fittingHeight = useFittingHeight();
+  const height = fixedHeight ?? fittingHeight;
+  const cubeSize = height * CUBE_SHARE;
+  const { orbit, gesture, isHome, reset, showOtherSide } = useOrbit(VIEWPOINTS[view], subject);
+  const [hasGl, setHasGl] = useState(true);
+  // A covered screen stays mounted, and would otherwise keep one of the few GL contexts.
+  const focused = useIsFocused();
+  const still = <CubePicture stickers={scene.stickers} size={cubeSize} view={view} label={null} />;
+  const shownLabels = labels ?? (isHome ? undefined : 'frontOnly');
+  return (
+    <View style={styles.stage}>
+      <View
+        accessible
+        role="img"
+        aria-label={describeStickers(scene.stickers)}
+        testID="cube-3d"
+        style={[styles.picture, { height }]}
+      >
+        <ErrorBoundary
+          fallback={<CubeNet stickers={scene.stickers} width={height * 1.2} />}
+          onError={(error) => {
+            logFault(error);
+            setHasGl(false);
+          }}
+        >
+          <Suspense fallback={still}>
+            {focused ? (
+              <View style={styles.canvas}>
+                <CubeScene {...scene} orbit={orbit} background={surface} />
+              </View>
+            ) : (
+              still
+            )}
+          </Suspense>
+          {shownLabels && <FaceLabels orbit={orbit} labels={LABELS[shownLabels]} height={height} />}
+          <GestureDetector gesture={gesture}>
+            <View collapsable={false} style={[styles.grip, { width: cubeSize }]} />
+          </GestureDetector>
+        </ErrorBoundary>
+      </View>
+      {hasGl && (
+        <IconButton
+          label={isHome ? 'See the other side' : 'Reset view'}
+          icon={isHome ? 'sync-outline' : 'locate-outline'}
+          kind={isHome ? 'quiet' : 'primary'}
+          onPress={isHome ? showOtherSide : reset}
+          style={styles.corner}
+        />
+      )}
+      {caption !== undefined && (
+        <AppText variant="caption" centred style={styles.caption}>
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  stage: { borderRadius: RADII.card, backgroundColor: palette.surface, overflow: 'hidden' },
+  picture: { alignItems: 'center', justifyContent: 'center' },
+  // fiber's native Canvas claims every touch that reaches it, which would stop the page scrolling.
+  canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  grip: { position: 'absolute', top: 0, bottom: 0, cursor: 'pointer' },
+  corner: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+  caption: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+}));

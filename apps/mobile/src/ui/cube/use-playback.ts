@@ -1,0 +1,96 @@
+import { formatMoves, parseMoves, type Move } from '@cube-timer/core/cube';
+import {
+  PLAYBACK_START,
+  movesOf,
+  stepPlayback,
+  stickersAlong,
+  turningMove,
+  type Playback,
+  type PlaybackAction,
+  type Sequence,
+} from '@cube-timer/core/lessons';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useReducedMotion } from '../reduced-motion';
+import type { Cube3DProps } from './Cube3D';
+
+const QUARTER_TURN_MS = 550;
+const HALF_TURN_MS = 850;
+/** Between two moves, with the next one's arrow showing. */
+const REST_MS = 450;
+
+export function turnMs({ turns }: Move): number {
+  return Math.abs(turns) === 2 ? HALF_TURN_MS : QUARTER_TURN_MS;
+}
+
+export interface PlaybackControls extends Playback {
+  moves: readonly Move[];
+  finished: boolean;
+  send: (action: PlaybackAction) => void;
+  /** Spread these on a `Cube3D`. */
+  cube: Pick<Cube3DProps, 'stickers' | 'arrow' | 'turn' | 'subject'>;
+}
+
+interface PlaybackOptions {
+  speed?: number;
+  /** Holds the next move back, as while the last is still being read aloud. */
+  waiting?: boolean;
+}
+
+/**
+ * Plays a sequence, from paused, and rewinds when it or the cube changes. Timers keep the pace and
+ * the drawing only follows, so it plays just the same on the flat picture.
+ */
+export function usePlayback(
+  stickers: string,
+  sequence: Sequence,
+  { speed = 1, waiting = false }: PlaybackOptions = {},
+): PlaybackControls {
+  const notation = formatMoves(movesOf(sequence));
+  const subject = `${stickers} ${notation}`;
+  const moves = useMemo(() => parseMoves(notation), [notation]);
+  const states = useMemo(() => stickersAlong(stickers, moves), [stickers, moves]);
+  const [kept, keep] = useState({ subject, state: PLAYBACK_START });
+  if (kept.subject !== subject) keep({ subject, state: PLAYBACK_START });
+  const state = kept.subject === subject ? kept.state : PLAYBACK_START;
+  const { position, turning, playing } = state;
+  const send = useCallback(
+    (action: PlaybackAction) =>
+      keep((last) => ({ ...last, state: stepPlayback(last.state, action, moves.length) })),
+    [moves],
+  );
+
+  const reducedMotion = useReducedMotion();
+  const turn = useMemo(() => {
+    const move = turningMove(moves, { position, turning });
+    return move ? { move, durationMs: turnMs(move) / speed } : undefined;
+  }, [moves, position, turning, speed]);
+  useEffect(() => {
+    if (!turn) return;
+    const timer = setTimeout(() => send({ type: 'turned' }), reducedMotion ? 0 : turn.durationMs);
+    return () => clearTimeout(timer);
+  }, [turn, reducedMotion, send]);
+
+  const resting = playing && !turn && !waiting;
+  const restMs = (REST_MS + (reducedMotion ? QUARTER_TURN_MS : 0)) / speed;
+  useEffect(() => {
+    if (!resting) return;
+    const timer = setTimeout(() => send({ type: 'rested' }), restMs);
+    return () => clearTimeout(timer);
+  }, [resting, restMs, position, send]);
+
+  if (!useIsFocused() && playing) send({ type: 'pause' });
+
+  return {
+    ...state,
+    moves,
+    finished: position === moves.length && !turn,
+    send,
+    cube: {
+      subject,
+      stickers: states[position],
+      arrow: turn?.move ?? moves[position],
+      turn: reducedMotion ? undefined : turn,
+    },
+  };
+}

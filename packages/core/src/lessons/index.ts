@@ -1,0 +1,5 @@
+export * from './exercise';
+export * from './lesson';
+export * from './plain-words';
+export * from './playback';
+export * from './simulation';

@@ -1,0 +1,133 @@
+import {
+  CORNER_SLOTS,
+  EDGE_SLOTS,
+  FACES,
+  SOLVED_FACELETS,
+  YELLOW_ON_TOP,
+  applyMoves,
+  centreIndex,
+  dimStickers,
+  paintFacelets,
+  parseMoves,
+  stickersAt,
+  type Move,
+} from '../cube';
+
+/** Part of a sequence, under the name that a learner knows it by. */
+export interface MoveGroup {
+  name?: string;
+  moves: string;
+}
+
+export type Sequence = string | readonly MoveGroup[];
+
+/** Where the cube is seen from. `top` shows U, F and R; `left` U, F and L; `bottom` D, F and R. */
+export type Viewpoint = 'top' | 'left' | 'bottom' | 'back' | 'above' | 'front';
+
+/** What a page says is true of its cube. Tests check it by simulation. */
+export interface Claim {
+  /** The furthest stage that is finished, with the cross on the bottom. */
+  solvedTo?: 'nothing' | 'cross' | 'f2l' | 'oll' | 'cube';
+  /** The colours at a place, in the order of its letters: `{ "UFR": "WGO", "F": "G" }`. */
+  shows?: Record<string, string>;
+}
+
+export interface LessonCube {
+  /** The moves that make it from a solved cube held with yellow on top and green in front. */
+  setup?: string;
+  /**
+   * The pieces that matter, by their colours ("W", "WG", "WGO") or their kind ("centres", "edges",
+   * "corners"), or the layer that they start in ("layer U"), or one face's stickers ("face U").
+   * The rest are dimmed.
+   */
+  focus?: readonly string[];
+  view?: Viewpoint;
+  /** Labels the faces with their names or their letters. */
+  labels?: 'names' | 'letters';
+  starts?: Claim;
+}
+
+interface PageBase {
+  title: string;
+  text: string;
+  cube: LessonCube;
+}
+
+/** A cube to look round. */
+export interface LookPage extends PageBase {
+  kind: 'look';
+}
+
+/** A demonstration in the viewer. */
+export interface WatchPage extends PageBase {
+  kind: 'watch';
+  moves: Sequence;
+  ends: Claim;
+}
+
+/** The learner turns the cube with buttons, until it is as `moves` would leave it. */
+export interface TryPage extends PageBase {
+  kind: 'try';
+  /** The moves on offer. One with a label shows that in place of its notation. */
+  buttons: readonly { move: string; label?: string }[];
+  moves: string;
+  ends: Claim;
+  praise: string;
+}
+
+/** A question. Its `moves` are played without their notation, for "which move was that?". */
+export interface CheckPage extends PageBase {
+  kind: 'check';
+  moves?: string;
+  ends?: Claim;
+  /** Each reply says why its choice is right, or what to look at again. */
+  choices: readonly { label: string; reply: string }[];
+  answer: string;
+}
+
+export type LessonPage = LookPage | WatchPage | TryPage | CheckPage;
+
+export interface Lesson {
+  id: string;
+  title: string;
+  summary: string;
+  pages: readonly LessonPage[];
+}
+
+export function groupsOf(sequence: Sequence): readonly MoveGroup[] {
+  return typeof sequence === 'string' ? [{ moves: sequence }] : sequence;
+}
+
+export function movesOf(sequence: Sequence): Move[] {
+  return groupsOf(sequence).flatMap(({ moves }) => parseMoves(moves));
+}
+
+/** The facelets of each of the 26 pieces. */
+export const PIECE_SLOTS: readonly (readonly number[])[] = [
+  ...FACES.map((face) => [centreIndex(face)]),
+  ...EDGE_SLOTS,
+  ...CORNER_SLOTS,
+];
+
+const KINDS = ['centres', 'edges', 'corners'];
+const sorted = (letters: string): string => Array.from(letters).sort().join('');
+
+/** The facelets that one entry of a `focus` picks out. */
+export function focusedFacelets(stickers: string, focus: string): number[] {
+  const [word, face] = focus.split(' ');
+  const isOnFace = (index: number): boolean => SOLVED_FACELETS[index] === face;
+  if (word === 'face') return PIECE_SLOTS.flat().filter(isOnFace);
+  return PIECE_SLOTS.filter((slot) =>
+    word === 'layer'
+      ? slot.some(isOnFace)
+      : KINDS[slot.length - 1] === focus || sorted(stickersAt(stickers, slot)) === sorted(focus),
+  ).flat();
+}
+
+/** The stickers that a page opens with. */
+export function startingStickers({ setup = '', focus }: LessonCube): string {
+  const stickers = applyMoves(paintFacelets(SOLVED_FACELETS, YELLOW_ON_TOP), setup);
+  if (!focus) return stickers;
+  const lit = new Set(focus.flatMap((entry) => focusedFacelets(stickers, entry)));
+  return dimStickers(stickers, (index) => lit.has(index));
+}
