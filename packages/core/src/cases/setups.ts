@@ -1,0 +1,56 @@
+import content from '../content/cases/setups.json';
+import {
+  SOLVED_FACELETS,
+  YELLOW_ON_TOP,
+  applyMoves,
+  formatMoves,
+  invertMoves,
+  paintFacelets,
+  parseMoves,
+  pickOne,
+} from '../cube';
+import type { Random } from '../interfaces';
+import type { AlgCase } from './catalogue';
+import { TOP_TURNS, patternOf } from './patterns';
+
+const SETUPS: Record<string, string[]> = content;
+
+export interface CaseSetup {
+  /** Made on a solved cube, with yellow on top and green in front. */
+  moves: string;
+  /** What the moves leave, with the stickers that the case ignores blank. */
+  stickers: string;
+  /** The turn of the top that brings it to the library's picture, where every algorithm starts. */
+  lineUp: string;
+  /** The turn of the top that a PLL still needs after its algorithm. */
+  finish: string;
+}
+
+/** Each gives the case exactly as pictured, and none is its algorithm backwards. */
+export function setupsOf({ id }: AlgCase): readonly string[] {
+  return SETUPS[id];
+}
+
+/** Joins two sequences, and makes one move of the U turns that meet. */
+export function joinAtTopTurn(first: string, second: string): string {
+  const [, head, ending = ''] = /^(.*?)\s*(U2?'?)?$/.exec(first) ?? [];
+  const [, opening = '', tail] = /^(U2?'?)?\s*(.*)$/.exec(second) ?? [];
+  const quarters = parseMoves(ending + opening).reduce((sum, { turns }) => sum + turns, 4);
+  return [head, ['', 'U', 'U2', "U'"][quarters % 4], tail].filter(Boolean).join(' ');
+}
+
+const undone = (turn: string): string => formatMoves(invertMoves(parseMoves(turn)));
+
+/** One of the case's setups at any of four angles, and for a PLL in any of four colourings. */
+export function caseSetup(algCase: AlgCase, random: Random): CaseSetup {
+  const first = algCase.set === 'PLL' ? pickOne(TOP_TURNS, random) : '';
+  const last = pickOne(TOP_TURNS, random);
+  const moves = joinAtTopTurn(joinAtTopTurn(first, pickOne(setupsOf(algCase), random)), last);
+  const pattern = patternOf(applyMoves(SOLVED_FACELETS, moves), algCase.set);
+  return {
+    moves,
+    stickers: paintFacelets(pattern, YELLOW_ON_TOP),
+    lineUp: undone(last),
+    finish: undone(first),
+  };
+}

@@ -1,0 +1,178 @@
+import { algCases, type CaseSet } from '../cases';
+
+/** What a rung's drill is: its cases, cross practice, or solves on the voice timer. */
+export type RungPractice = 'cases' | 'cross' | 'solves';
+
+export interface RungBatch {
+  title: string;
+  caseIds: string[];
+  /** The first look of two-look OLL, where the corners don't count. */
+  edgesOnly?: boolean;
+}
+
+export interface Rung {
+  id: string;
+  title: string;
+  summary: string;
+  lessonId: string;
+  /** The averages at which it helps most, slowest first. */
+  around: string;
+  /** A solver who averages less than this has no more need of it. */
+  outgrownBelowMs: number;
+  practice: RungPractice;
+  batches: RungBatch[];
+  /** The cases of all its batches, in teaching order. */
+  caseIds: string[];
+}
+
+const ids = (set: CaseSet, names: string): string[] =>
+  names.split(' ').map((name) => `${set}-${name}`);
+
+const shape = (set: CaseSet, title: string, except: readonly string[] = []): RungBatch => ({
+  title,
+  caseIds: algCases
+    .filter(({ id, ...rest }) => rest.set === set && rest.group === title && !except.includes(id))
+    .map(({ id }) => id),
+});
+
+const YELLOW_EDGES = ids('OLL', '45 44 2');
+
+const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
+  {
+    id: 'four-stages',
+    title: 'From seven steps to four',
+    summary: 'What Cross, F2L, OLL and PLL are, and how to time each by voice.',
+    around: '90–60 s',
+    outgrownBelowMs: 45_000,
+    practice: 'solves',
+    batches: [],
+  },
+  {
+    id: 'bottom-cross',
+    title: 'Cross on the bottom',
+    summary: 'Send each white edge straight home, with no daisy.',
+    around: '90–60 s',
+    outgrownBelowMs: 45_000,
+    practice: 'cross',
+    batches: [],
+  },
+  {
+    id: 'finger-tricks',
+    title: 'Finger tricks',
+    summary: 'Turn with your fingertips, in bursts, without letting go.',
+    around: '90–60 s',
+    outgrownBelowMs: 45_000,
+    practice: 'solves',
+    batches: [],
+  },
+  {
+    id: 'two-look-oll',
+    title: 'Two-look OLL',
+    summary: 'Make the top yellow in two looks: edges, then corners.',
+    around: '60–45 s',
+    outgrownBelowMs: 30_000,
+    practice: 'cases',
+    batches: [
+      { title: 'First look: edges', caseIds: YELLOW_EDGES, edgesOnly: true },
+      { title: 'Second look: corners', caseIds: ids('OLL', '27 26 21 22 23 24 25') },
+    ],
+  },
+  {
+    id: 'two-look-pll',
+    title: 'Two-look PLL',
+    summary: 'Finish the cube in two looks: corners, then edges.',
+    around: '60–45 s',
+    outgrownBelowMs: 30_000,
+    practice: 'cases',
+    batches: [
+      { title: 'First look: corners', caseIds: ids('PLL', 'T Y') },
+      { title: 'Second look: edges', caseIds: ids('PLL', 'Ua Ub H Z') },
+    ],
+  },
+  {
+    id: 'f2l',
+    title: 'F2L pairs',
+    summary: 'Join each corner to its edge, and put both in at once.',
+    around: '45–30 s',
+    outgrownBelowMs: 25_000,
+    practice: 'cases',
+    batches: [
+      'Basic inserts',
+      'Apart, white to the side',
+      'Touching, white to the side',
+      'White on top',
+      'Corner in the slot',
+      'Edge in the slot',
+      'Both in the slot',
+    ].map((title) => shape('F2L', title)),
+  },
+  {
+    id: 'full-pll',
+    title: 'Full PLL',
+    summary: 'Fifteen more cases, and the last stage takes one look.',
+    around: '30–20 s',
+    outgrownBelowMs: 15_000,
+    practice: 'cases',
+    batches: [
+      { title: 'J and A perms', caseIds: ids('PLL', 'Ja Jb Aa Ab') },
+      { title: 'R and F perms', caseIds: ids('PLL', 'Ra Rb F') },
+      shape('PLL', 'G perms'),
+      { title: 'The last diagonals', caseIds: ids('PLL', 'E V Na Nb') },
+    ],
+  },
+  {
+    id: 'plan-cross',
+    title: 'Planning the cross',
+    summary: 'See all four edges home before your first turn.',
+    around: '30–20 s',
+    outgrownBelowMs: 15_000,
+    practice: 'cross',
+    batches: [],
+  },
+  {
+    id: 'look-ahead',
+    title: 'Look-ahead',
+    summary: 'Turn slower and finish sooner, by never stopping to search.',
+    around: '30–20 s',
+    outgrownBelowMs: 15_000,
+    practice: 'solves',
+    batches: [],
+  },
+  {
+    id: 'full-oll',
+    title: 'Full OLL',
+    summary: 'The other 47 cases, one shape at a time.',
+    around: 'Under 20 s',
+    outgrownBelowMs: 0,
+    practice: 'cases',
+    batches: [
+      'T shapes',
+      'P shapes',
+      'Squares',
+      'C shapes',
+      'W shapes',
+      'Corners done',
+      'Fish',
+      'Small lightning',
+      'Big lightning',
+      'Small L shapes',
+      'Lines',
+      'Knight moves',
+      'Awkward shapes',
+      'Dots',
+    ].map((title) => shape('OLL', title, YELLOW_EDGES)),
+  },
+];
+
+export const ladderRungs: readonly Rung[] = RUNGS.map((rung) => ({
+  ...rung,
+  lessonId: `rung-${rung.id}`,
+  caseIds: rung.batches.flatMap(({ caseIds }) => caseIds),
+}));
+
+/** All 119, in the order in which they are taught. */
+export const ladderCaseIds: readonly string[] = ladderRungs.flatMap(({ caseIds }) => caseIds);
+
+export function findRung(id: string): Rung | undefined {
+  return ladderRungs.find((rung) => rung.id === id);
+}
