@@ -1,0 +1,5 @@
+export * from './account-desk';
+export * from './backend';
+export * from './parts';
+export * from './server-address';
+export * from './sync-client';

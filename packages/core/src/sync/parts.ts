@@ -1,0 +1,22 @@
+import type { Clock } from '../interfaces';
+import type { RecordStore } from '../storage';
+import type { Courier } from './backend';
+
+export interface TokenVault {
+  read(): Promise<string | null>;
+  keep(token: string): Promise<void>;
+  drop(): Promise<void>;
+}
+
+/** What accounts and sync need from the device. */
+export interface SyncParts {
+  records: RecordStore;
+  vault: TokenVault;
+  courierTo: (serverUrl: string) => Courier;
+  clock: Pick<Clock, 'wallMs'>;
+  newId: () => string;
+  /** Awaited before each slice of work, so that a solve in progress finishes first. */
+  pause: () => Promise<void>;
+  /** Told of faults that cost the user nothing. */
+  onFault: (error: unknown) => void;
+}

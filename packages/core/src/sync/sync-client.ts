@@ -1,0 +1,178 @@
+import { SYNCED_TYPES, type SyncReply } from '@cube-timer/shared/contract';
+import { FIRST_SESSION_ID, PROFILE_ID, type Row } from '../storage';
+import { Unreachable, isRefusal } from './backend';
+import { Outbox, type Outgoing } from './outbox';
+import type { SyncParts } from './parts';
+import { Signature } from './signature';
+import { fromWire, rowsAfterReply } from './wire';
+
+const FLAG_SLICE_ROWS = 2000;
+
+export interface SyncProgress {
+  sent: number;
+  toSend: number;
+  /** Records that were new to this device, or newer than its own. */
+  received: number;
+}
+
+export type SyncOutcome =
+  /** `unsendable` records are damaged, and stay on this device. */
+  | { kind: 'synced'; unsendable: number }
+  /** The device was signed out, before the sync or during it. */
+  | { kind: 'stopped' }
+  /** The server refused the token, so the device is now signed out. */
+  | { kind: 'expired' };
+
+type ProgressHandler = (progress: SyncProgress) => void;
+
+/** Brings a device and its account into step. A request that fails changes nothing on the device. */
+export class SyncClient {
+  private queue: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly parts: SyncParts) {}
+
+  /** Starts when any earlier sync has ended, so that one request is in flight at a time. */
+  sync(onProgress: ProgressHandler = () => {}): Promise<SyncOutcome> {
+    const outcome = this.queue.then(() => this.attempt(onProgress));
+    this.queue = Promise.allSettled([outcome]);
+    return outcome;
+  }
+
+  private async attempt(onProgress: ProgressHandler): Promise<SyncOutcome> {
+    await this.parts.records.loadHistory(this.parts.pause);
+    const signature = Signature.current(this.parts);
+    if (!signature) return { kind: 'stopped' };
+    try {
+      return await new SyncPass(this.parts, signature, onProgress).run();
+    } catch (error) {
+      await this.parts.pause();
+      if (!signature.bookmark) return { kind: 'stopped' };
+      if (!isRefusal(error, 'signed_out')) throw error;
+      await signature.expire();
+      return { kind: 'expired' };
+    }
+  }
+}
+
+/** These have stamp 0 on every device, so the account's version can differ from an "equal" one. */
+function isOnboardingRecord({ record }: Row): boolean {
+  return record.updatedAt === 0 && (record.id === PROFILE_ID || record.id === FIRST_SESSION_ID);
+}
+
+/** One sync: requests, until neither side has more. */
+class SyncPass {
+  private readonly outbox: Outbox;
+  private progress: SyncProgress = { sent: 0, toSend: 0, received: 0 };
+  /** Set when the account can take no more. The pass goes on downloading, and then throws it. */
+  private accountFull: Error | null = null;
+  private startedOver = false;
+
+  constructor(
+    private readonly parts: SyncParts,
+    private readonly signature: Signature,
+    private readonly onProgress: ProgressHandler,
+  ) {
+    this.outbox = new Outbox(parts.records);
+  }
+
+  async run(): Promise<SyncOutcome> {
+    const { signature, parts } = this;
+    const token = await signature.token();
+    for (let more = true, counted = false; ; counted = true) {
+      await parts.pause();
+      const resend = signature.bookmark?.resend;
+      if (resend) await this.flagEverything();
+      if (!signature.bookmark) return { kind: 'stopped' };
+      if (resend || !counted)
+        this.report({ sent: 0, toSend: parts.records.unsentRows(Infinity).length });
+      const page = this.accountFull ? [] : this.outbox.nextPage();
+      if (!more && page.length === 0) break;
+      more = await this.exchange(token, page);
+    }
+    if (this.accountFull) throw this.accountFull;
+    await signature.moveBookmark(() => ({ lastSyncAt: parts.clock.wallMs() }));
+    return { kind: 'synced', unsendable: this.outbox.unsendable };
+  }
+
+  /** Resolves with whether another request is needed, whatever the outbox holds. */
+  private async exchange(token: string, page: Outgoing[]): Promise<boolean> {
+    const { signature } = this;
+    if (!signature.bookmark) return false;
+    const { cursor: storedCursor, mark } = signature.bookmark;
+    const sent = page.map(({ row }) => row);
+    const cursor = sent.some(isOnboardingRecord) ? 0 : storedCursor;
+    let reply: SyncReply;
+    try {
+      const records = page.map(({ wire }) => wire);
+      reply = await signature.backend.sync(token, { cursor, mark, records });
+    } catch (error) {
+      await this.recoverFrom(error);
+      return true;
+    }
+    if (reply.more && reply.cursor <= cursor)
+      throw new Unreachable('The server’s reply made no progress.');
+    await this.parts.pause();
+
+    // In this order, a kill between two writes costs only a repeat. The mark is first: with an old
+    // one, a restored backup that lacks the rows which are about to lose their flag would pass unseen.
+    if (reply.mark !== mark) await signature.moveBookmark(() => ({ mark: reply.mark }));
+    if (cursor !== storedCursor) await signature.moveBookmark(() => ({ cursor }));
+    const unreadable = await this.store(sent, reply);
+    if (reply.cursor !== cursor)
+      await signature.moveBookmark((now) =>
+        // A repair may have rewound it meanwhile.
+        now.cursor === cursor
+          ? { cursor: reply.cursor, unreadable: unreadable + (cursor && now.unreadable) }
+          : {},
+      );
+    return reply.more || signature.bookmark?.cursor !== reply.cursor;
+  }
+
+  private async recoverFrom(error: unknown): Promise<void> {
+    if (isRefusal(error, 'account_full') && !this.accountFull) {
+      this.accountFull = error;
+    } else if (isRefusal(error, 'unknown_mark') && !this.startedOver) {
+      this.startedOver = true;
+      await this.signature.moveBookmark(() => ({ cursor: 0, mark: null, resend: true }));
+    } else {
+      throw error;
+    }
+  }
+
+  /** Resolves with the number of records that could not be read. */
+  private async store(sent: Row[], reply: SyncReply): Promise<number> {
+    const { records } = this.parts;
+    const readable = reply.records.map(fromWire).filter((row) => row !== null);
+    let adopted = 0;
+    await this.signature.commit(() => {
+      const rows = rowsAfterReply(records, sent, readable);
+      adopted = rows.filter(({ type, record }) => records.find(type, record.id) !== record).length;
+      return rows;
+    });
+    this.report({
+      sent: this.progress.sent + sent.length,
+      received: this.progress.received + adopted,
+    });
+    return reply.records.length - readable.length;
+  }
+
+  private async flagEverything(): Promise<void> {
+    const { records, pause } = this.parts;
+    for (const type of SYNCED_TYPES) {
+      const rows = records.rows(type).filter(({ unsent }) => !unsent);
+      for (let start = 0; start < rows.length; start += FLAG_SLICE_ROWS) {
+        // A row that has been edited since is newer, so the store keeps that one.
+        await this.signature.commit(() =>
+          rows.slice(start, start + FLAG_SLICE_ROWS).map((row) => ({ ...row, unsent: true })),
+        );
+        await pause();
+      }
+    }
+    await this.signature.moveBookmark(() => ({ resend: false }));
+  }
+
+  private report(change: Partial<SyncProgress>): void {
+    this.progress = { ...this.progress, ...change };
+    this.onProgress(this.progress);
+  }
+}

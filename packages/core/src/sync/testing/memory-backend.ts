@@ -1,0 +1,176 @@
+import {
+  ACCOUNT_MAX_RECORDS,
+  PAGE_MAX_RECORDS,
+  Refusal,
+  firstPage,
+  parsedOrRefused,
+  passwordProofSchema,
+  recordKey,
+  signInSchema,
+  signUpSchema,
+  syncRequestSchema,
+  winningRecords,
+  type Grant,
+  type SyncReply,
+  type SyncRequest,
+  type WireRecord,
+} from '@cube-timer/shared/contract';
+import type { Clock } from '../../interfaces';
+import { REQUEST_TIMEOUT_MS, type Courier, type WireReply, type WireRequest } from '../backend';
+
+interface HeldAccount {
+  id: string;
+  password: string;
+  tokens: string[];
+  marks: string[];
+  /** Every version ever stored. A version's sequence number is its place here, from 1. */
+  log: WireRecord[];
+  latest: Map<string, WireRecord>;
+}
+
+export type BackendTrouble =
+  | { kind: 'none' }
+  /** The request is served at once. Its reply is late, or times out. */
+  | { kind: 'delay'; ms: number; clock: Pick<Clock, 'after'> }
+  | { kind: 'offline' }
+  | { kind: 'status'; status: 401 | 500 };
+
+const throughJson = <T>(value: T): T => JSON.parse(JSON.stringify(value ?? null));
+
+function copyOf(accounts: Map<string, HeldAccount>): Map<string, HeldAccount> {
+  const copies = new Map<string, HeldAccount>();
+  for (const [username, { tokens, marks, log, latest, ...rest }] of accounts) {
+    const lists = { tokens: [...tokens], marks: [...marks], log: [...log] };
+    copies.set(username, { ...rest, ...lists, latest: new Map(latest) });
+  }
+  return copies;
+}
+
+/** The server's routes, in memory. */
+export class MemoryBackend {
+  trouble: BackendTrouble = { kind: 'none' };
+  private accounts = new Map<string, HeldAccount>();
+  private namesMade = 0;
+
+  constructor(private readonly maxRecords = ACCOUNT_MAX_RECORDS) {}
+
+  readonly courier: Courier = async (request) => {
+    const { trouble } = this;
+    if (trouble.kind === 'offline') throw new Error('Network Error');
+    const reply = this.answer(request);
+    if (trouble.kind !== 'delay') return reply;
+    await new Promise<void>((resolve) =>
+      trouble.clock.after(Math.min(trouble.ms, REQUEST_TIMEOUT_MS), resolve),
+    );
+    if (trouble.ms >= REQUEST_TIMEOUT_MS) throw new Error('Timed out');
+    return reply;
+  };
+
+  recordsOf(username: string): WireRecord[] {
+    return [...(this.accounts.get(username)?.latest.values() ?? [])];
+  }
+
+  /** Takes a backup, and returns the function that restores it. */
+  backUp(): () => void {
+    const backup = copyOf(this.accounts);
+    return () => {
+      this.accounts = copyOf(backup);
+    };
+  }
+
+  private answer(request: WireRequest): WireReply {
+    try {
+      if (this.trouble.kind === 'status')
+        throw new Refusal(this.trouble.status === 401 ? 'signed_out' : 'server_fault');
+      return { status: 200, body: throughJson(this.route(throughJson(request))) };
+    } catch (error) {
+      if (error instanceof Refusal) return { status: error.status, body: error.body };
+      throw error;
+    }
+  }
+
+  private route({ method, path, token, body }: WireRequest): unknown {
+    switch (`${method} ${path}`) {
+      case 'GET /health':
+        return { ok: true };
+      case 'POST /auth/signup': {
+        const { username, password } = parsedOrRefused(signUpSchema, body);
+        if (this.accounts.has(username)) throw new Refusal('username_taken');
+        const account: HeldAccount = {
+          id: this.newName(),
+          password: password.normalize('NFKC'),
+          tokens: [],
+          marks: [],
+          log: [],
+          latest: new Map(),
+        };
+        this.accounts.set(username, account);
+        return this.grant(account);
+      }
+      case 'POST /auth/signin': {
+        const { username, password } = parsedOrRefused(signInSchema, body);
+        const account = this.accounts.get(username);
+        if (account?.password !== password.normalize('NFKC'))
+          throw new Refusal('wrong_credentials');
+        return this.grant(account);
+      }
+      case 'POST /auth/signout': {
+        const [, account] = this.bearer(token);
+        account.tokens = account.tokens.filter((other) => other !== token);
+        return { ok: true };
+      }
+      case 'DELETE /account': {
+        const [username, account] = this.bearer(token);
+        const { password } = parsedOrRefused(passwordProofSchema, body);
+        if (account.password !== password.normalize('NFKC')) throw new Refusal('wrong_password');
+        this.accounts.delete(username);
+        return { ok: true };
+      }
+      case 'POST /sync':
+        return this.sync(this.bearer(token)[1], parsedOrRefused(syncRequestSchema, body));
+      default:
+        throw new Refusal('not_found');
+    }
+  }
+
+  private sync({ marks, log, latest }: HeldAccount, request: SyncRequest): SyncReply {
+    if (request.mark !== null && !marks.includes(request.mark)) throw new Refusal('unknown_mark');
+    const winners = winningRecords(request.records, (key) => latest.get(key)?.updatedAt);
+    const added = winners.filter((record) => !latest.has(recordKey(record))).length;
+    if (added > 0 && latest.size + added > this.maxRecords) throw new Refusal('account_full');
+    for (const record of winners) {
+      log.push(record);
+      latest.set(recordKey(record), record);
+    }
+    if (winners.length > 0) marks.push(this.newName());
+
+    const above: number[] = [];
+    for (let at = request.cursor; at < log.length && above.length <= PAGE_MAX_RECORDS; at++) {
+      if (latest.get(recordKey(log[at])) === log[at]) above.push(at);
+    }
+    const page = firstPage(above, (at) => JSON.stringify(log[at].data).length);
+    const more = page.length < above.length;
+    return {
+      cursor: more ? page[page.length - 1] + 1 : log.length,
+      mark: marks[marks.length - 1] ?? null,
+      records: page.map((at) => log[at]),
+      more,
+    };
+  }
+
+  private bearer(token = ''): [username: string, account: HeldAccount] {
+    const found = [...this.accounts].find(([, { tokens }]) => tokens.includes(token));
+    if (!found) throw new Refusal('signed_out');
+    return found;
+  }
+
+  private grant(account: HeldAccount): Grant {
+    const token = this.newName();
+    account.tokens.push(token);
+    return { token, accountId: account.id };
+  }
+
+  private newName(): string {
+    return `name-${++this.namesMade}`;
+  }
+}

@@ -1,0 +1,62 @@
+import { firstRows } from '../../storage';
+import { memoryDevice, type MemoryDevice } from '../../testing';
+import { AccountDesk } from '../account-desk';
+import type { Courier, Entrance } from '../backend';
+import type { SyncParts, TokenVault } from '../parts';
+import { rewindAfterRepairs } from '../state';
+import { SyncClient } from '../sync-client';
+
+export const SAMPLE_PASSWORD = 'sune and antisune';
+
+export interface SyncingDevice extends MemoryDevice {
+  vault: TokenVault;
+  desk: AccountDesk;
+  client: SyncClient;
+  /** Signs up or in, and agrees to add this device's data. */
+  join(entrance: Entrance, username: string): Promise<void>;
+}
+
+function memoryVault(): TokenVault {
+  let held: string | null = null;
+  return {
+    read: async () => held,
+    keep: async (token) => void (held = token),
+    drop: async () => void (held = null),
+  };
+}
+
+let signInsMade = 0;
+
+/** The real client on a device in memory, past onboarding. Pass an earlier device to restart it. */
+export async function syncingDevice(
+  courier: Courier,
+  earlier: Partial<SyncingDevice & Pick<SyncParts, 'pause'>> = {},
+): Promise<SyncingDevice> {
+  const device = memoryDevice(earlier);
+  const { records, clock, faults } = device;
+  const parts: SyncParts = {
+    records,
+    clock,
+    vault: earlier.vault ?? memoryVault(),
+    courierTo: () => courier,
+    newId: () => `sign-in-${++signInsMade}`,
+    pause: earlier.pause ?? (async () => {}),
+    onFault: (error) => faults.push(error),
+  };
+  rewindAfterRepairs(records, parts.onFault);
+  await records.open();
+  await records.loadHistory();
+  if (records.rows('profile').length === 0)
+    await records.commit(() => firstRows({}, clock.wallMs()));
+  const desk = new AccountDesk(parts);
+  return {
+    ...device,
+    vault: parts.vault,
+    desk,
+    client: new SyncClient(parts),
+    async join(entrance, username) {
+      const credentials = { username, password: SAMPLE_PASSWORD };
+      await (await desk.enter(entrance, 'https://sync.invalid', credentials)).accept();
+    },
+  };
+}

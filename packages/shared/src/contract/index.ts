@@ -1,0 +1,4 @@
+export * from './accounts';
+export * from './merge';
+export * from './refusals';
+export * from './sync';

@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+/** Every way in which the server says no: its status, and what it says unless it can say more. */
+const REFUSALS = {
+  malformed: [400, 'The request is malformed.'],
+  wrong_credentials: [401, 'Wrong username or password.'],
+  signed_out: [401, 'Sign in again to sync.'],
+  // Not 401, which would sign the device out for a typing mistake.
+  wrong_password: [403, 'Wrong password.'],
+  signups_closed: [403, 'This server takes no new accounts.'],
+  account_full: [403, 'This account is full. New records stay on this device.'],
+  not_found: [404, 'There is nothing at this address.'],
+  username_taken: [409, 'That username is taken.'],
+  unknown_mark: [409, 'The mark is not one of this account’s. Sync again from cursor 0.'],
+  too_large: [413, 'The request is too large.'],
+  not_json: [415, 'Send the body as application/json.'],
+  slow_down: [429, 'Too many attempts. Try again soon.'],
+  server_fault: [500, 'The server had a fault. Try again soon.'],
+} as const;
+
+export type RefusalCode = keyof typeof REFUSALS;
+
+export const refusalSchema = z.object({
+  code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
+  message: z.string().max(1000),
+});
+
+export class Refusal extends Error {
+  readonly status: number;
+
+  constructor(
+    readonly code: RefusalCode,
+    message: string = REFUSALS[code][1],
+  ) {
+    super(message);
+    this.status = REFUSALS[code][0];
+  }
+
+  get body(): z.infer<typeof refusalSchema> {
+    return { code: this.code, message: this.message };
+  }
+}
+
+/** The body as the schema reads it, or a refusal that names the first field at fault. */
+export function parsedOrRefused<T>(schema: z.ZodType<T>, body: unknown): T {
+  const result = schema.safeParse(body);
+  if (result.success) return result.data;
+  const { path, message } = result.error.issues[0];
+  throw new Refusal('malformed', `${path.join('.') || 'body'}: ${message}`);
+}
