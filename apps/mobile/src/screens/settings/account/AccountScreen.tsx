@@ -1,11 +1,29 @@
 import type { ReactElement } from 'react';
-import { EmptyNotice } from '../../../ui/EmptyNotice';
+import { useMembership } from '../../../store/sync-status';
+import type { ScreenProps } from '../../../types/routes';
 import { Page } from '../../../ui/Page';
+import { TwoPanes } from '../../../ui/layout';
+import { EntranceForm } from './EntranceForm';
+import { ServerRow } from './ServerRow';
+import { SignedInPanes } from './SignedInPanes';
 
-export function AccountScreen(): ReactElement {
+export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
+  const membership = useMembership();
   return (
     <Page title="Account">
-      <EmptyNotice title="Not built yet" />
+      {membership.phase === 'signedIn' ? (
+        <SignedInPanes username={membership.username} serverUrl={membership.serverUrl} />
+      ) : (
+        <TwoPanes
+          first={
+            <EntranceForm
+              firstEntrance={route.params?.entrance === 'signup' ? 'signup' : 'signin'}
+              expiredUsername={membership.phase === 'expired' ? membership.username : undefined}
+            />
+          }
+          second={<ServerRow />}
+        />
+      )}
     </Page>
   );
 }

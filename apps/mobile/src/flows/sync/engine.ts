@@ -1,0 +1,106 @@
+import {
+  AccountDesk,
+  SyncClient,
+  isPassingFailure,
+  type SyncOutcome,
+  type SyncParts,
+} from '@cube-timer/core/sync';
+import { bookmarkIn, rewindBookmark } from '@cube-timer/core/sync/state';
+import { QueryClient, QueryObserver, focusManager, queryOptions } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { onReconnect } from '../../lib/api/connection';
+import { courierTo } from '../../lib/api/courier';
+import { inSyncTurn } from '../../lib/api/sync-lock';
+import { tokenVault } from '../../lib/api/token-vault';
+import { deviceClock } from '../../lib/device/clock';
+import { causeOf, logFault } from '../../lib/device/faults';
+import { newId } from '../../lib/device/ids';
+import { records } from '../../store/records';
+import { NO_SYNC_YET, useSyncStatus } from '../../store/sync-status';
+import { showToast } from '../../ui/toasts';
+import { betweenSolves } from '../between-solves';
+
+const AFTER_CHANGE_MS = 1500;
+const POLL_MS = 60_000;
+
+const parts: SyncParts = {
+  records,
+  vault: tokenVault,
+  courierTo,
+  clock: deviceClock,
+  newId,
+  pause: betweenSolves,
+  onFault: logFault,
+};
+
+export const accountDesk = new AccountDesk(parts);
+
+const syncClient = new SyncClient(parts);
+const queries = new QueryClient();
+
+async function syncOnce(signal: AbortSignal): Promise<SyncOutcome> {
+  // A sync that was asked for again while it waited its turn leaves the work to the later one.
+  if (signal.aborted) return { kind: 'stopped' };
+  try {
+    const outcome = await syncClient.sync((progress) => useSyncStatus.setState({ progress }));
+    const unsendable = outcome.kind === 'synced' ? outcome.unsendable : 0;
+    useSyncStatus.setState({ ...NO_SYNC_YET, unsendable });
+    if (outcome.kind === 'expired') showToast('Signed out of sync. Sign in again in Settings.');
+    return outcome;
+  } catch (error) {
+    useSyncStatus.setState({
+      progress: null,
+      trouble: isPassingFailure(error)
+        ? { kind: 'offline' }
+        : { kind: 'stuck', message: causeOf(error) },
+    });
+    throw error;
+  }
+}
+
+const SYNC_QUERY = queryOptions({
+  queryKey: ['sync'],
+  queryFn: ({ signal }) => inSyncTurn(() => syncOnce(signal)),
+  // The server may be on this machine or this network, so "offline" is no reason not to try.
+  networkMode: 'always',
+  retry: (_count, error) => isPassingFailure(error),
+  gcTime: Infinity,
+});
+
+/** Cancelling first cuts short the wait before a retry. */
+async function syncAgain(): Promise<void> {
+  await queries.cancelQueries(SYNC_QUERY);
+  await queries.refetchQueries({ queryKey: SYNC_QUERY.queryKey, type: 'active' });
+}
+
+/** Also fetches again any records that an older version of the app could not read. */
+export async function syncNow(): Promise<void> {
+  if (bookmarkIn(records)?.unreadable) await rewindBookmark(records);
+  void syncAgain();
+}
+
+/** Syncs now, after changes, on returning, on reconnecting and every minute. Returns its stop. */
+export function keepSyncing(): () => void {
+  let cancelPending = (): void => {};
+  const appState = AppState.addEventListener('change', (state) => {
+    // Retries and the poll rest in the background. Leaving syncs at once, while the app still can.
+    focusManager.setFocused(state !== 'background');
+    if (state === 'active' || records.unsentRows(1).length > 0) void syncAgain();
+  });
+  const stops = [
+    new QueryObserver(queries, { ...SYNC_QUERY, refetchInterval: POLL_MS }).subscribe(() => {}),
+    onReconnect(syncAgain),
+    records.on('changed', (changes) => {
+      if (!changes.some(({ unsent }) => unsent)) return;
+      cancelPending();
+      cancelPending = deviceClock.after(AFTER_CHANGE_MS, syncAgain);
+    }),
+  ];
+  return () => {
+    for (const stop of stops) stop();
+    cancelPending();
+    appState.remove();
+    queries.clear();
+    useSyncStatus.setState(NO_SYNC_YET);
+  };
+}

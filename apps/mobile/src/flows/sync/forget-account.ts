@@ -1,0 +1,9 @@
+import { membershipIn } from '@cube-timer/core/sync/state';
+import { records } from '../../store/records';
+import { loadSyncEngine } from './load-engine';
+
+/** Signs out, with no wait for the network. The server's copy of the records stays. */
+export async function forgetAccount(): Promise<void> {
+  if (membershipIn(records).phase === 'signedIn')
+    await (await loadSyncEngine()).accountDesk.signOut();
+}

@@ -1,0 +1,13 @@
+import { addNetworkStateListener } from 'expo-network';
+
+/** Calls `handle` when the device joins a network. Returns a function that unsubscribes. */
+export function onReconnect(handle: () => void): () => void {
+  let online = true;
+  const subscription = addNetworkStateListener(({ isConnected, isInternetReachable }) => {
+    // Android also reports every change of signal strength.
+    const wasOnline = online;
+    online = Boolean(isInternetReachable ?? isConnected);
+    if (online && !wasOnline) handle();
+  });
+  return () => subscription.remove();
+}

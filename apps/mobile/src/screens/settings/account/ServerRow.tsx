@@ -1,0 +1,60 @@
+import { serverAddressSchema } from '@cube-timer/core/sync';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { builtInServerUrl } from '../../../lib/api/built-in-server';
+import { causeOf } from '../../../lib/device/faults';
+import { chosenServerUrl, useServerUrl } from '../../../store/sync-status';
+import { BottomSheet } from '../../../ui/BottomSheet';
+import { Button } from '../../../ui/Button';
+import { FormField } from '../../../ui/FormField';
+import { LinkRow, RowGroup } from '../../../ui/rows';
+
+const formSchema = z.object({ address: serverAddressSchema });
+
+function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { control, handleSubmit, setError } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { address: useServerUrl() },
+  });
+  const canReset = chosenServerUrl.useValue() !== null && builtInServerUrl() !== '';
+  const choose = (address: string | null): Promise<void> =>
+    chosenServerUrl
+      .set(address)
+      .then(onClose, (error) => setError('address', { message: `Not saved. ${causeOf(error)}` }));
+  const save = handleSubmit(({ address }) => choose(address));
+  return (
+    <BottomSheet title="Server" onClose={onClose}>
+      <FormField
+        control={control}
+        name="address"
+        label="Server address"
+        help="Your password and solves go to this server."
+        placeholder="https://cube.example.org"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        onSubmitEditing={() => save()}
+      />
+      <Button kind="primary" label="Save" onPress={() => save()} />
+      {canReset && <Button label="Use the default" onPress={() => choose(null)} />}
+    </BottomSheet>
+  );
+}
+
+export function ServerRow(): ReactElement {
+  const [editing, setEditing] = useState(false);
+  const serverUrl = useServerUrl();
+  return (
+    <RowGroup label="Server">
+      <LinkRow
+        label="Change server"
+        help={serverUrl || 'Not set'}
+        onPress={() => setEditing(true)}
+      />
+      {editing && <AddressSheet onClose={() => setEditing(false)} />}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,94 @@
+import { PAGE_MAX_RECORDS } from '@cube-timer/shared/contract';
+import type { SyncProgress } from '@cube-timer/core/sync';
+import { useState, type ReactElement } from 'react';
+import { reportingFailure } from '../../../flows/report-failure';
+import { forgetAccount } from '../../../flows/sync/forget-account';
+import { loadSyncEngine } from '../../../flows/sync/load-engine';
+import { troubleText } from '../../../flows/sync/SyncBanner';
+import { useBookmark, useSyncStatus } from '../../../store/sync-status';
+import { AppText } from '../../../ui/AppText';
+import { Banner } from '../../../ui/Banner';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { TwoPanes } from '../../../ui/layout';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { lastSyncText } from './last-sync';
+
+const figure = (count: number): string => count.toLocaleString('en-GB');
+const recordCount = (count: number): string => `${figure(count)} record${count === 1 ? '' : 's'}`;
+
+function ProgressLines({ sent, toSend, received }: SyncProgress): ReactElement {
+  if (toSend > PAGE_MAX_RECORDS && sent < toSend) {
+    return (
+      <>
+        <AppText tabular>{`Sent ${figure(sent)} of ${recordCount(toSend)}…`}</AppText>
+        <ProgressBar label="Records sent" done={sent} total={toSend} />
+      </>
+    );
+  }
+  return (
+    <AppText tabular>{received > 0 ? `Received ${recordCount(received)}…` : 'Syncing…'}</AppText>
+  );
+}
+
+function SyncCard({ username, serverUrl }: SignedInProps): ReactElement {
+  const { progress, trouble, unsendable } = useSyncStatus();
+  const { lastSyncAt, unreadable = 0 } = useBookmark() ?? {};
+  const syncNow = async (): Promise<void> => (await loadSyncEngine()).syncNow();
+  return (
+    <Card title={`Signed in as ${username}`} detail={serverUrl}>
+      {progress ? <ProgressLines {...progress} /> : <AppText>{lastSyncText(lastSyncAt)}</AppText>}
+      {trouble && (
+        <Banner tone={trouble.kind === 'offline' ? 'info' : 'danger'} text={troubleText(trouble)} />
+      )}
+      {unsendable > 0 && (
+        <Banner
+          tone="warning"
+          text={`Damaged, so kept only on this device: ${recordCount(unsendable)}.`}
+        />
+      )}
+      {unreadable > 0 && (
+        <Banner
+          tone="warning"
+          text={`This version could not read ${recordCount(unreadable)} in your account. Update the app, then press Sync now.`}
+        />
+      )}
+      <Button
+        kind="primary"
+        icon="sync"
+        label="Sync now"
+        onPress={() => reportingFailure(syncNow(), 'Not synced.')}
+      />
+    </Card>
+  );
+}
+
+interface SignedInProps {
+  username: string;
+  serverUrl: string;
+}
+
+export function SignedInPanes(props: SignedInProps): ReactElement {
+  const [deleting, setDeleting] = useState(false);
+  return (
+    <TwoPanes
+      first={<SyncCard {...props} />}
+      second={
+        <>
+          <AppText variant="label" tone="muted">
+            Your solves and progress stay on this device if you sign out or delete the account.
+          </AppText>
+          <Button
+            label="Sign out"
+            onPress={() => reportingFailure(forgetAccount(), 'Not signed out.')}
+          />
+          <Button kind="danger" label="Delete account" onPress={() => setDeleting(true)} />
+          {deleting && (
+            <DeleteAccountSheet username={props.username} onClose={() => setDeleting(false)} />
+          )}
+        </>
+      }
+    />
+  );
+}

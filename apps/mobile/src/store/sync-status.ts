@@ -1,0 +1,52 @@
+import type { SyncProgress } from '@cube-timer/core/sync';
+import {
+  bookmarkIn,
+  membershipIn,
+  rewindAfterRepairs,
+  type Bookmark,
+  type Membership,
+} from '@cube-timer/core/sync/state';
+import { create } from 'zustand';
+import { builtInServerUrl } from '../lib/api/built-in-server';
+import { logFault } from '../lib/device/faults';
+import { deviceValue } from './device-value';
+import { records, useFromRecords } from './records';
+
+export type SyncTrouble =
+  /** It is tried again by itself. */
+  | { kind: 'offline' }
+  /** It won't pass by itself: the account is full, or the device's disk is. */
+  | { kind: 'stuck'; message: string };
+
+interface SyncStatus {
+  /** Null unless a sync is under way. */
+  progress: SyncProgress | null;
+  /** Why the last sync failed. It stays until one succeeds. */
+  trouble: SyncTrouble | null;
+  unsendable: number;
+}
+
+export const NO_SYNC_YET: SyncStatus = { progress: null, trouble: null, unsendable: 0 };
+
+export const useSyncStatus = create<SyncStatus>(() => NO_SYNC_YET);
+
+/** Null for the built-in address. */
+export const chosenServerUrl = deviceValue<string | null>('serverUrl', null);
+
+rewindAfterRepairs(records, logFault);
+
+export function useServerUrl(): string {
+  return chosenServerUrl.useValue() ?? builtInServerUrl();
+}
+
+export function useMembership(): Membership {
+  return useFromRecords(() => membershipIn(records));
+}
+
+export function useBookmark(): Bookmark | undefined {
+  return useFromRecords(() => bookmarkIn(records));
+}
+
+export function useHasUnsent(): boolean {
+  return useFromRecords(() => records.unsentRows(1).length > 0);
+}
