@@ -43,7 +43,7 @@ const UPPER_TWO_LAYERS = [...TOP_EDGES, ...MIDDLE_EDGES, ...TOP_CORNERS].flat();
 const roundEndings = new Map<Hand, Permutation[]>();
 
 /** The step by the goals alone, with no allowance for a turned white layer or a pause. */
-function stepByGoals(cube: string): BeginnerProgress {
+export function stepByGoals(cube: string): BeginnerProgress {
   if (!areSolved(cube, BOTTOM_EDGES)) {
     const petals = TOP_EDGES.filter((slot) => isPetal(cube, slot));
     const sentDown = BOTTOM_EDGES.filter((slot) => isSolvedAt(cube, slot));

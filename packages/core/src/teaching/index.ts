@@ -4,6 +4,7 @@ export {
   type BeginnerProgress,
   type StepNumber,
 } from './find-step';
+export * from './coach-pages';
 export * from './plan';
-export { NAMED_SEQUENCES, movesOfActions, type Action } from './sequences';
+export { NAMED_SEQUENCES, type SequenceName } from './sequences';
 export * from './steps';

@@ -6,6 +6,7 @@ import {
   DFR,
   TOP_CORNERS,
   TOP_EDGES,
+  centreOf,
   facesOut,
   holdsWith,
   turned,
@@ -78,7 +79,9 @@ function finishStepSeven(cube: string, white: string, names: ColourNames): Stint
   const [upright] = holdsWith(cube, white, 'D');
   const held = turned(cube, upright);
   if (TOP_CORNERS.every((slot) => facesOut(held, slot))) {
-    return { rotation: upright, tasks: lastTurn(held, 'U', TOP_EDGES) };
+    return centreOf(cube, 'U') === white
+      ? { rotation: '', tasks: lastTurn(cube, 'D', BOTTOM_EDGES) }
+      : { rotation: upright, tasks: lastTurn(held, 'U', TOP_EDGES) };
   }
   const [rotation] = holdsWith(cube, white, 'U').filter(
     (hold) => !facesOut(turned(cube, hold), DFR),

@@ -1,3 +1,5 @@
+import type { MoveGroup } from '../lessons';
+
 export const NAMED_SEQUENCES = {
   Righty: "R U R' U'",
   Lefty: "L' U' L U",
@@ -35,4 +37,14 @@ export function doTurn(label: string, moves: string | undefined, words: string):
 
 export function movesOfActions(actions: readonly Pick<Action, 'moves' | 'times'>[]): string {
   return actions.flatMap(({ moves, times }) => Array<string>(times).fill(moves)).join(' ');
+}
+
+/** For the viewer. Each repeat is a group of its own, so that the learner can keep count. */
+export function groupsOfActions(actions: readonly Omit<Action, 'words'>[]): MoveGroup[] {
+  return actions.flatMap(({ label, moves, times }) =>
+    Array.from({ length: times }, (_, done) => ({
+      name: times > 1 ? `${label} ${done + 1} of ${times}` : label,
+      moves,
+    })),
+  );
 }

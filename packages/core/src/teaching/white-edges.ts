@@ -1,3 +1,4 @@
+import { stepByGoals } from './find-step';
 import {
   DF,
   FL,
@@ -30,14 +31,14 @@ interface Lift {
 const RIGHT_UP: Lift = {
   label: 'Lift',
   move: 'R',
-  words: 'Turn the right side away from you.',
+  words: 'Turn the right side up.',
   knocksOut: UR,
   side: 'right',
 };
 const LEFT_UP: Lift = {
   label: 'Lift',
   move: "L'",
-  words: 'Turn the left side away from you.',
+  words: 'Turn the left side up.',
   knocksOut: UL,
   side: 'left',
 };
@@ -89,9 +90,11 @@ function liftSparingPetals(cube: string, lifts: readonly Lift[]): Action[] {
 
 function daisyOutcome(cube: string): string {
   const petals = TOP_EDGES.filter((slot) => isPetal(cube, slot)).length;
-  return petals === 4
-    ? 'Four white petals surround the yellow centre. That is the daisy.'
-    : `It is a petal: white on top, beside the yellow centre. That makes ${petals}.`;
+  if (petals === 4) return 'Four white petals surround the yellow centre. That is the daisy.';
+  const made = `White faces up, beside the yellow centre. That is petal number ${petals}.`;
+  return stepByGoals(cube) === 1
+    ? made
+    : `${made} You need no more: every other white edge is already right, on the bottom.`;
 }
 
 export const daisyTasks: TaskFinder = (cube, names) =>
@@ -100,7 +103,9 @@ export const daisyTasks: TaskFinder = (cube, names) =>
   ).map(({ caseId, slot, why, lifts }) => {
     const actions = liftSparingPetals(cube, lifts);
     const outcome = daisyOutcome(turned(cube, movesOfActions(actions)));
-    return { caseId, ...aboutPiece(cube, slot, names, why), actions, outcome };
+    const petals = TOP_EDGES.filter((edge) => isPetal(cube, edge)).map(([top]) => top);
+    const focus = [...slot, ...petals];
+    return { caseId, ...aboutPiece(cube, slot, names, why), focus, actions, outcome };
   });
 
 export const whiteCrossTasks: TaskFinder = (cube, names) =>

@@ -18,7 +18,7 @@ import type { Task, TaskFinder } from './task';
 import { pieceName } from './wording';
 
 const GROW_CROSS = [
-  ...doTurn('Open', 'F', 'Turn the front clockwise.'),
+  ...doTurn('Open', 'F', 'Turn the front so its top goes right.'),
   doSequence('Righty'),
   ...doTurn('Close', "F'", 'Turn the front back.'),
 ];
