@@ -16,6 +16,25 @@ export interface HeardKeyword {
 
 export type LostReason = 'permission' | 'busy' | 'interrupted' | 'language' | 'network' | 'failed';
 
+/** Between solves a "go" counts only if it stands alone. During one it never counts. */
+export type Expecting = 'go' | 'solve';
+
+export type Refusal = 'other-word' | 'low-score' | 'in-sentence' | 'own-speech' | 'rewritten';
+
+/** What became of one word, keyword or not. */
+export interface WordReport {
+  /** A later report of the same word carries the same id. */
+  id: number;
+  text: string;
+  heard: HeardKeyword | null;
+  refusal: Refusal | null;
+  /** False when the recogniser gave no score, so that the confidence is the listener's own. */
+  scored: boolean;
+  /** From the word being said to its first being reported, where that could be measured. */
+  delayMs: number | null;
+  settled: boolean;
+}
+
 export interface KeywordEvents {
   /** The recogniser has started. Quiet restarts don't repeat this. */
   listening: undefined;
@@ -24,6 +43,8 @@ export interface KeywordEvents {
   revised: HeardKeyword;
   /** An earlier keyword was rewritten away, or its score was too low. */
   withdrawn: { id: number };
+  /** For the keyword test. */
+  word: WordReport;
   /** Loudness from 0 to 1, for a meter. Some platforms never send it. */
   level: number;
   /** Recognition has ended and could not be restarted. */
@@ -41,4 +62,62 @@ export interface KeywordListener {
     event: E,
     handle: (detail: KeywordEvents[E]) => void,
   ): () => void;
+}
+
+export interface TranscribedWord {
+  text: string;
+  /** When the recogniser says that it began, on the clock's monotonic scale. */
+  startMs: number | null;
+  score: number | null;
+}
+
+/** The whole of the utterance in progress. It replaces the one before, and a final closes it. */
+export interface Transcription {
+  words: TranscribedWord[];
+  final: boolean;
+}
+
+export interface LevelReading {
+  db: number;
+  /** The band above the vowels, where "s" and "ch" are. Only a fine meter has it. */
+  hissDb?: number;
+}
+
+/** `fine` is band power every 10 ms. `peak` and `coarse` come about every 100 ms. */
+export type MeterKind = 'fine' | 'peak' | 'coarse';
+
+export interface RecogniserTraits {
+  meter: MeterKind;
+  /** A second capture can leave this recogniser with no audio. */
+  meterCanStarve: boolean;
+  /** It can drop its transcript after a pause, with no final. */
+  startsAfresh: boolean;
+  repeatsFinals: boolean;
+}
+
+export interface RunRequest {
+  locale: string;
+  /** Words to favour. */
+  hints: string[];
+}
+
+export interface RunEvents {
+  started(): void;
+  heard(transcription: Transcription): void;
+  /** With null for an ordinary end, such as after silence. */
+  ended(trouble: LostReason | null): void;
+}
+
+export interface RecogniserRun {
+  /** Asks for a final, after which the run ends. */
+  finish(): void;
+  abort(): void;
+}
+
+/** A platform's recogniser, with its results put into one form and nothing else done to them. */
+export interface Recogniser {
+  traits: RecogniserTraits;
+  beginRun(request: RunRequest, events: RunEvents): RecogniserRun;
+  /** Returns a function that closes the meter. */
+  openMeter(onReading: (reading: LevelReading) => void): () => void;
 }

@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { logFault } from '../../lib/device/faults';
+import type { VoiceAccess } from '../../lib/voice/access-types';
+import { readVoiceAccess } from '../../lib/voice/platform';
+import { useUserProfile, userProfile } from '../../store/user-profile';
+import { networkConsent } from '../../store/voice-setup';
+import { useVoiceStatus, type VoiceStatus } from '../../store/voice-status';
+
+export type VoiceBlock = 'missing' | 'insecure' | 'permission' | 'consent';
+
+const UNREADABLE: VoiceAccess = { recogniser: 'missing', permission: 'unasked', place: 'network' };
+
+export async function refreshVoiceAccess(): Promise<VoiceAccess> {
+  const locale = userProfile().voiceLocale;
+  const access = await readVoiceAccess(locale).catch((error) => {
+    logFault(error);
+    return UNREADABLE;
+  });
+  if (locale !== userProfile().voiceLocale) return refreshVoiceAccess();
+  useVoiceStatus.setState({ access: { ...access, locale } });
+  return access;
+}
+
+export function needsConsent({ place }: VoiceAccess): boolean {
+  return place !== 'device' && !networkConsent.get();
+}
+
+/** What stands in the way of Voice and can't be cleared just by arming. */
+export function blockOf({ access, refused }: VoiceStatus, consented: boolean): VoiceBlock | null {
+  if (!access) return null;
+  if (access.recogniser !== 'present') return access.recogniser;
+  if (access.permission === 'denied') return 'permission';
+  if (refused === 'permission' && access.permission !== 'granted') return 'permission';
+  return refused === 'consent' && access.place !== 'device' && !consented ? 'consent' : null;
+}
+
+/** Asks the platform now, and again on return from the system's settings. */
+export function useVoiceAccess(): VoiceStatus {
+  const { voiceLocale } = useUserProfile();
+  useEffect(() => {
+    void refreshVoiceAccess();
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void refreshVoiceAccess();
+    });
+    return () => subscription.remove();
+  }, [voiceLocale]);
+  return useVoiceStatus();
+}

@@ -1,0 +1,12 @@
+/** `downloadable` is not on the device yet, but can be put there. */
+export type RecognitionPlace = 'device' | 'downloadable' | 'network';
+
+export interface VoiceAccess {
+  /** `insecure` is a page on plain HTTP, to which a browser gives no microphone. */
+  recogniser: 'present' | 'missing' | 'insecure';
+  permission: 'granted' | 'unasked' | 'denied';
+  place: RecognitionPlace;
+}
+
+/** `later` means that the system has taken the download over. */
+export type DownloadOutcome = 'installed' | 'later';

@@ -1,0 +1,164 @@
+import type {
+  Clock,
+  LostReason,
+  Recogniser,
+  RunEvents,
+  RunRequest,
+  Transcription,
+} from '@cube-timer/core/interfaces';
+import { realScore } from '@cube-timer/core/keywords';
+import type {
+  ExpoSpeechRecognitionModule,
+  ExpoSpeechRecognitionOptions,
+  ExpoSpeechRecognitionResultEvent,
+} from 'expo-speech-recognition';
+import { troubleOf } from './troubles';
+
+export interface PhoneParts {
+  speech: Pick<typeof ExpoSpeechRecognitionModule, 'addListener' | 'start' | 'stop' | 'abort'>;
+  isIos: boolean;
+  clock: Clock;
+  staysOnDevice(locale: string): boolean;
+}
+
+/** iOS pads interim results with segments some 10 ms long, which are not times. */
+const SHORTEST_IOS_WORD_MS = 60;
+/** iOS sends no `end` after one kind of error. */
+const END_WITHIN_MS = 600;
+
+function optionsFor(
+  { locale, hints }: RunRequest,
+  onDevice: boolean,
+): ExpoSpeechRecognitionOptions {
+  return {
+    lang: locale,
+    continuous: true,
+    interimResults: true,
+    maxAlternatives: 1,
+    contextualStrings: hints,
+    requiresOnDeviceRecognition: onDevice,
+    recordingOptions: { persist: false },
+    volumeChangeEventOptions: { enabled: true },
+    iosTaskHint: 'confirmation',
+    // The library's own choice would stop the solver's music, and drop headphones to call quality.
+    iosCategory: {
+      category: 'playAndRecord',
+      categoryOptions: ['defaultToSpeaker', 'mixWithOthers', 'allowBluetoothA2DP'],
+      mode: 'default',
+    },
+    androidIntentOptions: { EXTRA_LANGUAGE_MODEL: 'web_search' },
+  };
+}
+
+function transcriptionOf(
+  { isFinal, results: [best] }: ExpoSpeechRecognitionResultEvent,
+  audioStartMs: number | null,
+  isIos: boolean,
+): Transcription {
+  if (!best) return { final: isFinal, words: [] };
+  const score = realScore(best.confidence);
+  if (!best.segments?.length) {
+    return { final: isFinal, words: [{ text: best.transcript, startMs: null, score }] };
+  }
+  const words = best.segments.map(({ segment, startTimeMillis, endTimeMillis, confidence }) => {
+    const isTimed = isIos
+      ? endTimeMillis - startTimeMillis >= SHORTEST_IOS_WORD_MS
+      : startTimeMillis > 0;
+    return {
+      text: segment,
+      startMs: isTimed && audioStartMs !== null ? audioStartMs + startTimeMillis : null,
+      // iOS's figure for the whole is only the mean of its words', unscored ones included.
+      score: realScore(confidence) ?? (isIos ? null : score),
+    };
+  });
+  return { final: isFinal, words };
+}
+
+/** expo-speech-recognition's events don't say which run they belong to, so runs take turns here. */
+export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhoneParts): Recogniser {
+  let isBusy = false;
+  let waiting: (() => void) | null = null;
+
+  function open(request: RunRequest, events: RunEvents): () => void {
+    let isLive = false;
+    let isAborted = false;
+    let audioStartMs: number | null = null;
+    let trouble: LostReason | null = null;
+    let cancelEnd: (() => void) | null = null;
+
+    const end = (): void => {
+      cancelEnd?.();
+      for (const subscription of subscriptions) subscription.remove();
+      isBusy = false;
+      if (!isAborted) events.ended(trouble);
+      const next = waiting;
+      waiting = null;
+      next?.();
+    };
+    const expectEnd = (): void => {
+      cancelEnd ??= clock.after(END_WITHIN_MS, end);
+    };
+    const subscriptions = [
+      speech.addListener('audiostart', ({ timestamp }) => {
+        isLive = true;
+        audioStartMs = clock.monotonicMs() - (timestamp ? clock.wallMs() - timestamp : 0);
+      }),
+      speech.addListener('start', () => {
+        isLive = true;
+        events.started();
+      }),
+      speech.addListener('result', (result) => {
+        if (isLive) events.heard(transcriptionOf(result, audioStartMs, isIos));
+      }),
+      speech.addListener('nomatch', () => {
+        if (isLive) events.heard({ final: true, words: [] });
+      }),
+      speech.addListener('error', ({ error }) => {
+        if (error === 'aborted') return;
+        trouble ??= troubleOf(error);
+        expectEnd();
+      }),
+      // Android can end one run twice, and the second `end` then comes before this one is live.
+      speech.addListener('end', () => {
+        if (isLive || cancelEnd) end();
+      }),
+    ];
+
+    isBusy = true;
+    speech.start(optionsFor(request, staysOnDevice(request.locale)));
+    return () => {
+      isAborted = true;
+      expectEnd();
+      speech.abort();
+    };
+  }
+
+  return {
+    traits: {
+      meter: isIos ? 'peak' : 'coarse',
+      meterCanStarve: false,
+      startsAfresh: isIos,
+      repeatsFinals: false,
+    },
+
+    beginRun(request, events) {
+      let abort = (): void => {
+        waiting = null;
+      };
+      const begin = (): void => {
+        abort = open(request, events);
+      };
+      if (isBusy) waiting = begin;
+      else begin();
+      return { finish: () => speech.stop(), abort: () => abort() };
+    },
+
+    openMeter(onReading) {
+      // iOS maps −60…0 dBFS to −2…10. Android's figure has the same range, and no stated unit.
+      const subscription = speech.addListener('volumechange', ({ value }) =>
+        onReading({ db: (value - 10) * 5 }),
+      );
+      return () => subscription.remove();
+    },
+  };
+}

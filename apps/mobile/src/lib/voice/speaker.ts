@@ -1,0 +1,70 @@
+import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
+import silence from '../../../assets/silence.wav';
+import tick from '../../../assets/tick.wav';
+import { deviceClock } from '../device/clock';
+import { logFault } from '../device/faults';
+
+/** A synthesiser with no voice installed never says that it has finished. */
+const LONGEST_START_MS = 3000;
+const LONGEST_MS_PER_LETTER = 150;
+
+let tickPlayer: AudioPlayer | undefined;
+let duckingPlayer: Promise<AudioPlayer> | undefined;
+let voicesSpeaking = 0;
+
+async function createDuckingPlayer(): Promise<AudioPlayer> {
+  await setAudioModeAsync({ interruptionMode: 'duckOthers' });
+  const player = createAudioPlayer(silence);
+  player.loop = true;
+  return player;
+}
+
+/** Android's synthesiser asks for no audio focus, so a silent clip holds it while the app speaks. */
+function duckMusic(change: 1 | -1): void {
+  if (Platform.OS !== 'android') return;
+  voicesSpeaking += change;
+  (duckingPlayer ??= createDuckingPlayer())
+    .then((player) => (voicesSpeaking > 0 ? player.play() : player.pause()))
+    .catch(logFault);
+}
+
+/** Resolves when the speech has ended, been stopped or failed. */
+export function sayAloud(text: string, onStart: () => void): Promise<void> {
+  duckMusic(1);
+  return new Promise<void>((resolve, reject) => {
+    const cancel = deviceClock.after(
+      LONGEST_START_MS + text.length * LONGEST_MS_PER_LETTER,
+      resolve,
+    );
+    const finish = (): void => {
+      cancel();
+      resolve();
+    };
+    Speech.speak(text, {
+      language: 'en',
+      // With a session of its own, iOS ducks other audio and leaves the recogniser's session alone.
+      useApplicationAudioSession: false,
+      onStart,
+      onDone: finish,
+      onStopped: finish,
+      onError: reject,
+    });
+  })
+    .catch(logFault)
+    .finally(() => duckMusic(-1));
+}
+
+export function stopSpeaking(): void {
+  Speech.stop().catch(logFault);
+}
+
+export function soundTick(): void {
+  // By default iOS closes the audio session when a clip ends, and the recogniser with it.
+  const player = (tickPlayer ??= createAudioPlayer(tick, { keepAudioSessionActive: true }));
+  player
+    .seekTo(0)
+    .then(() => player.play())
+    .catch(logFault);
+}

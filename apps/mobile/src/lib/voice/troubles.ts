@@ -1,0 +1,20 @@
+import type { LostReason } from '@cube-timer/core/interfaces';
+
+const TROUBLES: Record<string, LostReason | null | undefined> = {
+  'no-speech': null,
+  'speech-timeout': null,
+  aborted: null,
+  'not-allowed': 'permission',
+  'service-not-allowed': 'permission',
+  'audio-capture': 'busy',
+  busy: 'busy',
+  interrupted: 'interrupted',
+  'language-not-supported': 'language',
+  network: 'network',
+};
+
+/** What an error code means, on phones and in browsers. Null is an ordinary end. */
+export function troubleOf(code: string): LostReason | null {
+  const trouble = TROUBLES[code];
+  return trouble === undefined ? 'failed' : trouble;
+}

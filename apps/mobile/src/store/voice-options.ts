@@ -1,0 +1,20 @@
+import { deviceValue } from './device-value';
+
+export interface VoiceOptions {
+  tick: boolean;
+  readResult: boolean;
+  hideTime: boolean;
+}
+
+const stored = deviceValue<VoiceOptions>('voice-options', {
+  tick: false,
+  readResult: false,
+  hideTime: false,
+});
+
+export const voiceOptions = stored.get;
+export const useVoiceOptions = stored.useValue;
+
+export function editVoiceOptions(fields: Partial<VoiceOptions>): Promise<void> {
+  return stored.set({ ...stored.get(), ...fields });
+}

@@ -1,0 +1,70 @@
+import type { TypedEmitter } from '../events';
+import type { HeardKeyword, KeywordEvents, WordReport } from '../interfaces';
+
+function sameKeyword(a: HeardKeyword | null, b: HeardKeyword | null): boolean {
+  return (
+    a?.word === b?.word &&
+    a?.atMs === b?.atMs &&
+    a?.source === b?.source &&
+    a?.confidence === b?.confidence &&
+    a?.settled === b?.settled
+  );
+}
+
+/** Turns each new reading of the open utterance into events for what has changed. */
+export class Announcer {
+  private reports = new Map<number, WordReport>();
+  /** The keyword that stands for each word, by the word's id. */
+  private standing = new Map<number, HeardKeyword>();
+  private lastKeywordId = 0;
+  private queue: (() => void)[] = [];
+
+  constructor(private readonly events: TypedEmitter<KeywordEvents>) {}
+
+  announce(reports: readonly WordReport[]): void {
+    const idle = this.queue.length === 0;
+    const current = new Set(reports.map(({ id }) => id));
+    for (const old of [...this.reports.values()]) {
+      if (!current.has(old.id)) this.compare({ ...old, refusal: 'rewritten', settled: true });
+    }
+    for (const report of reports) this.compare(report);
+    // A handler can stop or settle the listener, and what that announces must wait its turn.
+    if (!idle) return;
+    try {
+      for (const send of this.queue) send();
+    } finally {
+      this.queue = [];
+    }
+  }
+
+  private compare(report: WordReport): void {
+    const { id, heard, refusal, settled } = report;
+    const old = this.reports.get(id);
+    let standing = this.standing.get(id);
+
+    if (standing && (refusal !== null || heard?.word !== standing.word)) {
+      this.send('withdrawn', { id: standing.id });
+      this.standing.delete(id);
+      standing = undefined;
+    } else if (heard && refusal === 'low-score' && !old) {
+      this.send('keyword', { ...heard, id: ++this.lastKeywordId });
+    }
+    if (heard && refusal === null && !sameKeyword(standing ?? null, heard)) {
+      const keyword = { ...heard, id: standing?.id ?? ++this.lastKeywordId };
+      this.send(standing ? 'revised' : 'keyword', keyword);
+      this.standing.set(id, keyword);
+    }
+
+    const changed = old?.text !== report.text || old.refusal !== refusal;
+    if (changed || settled || !sameKeyword(old.heard, heard)) this.send('word', report);
+    this.reports.set(id, report);
+    if (settled) {
+      this.reports.delete(id);
+      this.standing.delete(id);
+    }
+  }
+
+  private send<E extends keyof KeywordEvents>(event: E, detail: KeywordEvents[E]): void {
+    this.queue.push(() => this.events.emit(event, detail));
+  }
+}

@@ -1,0 +1,160 @@
+import { TypedEmitter } from '../events';
+import type {
+  Clock,
+  Expecting,
+  KeywordEvents,
+  KeywordListener,
+  LevelReading,
+  LostReason,
+  Recogniser,
+} from '../interfaces';
+import { Announcer } from './announcer';
+import { findBursts } from './bursts';
+import { LevelHistory } from './levels';
+import { OwnSpeech } from './own-speech';
+import { RunKeeper } from './run-keeper';
+import { KeywordSpotter } from './spotter';
+import { plainWords, vocabularyFor, type AdoptedWords, type Vocabulary } from './vocabulary';
+import { USUAL_DELAY_MS, WordTimer } from './word-timer';
+
+export interface ListenerTuning {
+  /** This device's delay, as the keyword test measured it. */
+  delayMs?: number | null;
+  adopted?: AdoptedWords;
+}
+
+interface Hearing {
+  keeper: RunKeeper;
+  spotter: KeywordSpotter;
+  vocabulary: Vocabulary;
+  closeMeter(): void;
+}
+
+const RETIME_AFTER_MS = 350;
+const FORCE_FINAL_AFTER_MS = 500;
+const SETTLE_WITHIN_MS = 1500;
+const LEVEL_EVERY_MS = 80;
+const METER_FLOOR_DB = -60;
+const METER_RANGE_DB = 50;
+
+/** The listener of every platform: all that lies between a recogniser and a timed keyword. */
+export class SpeechListener extends TypedEmitter<KeywordEvents> implements KeywordListener {
+  expecting: Expecting = 'go';
+  private hearing: Hearing | null = null;
+  private lastWordId = 0;
+  private settling: (() => void)[] = [];
+  private cancelRetime = (): void => {};
+  private readonly announcer = new Announcer(this);
+  private readonly ownSpeech: OwnSpeech;
+
+  constructor(
+    private readonly recogniser: Recogniser,
+    private readonly clock: Clock,
+  ) {
+    super();
+    this.ownSpeech = new OwnSpeech(clock);
+  }
+
+  start(locale: string, { delayMs, adopted }: ListenerTuning = {}): void {
+    this.stop();
+    const { recogniser, clock, ownSpeech } = this;
+    const { traits } = recogniser;
+    const vocabulary = vocabularyFor(locale, adopted);
+    const levels = new LevelHistory(traits.meter);
+    const spotter = new KeywordSpotter({
+      clock,
+      traits,
+      vocabulary,
+      ownSpeech,
+      timer: new WordTimer(levels, delayMs ?? USUAL_DELAY_MS),
+      expecting: () => this.expecting,
+      newId: () => ++this.lastWordId,
+      report: (words) => {
+        this.announcer.announce(words);
+        if (words[0].settled) for (const finish of this.settling.splice(0)) finish();
+      },
+    });
+
+    let hasStarted = false;
+    let hasHeard = false;
+    const keeper = new RunKeeper(
+      recogniser,
+      clock,
+      { locale, hints: vocabulary.hints },
+      {
+        started: () => {
+          if (hasStarted) return;
+          hasStarted = true;
+          this.emit('listening', undefined);
+        },
+        heard: (transcription, forced) => {
+          hasHeard = true;
+          this.cancelRetime();
+          this.cancelRetime = clock.after(RETIME_AFTER_MS, () => spotter.retime());
+          spotter.hear(transcription, forced);
+        },
+        runEnded: (trouble) => {
+          spotter.endRun();
+          if (!traits.meterCanStarve || hasHeard) return;
+          if (trouble === 'busy' || findBursts(levels).length > 0) hearing.closeMeter();
+        },
+        lost: (reason) => this.lose(reason),
+        isOwnInterruption: () => ownSpeech.isRecent(),
+      },
+    );
+    const closeMeter = recogniser.openMeter(this.meterInto(levels));
+    const hearing = { keeper, spotter, vocabulary, closeMeter };
+    this.hearing = hearing;
+    keeper.begin();
+  }
+
+  stop(): void {
+    const { hearing } = this;
+    if (!hearing) return;
+    this.hearing = null;
+    this.cancelRetime();
+    hearing.keeper.stop();
+    hearing.closeMeter();
+    hearing.spotter.endRun();
+  }
+
+  settle(): Promise<void> {
+    const { hearing, clock } = this;
+    if (!hearing?.spotter.isOpen) return Promise.resolve();
+    return new Promise((resolve) => {
+      const waits = [
+        clock.after(FORCE_FINAL_AFTER_MS, () => hearing.keeper.forceFinal()),
+        clock.after(SETTLE_WITHIN_MS, () => hearing.keeper.abandon()),
+      ];
+      this.settling.push(() => {
+        for (const cancel of waits) cancel();
+        resolve();
+      });
+    });
+  }
+
+  /** Call as the app starts to say `text`, and call the result when it has finished. */
+  ignoreOwnSpeech(text: string): () => void {
+    const keywords = this.hearing?.vocabulary.keywords;
+    return this.ownSpeech.begin(plainWords(text).some((word) => keywords?.has(word)));
+  }
+
+  private lose(reason: LostReason): void {
+    this.stop();
+    this.emit('lost', { reason });
+  }
+
+  private meterInto(levels: LevelHistory): (reading: LevelReading) => void {
+    let shownMs = -Infinity;
+    let loudestDb = -Infinity;
+    return (reading) => {
+      const nowMs = this.clock.monotonicMs();
+      levels.add(reading, nowMs);
+      loudestDb = Math.max(loudestDb, reading.db);
+      if (nowMs - shownMs < LEVEL_EVERY_MS) return;
+      this.emit('level', Math.min(1, Math.max(0, (loudestDb - METER_FLOOR_DB) / METER_RANGE_DB)));
+      shownMs = nowMs;
+      loudestDb = -Infinity;
+    };
+  }
+}

@@ -1,0 +1,66 @@
+import LANGUAGES from '../content/voice/languages.json';
+import type { Keyword } from '../interfaces';
+
+interface Language {
+  locales: Record<string, string>;
+  words: Record<Keyword, string>;
+  heardAs: Record<Keyword, string[]>;
+  /** What people say just before a "go" that they mean. */
+  leadIns: string[];
+}
+
+/** Words that a user has told the app to take as keywords, by their plain spelling. */
+export type AdoptedWords = Record<string, Keyword>;
+
+export interface Vocabulary {
+  keywords: Map<string, Keyword>;
+  leadIns: Set<string>;
+  hints: string[];
+}
+
+export const KEYWORDS: readonly Keyword[] = ['go', 'check', 'stop', 'done', 'cancel'];
+
+const ALL_LANGUAGES: Record<string, Language> = LANGUAGES;
+const ENGLISH: Language = LANGUAGES.en;
+
+export const VOICE_LOCALES: readonly { locale: string; name: string }[] = Object.values(
+  ALL_LANGUAGES,
+).flatMap(({ locales }) => Object.entries(locales).map(([locale, name]) => ({ locale, name })));
+
+function languageOf(locale: string): Language {
+  const [, language = ENGLISH] =
+    Object.entries(ALL_LANGUAGES).find(([code]) => locale.split('-')[0] === code) ?? [];
+  return language;
+}
+
+export function voiceLocaleName(locale: string): string {
+  return VOICE_LOCALES.find((known) => known.locale === locale)?.name ?? locale;
+}
+
+/** The five words as they are shown. The English ones work in every language. */
+export function keywordNames(locale = 'en'): Record<Keyword, string> {
+  return languageOf(locale).words;
+}
+
+/** Whole words, in lower case and without accents or punctuation. */
+export function plainWords(text: string): string[] {
+  const unaccented = text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
+  return unaccented.toLowerCase().match(/[a-z0-9ßœ]+/g) ?? [];
+}
+
+export function vocabularyFor(locale: string, adopted: AdoptedWords = {}): Vocabulary {
+  const languages = [ENGLISH, languageOf(locale)];
+  const keywords = new Map(Object.entries(adopted));
+  for (const { words, heardAs } of languages) {
+    for (const keyword of KEYWORDS) {
+      for (const spelling of [words[keyword], ...heardAs[keyword]].flatMap(plainWords)) {
+        keywords.set(spelling, keyword);
+      }
+    }
+  }
+  return {
+    keywords,
+    leadIns: new Set(languages.flatMap(({ leadIns }) => leadIns.flatMap(plainWords))),
+    hints: [...new Set(languages.flatMap(({ words }) => Object.values(words)))],
+  };
+}
