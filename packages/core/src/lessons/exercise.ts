@@ -1,5 +1,5 @@
-import { applyMoves, formatMoves, parseMoves } from '../cube';
-import { startingStickers, type TryPage } from './lesson';
+import { COLOUR_NAMES, applyMoves, formatMoves, parseMoves, type Colour } from '../cube';
+import { PIECE_KINDS, PIECE_SLOTS, startingStickers, type TryPage } from './lesson';
 
 export type Attempt =
   | { status: 'done' }
@@ -23,4 +23,15 @@ export function judgeAttempt(page: TryPage, pressed: readonly string[]): Attempt
     return { status: 'going', next: next?.move };
   }
   return { status: 'astray' };
+}
+
+/** The facelets of the piece that carries this one. */
+export function pieceAt(facelet: number): readonly number[] {
+  return PIECE_SLOTS.find((slot) => slot.includes(facelet)) ?? [];
+}
+
+/** "white, green and red corner" */
+export function namePiece(stickers: string, slot: readonly number[]): string {
+  const colours = slot.map((index) => COLOUR_NAMES[stickers[index].toUpperCase() as Colour]);
+  return `${colours.join(', ').replace(/, (\w+)$/, ' and $1')} ${PIECE_KINDS[slot.length - 1]}`;
 }

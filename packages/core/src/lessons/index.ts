@@ -1,3 +1,4 @@
+export * from './basics';
 export * from './exercise';
 export * from './lesson';
 export * from './plain-words';

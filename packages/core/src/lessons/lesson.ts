@@ -75,6 +75,14 @@ export interface TryPage extends PageBase {
   praise: string;
 }
 
+/** The learner taps a piece on the cube. */
+export interface FindPage extends PageBase {
+  kind: 'find';
+  /** Written like an entry of `focus`. */
+  target: string;
+  praise: string;
+}
+
 /** A question. Its `moves` are played without their notation, for "which move was that?". */
 export interface CheckPage extends PageBase {
   kind: 'check';
@@ -85,7 +93,7 @@ export interface CheckPage extends PageBase {
   answer: string;
 }
 
-export type LessonPage = LookPage | WatchPage | TryPage | CheckPage;
+export type LessonPage = LookPage | WatchPage | TryPage | FindPage | CheckPage;
 
 export interface Lesson {
   id: string;
@@ -109,7 +117,8 @@ export const PIECE_SLOTS: readonly (readonly number[])[] = [
   ...CORNER_SLOTS,
 ];
 
-const KINDS = ['centres', 'edges', 'corners'];
+export const PIECE_KINDS = ['centre', 'edge', 'corner'] as const;
+
 const sorted = (letters: string): string => Array.from(letters).sort().join('');
 
 /** The facelets that one entry of a `focus` picks out. */
@@ -120,7 +129,8 @@ export function focusedFacelets(stickers: string, focus: string): number[] {
   return PIECE_SLOTS.filter((slot) =>
     word === 'layer'
       ? slot.some(isOnFace)
-      : KINDS[slot.length - 1] === focus || sorted(stickersAt(stickers, slot)) === sorted(focus),
+      : `${PIECE_KINDS[slot.length - 1]}s` === focus ||
+        sorted(stickersAt(stickers, slot)) === sorted(focus),
   ).flat();
 }
 

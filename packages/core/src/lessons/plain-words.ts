@@ -5,8 +5,8 @@ type Wording = readonly [part: string, plain: string, prime: string];
 
 const UP = 'up, away from you';
 const DOWN = 'down, towards you';
-const LEFT = 'to the left';
-const RIGHT = 'to the right';
+const LEFT = 'so its front goes left';
+const RIGHT = 'so its front goes right';
 const TOP_LEFT = 'so its top goes left';
 const TOP_RIGHT = 'so its top goes right';
 
@@ -21,8 +21,8 @@ const WORDINGS: Record<Layer, Wording> = {
   B: ['back layer', TOP_LEFT, TOP_RIGHT],
   r: ['right two layers', UP, DOWN],
   l: ['left two layers', DOWN, UP],
-  u: ['top two layers', LEFT, RIGHT],
-  d: ['bottom two layers', RIGHT, LEFT],
+  u: ['top two layers', 'so their front goes left', 'so their front goes right'],
+  d: ['bottom two layers', 'so their front goes right', 'so their front goes left'],
   f: ['front two layers', 'so their top goes right', 'so their top goes left'],
   b: ['back two layers', 'so their top goes left', 'so their top goes right'],
   M: ['layer between left and right', DOWN, UP],

@@ -54,13 +54,13 @@ function hintsFinish(page: TryPage, pressed: readonly string[] = []): boolean {
 
 function pageFaults(page: LessonPage): string[] {
   const start = startingStickers(page.cube);
-  const faults = (page.cube.focus ?? [])
+  const faults = [...(page.cube.focus ?? []), ...(page.kind === 'find' ? [page.target] : [])]
     .filter((entry) => focusedFacelets(start.toUpperCase(), entry).length === 0)
     .map((entry) => `no piece is “${entry}”`);
   const check = (when: string, stickers: string, claim: Claim = {}): void => {
     faults.push(...claimFaults(stickers, claim).map((fault) => `at the ${when}, ${fault}`));
   };
-  if (page.kind !== 'look' && page.moves) {
+  if ('moves' in page && page.moves) {
     check('start', start, page.cube.starts);
     check('end', applyMoves(start, movesOf(page.moves)), page.ends);
   } else if (page.cube.starts) {

@@ -5,7 +5,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Suspense, lazy, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View, useWindowDimensions } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { logFault } from '../../lib/device/faults';
 import { AppText } from '../AppText';
 import { IconButton } from '../Button';
@@ -17,7 +17,7 @@ import { FaceLabels } from './FaceLabels';
 import type { CubeSceneProps } from './scene/CubeScene';
 import { FACE_NAMES, describeStickers } from './sticker-look';
 import { useOrbit } from './use-orbit';
-import { VIEWPOINTS } from './viewpoints';
+import { VIEWPOINTS, stickerUnder } from './viewpoints';
 
 const CubeScene = lazy(async () => ({ default: (await import('./scene/CubeScene')).CubeScene }));
 
@@ -48,6 +48,7 @@ export interface Cube3DProps extends Pick<CubeSceneProps, 'stickers' | 'arrow' |
   labels?: LessonCube['labels'];
   /** When this changes, a cube that has been dragged round goes back to `view`. */
   subject?: string;
+  onStickerPress?: (facelet: number) => void;
 }
 
 /** The cube in 3D. A drag on it turns it, and a drag beside it scrolls the page. */
@@ -57,6 +58,7 @@ export function Cube3D({
   caption,
   labels,
   subject,
+  onStickerPress,
   ...scene
 }: Cube3DProps): ReactElement {
   const styles = useStyles();
@@ -65,6 +67,14 @@ export function Cube3D({
   const height = fixedHeight ?? fittingHeight;
   const cubeSize = height * CUBE_SHARE;
   const { orbit, gesture, isHome, reset, showOtherSide } = useOrbit(VIEWPOINTS[view], subject);
+  const tap = Gesture.Tap()
+    .withTestId('cube-tap')
+    .runOnJS(true)
+    .enabled(onStickerPress !== undefined)
+    .onEnd(({ x, y }, completed) => {
+      const facelet = stickerUnder(orbit.getState(), (x - cubeSize / 2) / height, y / height - 0.5);
+      if (completed && facelet !== undefined) onStickerPress?.(facelet);
+    });
   const [hasGl, setHasGl] = useState(true);
   // A covered screen stays mounted, and would otherwise keep one of the few GL contexts.
   const focused = useIsFocused();
@@ -96,7 +106,7 @@ export function Cube3D({
             )}
           </Suspense>
           {shownLabels && <FaceLabels orbit={orbit} labels={LABELS[shownLabels]} height={height} />}
-          <GestureDetector gesture={gesture}>
+          <GestureDetector gesture={Gesture.Race(gesture, tap)}>
             <View collapsable={false} style={[styles.grip, { width: cubeSize }]} />
           </GestureDetector>
         </ErrorBoundary>

@@ -1,13 +1,12 @@
-import { FACE_NORMALS, type Face } from '@cube-timer/core/cube';
+import { FACE_NORMALS, centreIndex, type Face } from '@cube-timer/core/cube';
 import { CUBE_BODY_FILL, RADII, SPACE, STICKER_FILLS } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { AppText } from '../AppText';
-import { EYE_DISTANCE, HALF_FIELD, seenFrom, type Orbit } from './viewpoints';
+import { facing, projected, stickerPoint, type Orbit } from './viewpoints';
 
 const LEAST_FACING = 0.25;
-const HALF_EDGE = 1.5;
 
 /** Words that ride on the middle of each face that shows. */
 export function FaceLabels({
@@ -23,11 +22,9 @@ export function FaceLabels({
   return (
     <View aria-hidden style={styles.layer}>
       {labels.map(([face, label]) => {
-        const [x, y, z] = seenFrom(from, FACE_NORMALS[face]);
-        if (z < LEAST_FACING) return null;
-        const nearness = EYE_DISTANCE / (EYE_DISTANCE - z * HALF_EDGE);
-        const reach = (nearness * HALF_EDGE * height) / (2 * HALF_FIELD);
-        const transform = [{ translateX: x * reach }, { translateY: -y * reach }];
+        if (facing(from, FACE_NORMALS[face]) < LEAST_FACING) return null;
+        const { x, y } = projected(from, stickerPoint(centreIndex(face)));
+        const transform = [{ translateX: x * height }, { translateY: y * height }];
         return (
           <View key={face} style={[styles.pill, { transform }]}>
             <AppText variant="caption" bold maxFontSizeMultiplier={1.4} style={styles.words}>

@@ -8,7 +8,7 @@ const RAD_PER_POINT = 0.012;
 const PITCH_LIMIT_RAD = 1.4;
 const GLIDE_MS = 450;
 // Less than a scroll view's own threshold, so that a drag that starts on the cube turns the cube.
-const DRAG_FROM_POINTS = 2;
+const DRAG_FROM_POINTS = 5;
 
 export function eased(share: number): number {
   return (1 - Math.cos(Math.PI * Math.min(1, share))) / 2;

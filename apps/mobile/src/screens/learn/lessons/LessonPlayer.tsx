@@ -11,6 +11,7 @@ import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { CheckQuestion } from './CheckQuestion';
 import type { Verdict } from './exercise-props';
+import { FindExercise } from './FindExercise';
 import { TryExercise } from './TryExercise';
 
 interface LessonPlayerProps {
@@ -51,7 +52,7 @@ export function LessonPlayer({ lesson, onDone }: LessonPlayerProps): ReactElemen
       <AppText>{page.text}</AppText>
     </Column>
   );
-  const unanswered = (page.kind === 'try' || page.kind === 'check') && !verdict?.right;
+  const unanswered = page.kind !== 'look' && page.kind !== 'watch' && !verdict?.right;
   return (
     <Page
       title={title}
@@ -78,6 +79,8 @@ export function LessonPlayer({ lesson, onDone }: LessonPlayerProps): ReactElemen
       <ProgressBar label="Lesson" done={index + 1} total={pages.length} />
       {page.kind === 'try' ? (
         <TryExercise key={index} page={page} intro={intro} onVerdict={setVerdict} />
+      ) : page.kind === 'find' ? (
+        <FindExercise key={index} page={page} intro={intro} onVerdict={setVerdict} />
       ) : page.kind === 'check' ? (
         <CheckQuestion key={index} page={page} intro={intro} onVerdict={setVerdict} />
       ) : (

@@ -1,0 +1,45 @@
+import { dimStickers } from '@cube-timer/core/cube';
+import {
+  focusedFacelets,
+  namePiece,
+  pieceAt,
+  startingStickers,
+  type FindPage,
+} from '@cube-timer/core/lessons';
+import { useState, type ReactElement } from 'react';
+import { ViewerPanes } from '../../../flows/viewer/ViewerPanes';
+import { Button } from '../../../ui/Button';
+import { Cube3D } from '../../../ui/cube/Cube3D';
+import type { ExerciseProps } from './exercise-props';
+
+export function FindExercise({ page, intro, onVerdict }: ExerciseProps<FindPage>): ReactElement {
+  const stickers = startingStickers(page.cube);
+  const targets = focusedFacelets(stickers.toUpperCase(), page.target);
+  const [found, setFound] = useState<readonly number[]>();
+  const choose = (facelet: number): void => {
+    const piece = pieceAt(facelet);
+    const right = targets.includes(facelet);
+    setFound(right ? piece : undefined);
+    const text = right ? page.praise : `That is the ${namePiece(stickers, piece)}. Try another.`;
+    onVerdict({ right, text });
+  };
+  const reveal = (): void => {
+    setFound(pieceAt(targets[0]));
+    const name = namePiece(stickers, pieceAt(targets[0]));
+    onVerdict({ right: true, text: `The bright piece is the ${name}. Drag to see all of it.` });
+  };
+  return (
+    <ViewerPanes
+      intro={intro}
+      stage={
+        <Cube3D
+          stickers={found ? dimStickers(stickers, (index) => found.includes(index)) : stickers}
+          view={page.cube.view}
+          onStickerPress={choose}
+        />
+      }
+    >
+      <Button label="Show me" icon="bulb-outline" kind="quiet" onPress={reveal} />
+    </ViewerPanes>
+  );
+}
