@@ -19,6 +19,8 @@ interface MoveViewerProps extends Pick<
   intro?: ReactNode;
   /** Read aloud before the first move. */
   narration?: string;
+  /** The position to open at. */
+  startAt?: number;
   onFinished?: () => void;
   /** Told how many moves have been made. */
   onPosition?: (position: number) => void;
@@ -35,6 +37,7 @@ export function MoveViewer({
   moves: sequence,
   intro,
   narration,
+  startAt,
   onFinished,
   onPosition,
   onPastEnd,
@@ -43,7 +46,7 @@ export function MoveViewer({
   ...look
 }: MoveViewerProps): ReactElement {
   const speed = viewerSpeed.useValue();
-  const playback = usePlayback(stickers, sequence, { speed });
+  const playback = usePlayback(stickers, sequence, { speed, startAt });
   const { moves, position, turning, playing, send, cube } = playback;
   const current = turning === -1 ? position - 1 : position;
 
@@ -59,7 +62,7 @@ export function MoveViewer({
       intro={intro}
       stage={
         <>
-          <Cube3D {...cube} {...look} />
+          <Cube3D large={!hasMoves} {...cube} {...look} />
           {hasMoves && <CurrentMove moves={moves} current={current} announce={!playing} />}
           {hasMoves && <Transport playback={playback} />}
         </>
@@ -67,11 +70,13 @@ export function MoveViewer({
     >
       {hasMoves && (
         <>
-          <MoveList
-            sequence={sequence}
-            current={current}
-            onJump={(to) => send({ type: 'jump', position: to })}
-          />
+          {(moves.length > 1 || typeof sequence !== 'string') && (
+            <MoveList
+              sequence={sequence}
+              current={current}
+              onJump={(to) => send({ type: 'jump', position: to })}
+            />
+          )}
           <SpeedSlider
             speed={speed}
             onChange={(chosen) => void reportingFailure(viewerSpeed.set(chosen))}

@@ -1,6 +1,6 @@
 import { FACES, type Face } from '@cube-timer/core/cube';
 import type { LessonCube, Viewpoint } from '@cube-timer/core/lessons';
-import { RADII, SPACE } from '@cube-timer/shared/tokens';
+import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { Suspense, lazy, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -8,9 +8,10 @@ import { View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { logFault } from '../../lib/device/faults';
 import { AppText } from '../AppText';
-import { IconButton } from '../Button';
+import { Icon } from '../Icon';
 import { useIsTablet } from '../layout';
 import { themedStyles, usePalette } from '../palette';
+import { Touchable } from '../Touchable';
 import { CubeNet } from './CubeNet';
 import { CubePicture } from './CubePicture';
 import { FaceLabels } from './FaceLabels';
@@ -27,15 +28,15 @@ const LABELS = {
   frontOnly: [['F', FACE_NAMES.F]] as [Face, string][],
 };
 
-const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, tabletShare: 0.5 };
+const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, largeShare: 0.4, tabletShare: 0.5 };
 /** How much of the stage's height the cube spans. */
 const CUBE_SHARE = 0.86;
 
-function useFittingHeight(): number {
+function useFittingHeight(large: boolean): number {
   const { width, height } = useWindowDimensions();
   const fitting = useIsTablet()
     ? Math.min(height, width * 0.9) * HEIGHT.tabletShare
-    : height * HEIGHT.phoneShare;
+    : height * (large ? HEIGHT.largeShare : HEIGHT.phoneShare);
   return Math.round(Math.max(HEIGHT.least, Math.min(HEIGHT.most, fitting)));
 }
 
@@ -43,6 +44,8 @@ export interface Cube3DProps extends Pick<CubeSceneProps, 'stickers' | 'arrow' |
   view?: Viewpoint;
   /** By default it suits the window. */
   height?: number;
+  /** For a page with no playback controls to leave room for. */
+  large?: boolean;
   /** A line under the cube, such as how to hold it. */
   caption?: string;
   labels?: LessonCube['labels'];
@@ -55,6 +58,7 @@ export interface Cube3DProps extends Pick<CubeSceneProps, 'stickers' | 'arrow' |
 export function Cube3D({
   view = 'top',
   height: fixedHeight,
+  large = false,
   caption,
   labels,
   subject,
@@ -63,7 +67,7 @@ export function Cube3D({
 }: Cube3DProps): ReactElement {
   const styles = useStyles();
   const { surface } = usePalette();
-  const fittingHeight = useFittingHeight();
+  const fittingHeight = useFittingHeight(large);
   const height = fixedHeight ?? fittingHeight;
   const cubeSize = height * CUBE_SHARE;
   const { orbit, gesture, isHome, reset, showOtherSide } = useOrbit(VIEWPOINTS[view], subject);
@@ -112,13 +116,12 @@ export function Cube3D({
         </ErrorBoundary>
       </View>
       {hasGl && (
-        <IconButton
-          label={isHome ? 'See the other side' : 'Reset view'}
-          icon={isHome ? 'sync-outline' : 'locate-outline'}
-          kind={isHome ? 'quiet' : 'primary'}
-          onPress={isHome ? showOtherSide : reset}
-          style={styles.corner}
-        />
+        <Touchable onPress={isHome ? showOtherSide : reset} style={styles.corner}>
+          <Icon name={isHome ? 'eye-outline' : 'refresh'} />
+          <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+            {isHome ? 'Other side' : 'Reset'}
+          </AppText>
+        </Touchable>
       )}
       {caption !== undefined && (
         <AppText variant="caption" centred style={styles.caption}>
@@ -135,6 +138,14 @@ const useStyles = themedStyles((palette) => ({
   // fiber's native Canvas claims every touch that reaches it, which would stop the page scrolling.
   canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   grip: { position: 'absolute', top: 0, bottom: 0, cursor: 'pointer' },
-  corner: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+  corner: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    padding: SPACE.sm,
+  },
   caption: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 }));

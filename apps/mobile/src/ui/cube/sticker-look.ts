@@ -10,8 +10,8 @@ export const FACE_NAMES: Record<Face, string> = {
   B: 'Back',
 };
 
-const DIMMED_GREY = 0x3a;
-const DIMMED_COLOUR_SHARE = 0.2;
+const DIMMED_GREY = 0x42;
+const DIMMED_COLOUR_SHARE = 0.17;
 
 function dimmed(fill: string): string {
   const channels = [1, 3, 5].map((at) => parseInt(fill.slice(at, at + 2), 16));

@@ -35,6 +35,8 @@ interface PlaybackOptions {
   speed?: number;
   /** Holds the next move back, as while the last is still being read aloud. */
   waiting?: boolean;
+  /** The position to open at. */
+  startAt?: number;
 }
 
 /**
@@ -44,15 +46,16 @@ interface PlaybackOptions {
 export function usePlayback(
   stickers: string,
   sequence: Sequence,
-  { speed = 1, waiting = false }: PlaybackOptions = {},
+  { speed = 1, waiting = false, startAt = 0 }: PlaybackOptions = {},
 ): PlaybackControls {
   const notation = formatMoves(movesOf(sequence));
   const subject = `${stickers} ${notation}`;
   const moves = useMemo(() => parseMoves(notation), [notation]);
   const states = useMemo(() => stickersAlong(stickers, moves), [stickers, moves]);
-  const [kept, keep] = useState({ subject, state: PLAYBACK_START });
-  if (kept.subject !== subject) keep({ subject, state: PLAYBACK_START });
-  const state = kept.subject === subject ? kept.state : PLAYBACK_START;
+  const opening = stepPlayback(PLAYBACK_START, { type: 'jump', position: startAt }, moves.length);
+  const [kept, keep] = useState({ subject, state: opening });
+  if (kept.subject !== subject) keep({ subject, state: opening });
+  const state = kept.subject === subject ? kept.state : opening;
   const { position, turning, playing } = state;
   const send = useCallback(
     (action: PlaybackAction) =>

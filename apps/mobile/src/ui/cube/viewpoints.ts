@@ -14,10 +14,10 @@ const orbit = (yawDeg: number, pitchDeg: number): Orbit => ({
 
 // Short of a true corner view, so that the front is plainly the widest face.
 export const VIEWPOINTS: Record<Viewpoint, Orbit> = {
-  top: orbit(-32, 27),
-  left: orbit(32, 27),
-  bottom: orbit(-32, -27),
-  back: orbit(148, 27),
+  top: orbit(-33, 30),
+  left: orbit(33, 30),
+  bottom: orbit(-33, -30),
+  back: orbit(147, 30),
   above: orbit(-24, 52),
   front: orbit(-19, 18),
 };

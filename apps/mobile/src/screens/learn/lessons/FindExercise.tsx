@@ -33,6 +33,7 @@ export function FindExercise({ page, intro, onVerdict }: ExerciseProps<FindPage>
       intro={intro}
       stage={
         <Cube3D
+          large
           stickers={found ? dimStickers(stickers, (index) => found.includes(index)) : stickers}
           view={page.cube.view}
           onStickerPress={choose}

@@ -18,6 +18,12 @@ const OUTLINE_DROP = 0.01;
 const FACE_SHOWS_FROM = 0.2;
 const CENTRE_CORNER_RADIUS = 0.26;
 const CORNER_RADIUS = 0.12;
+/** By axis, the way that a curved arrow arches: over the part of its face that is nearest. */
+const ARC_BULGES: readonly Vector[] = [
+  [0, 1, 1],
+  [1, 0, 1],
+  [0, 1, 0],
+];
 
 const vector = (from: Vector): Vector3 => new Vector3(...from);
 
@@ -77,8 +83,8 @@ export class CubeModel {
   }
 
   /**
-   * A curved arrow lies on the turning face when that shows. Otherwise, as for the back and the
-   * bottom, straight arrows run along the layer's sides, the way that the fingers push it.
+   * A curved arrow lies on the turning face when that shows. Straight ones run along the layer's
+   * sides, the way that the fingers push it, so a hidden back or bottom can be followed too.
    */
   point(move: Move | undefined, from: Orbit): void {
     this.arrows.clear();
@@ -89,16 +95,23 @@ export class CubeModel {
     const shown = FACES.map((face) => FACE_NORMALS[face])
       .filter((normal) => facing(from, normal) > FACE_SHOWS_FROM)
       .sort((a, b) => facing(from, b) - facing(from, a));
-    const turningFace = shown.find((normal) => slices[0] !== 0 && normal[axis] === slices[0]);
-    if (turningFace && slices.length === 1) {
-      const out = vector(turningFace);
-      // The arc bulges towards the top of a side face, and towards the front of the top one.
-      const bulge = axis === 1 ? new Vector3(0, 0, 1) : new Vector3(0, 1, 0);
-      this.addArrow(true, heads, out, spin.clone().cross(bulge), bulge, new Vector3());
-      return;
+    const turningFace = shown.find(
+      (normal) => slices.length === 1 && slices[0] !== 0 && normal[axis] === slices[0],
+    );
+    if (turningFace) {
+      const bulge = vector(ARC_BULGES[axis]).normalize();
+      this.addArrow(
+        true,
+        heads,
+        vector(turningFace),
+        spin.clone().cross(bulge),
+        bulge,
+        new Vector3(),
+      );
+      if (turningFace === shown[0]) return;
     }
     const sides = shown.filter((normal) => normal[axis] === 0).map(vector);
-    for (const out of slices.length === 1 ? sides : sides.slice(0, 1)) {
+    for (const out of turningFace || slices.length > 1 ? sides.slice(0, 1) : sides) {
       const along = spin.clone().cross(out);
       for (const slice of slices) {
         const offset = new Vector3().setComponent(axis, slice);

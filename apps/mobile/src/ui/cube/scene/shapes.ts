@@ -3,10 +3,10 @@ import { RoundedBoxGeometry } from 'three/examples/jsm/geometries/RoundedBoxGeom
 
 // Lengths are in pieces' widths.
 const STICKER_HALF = 0.425;
-const SHAFT_HALF = 0.075;
-const HEAD_HALF = 0.25;
+const SHAFT_HALF = 0.085;
+const HEAD_HALF = 0.28;
 const HEAD_LENGTH = 0.42;
-const OUTLINE = 0.05;
+const OUTLINE = 0.06;
 const ARC_RADIUS = 0.98;
 const SHAFT_STEPS = 24;
 
@@ -47,7 +47,7 @@ export interface ArrowStyle {
 
 export function arrowShape({ curved, heads, outline }: ArrowStyle): ShapeGeometry {
   const grow = outline ? OUTLINE : 0;
-  const length = curved ? ARC_RADIUS * Math.PI * (0.5 + 0.4 * heads) : 2.4;
+  const length = curved ? ARC_RADIUS * Math.PI * (0.45 + 0.35 * heads) : 2.4;
   const neck = length / 2 - heads * HEAD_LENGTH - grow;
   const tail = -length / 2 - grow;
   const side = Array.from({ length: SHAFT_STEPS + 1 }, (_, step) => [
