@@ -33,7 +33,7 @@ for (const event of ['changed', 'loaded', 'erased'] as const) {
 }
 
 /** Reads from the records, and renders again when the answer changes. It must be stable until then. */
-export function useFromRecords<T>(read: () => T): T {
+export function useFromRecords<T>(read: (revision: number) => T): T {
   return useRevision(read);
 }
 

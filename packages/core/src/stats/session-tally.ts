@@ -5,7 +5,7 @@ import { AVERAGE_SIZES, roundedMean, type AverageSize } from './averages';
 import { rollingAverages } from './rolling-averages';
 import { RunningBest } from './running-best';
 
-const AVERAGES_A_SLICE = 10_000;
+export const AVERAGES_A_SLICE = 20_000;
 
 interface AverageSeries {
   size: AverageSize;
@@ -51,10 +51,9 @@ export class SessionTally {
     return this.series.every((series) => !this.isBehind(series));
   }
 
-  /** Works out some more averages. A screen calls it between frames until `isComplete`. */
-  advance(): void {
-    let room = AVERAGES_A_SLICE;
-    for (const series of this.series) room -= this.extend(series, room);
+  /** Works out at most so many more averages, and returns how many it did. */
+  advance(most = AVERAGES_A_SLICE): number {
+    return this.series.reduce((done, series) => done + this.extend(series, most - done), 0);
   }
 
   /** Every average of this size, oldest first. */

@@ -1,6 +1,7 @@
 import type { Solve } from '@cube-timer/shared/records';
 import { compareSolves, placeOfSolve, type SessionSolves, type SolveSplice } from '../storage';
-import { SessionTally } from './session-tally';
+import type { AverageSize } from './averages';
+import { AVERAGES_A_SLICE, SessionTally } from './session-tally';
 import { STAGE_SAMPLE_SOLVES, countsForStages, type SplitSolve } from './weakest-stage';
 
 /** Figures that follow the solves. Each is built when first asked for, then kept up edit by edit. */
@@ -23,12 +24,27 @@ export class SolveStats {
     return tally;
   }
 
+  /** Whether every session's averages have been worked out. */
+  get isComplete(): boolean {
+    return this.sessions.sessionIds().every((id) => this.tallies.get(id)?.isComplete);
+  }
+
+  /** Works out some more averages. A screen calls it between frames until `isComplete`. */
+  advance(): void {
+    let room = AVERAGES_A_SLICE;
+    for (const id of this.sessions.sessionIds()) {
+      if (room > 0) room -= this.tally(id).advance(room);
+    }
+  }
+
   /** The best single of any session, or null with none. */
   bestSingleMs(): number | null {
-    const best = Math.min(
-      ...this.sessions.sessionIds().map((id) => this.tally(id).bestSingleMs ?? Infinity),
-    );
-    return best === Infinity ? null : best;
+    return this.bestOf((tally) => tally.bestSingleMs);
+  }
+
+  /** The best average of any session, or null with none that isn't a DNF. */
+  bestAverageMs(size: AverageSize): number | null {
+    return this.bestOf((tally) => tally.bestAverageMs(size));
   }
 
   /** The latest voice solves that have splits and aren't DNF, oldest first, from any session unless named. */
@@ -40,6 +56,13 @@ export class SolveStats {
       .flatMap((id) => this.splitSolvesOf(id).slice(-count))
       .sort(compareSolves)
       .slice(-count);
+  }
+
+  private bestOf(read: (tally: SessionTally) => number | null): number | null {
+    const best = Math.min(
+      ...this.sessions.sessionIds().map((id) => read(this.tally(id)) ?? Infinity),
+    );
+    return best === Infinity ? null : best;
   }
 
   private splitSolvesOf(sessionId: string): SplitSolve[] {

@@ -115,7 +115,7 @@ describe('a session’s figures', () => {
   it('stay right when a solve is edited while the averages are only partly worked out', async () => {
     const history = sampleHistory(10_500);
     const { records, listed, tally } = await statsOf(history);
-    tally().advance();
+    tally().advance(10_000);
     for (const index of [10_002, 9998, 3, 10_400])
       await records.edit('solve', history[index].id, { deleted: true });
     expect(tally().isComplete).toBe(false);

@@ -3,6 +3,7 @@ import { lazyScreen, type RouteTable } from '../lazy-screen';
 declare global {
   interface StackRoutes {
     Sessions: undefined;
+    SolveList: { sessionId: string };
   }
 }
 
@@ -11,6 +12,12 @@ export const HISTORY_ROUTES: RouteTable = {
     path: 'sessions',
     component: lazyScreen(
       async () => (await import('../../screens/sessions/SessionsScreen')).SessionsScreen,
+    ),
+  },
+  SolveList: {
+    path: 'sessions/:sessionId',
+    component: lazyScreen(
+      async () => (await import('../../screens/stats/SolveListScreen')).SolveListScreen,
     ),
   },
 };

@@ -1,0 +1,15 @@
+import { deleteSessionRecords } from '@cube-timer/core/sessions';
+import { deviceClock, yieldToScreen } from '../lib/device/clock';
+import { records, sessionSolves } from '../store/records';
+import { sessionIdForNewSolve } from './active-session';
+
+export async function deleteSessionWithSolves(id: string): Promise<void> {
+  await deleteSessionRecords(records, sessionSolves, id, yieldToScreen);
+  await sessionIdForNewSolve();
+}
+
+/** Also gives recovered solves a session again. */
+export function nameSession(id: string, name: string): Promise<void> {
+  const createdAt = records.find('session', id)?.createdAt ?? deviceClock.wallMs();
+  return records.save('session', { id, name, createdAt });
+}

@@ -1,0 +1,91 @@
+import { formatTime } from '@cube-timer/core/times';
+import { RADII, SPACE } from '@cube-timer/shared/tokens';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../AppText';
+import { Column, Inline } from '../layout';
+import { lazyDrawing } from '../lazy-drawing';
+import { usePalette } from '../palette';
+import type { Axis } from './axis';
+import type { ChartShape } from './chart-shapes';
+
+const PLOT_HEIGHT = 160;
+const LABEL_MAX_SCALE = 1.4;
+
+const Drawing = lazyDrawing(async () => (await import('./ChartDrawing')).ChartDrawing);
+
+interface ChartProps {
+  /** What the chart shows, for a screen reader. */
+  description: string;
+  axis: Axis;
+  /** The left end of the bottom axis, its name, and its right end. */
+  across: [string, string, string];
+  shapes: ChartShape[];
+  legend: { label: string; colour: string }[];
+}
+
+function tickLabel(ms: number): string {
+  const time = formatTime(ms, 1).replace(/\.0$/, '');
+  return ms < 60_000 ? `${time} s` : time;
+}
+
+export function Chart({ description, axis, across, shapes, legend }: ChartProps): ReactElement {
+  const { border } = usePalette();
+  const [width, setWidth] = useState(0);
+  const rules = axis.ticks.map((_, index): ChartShape => {
+    const y = index / (axis.ticks.length - 1);
+    return { kind: 'line', colour: border, thickness: 1, points: [0, 1].map((x) => ({ x, y })) };
+  });
+  const label = (text: string, key: number): ReactElement => (
+    <AppText
+      key={key}
+      variant="caption"
+      tone="muted"
+      tabular
+      maxFontSizeMultiplier={LABEL_MAX_SCALE}
+    >
+      {text}
+    </AppText>
+  );
+  return (
+    <Column gap="sm" accessible role="img" aria-label={description}>
+      <View style={styles.frame}>
+        <View style={styles.ticks}>{axis.ticks.map(tickLabel).map(label)}</View>
+        <View style={styles.plotAndScale}>
+          <View
+            style={styles.plot}
+            onLayout={({ nativeEvent }) =>
+              nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
+            }
+          >
+            {width > 0 && (
+              <Drawing shapes={[...rules, ...shapes]} width={width} height={PLOT_HEIGHT} />
+            )}
+          </View>
+          <Inline spread>{across.map(label)}</Inline>
+        </View>
+      </View>
+      <Inline gap="md" wrap>
+        {legend.map((entry) => (
+          <Inline key={entry.label} gap="xs">
+            <View style={[styles.swatch, { backgroundColor: entry.colour }]} />
+            <AppText variant="caption">{entry.label}</AppText>
+          </Inline>
+        ))}
+      </Inline>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', gap: SPACE.xs },
+  ticks: {
+    height: PLOT_HEIGHT + 10,
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+    alignItems: 'flex-end',
+  },
+  plotAndScale: { flex: 1, gap: SPACE.xs },
+  plot: { height: PLOT_HEIGHT, marginTop: 5, overflow: 'hidden' },
+  swatch: { width: SPACE.md, height: SPACE.md, borderRadius: RADII.xs },
+});
