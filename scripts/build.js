@@ -9,6 +9,7 @@ import {
 } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { finishWeb } from './finish-web.js';
 import { ROOT, run } from './run.js';
 
 const APP = join(ROOT, 'apps/mobile');
@@ -45,5 +46,6 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== digest) {
   run(process.execPath, [fromApp.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
     cwd: APP,
   });
+  await finishWeb(DIST);
   writeFileSync(STAMP, digest);
 }

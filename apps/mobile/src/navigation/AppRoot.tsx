@@ -1,12 +1,22 @@
 import type { Repair } from '@cube-timer/core/storage';
 import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { betweenSolves } from '../flows/between-solves';
 import { dismissRepair, openRecords, useStartup } from '../flows/startup';
+import { logFault } from '../lib/device/faults';
+import { useHistoryLoaded } from '../store/records';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
 import { EmptyNotice } from '../ui/EmptyNotice';
+import { lazyPart } from '../ui/lazy-part';
 import { Page } from '../ui/Page';
 import { MainStack } from './MainStack';
+
+const BackgroundWork = lazyPart(async () => {
+  await betweenSolves();
+  return (await import('./BackgroundWork')).BackgroundWork;
+});
 
 const REPAIR_NOTICES: Record<Repair, string> = {
   restored:
@@ -17,6 +27,7 @@ const REPAIR_NOTICES: Record<Repair, string> = {
 
 export function AppRoot(): ReactElement | null {
   const { opened, failure, repair } = useStartup();
+  const loaded = useHistoryLoaded();
   if (failure !== null) {
     return (
       <Page>
@@ -32,6 +43,11 @@ export function AppRoot(): ReactElement | null {
   return (
     <>
       <MainStack />
+      {loaded && (
+        <ErrorBoundary fallback={null} onError={logFault}>
+          <BackgroundWork />
+        </ErrorBoundary>
+      )}
       {repair && (
         <BottomSheet title="Storage repaired" onClose={dismissRepair}>
           <AppText>{REPAIR_NOTICES[repair]}</AppText>

@@ -1,11 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { causeOf, logFault } from '../lib/device/faults';
 import { EmptyNotice } from '../ui/EmptyNotice';
 import { Page, PagePlaceContext, type PagePlace } from '../ui/Page';
-import { usePalette } from '../ui/palette';
 
 function ScreenFault({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   return (
@@ -29,14 +28,11 @@ export function ScreenFrame({
 }): ReactElement {
   // In a browser, a tab that is only covered would still be reached by the Tab key.
   const hidden = !useIsFocused() && Platform.OS === 'web';
-  const spinner = (
-    <ActivityIndicator aria-label="Loading" color={usePalette().muted} style={styles.fill} />
-  );
   return (
     <PagePlaceContext value={place}>
       <View style={hidden ? styles.hidden : styles.fill}>
         <ErrorBoundary FallbackComponent={ScreenFault} onError={logFault}>
-          <Suspense fallback={spinner}>{children}</Suspense>
+          {children}
         </ErrorBoundary>
       </View>
     </PagePlaceContext>

@@ -1,0 +1,35 @@
+import { readFile, readdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+
+const COMPRESSIBLE = /\.(js|wasm|ttf)$/;
+// Higher settings take several times as long, for files a tenth smaller.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+
+/** Turns Expo's export into an app that works offline, with compressed copies for the server. */
+export async function finishWeb(folder) {
+  const { warnings } = await generateSW({
+    globDirectory: folder,
+    // Fonts land under a dot-folder, which `**` skips, and under node_modules, which is ignored by default.
+    globPatterns: ['**/*.{html,js,wasm,png,wav,ttf,webmanifest}', 'assets/**/.pnpm/**/*.{png,ttf}'],
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+    swDest: join(folder, 'sw.js'),
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/health$/, /^\/[^?]*\.\w+$/],
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+
+  const files = (await readdir(folder, { recursive: true })).filter((name) => COMPRESSIBLE.test(name) && name !== 'sw.js');
+  await Promise.all(
+    files.map(async (name) => {
+      const path = join(folder, name);
+      await writeFile(`${path}.br`, await promisify(brotliCompress)(await readFile(path), BROTLI));
+    }),
+  );
+}
