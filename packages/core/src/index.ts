@@ -3,3 +3,6 @@
 export { applyMoves, validateCube, type Face } from './cube';
 export { averageOf } from './stats';
 export { readImport } from './transfer';
+export { algCases } from './cases';
+export { solveCross } from './cross';
+export { findBeginnerStep, planBeginnerSolve } from './teaching';
