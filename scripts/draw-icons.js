@@ -12,7 +12,9 @@ const GREEN = '#22C58B';
 function picture({ share, ground = 'none', tiles = PAPER, microphone = GREEN }) {
   const side = 100 / share;
   const from = (100 - side) / 2;
-  const squares = [0, 71].flatMap((x) => [0, 35.5, 71].map((y) => `<rect x="${x}" y="${y}" width="29" height="29" rx="6"/>`));
+  const squares = [0, 71].flatMap((x) =>
+    [0, 35.5, 71].map((y) => `<rect x="${x}" y="${y}" width="29" height="29" rx="6"/>`),
+  );
   return `<svg viewBox="${from} ${from} ${side} ${side}" style="display:block;background:${ground}">
     <g fill="${tiles}">${squares.join('')}</g>
     <g fill="${microphone}">

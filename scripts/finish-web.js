@@ -25,7 +25,9 @@ export async function finishWeb(folder) {
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
-  const files = (await readdir(folder, { recursive: true })).filter((name) => COMPRESSIBLE.test(name) && name !== 'sw.js');
+  const files = (await readdir(folder, { recursive: true })).filter(
+    (name) => COMPRESSIBLE.test(name) && name !== 'sw.js',
+  );
   await Promise.all(
     files.map(async (name) => {
       const path = join(folder, name);

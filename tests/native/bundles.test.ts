@@ -9,7 +9,17 @@ const output = mkdtempSync(join(tmpdir(), 'cube-timer-export-'));
 const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
 
 beforeAll(() => {
-  expo(['export', '--platform', 'ios', '--platform', 'android', '--source-maps', '--output-dir', output, ...(hasHermesCompiler ? [] : ['--no-bytecode'])]);
+  expo([
+    'export',
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--source-maps',
+    '--output-dir',
+    output,
+    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
+  ]);
 });
 
 afterAll(() => rmSync(output, { recursive: true, force: true }));
@@ -28,11 +38,24 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(modulesMatching(/three\.cjs$/)).toEqual([]);
   });
 
-  it.each(['expo-speech-recognition', 'expo-camera', 'expo-gl', 'expo-image-manipulator', 'expo-secure-store', 'expo-sharing', 'expo-keep-awake', 'async-storage'])('uses %s', (name) => {
+  it.each([
+    'expo-speech-recognition',
+    'expo-camera',
+    'expo-gl',
+    'expo-image-manipulator',
+    'expo-secure-store',
+    'expo-sharing',
+    'expo-keep-awake',
+    'async-storage',
+  ])('uses %s', (name) => {
     expect(modulesMatching(new RegExp(`/${name}/(build|src|lib)/`))).not.toEqual([]);
   });
 
   it('has no code that is meant for browsers or tests', () => {
-    expect(modulesMatching(/(apps\/mobile|^)\/src\/.*\.web\.|\/(idb|workbox-window|react-native-web|canvaskit-wasm)\/|core\/src\/testing\//)).toEqual([]);
+    expect(
+      modulesMatching(
+        /(apps\/mobile|^)\/src\/.*\.web\.|\/(idb|workbox-window|react-native-web|canvaskit-wasm)\/|core\/src\/testing\//,
+      ),
+    ).toEqual([]);
   });
 });

@@ -3,7 +3,10 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
-    <meta name="description" content="A speedcube timer run by voice, with CFOP splits and a course from a first solve to sub-20." />
+    <meta
+      name="description"
+      content="A speedcube timer run by voice, with CFOP splits and a course from a first solve to sub-20."
+    />
     <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#000000" media="(prefers-color-scheme: dark)" />
     <title>Voice Cube Timer</title>

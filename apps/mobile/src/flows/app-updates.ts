@@ -9,7 +9,10 @@ export function offerUpdates(): void {
     await whenNoClockRuns();
     showToast('A new version is ready.', {
       label: 'Reload',
-      onPress: () => void whenNoClockRuns().then(() => records.flushed()).then(update),
+      onPress: () =>
+        void whenNoClockRuns()
+          .then(() => records.flushed())
+          .then(update),
     });
   });
 }

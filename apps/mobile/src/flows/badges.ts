@@ -14,7 +14,8 @@ import { betweenSolves } from './between-solves';
 const JUDGE_AFTER_MS = 400;
 
 function achievements(): Achievements {
-  const allKnown = (set: 'OLL' | 'PLL'): boolean => casesOfSet(set).every(({ id }) => caseLedger.progressOf(id).status === 'known');
+  const allKnown = (set: 'OLL' | 'PLL'): boolean =>
+    casesOfSet(set).every(({ id }) => caseLedger.progressOf(id).status === 'known');
   return {
     hasSolve: sessionSolves.sessionIds().length > 0,
     bestSingleMs: solveStats.bestSingleMs(),
@@ -27,12 +28,18 @@ function achievements(): Achievements {
 async function judge(revoke: boolean): Promise<void> {
   await betweenSolves();
   let rows: Row[] = [];
-  await records.commit(() => (rows = badgeRows(records, achievements(), deviceClock.wallMs(), revoke)));
-  const names = BADGE_RULES.filter(({ id }) => rows.some(({ record }) => record.id === id && !record.deleted)).map(({ name }) => name);
-  if (names.length > 0) showToast(`${names.length > 1 ? 'New badges' : 'New badge'}: ${names.join(', ')}`);
+  await records.commit(
+    () => (rows = badgeRows(records, achievements(), deviceClock.wallMs(), revoke)),
+  );
+  const names = BADGE_RULES.filter(({ id }) =>
+    rows.some(({ record }) => record.id === id && !record.deleted),
+  ).map(({ name }) => name);
+  if (names.length > 0)
+    showToast(`${names.length > 1 ? 'New badges' : 'New badge'}: ${names.join(', ')}`);
 }
 
-const countsTowardsBadges = ({ type }: RecordChange): boolean => type === 'solve' || type === 'drillAttempt' || type === 'algProgress';
+const countsTowardsBadges = ({ type }: RecordChange): boolean =>
+  type === 'solve' || type === 'drillAttempt' || type === 'algProgress';
 
 /** Awards badges as the records change, and returns a function that stops. */
 export function followBadges(): () => void {

@@ -8,6 +8,8 @@ export type RouteTable = {
 };
 
 /** A screen whose code loads when it is first opened, so that the timer never waits for it. */
-export function lazyScreen<Props extends object>(load: () => Promise<ComponentType<Props>>): ComponentType<Props> {
+export function lazyScreen<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+): ComponentType<Props> {
   return lazyPart(load, Waiting);
 }

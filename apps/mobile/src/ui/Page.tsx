@@ -1,5 +1,5 @@
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
@@ -27,12 +27,18 @@ interface PageProps {
   footer?: ReactNode;
   /** Off for a page that fills the screen, or has a list of its own. */
   scroll?: boolean;
+  /** The page scrolls back to its top whenever this changes. */
+  scrollKey?: unknown;
   children?: ReactNode;
 }
 
-export function Page({ title, actions, footer, scroll = true, children }: PageProps): ReactElement {
+export function Page({ title, actions, footer, scroll = true, scrollKey, children }: PageProps): ReactElement {
   const styles = useStyles();
   const { edges, goBack } = useContext(PagePlaceContext);
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+ scroller.current?.scrollTo({ y: 0, animated: false });
+ }, [scrollKey]);
   return (
     <SafeAreaView edges={edges} style={styles.page}>
       {title !== undefined && (
@@ -47,6 +53,7 @@ export function Page({ title, actions, footer, scroll = true, children }: PagePr
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {scroll ? (
           <ScrollView
+ ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.measure, styles.content]}

@@ -5,10 +5,16 @@ import { useEffect, useState, type ComponentType, type ReactElement } from 'reac
  * for 300 ms, and remember a failed load for good. Here a failure goes to the error boundary, and the
  * next mount tries again.
  */
-export function lazyPart<Props extends object>(load: () => Promise<ComponentType<Props>>, Waiting?: ComponentType): ComponentType<Props> {
+export function lazyPart<Props extends object>(
+  load: () => Promise<ComponentType<Props>>,
+  Waiting?: ComponentType,
+): ComponentType<Props> {
   let loaded: ComponentType<Props> | undefined;
   return function LazyPart(props: Props): ReactElement | undefined {
-    const [{ Part, error }, setOutcome] = useState<{ Part?: ComponentType<Props>; error?: unknown }>({ Part: loaded });
+    const [{ Part, error }, setOutcome] = useState<{
+      Part?: ComponentType<Props>;
+      error?: unknown;
+    }>({ Part: loaded });
     useEffect(() => {
       if (Part) return;
       load().then(

@@ -1,0 +1,83 @@
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
+import { sampleHistory } from '@cube-timer/core/testing';
+import { openSeeded } from '../support/seed';
+import { expect, openTab, test } from '../support/test';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const csTimerExport = JSON.stringify({
+  session1: Array.from({ length: 41 }, (_, i) => [[0, 15_000 + i], 'R U', '', 1_700_000_000 + i]),
+  session2: [[[0, 3000], 'R', '', 1_700_000_000]],
+  properties: { sessionData: JSON.stringify({ 1: { name: 'Everyday' }, 2: { name: 'Pocket', opt: { scrType: '222so' } } }) },
+});
+
+async function importFile(page, file) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Import').click()]);
+  await chooser.setFiles(file.path ?? { name: 'times.txt', mimeType: 'text/plain', buffer: Buffer.from(file.text) });
+}
+
+async function exportedText(page) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export').click()]);
+  return readFileSync(await download.path(), 'utf8');
+}
+
+test('an import says what it added, skipped and left out, and leads to the solves', async ({ page }) => {
+  await openSeeded(page, '/settings', { solves: sampleHistory(210) });
+  await importFile(page, { text: csTimerExport });
+  await expect(page.getByText('Added 41 solves from csTimer.')).toBeVisible();
+  await expect(page.getByText('Pocket (222so): 1 solve')).toBeVisible();
+  await button(page, 'Everyday 41 solves').click();
+  await expect(page.getByTestId('solve-count')).toHaveText('41');
+
+  await openTab(page, 'Settings');
+  await importFile(page, { text: csTimerExport });
+  await expect(page.getByText('Skipped 41 solves that you already have.')).toBeVisible();
+  await button(page, 'Close').click();
+  expect(JSON.parse(await exportedText(page)).records.solve).toHaveLength(251);
+});
+
+test('an export restores an erased device, and offers back what was deleted since', async ({ page }) => {
+  await openSeeded(page, '/settings', { solves: sampleHistory(120), profile: { goalMs: 18_000 } });
+  const text = await exportedText(page);
+  await button(page, 'Erase all data').click();
+  await button(page, 'Erase').click();
+  await page.getByRole('radio', { name: 'Can solve' }).click();
+  await button(page, 'Continue').click();
+  await openTab(page, 'Settings');
+  await importFile(page, { text });
+  await expect(page.getByText('Added 120 solves from Voice Cube Timer.')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(page.getByRole('textbox', { name: 'Goal time in seconds' })).toHaveValue('18');
+
+  await page.getByRole('button', { name: /^Sessions/ }).click();
+  await button(page, 'Delete Main').click();
+  await button(page, 'Delete').click();
+  await page.getByText('Current · 0 solves').waitFor();
+  await button(page, 'Back').click();
+  await importFile(page, { text });
+  await button(page, 'Bring them back').click();
+  await expect(page.getByText('Brought back 120 solves.')).toBeVisible();
+});
+
+test('a cut-off or oversized file is refused with the cause', async ({ page }, testInfo) => {
+  await openSeeded(page, '/settings');
+  await importFile(page, { text: csTimerExport.slice(0, 500) });
+  await expect(page.getByRole('alert')).toHaveText(/cut off.*Nothing was changed/);
+  await button(page, 'OK').click();
+
+  const path = testInfo.outputPath('huge.json');
+  writeFileSync(path, '');
+  truncateSync(path, 101 * 2 ** 20);
+  await importFile(page, { path });
+  await expect(page.getByRole('alert')).toHaveText(/limit of 100 MB/);
+});
+
+test('an export that can’t be written says so', async ({ page }) => {
+  await openSeeded(page, '/settings');
+  await page.evaluate(() => {
+    URL.createObjectURL = () => {
+      throw new DOMException('', 'QuotaExceededError');
+    };
+  });
+  await button(page, 'Export').click();
+  await expect(page.getByRole('alert')).toHaveText('The device’s storage is full.');
+});

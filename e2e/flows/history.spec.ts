@@ -1,0 +1,129 @@
+import { FIRST_SESSION_ID } from '@cube-timer/core/storage';
+import { sampleHistory, sampleSolve } from '@cube-timer/core/testing';
+import { openSeeded } from '../support/seed';
+import { expect, openTab, test } from '../support/test';
+
+const solvesOf = (...seconds) => seconds.map((time, index) => sampleSolve(index, time === 'DNF' ? { penalty: 'dnf' } : { timeMs: time * 1000 }));
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+
+test('acceptance 4: one DNF is dropped from the Ao5, and a second makes it a DNF', async ({ page }) => {
+  await openSeeded(page, '/stats', { solves: solvesOf(10, 11, 12, 13, 'DNF') });
+  await expect(page.getByTestId('current-ao5')).toHaveText('12.00');
+  await expect(page.getByTestId('current-ao12')).toHaveText('—');
+
+  await openTab(page, 'Timer');
+  await page.getByRole('radio', { name: 'Tap' }).click();
+  await page.keyboard.press('Space');
+  await expect(page.getByRole('tab', { name: 'Stats' })).toBeHidden();
+  await page.waitForTimeout(600);
+  await page.keyboard.press('Space');
+  await page.getByRole('radio', { name: 'DNF' }).click();
+  await openTab(page, 'Stats');
+  await expect(page.getByTestId('solve-count')).toHaveText('6');
+  await expect(page.getByTestId('current-ao5')).toHaveText('DNF');
+  await expect(page.getByTestId('best-ao5')).toHaveText('12.00');
+});
+
+test('acceptance 12: erasing all data returns to onboarding with no sessions', async ({ page }) => {
+  await openSeeded(page, '/settings', { solves: sampleHistory(30) });
+  await button(page, 'Erase all data').click();
+  await button(page, 'Erase').click();
+  await expect(page.getByRole('radio', { name: 'Never solved' })).toBeVisible();
+  await page.reload();
+  await page.getByRole('radio', { name: 'Can solve' }).waitFor();
+  const keysLeft = await page.evaluate(async () => {
+    const keys = [];
+    for (const { name } of await indexedDB.databases()) {
+      const opening = indexedDB.open(name);
+      await new Promise((resolve) => (opening.onsuccess = resolve));
+      for (const store of opening.result.objectStoreNames) {
+        const listing = opening.result.transaction(store).objectStore(store).getAllKeys();
+        await new Promise((resolve) => (listing.onsuccess = resolve));
+        keys.push(...listing.result);
+      }
+    }
+    return keys;
+  });
+  expect(keysLeft).toEqual([]);
+});
+
+test('deleting a solve refreshes the averages, and deleting the last shows the empty state', async ({ page }) => {
+  await openSeeded(page, '/stats', { solves: solvesOf(10, 11, 12, 13, 14, 30) });
+  await expect(page.getByTestId('current-ao5')).toHaveText('13.00');
+  for (let left = 6; left > 0; left--) {
+    await button(page, new RegExp(`^Solve ${left}:`)).click();
+    await button(page, /^Delete/).click();
+    if (left === 6) await expect(page.getByTestId('current-ao5')).toHaveText('12.00');
+  }
+  await expect(page.getByText('No solves yet — start timing.')).toBeVisible();
+  await expect(page.getByTestId('best-single')).toBeHidden();
+});
+
+test('a time reads the same in Stats, the list and its detail, also after a restart', async ({ page }) => {
+  await openSeeded(page, '/stats', { solves: [sampleSolve(0, { timeMs: 16_080 }), sampleSolve(1, { timeMs: 59_997 })] });
+  await page.reload();
+  await expect(page.getByTestId('current-single')).toHaveText('59.99');
+  await expect(page.getByTestId('best-single')).toHaveText('16.08');
+  await button(page, 'All solves').click();
+  await expect(page.getByRole('heading', { name: 'Main' })).toBeVisible();
+  await button(page, 'Solve 2: 59.99').click();
+  await expect(page.getByText('59.99', { exact: true }).filter({ visible: true }).first()).toBeVisible();
+});
+
+test('badges are announced when earned, and go with the solve that earned them', async ({ page }) => {
+  await openSeeded(page, '/stats', { solves: solvesOf(45, 0.3) });
+  await expect(page.getByText('New badges: First solve, Sub-60, Sub-30, Sub-20')).toBeVisible();
+  await button(page, /^Solve 2:/).click();
+  await button(page, /^Delete/).click();
+  await expect(page.getByRole('img', { name: /^Sub-20: not earned/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Sub-60: earned/ })).toBeVisible();
+});
+
+test('sessions are created, renamed, switched and deleted with their solves', async ({ page }) => {
+  await openSeeded(page, '/stats', { solves: solvesOf(10, 11) });
+  await button(page, 'Session: Main').click();
+  await button(page, 'New session').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Enter a name.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Name' }).fill('<b>Slow</b>');
+  await button(page, 'Save').click();
+  await expect(button(page, /^<b>Slow<\/b> Current · 0 solves/)).toBeVisible();
+
+  await button(page, 'Rename Main').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Old');
+  await button(page, 'Save').click();
+  await button(page, /^Old 2 solves/).click();
+  await expect(page.getByTestId('solve-count')).toHaveText('2');
+
+  await button(page, 'Session: Old').click();
+  await button(page, 'Delete Old').click();
+  await expect(page.getByText('the session and its 2 solves')).toBeVisible();
+  await button(page, 'Delete').click();
+  await button(page, /^<b>Slow<\/b> Current/).waitFor();
+  await button(page, 'Delete <b>Slow</b>').click();
+  await button(page, 'Delete').click();
+  await expect(button(page, /^Main Current · 0 solves/)).toBeVisible();
+});
+
+test('solves whose session is gone show under Recovered, and can be kept', async ({ page }) => {
+  await openSeeded(page, '/sessions', { solves: [sampleSolve(0, { sessionId: FIRST_SESSION_ID.replace(/1$/, '2') })] });
+  await button(page, 'Rename Recovered').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Kept');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Kept .*1 solve$/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Recovered' })).toBeHidden();
+});
+
+test('settings are saved as they change, and a wrong goal saves nothing', async ({ page }) => {
+  await openSeeded(page, '/settings', { profile: { goalMs: 25_000 } });
+  const goal = page.getByRole('textbox', { name: 'Goal time in seconds' });
+  await goal.clear();
+  await goal.pressSequentially('400');
+  await page.getByRole('switch', { name: 'Inspection' }).click();
+  await expect(page.getByText('Enter a time from 5 to 300 seconds.')).toBeVisible();
+  await page.getByRole('radio', { name: 'Dark' }).click();
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', 'rgb(252, 252, 252)');
+  await page.reload();
+  await expect(goal).toHaveValue('25');
+  await expect(page.getByRole('switch', { name: 'Inspection' })).not.toBeChecked();
+});
