@@ -7,20 +7,35 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 const csTimerExport = JSON.stringify({
   session1: Array.from({ length: 41 }, (_, i) => [[0, 15_000 + i], 'R U', '', 1_700_000_000 + i]),
   session2: [[[0, 3000], 'R', '', 1_700_000_000]],
-  properties: { sessionData: JSON.stringify({ 1: { name: 'Everyday' }, 2: { name: 'Pocket', opt: { scrType: '222so' } } }) },
+  properties: {
+    sessionData: JSON.stringify({
+      1: { name: 'Everyday' },
+      2: { name: 'Pocket', opt: { scrType: '222so' } },
+    }),
+  },
 });
 
 async function importFile(page, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Import').click()]);
-  await chooser.setFiles(file.path ?? { name: 'times.txt', mimeType: 'text/plain', buffer: Buffer.from(file.text) });
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Import').click(),
+  ]);
+  await chooser.setFiles(
+    file.path ?? { name: 'times.txt', mimeType: 'text/plain', buffer: Buffer.from(file.text) },
+  );
 }
 
 async function exportedText(page) {
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Export').click()]);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Export').click(),
+  ]);
   return readFileSync(await download.path(), 'utf8');
 }
 
-test('an import says what it added, skipped and left out, and leads to the solves', async ({ page }) => {
+test('an import says what it added, skipped and left out, and leads to the solves', async ({
+  page,
+}) => {
   await openSeeded(page, '/settings', { solves: sampleHistory(210) });
   await importFile(page, { text: csTimerExport });
   await expect(page.getByText('Added 41 solves from csTimer.')).toBeVisible();
@@ -35,7 +50,9 @@ test('an import says what it added, skipped and left out, and leads to the solve
   expect(JSON.parse(await exportedText(page)).records.solve).toHaveLength(251);
 });
 
-test('an export restores an erased device, and offers back what was deleted since', async ({ page }) => {
+test('an export restores an erased device, and offers back what was deleted since', async ({
+  page,
+}) => {
   await openSeeded(page, '/settings', { solves: sampleHistory(120), profile: { goalMs: 18_000 } });
   const text = await exportedText(page);
   await button(page, 'Erase all data').click();

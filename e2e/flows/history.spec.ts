@@ -3,10 +3,15 @@ import { sampleHistory, sampleSolve } from '@cube-timer/core/testing';
 import { openSeeded } from '../support/seed';
 import { expect, openTab, test } from '../support/test';
 
-const solvesOf = (...seconds) => seconds.map((time, index) => sampleSolve(index, time === 'DNF' ? { penalty: 'dnf' } : { timeMs: time * 1000 }));
+const solvesOf = (...seconds) =>
+  seconds.map((time, index) =>
+    sampleSolve(index, time === 'DNF' ? { penalty: 'dnf' } : { timeMs: time * 1000 }),
+  );
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
-test('acceptance 4: one DNF is dropped from the Ao5, and a second makes it a DNF', async ({ page }) => {
+test('acceptance 4: one DNF is dropped from the Ao5, and a second makes it a DNF', async ({
+  page,
+}) => {
   await openSeeded(page, '/stats', { solves: solvesOf(10, 11, 12, 13, 'DNF') });
   await expect(page.getByTestId('current-ao5')).toHaveText('12.00');
   await expect(page.getByTestId('current-ao12')).toHaveText('—');
@@ -47,7 +52,9 @@ test('acceptance 12: erasing all data returns to onboarding with no sessions', a
   expect(keysLeft).toEqual([]);
 });
 
-test('deleting a solve refreshes the averages, and deleting the last shows the empty state', async ({ page }) => {
+test('deleting a solve refreshes the averages, and deleting the last shows the empty state', async ({
+  page,
+}) => {
   await openSeeded(page, '/stats', { solves: solvesOf(10, 11, 12, 13, 14, 30) });
   await expect(page.getByTestId('current-ao5')).toHaveText('13.00');
   for (let left = 6; left > 0; left--) {
@@ -59,18 +66,26 @@ test('deleting a solve refreshes the averages, and deleting the last shows the e
   await expect(page.getByTestId('best-single')).toBeHidden();
 });
 
-test('a time reads the same in Stats, the list and its detail, also after a restart', async ({ page }) => {
-  await openSeeded(page, '/stats', { solves: [sampleSolve(0, { timeMs: 16_080 }), sampleSolve(1, { timeMs: 59_997 })] });
+test('a time reads the same in Stats, the list and its detail, also after a restart', async ({
+  page,
+}) => {
+  await openSeeded(page, '/stats', {
+    solves: [sampleSolve(0, { timeMs: 16_080 }), sampleSolve(1, { timeMs: 59_997 })],
+  });
   await page.reload();
   await expect(page.getByTestId('current-single')).toHaveText('59.99');
   await expect(page.getByTestId('best-single')).toHaveText('16.08');
   await button(page, 'All solves').click();
   await expect(page.getByRole('heading', { name: 'Main' })).toBeVisible();
   await button(page, 'Solve 2: 59.99').click();
-  await expect(page.getByText('59.99', { exact: true }).filter({ visible: true }).first()).toBeVisible();
+  await expect(
+    page.getByText('59.99', { exact: true }).filter({ visible: true }).first(),
+  ).toBeVisible();
 });
 
-test('badges are announced when earned, and go with the solve that earned them', async ({ page }) => {
+test('badges are announced when earned, and go with the solve that earned them', async ({
+  page,
+}) => {
   await openSeeded(page, '/stats', { solves: solvesOf(45, 0.3) });
   await expect(page.getByText('New badges: First solve, Sub-60, Sub-30, Sub-20')).toBeVisible();
   await button(page, /^Solve 2:/).click();
@@ -106,7 +121,9 @@ test('sessions are created, renamed, switched and deleted with their solves', as
 });
 
 test('solves whose session is gone show under Recovered, and can be kept', async ({ page }) => {
-  await openSeeded(page, '/sessions', { solves: [sampleSolve(0, { sessionId: FIRST_SESSION_ID.replace(/1$/, '2') })] });
+  await openSeeded(page, '/sessions', {
+    solves: [sampleSolve(0, { sessionId: FIRST_SESSION_ID.replace(/1$/, '2') })],
+  });
   await button(page, 'Rename Recovered').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Kept');
   await button(page, 'Save').click();
@@ -122,7 +139,10 @@ test('settings are saved as they change, and a wrong goal saves nothing', async 
   await page.getByRole('switch', { name: 'Inspection' }).click();
   await expect(page.getByText('Enter a time from 5 to 300 seconds.')).toBeVisible();
   await page.getByRole('radio', { name: 'Dark' }).click();
-  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS('color', 'rgb(252, 252, 252)');
+  await expect(page.getByRole('heading', { name: 'Settings' })).toHaveCSS(
+    'color',
+    'rgb(252, 252, 252)',
+  );
   await page.reload();
   await expect(goal).toHaveValue('25');
   await expect(page.getByRole('switch', { name: 'Inspection' })).not.toBeChecked();

@@ -25,8 +25,18 @@ function tamper(page, databases, prefix, from, to) {
 }
 
 for (const [what, databases, notice, count] of [
-  ['one copy is restored from the other', ['voice-cube-timer'], /restored from the app’s second copy/, '8'],
-  ['both copies keeps every readable solve', ['voice-cube-timer', 'voice-cube-timer-spare'], /Every record that could be read was kept/, '7'],
+  [
+    'one copy is restored from the other',
+    ['voice-cube-timer'],
+    /restored from the app’s second copy/,
+    '8',
+  ],
+  [
+    'both copies keeps every readable solve',
+    ['voice-cube-timer', 'voice-cube-timer-spare'],
+    /Every record that could be read was kept/,
+    '7',
+  ],
 ]) {
   test(`a chunk that is damaged in ${what}`, async ({ page }) => {
     await seedRecords(page, { solves });
@@ -40,7 +50,12 @@ for (const [what, databases, notice, count] of [
 
 test('a deleted database comes back from the second copy', async ({ page }) => {
   await seedRecords(page, { solves });
-  await page.evaluate(() => new Promise((resolve) => (indexedDB.deleteDatabase('voice-cube-timer').onsuccess = () => resolve(true))));
+  await page.evaluate(
+    () =>
+      new Promise(
+        (resolve) => (indexedDB.deleteDatabase('voice-cube-timer').onsuccess = () => resolve(true)),
+      ),
+  );
   await page.goto('/stats');
   await expect(page.getByTestId('solve-count')).toHaveText('8');
 });

@@ -3,9 +3,11 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
-import type { ComponentType, ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SyncBanner } from '../flows/sync/SyncBanner';
 import { TimerScreen } from '../screens/timer/TimerScreen';
 import { useAnyClockRunning } from '../store/quiet';
 import { userProfile } from '../store/user-profile';
@@ -46,9 +48,25 @@ const TABS: { name: keyof TabParams; icon: IconName; component: ComponentType }[
 ];
 
 const BAR_HEIGHT = 60;
-const ABOVE_BAR: PagePlace = { edges: ['top', 'left', 'right'] };
-const BESIDE_RAIL: PagePlace = { edges: ['top', 'right', 'bottom'] };
-const ALONE: PagePlace = { edges: ['top', 'right', 'bottom', 'left'] };
+const TAB_PLACE: PagePlace = { edges: ['top', 'left', 'right'] };
+
+function TabFrame({
+  reachesBottom,
+  children,
+}: {
+  reachesBottom: boolean;
+  children: ReactNode;
+}): ReactElement {
+  const focused = useIsFocused();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScreenFrame place={TAB_PLACE}>
+      {children}
+      {focused && <SyncBanner />}
+      {reachesBottom && <View style={{ height: bottom }} />}
+    </ScreenFrame>
+  );
+}
 
 function useBarOptions(wide: boolean, hidden: boolean): BottomTabNavigationOptions {
   const palette = usePalette();
@@ -78,13 +96,14 @@ function useBarOptions(wide: boolean, hidden: boolean): BottomTabNavigationOptio
 export function MainTabs(): ReactElement {
   const wide = useIsTablet();
   const solving = useAnyClockRunning();
-  const place = solving ? ALONE : wide ? BESIDE_RAIL : ABOVE_BAR;
   return (
     <Tab.Navigator
       initialRouteName={userProfile().level === 'never' ? 'Learn' : 'Timer'}
       backBehavior="history"
       screenOptions={useBarOptions(wide, solving)}
-      screenLayout={({ children }) => <ScreenFrame place={place}>{children}</ScreenFrame>}
+      screenLayout={({ children }) => (
+        <TabFrame reachesBottom={wide || solving}>{children}</TabFrame>
+      )}
     >
       {TABS.map(({ name, icon, component }) => (
         <Tab.Screen

@@ -1,5 +1,12 @@
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
-import { createContext, useContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
@@ -32,13 +39,20 @@ interface PageProps {
   children?: ReactNode;
 }
 
-export function Page({ title, actions, footer, scroll = true, scrollKey, children }: PageProps): ReactElement {
+export function Page({
+  title,
+  actions,
+  footer,
+  scroll = true,
+  scrollKey,
+  children,
+}: PageProps): ReactElement {
   const styles = useStyles();
   const { edges, goBack } = useContext(PagePlaceContext);
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
- scroller.current?.scrollTo({ y: 0, animated: false });
- }, [scrollKey]);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
   return (
     <SafeAreaView edges={edges} style={styles.page}>
       {title !== undefined && (
@@ -53,7 +67,7 @@ export function Page({ title, actions, footer, scroll = true, scrollKey, childre
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {scroll ? (
           <ScrollView
- ref={scroller}
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.measure, styles.content]}

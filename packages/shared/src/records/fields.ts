@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+// zod would compile its checks with `eval`, which the web app's content security policy forbids.
+z.config({ jitless: true });
+
 export const recordIdSchema = z.string().min(1).max(64);
 /** Unix milliseconds, up to the last moment that a `Date` can hold. */
 export const datetimeSchema = z.int().min(0).max(8.64e15);

@@ -18,7 +18,9 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 
 it('shares an export that imports on an erased phone', async () => {
   const picked = new File(Paths.cache, 'picked.json');
-  const shared = new Promise((resolve) => shareAsync.mockImplementation(async (uri) => resolve(picked.write(await new File(uri).text()))));
+  const shared = new Promise((resolve) =>
+    shareAsync.mockImplementation(async (uri) => resolve(picked.write(await new File(uri).text()))),
+  );
   await startApp({ rows, path: 'settings' });
   await press('Export');
   await act(() => shared);

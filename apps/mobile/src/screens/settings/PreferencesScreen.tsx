@@ -7,6 +7,7 @@ import { TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { RowGroup, SwitchRow } from '../../ui/rows';
 import { Selector, type Choice } from '../../ui/Selector';
+import { AccountGroup } from './account/AccountGroup';
 import { DataGroup } from './data/DataGroup';
 import { GoalField } from './GoalField';
 
@@ -56,7 +57,12 @@ export function PreferencesScreen(): ReactElement {
             </RowGroup>
           </>
         }
-        second={<DataGroup />}
+        second={
+          <>
+            <AccountGroup />
+            <DataGroup />
+          </>
+        }
       />
       <AppText variant="caption" tone="muted" centred>
         No ads and no tracking. Audio is never recorded.
