@@ -154,8 +154,8 @@ describe('plain words', () => {
   );
 
   it('spell out notation for a speech engine, and leave English alone', () => {
-    expect(pronounceText("Do R U' F2, then y'. It’s A perm's turn.")).toBe(
-      "Do R U prime F two, then y prime. It’s A perm's turn.",
+    expect(pronounceText("Do R U' F2, r, then y'. You’d say it's B’s turn.")).toBe(
+      "Do R U prime F two, wide r, then y prime. You’d say it's B’s turn.",
     );
   });
 });

@@ -40,15 +40,14 @@ export function describeMove({ layer, turns }: Move): string {
   return `Turn the ${part} ${turns > 0 ? plain : prime}${twice}`;
 }
 
-/** A move's name as it is said, since a speech engine skips the prime mark: "R prime". */
-export function pronounceMove({ layer, turns }: Move): string {
-  const name = 'rludfb'.includes(layer) ? `wide ${layer.toUpperCase()}` : layer.toUpperCase();
-  return `${name}${Math.abs(turns) === 2 ? ' two' : ''}${turns < 0 ? ' prime' : ''}`;
-}
-
-/** Text for a speech engine, with the primes and doubles in it spelt out. */
+/** Text with its notation spelt out, since a speech engine skips a prime mark. */
 export function pronounceText(text: string): string {
-  return text.replace(/\b([URFDLBMESrludfbxyz])(2?)(['’]?)(?![\w'’])/g, (_, layer, double, prime) =>
-    [layer, double && 'two', prime && 'prime'].filter(Boolean).join(' '),
+  return text.replace(
+    /(^|[\s(“])([URFDLBMESrludfbxyz])(2?)(['’]?)(?![\w'’])/g,
+    (_, before: string, layer: string, double: string, prime: string) =>
+      before +
+      ['rludfb'.includes(layer) && 'wide', layer, double && 'two', prime && 'prime']
+        .filter(Boolean)
+        .join(' '),
   );
 }

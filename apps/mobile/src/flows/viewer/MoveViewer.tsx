@@ -1,14 +1,18 @@
-import type { Sequence } from '@cube-timer/core/lessons';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { formatMove } from '@cube-timer/core/cube';
+import { describeMove, type Sequence } from '@cube-timer/core/lessons';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { viewerSpeed } from '../../store/viewer-options';
 import { Cube3D, type Cube3DProps } from '../../ui/cube/Cube3D';
 import { usePlayback } from '../../ui/cube/use-playback';
 import { reportingFailure } from '../report-failure';
-import { CurrentMove } from './CurrentMove';
+import { CurrentMove, FINISHED_WORDS } from './CurrentMove';
+import { useHandsFree } from './hands-free';
 import { MoveList } from './MoveList';
+import { useNarration } from './narration';
 import { SpeedSlider } from './SpeedSlider';
 import { Transport } from './Transport';
 import { ViewerPanes } from './ViewerPanes';
+import { VoiceOptions } from './VoiceOptions';
 
 interface MoveViewerProps extends Pick<
   Cube3DProps,
@@ -46,8 +50,9 @@ export function MoveViewer({
   ...look
 }: MoveViewerProps): ReactElement {
   const speed = viewerSpeed.useValue();
-  const playback = usePlayback(stickers, sequence, { speed, startAt });
-  const { moves, position, turning, playing, send, cube } = playback;
+  const [speaking, setSpeaking] = useState(false);
+  const playback = usePlayback(stickers, sequence, { speed, startAt, waiting: speaking });
+  const { moves, position, turning, playing, finished, send, cube } = playback;
   const current = turning === -1 ? position - 1 : position;
 
   const report = useEffectEvent(() => {
@@ -57,6 +62,27 @@ export function MoveViewer({
   useEffect(() => report(), [position, cube.subject]);
 
   const hasMoves = moves.length > 0;
+  useNarration({
+    cue: `${cube.subject} ${position} ${narration}`,
+    onSpeaking: setSpeaking,
+    words() {
+      if (position === moves.length) return hasMoves ? FINISHED_WORDS : (narration ?? '');
+      const move = moves[position];
+      // Short while playing, which keeps the pace and leaves gaps for "Stop" to be heard in.
+      if (playing) return formatMove(move);
+      const opening = position === 0 && narration ? `${narration} ` : '';
+      return `${opening}${formatMove(move)}. ${describeMove(move)}.`;
+    },
+  });
+  const handsFree = useHandsFree((word) => {
+    if (word === 'go') send({ type: 'play' });
+    else if (word === 'stop') send({ type: 'pause' });
+    else if (word === 'check' && finished) onPastEnd?.();
+    else if (word === 'check') send({ type: 'forward' });
+    else if (word === 'cancel' && position === 0 && turning === null) onBeforeStart?.();
+    else if (word === 'cancel') send({ type: 'back' });
+  });
+
   return (
     <ViewerPanes
       intro={intro}
@@ -83,6 +109,7 @@ export function MoveViewer({
           />
         </>
       )}
+      <VoiceOptions handsFree={handsFree} offerHandsFree={hasMoves} />
       {children}
     </ViewerPanes>
   );

@@ -2,6 +2,7 @@ import { startingStickers, type Lesson } from '@cube-timer/core/lessons';
 import { useState, type ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { useNarration } from '../../../flows/viewer/narration';
 import { lessonPlaces } from '../../../store/lesson-place';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
@@ -52,7 +53,11 @@ export function LessonPlayer({ lesson, onDone }: LessonPlayerProps): ReactElemen
       <AppText>{page.text}</AppText>
     </Column>
   );
-  const unanswered = page.kind !== 'look' && page.kind !== 'watch' && !verdict?.right;
+  const narration = `${page.title}. ${page.text}`;
+  const isExercise = page.kind !== 'look' && page.kind !== 'watch';
+  const exerciseWords = verdict?.text ?? narration;
+  useNarration({ cue: isExercise ? exerciseWords : null, words: () => exerciseWords });
+  const unanswered = isExercise && !verdict?.right;
   return (
     <Page
       title={title}
@@ -90,7 +95,7 @@ export function LessonPlayer({ lesson, onDone }: LessonPlayerProps): ReactElemen
           view={page.cube.view}
           labels={page.cube.labels}
           intro={intro}
-          narration={`${page.title}. ${page.text}`}
+          narration={narration}
           onPastEnd={next}
           onBeforeStart={previous}
         />
