@@ -1,4 +1,4 @@
-import { algCases, type CaseSet } from '../cases';
+import { casesOfSet, type CaseSet } from '../cases';
 
 /** What a rung's drill is: its cases, cross practice, or solves on the voice timer. */
 export type RungPractice = 'cases' | 'cross' | 'solves';
@@ -15,8 +15,9 @@ export interface Rung {
   title: string;
   summary: string;
   lessonId: string;
-  /** The averages at which it helps most, slowest first. */
-  around: string;
+  /** The slowest and the fastest average at which it helps most. */
+  startsAtMs: number;
+  endsAtMs: number;
   /** A solver who averages less than this has no more need of it. */
   outgrownBelowMs: number;
   practice: RungPractice;
@@ -30,8 +31,8 @@ const ids = (set: CaseSet, names: string): string[] =>
 
 const shape = (set: CaseSet, title: string, except: readonly string[] = []): RungBatch => ({
   title,
-  caseIds: algCases
-    .filter(({ id, ...rest }) => rest.set === set && rest.group === title && !except.includes(id))
+  caseIds: casesOfSet(set)
+    .filter(({ id, group }) => group === title && !except.includes(id))
     .map(({ id }) => id),
 });
 
@@ -42,7 +43,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'four-stages',
     title: 'From seven steps to four',
     summary: 'What Cross, F2L, OLL and PLL are, and how to time each by voice.',
-    around: '90–60 s',
+    startsAtMs: 90_000,
+    endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
     practice: 'solves',
     batches: [],
@@ -51,7 +53,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'bottom-cross',
     title: 'Cross on the bottom',
     summary: 'Send each white edge straight home, with no daisy.',
-    around: '90–60 s',
+    startsAtMs: 90_000,
+    endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
     practice: 'cross',
     batches: [],
@@ -60,7 +63,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'finger-tricks',
     title: 'Finger tricks',
     summary: 'Turn with your fingertips, in bursts, without letting go.',
-    around: '90–60 s',
+    startsAtMs: 90_000,
+    endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
     practice: 'solves',
     batches: [],
@@ -69,7 +73,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'two-look-oll',
     title: 'Two-look OLL',
     summary: 'Make the top yellow in two looks: edges, then corners.',
-    around: '60–45 s',
+    startsAtMs: 60_000,
+    endsAtMs: 45_000,
     outgrownBelowMs: 30_000,
     practice: 'cases',
     batches: [
@@ -81,7 +86,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'two-look-pll',
     title: 'Two-look PLL',
     summary: 'Finish the cube in two looks: corners, then edges.',
-    around: '60–45 s',
+    startsAtMs: 60_000,
+    endsAtMs: 45_000,
     outgrownBelowMs: 30_000,
     practice: 'cases',
     batches: [
@@ -93,7 +99,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'f2l',
     title: 'F2L pairs',
     summary: 'Join each corner to its edge, and put both in at once.',
-    around: '45–30 s',
+    startsAtMs: 45_000,
+    endsAtMs: 30_000,
     outgrownBelowMs: 25_000,
     practice: 'cases',
     batches: [
@@ -110,7 +117,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'full-pll',
     title: 'Full PLL',
     summary: 'Fifteen more cases, and the last stage takes one look.',
-    around: '30–20 s',
+    startsAtMs: 30_000,
+    endsAtMs: 20_000,
     outgrownBelowMs: 15_000,
     practice: 'cases',
     batches: [
@@ -124,7 +132,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'plan-cross',
     title: 'Planning the cross',
     summary: 'See all four edges home before your first turn.',
-    around: '30–20 s',
+    startsAtMs: 30_000,
+    endsAtMs: 20_000,
     outgrownBelowMs: 15_000,
     practice: 'cross',
     batches: [],
@@ -133,7 +142,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'look-ahead',
     title: 'Look-ahead',
     summary: 'Turn slower and finish sooner, by never stopping to search.',
-    around: '30–20 s',
+    startsAtMs: 30_000,
+    endsAtMs: 20_000,
     outgrownBelowMs: 15_000,
     practice: 'solves',
     batches: [],
@@ -142,7 +152,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'full-oll',
     title: 'Full OLL',
     summary: 'The other 47 cases, one shape at a time.',
-    around: 'Under 20 s',
+    startsAtMs: 20_000,
+    endsAtMs: 0,
     outgrownBelowMs: 0,
     practice: 'cases',
     batches: [
@@ -175,4 +186,11 @@ export const ladderCaseIds: readonly string[] = ladderRungs.flatMap(({ caseIds }
 
 export function findRung(id: string): Rung | undefined {
   return ladderRungs.find((rung) => rung.id === id);
+}
+
+/** "60–45 s", or "Under 20 s". */
+export function rungTimes({ startsAtMs, endsAtMs }: Rung): string {
+  return endsAtMs > 0
+    ? `${startsAtMs / 1000}–${endsAtMs / 1000} s`
+    : `Under ${startsAtMs / 1000} s`;
 }
