@@ -1,12 +1,10 @@
 import { SYNCED_TYPES, type SyncReply } from '@cube-timer/shared/contract';
-import { FIRST_SESSION_ID, PROFILE_ID, type Row } from '../storage';
+import { FIRST_SESSION_ID, PROFILE_ID, commitInBatches, type Row } from '../storage';
 import { Unreachable, isRefusal } from './backend';
 import { Outbox, type Outgoing } from './outbox';
 import type { SyncParts } from './parts';
 import { Signature } from './signature';
 import { fromWire, rowsAfterReply } from './wire';
-
-const FLAG_SLICE_ROWS = 2000;
 
 export interface SyncProgress {
   sent: number;
@@ -159,14 +157,12 @@ class SyncPass {
   private async flagEverything(): Promise<void> {
     const { records, pause } = this.parts;
     for (const type of SYNCED_TYPES) {
-      const rows = records.rows(type).filter(({ unsent }) => !unsent);
-      for (let start = 0; start < rows.length; start += FLAG_SLICE_ROWS) {
-        // A row that has been edited since is newer, so the store keeps that one.
-        await this.signature.commit(() =>
-          rows.slice(start, start + FLAG_SLICE_ROWS).map((row) => ({ ...row, unsent: true })),
-        );
-        await pause();
-      }
+      const sent = records.rows(type).filter(({ unsent }) => !unsent);
+      const flagged = ({ record: { id } }: Row): Row | [] => {
+        const record = this.signature.bookmark && records.find(type, id);
+        return record ? ({ type, record, unsent: true } as Row) : [];
+      };
+      await commitInBatches(records, sent, (batch) => batch.flatMap(flagged), pause);
     }
     await this.signature.moveBookmark(() => ({ resend: false }));
   }
