@@ -1,0 +1,62 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal, type AccountCredentials, type Grant } from '@cube-timer/shared/contract';
+import type { Store } from '../storage/tables';
+import { countAttempt, forgiveAttempts } from './failures';
+import { hashPassword, passwordMatches } from './passwords';
+import type { TokenBook } from './token-book';
+
+export class AccountBook {
+  constructor(
+    private readonly database: Store,
+    private readonly tokens: TokenBook,
+    private readonly nowMs: () => number,
+  ) {}
+
+  async signUp({ username, password }: AccountCredentials): Promise<Grant> {
+    const created = await this.database
+      .insertInto('accounts')
+      .values({ id: randomUUID(), username, password_hash: await hashPassword(password) })
+      .onConflict((row) => row.column('username').doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (!created) throw new Refusal('username_taken');
+    return this.tokens.grant(created.id);
+  }
+
+  async signIn(credentials: AccountCredentials, address: string): Promise<Grant> {
+    const accountId = await this.prove(credentials, address);
+    if (accountId === null) throw new Refusal('wrong_credentials');
+    return this.tokens.grant(accountId);
+  }
+
+  /** Its tokens, records and marks go with it, by their foreign keys. */
+  async remove(accountId: string, password: string, address: string): Promise<void> {
+    const { username } = await this.database
+      .selectFrom('accounts')
+      .select('username')
+      .where('id', '=', accountId)
+      .executeTakeFirstOrThrow(() => new Refusal('signed_out'));
+    if ((await this.prove({ username, password }, address)) !== accountId)
+      throw new Refusal('wrong_password');
+    await this.database.transaction().execute(async (transaction) => {
+      await transaction.deleteFrom('accounts').where('id', '=', accountId).execute();
+      await transaction.deleteFrom('failures').where('username', '=', username).execute();
+    });
+  }
+
+  /** The account's id, or null for a wrong password and an unknown name alike. */
+  private async prove(
+    { username, password }: AccountCredentials,
+    address: string,
+  ): Promise<string | null> {
+    await countAttempt(this.database, { username, address }, this.nowMs());
+    const account = await this.database
+      .selectFrom('accounts')
+      .select(['id', 'password_hash'])
+      .where('username', '=', username)
+      .executeTakeFirst();
+    if (!(await passwordMatches(password, account?.password_hash)) || !account) return null;
+    await forgiveAttempts(this.database, { username, address });
+    return account.id;
+  }
+}
