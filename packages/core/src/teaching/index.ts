@@ -6,5 +6,6 @@ export {
 } from './find-step';
 export * from './coach-pages';
 export * from './plan';
+export * from './practice';
 export { NAMED_SEQUENCES, type SequenceName } from './sequences';
 export * from './steps';

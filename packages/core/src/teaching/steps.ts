@@ -66,3 +66,8 @@ export function demonstrationOf(stepCase: StepCase): MoveGroup[] {
     ),
   );
 }
+
+/** The step that a link names, if there is one. */
+export function stepNumbered(text: string): BeginnerStep | undefined {
+  return beginnerSteps.find(({ number }) => String(number) === text);
+}

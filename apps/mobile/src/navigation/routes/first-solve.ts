@@ -2,8 +2,10 @@ import { lazyScreen, type RouteTable } from '../lazy-screen';
 
 declare global {
   interface StackRoutes {
-    Step: { step: string };
+    Step: { step: string; part?: string };
+    StepCase: { step: string; caseId: string };
     Coach: { stickers?: string; scramble?: string } | undefined;
+    FirstSolve: undefined;
   }
 }
 
@@ -14,10 +16,22 @@ export const FIRST_SOLVE_ROUTES: RouteTable = {
       async () => (await import('../../screens/learn/steps/StepScreen')).StepScreen,
     ),
   },
+  StepCase: {
+    path: 'step/:step/:caseId',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/steps/StepCaseScreen')).StepCaseScreen,
+    ),
+  },
   Coach: {
     path: 'coach',
     component: lazyScreen(
       async () => (await import('../../screens/learn/coach/CoachScreen')).CoachScreen,
+    ),
+  },
+  FirstSolve: {
+    path: 'solved',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/steps/FirstSolveScreen')).FirstSolveScreen,
     ),
   },
 };

@@ -1,0 +1,45 @@
+import { practiceCube } from '@cube-timer/core/teaching';
+import type { ReactElement } from 'react';
+import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { AppText } from '../../../ui/AppText';
+import { EmptyNotice } from '../../../ui/EmptyNotice';
+import { Page } from '../../../ui/Page';
+import { Afterwards, ChoiceOfWays } from '../steps/parts';
+
+const DIRECTIONS =
+  'Start with a solved cube. Hold white on top and green in front, and make these moves.';
+
+interface PracticeScrambleProps {
+  typed: string;
+  /** With the scrambled cube, or with nothing to choose another. */
+  onLeave: (scrambled?: string) => void;
+}
+
+export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): ReactElement {
+  const cube = practiceCube(typed);
+  const another = { label: 'Choose another', onPress: () => onLeave() };
+  if (cube.error !== undefined) {
+    return (
+      <Page title="Coach">
+        <EmptyNotice title="That scramble can’t be used" detail={cube.error} action={another} />
+      </Page>
+    );
+  }
+  const begin = (): void => onLeave(cube.scrambled);
+  return (
+    <Page
+      title="Mix up your cube"
+      footer={<ChoiceOfWays main={{ label: 'My cube matches', onPress: begin }} other={another} />}
+    >
+      <MoveViewer
+        stickers={cube.solved}
+        moves={cube.scramble}
+        intro={<AppText>{DIRECTIONS}</AppText>}
+        narration={DIRECTIONS}
+        onPastEnd={begin}
+      >
+        <Afterwards stickers={cube.scrambled} text="Your cube should look like this." />
+      </MoveViewer>
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { applyMoves } from '@cube-timer/core/cube';
+import { movesOf, startingStickers } from '@cube-timer/core/lessons';
+import { casesOfStep, demonstrationOf, stepNumbered } from '@cube-timer/core/teaching';
+import type { ReactElement } from 'react';
+import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import type { ScreenProps } from '../../../types/routes';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { Page } from '../../../ui/Page';
+import { Afterwards, NoSuchStep } from './parts';
+
+export function StepCaseScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'StepCase'>): ReactElement {
+  const step = stepNumbered(params.step);
+  const stepCase = step && casesOfStep(step).find(({ id }) => id === params.caseId);
+  if (!stepCase) return <NoSuchStep />;
+
+  const { title, text, after, cube } = stepCase;
+  const stickers = startingStickers(cube);
+  const moves = demonstrationOf(stepCase);
+  return (
+    <Page
+      title={title}
+      footer={
+        <Button
+          kind="primary"
+          label="Done. Look at my cube again"
+          onPress={() => navigation.popTo('Step', { step: params.step, part: 'cases' })}
+        />
+      }
+    >
+      <MoveViewer
+        stickers={stickers}
+        moves={moves}
+        view={cube.view}
+        caption={step.hold}
+        intro={<AppText>{text}</AppText>}
+        narration={`${step.hold} ${text}`}
+      >
+        <Afterwards stickers={applyMoves(stickers, movesOf(moves))} view={cube.view} text={after} />
+      </MoveViewer>
+    </Page>
+  );
+}

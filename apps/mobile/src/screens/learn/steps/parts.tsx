@@ -1,0 +1,98 @@
+import type { Viewpoint } from '@cube-timer/core/lessons';
+import { SPACE } from '@cube-timer/shared/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { openTab, useAppNavigation } from '../../../flows/app-navigation';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { CubePicture } from '../../../ui/cube/CubePicture';
+import { EmptyNotice } from '../../../ui/EmptyNotice';
+import { Column, Inline } from '../../../ui/layout';
+import { Page } from '../../../ui/Page';
+
+const RESULT_PICTURE_SIZE = 96;
+
+export function SubHeading({ children }: { children: string }): ReactElement {
+  return (
+    <AppText role="heading" aria-level={2} variant="heading">
+      {children}
+    </AppText>
+  );
+}
+
+export function NumberedList({ items }: { items: readonly string[] }): ReactElement {
+  return (
+    <Column role="list" gap="sm">
+      {items.map((item, index) => (
+        <Inline key={index} role="listitem" style={styles.item}>
+          {items.length > 1 && (
+            <AppText bold tabular tone="muted" style={styles.number}>
+              {index + 1}
+            </AppText>
+          )}
+          <AppText style={styles.fill}>{item}</AppText>
+        </Inline>
+      ))}
+    </Column>
+  );
+}
+
+/** What the cube looks like once the moves are made. */
+export function Afterwards({
+  stickers,
+  view,
+  text,
+}: {
+  stickers: string;
+  view?: Viewpoint;
+  text: string;
+}): ReactElement {
+  return (
+    <Card>
+      <Inline gap="md">
+        <CubePicture stickers={stickers} view={view} size={RESULT_PICTURE_SIZE} />
+        <Column gap="xs" style={styles.fill}>
+          <AppText bold>Afterwards</AppText>
+          <AppText>{text}</AppText>
+        </Column>
+      </Inline>
+    </Card>
+  );
+}
+
+interface Way {
+  label: string;
+  onPress: () => void;
+}
+
+/** A footer: the way on, beside the way out for someone who is stuck. */
+export function ChoiceOfWays({ main, other }: { main: Way; other: Way }): ReactElement {
+  return (
+    <Inline wrap style={styles.ways}>
+      <Button {...other} style={styles.way} />
+      <Button {...main} kind="primary" style={styles.way} />
+    </Inline>
+  );
+}
+
+export function NoSuchStep(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <Page title="First solve">
+      <EmptyNotice
+        title="There is no such page"
+        detail="The seven steps are listed in Learn."
+        action={{ label: 'Go to Learn', onPress: () => openTab(navigation, 'Learn') }}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { alignItems: 'flex-start' },
+  number: { minWidth: SPACE.lg },
+  fill: { flex: 1 },
+  ways: { alignItems: 'stretch' },
+  way: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm },
+});
