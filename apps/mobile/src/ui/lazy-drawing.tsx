@@ -11,7 +11,7 @@ import { lazyPart } from './lazy-part';
 export function lazyDrawing<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
 ): ComponentType<Props> {
-  const Drawing = lazyPart(() => loadSkia().then(load));
+  const Drawing = lazyPart(() => loadSkia().then(() => load()));
   return function LazyDrawing(props: Props): ReactElement {
     return (
       <ErrorBoundary fallback={null} onError={logFault}>

@@ -1,4 +1,8 @@
-/** Skia is linked into the phone app, so there is nothing to wait for. */
-export function loadSkia(): Promise<void> {
-  return Promise.resolve();
+import type * as SkiaPackage from '@shopify/react-native-skia';
+
+export type SkiaModule = typeof SkiaPackage;
+
+/** The only way in to Skia, so that no screen waits for it. Elsewhere, import only its types. */
+export function loadSkia(): Promise<SkiaModule> {
+  return import('@shopify/react-native-skia');
 }

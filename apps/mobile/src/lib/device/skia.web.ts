@@ -1,5 +1,8 @@
-/** Must resolve before any module that imports Skia is loaded. The 8 MB wasm is served by us. */
-export async function loadSkia(): Promise<void> {
+import type * as SkiaPackage from '@shopify/react-native-skia';
+
+/** Skia's module reads CanvasKit as it loads, so the 8 MB wasm, which we serve, must come first. */
+export async function loadSkia(): Promise<typeof SkiaPackage> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: (file: string) => `/${file}` });
+  return import('@shopify/react-native-skia');
 }

@@ -38,7 +38,7 @@ export function SessionRow({
           {current ? `Current · ${count}` : count}
         </AppText>
       </Touchable>
-      <IconButton label={`Rename ${name}`} icon="pencil-outline" onPress={onRename} />
+      <IconButton label={`Rename ${name}`} icon="create-outline" onPress={onRename} />
       <IconButton label={`Delete ${name}`} icon="trash-outline" onPress={onDelete} />
     </Inline>
   );

@@ -4,15 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Column, Inline } from '../layout';
-import { lazyDrawing } from '../lazy-drawing';
+import { Painting } from '../painting/Painting';
 import { usePalette } from '../palette';
 import type { Axis } from './axis';
-import type { ChartShape } from './chart-shapes';
+import { placeShape, type ChartShape } from './chart-shapes';
 
 const PLOT_HEIGHT = 160;
 const LABEL_MAX_SCALE = 1.4;
-
-const Drawing = lazyDrawing(async () => (await import('./ChartDrawing')).ChartDrawing);
 
 interface ChartProps {
   /** What the chart shows, for a screen reader. */
@@ -58,9 +56,11 @@ export function Chart({ description, axis, across, shapes, legend }: ChartProps)
               nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)
             }
           >
-            {width > 0 && (
-              <Drawing shapes={[...rules, ...shapes]} width={width} height={PLOT_HEIGHT} />
-            )}
+            <Painting
+              width={width}
+              height={PLOT_HEIGHT}
+              shapes={[...rules, ...shapes].map((shape) => placeShape(shape, width, PLOT_HEIGHT))}
+            />
           </View>
           <Inline spread>{across.map(label)}</Inline>
         </View>

@@ -1,0 +1,25 @@
+export interface Dot {
+  x: number;
+  y: number;
+}
+
+/** Measured in points from the top left, and painted in order. */
+export type Shape =
+  | {
+      kind: 'box';
+      colour: string;
+      x: number;
+      y: number;
+      width: number;
+      height: number;
+      radius?: number;
+    }
+  /** With a `rim`, its outline is stroked too, which rounds its corners. */
+  | { kind: 'polygon'; colour: string; points: readonly Dot[]; rim?: number }
+  | { kind: 'line'; colour: string; points: readonly Dot[]; thickness: number };
+
+export interface Picture {
+  width: number;
+  height: number;
+  shapes: readonly Shape[];
+}
