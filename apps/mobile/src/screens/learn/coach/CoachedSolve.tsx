@@ -19,6 +19,7 @@ import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { LinkRow } from '../../../ui/rows';
 import { Afterwards, ChoiceOfWays, NumberedList, SubHeading } from '../steps/parts';
+import { onwardLabel } from './onward-label';
 import { PieceBrief } from './PieceBrief';
 
 interface CoachedSolveProps {
@@ -61,7 +62,7 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
       scrollKey={now}
       footer={
         <ChoiceOfWays
-          main={{ label: 'My cube matches', onPress: next }}
+          main={{ label: onwardLabel(page.groups, place.move), onPress: next }}
           other={{ label: 'Mine looks different', onPress: () => navigation.navigate('Scan') }}
         />
       }

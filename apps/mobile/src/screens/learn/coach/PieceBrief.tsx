@@ -25,7 +25,7 @@ export function PieceBrief({ page }: { page: CoachPage }): ReactElement {
         </AppText>
       </Inline>
       {kind === 'warning' ? <Banner tone="warning" text={why} /> : <AppText>{why}</AppText>}
-      {kind === 'piece' && <AppText bold>{recipe}</AppText>}
+      {kind === 'piece' && <AppText bold>Moves: {recipe}</AppText>}
     </Column>
   );
 }

@@ -1,10 +1,11 @@
 import { practiceCube } from '@cube-timer/core/teaching';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { MoveViewer } from '../../../flows/viewer/MoveViewer';
 import { AppText } from '../../../ui/AppText';
 import { EmptyNotice } from '../../../ui/EmptyNotice';
 import { Page } from '../../../ui/Page';
 import { Afterwards, ChoiceOfWays } from '../steps/parts';
+import { onwardLabel } from './onward-label';
 
 const DIRECTIONS =
   'Start with a solved cube. Hold white on top and green in front, and make these moves.';
@@ -16,6 +17,7 @@ interface PracticeScrambleProps {
 }
 
 export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): ReactElement {
+  const [made, setMade] = useState(0);
   const cube = practiceCube(typed);
   const another = { label: 'Choose another', onPress: () => onLeave() };
   if (cube.error !== undefined) {
@@ -29,13 +31,19 @@ export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): Rea
   return (
     <Page
       title="Mix up your cube"
-      footer={<ChoiceOfWays main={{ label: 'My cube matches', onPress: begin }} other={another} />}
+      footer={
+        <ChoiceOfWays
+          main={{ label: onwardLabel(cube.scramble, made), onPress: begin }}
+          other={another}
+        />
+      }
     >
       <MoveViewer
         stickers={cube.solved}
         moves={cube.scramble}
         intro={<AppText>{DIRECTIONS}</AppText>}
         narration={DIRECTIONS}
+        onPosition={setMade}
         onPastEnd={begin}
       >
         <Afterwards stickers={cube.scrambled} text="Your cube should look like this." />

@@ -10,7 +10,7 @@ const FILLS = Object.values(STICKER_FILLS);
 const FLAKES = Array.from({ length: 48 }, (_, index) => ({
   fill: FILLS[index % FILLS.length],
   across: (index * Math.SQRT2) % 1,
-  above: (index * Math.E) % 1,
+  above: (index * index * Math.E) % 1,
   spinDeg: (((index * Math.PI) % 1) - 0.5) * 1440,
 }));
 
@@ -64,5 +64,6 @@ const styles = StyleSheet.create({
     width: FLAKE_SIZE,
     height: FLAKE_SIZE,
     borderRadius: RADII.xs,
+    borderWidth: StyleSheet.hairlineWidth,
   },
 });

@@ -14,7 +14,7 @@ import { StepGoal } from './StepGoal';
 
 const PARTS = [
   { value: 'goal', label: 'Goal' },
-  { value: 'cases', label: 'Mine looks like…' },
+  { value: 'cases', label: 'Mine looks like this' },
   { value: 'check', label: 'Check' },
 ] as const;
 
