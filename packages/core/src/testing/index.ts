@@ -4,3 +4,5 @@ export * from './sample-solves';
 export * from './scripted-listener';
 export * from './seeded-random';
 export * from './memory-device';
+export * from './face-pictures';
+export * from './lighting';

@@ -1,11 +1,89 @@
-import type { ReactElement } from 'react';
-import { EmptyNotice } from '../../ui/EmptyNotice';
-import { Page } from '../../ui/Page';
+import {
+  FIRST_STAGE,
+  holdsWork,
+  reduceScan,
+  stageBefore,
+  wasPhotographed,
+} from '@cube-timer/core/scan';
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useReducer, useState, type ReactElement } from 'react';
+import { useCameraGate } from '../../lib/camera/camera-access';
+import type { ScreenProps } from '../../types/routes';
+import { ConfirmSheet } from '../../ui/BottomSheet';
+import { CheckColours } from './CheckColours';
+import { NoCamera } from './NoCamera';
+import { ScanOutcome } from './ScanOutcome';
+import { TakePhotos } from './TakePhotos';
+import { RepairGuide, RescanOffer } from './Unsolvable';
 
-export function ScanScreen(): ReactElement {
+export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
+  const [stage, send] = useReducer(reduceScan, FIRST_STAGE);
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const { access, ask, fail } = useCameraGate();
+  usePreventRemove(holdsWork(stage), ({ data }) =>
+    stageBefore(stage) ? send({ type: 'back' }) : setLeaving(data.action),
+  );
+  const rescan = (): void => send({ type: 'rescan' });
+  const byHand = (): void => send({ type: 'by-hand' });
+
+  const page = (): ReactElement => {
+    switch (stage.name) {
+      case 'camera':
+        if (access !== 'granted') return <NoCamera access={access} onAsk={ask} onByHand={byHand} />;
+        return (
+          <TakePhotos
+            photos={stage.photos}
+            view={stage.view}
+            turning={stage.turning}
+            onPhoto={(colours) => send({ type: 'photo', colours })}
+            onPickView={(view) => send({ type: 'aim', view })}
+            onByHand={stage.draft ? undefined : byHand}
+            onCameraFailure={fail}
+          />
+        );
+      case 'grid':
+        return (
+          <CheckColours
+            draft={stage.draft}
+            firstView={stage.view}
+            onChange={(draft) => send({ type: 'edit', draft })}
+            onRetake={(view) => send({ type: 'aim', view })}
+            onConfirm={(stickers) => send({ type: 'confirm', stickers })}
+          />
+        );
+      case 'rescan-offer':
+        return (
+          <RescanOffer
+            fault={stage.fault}
+            onRescan={wasPhotographed(stage.draft) ? rescan : undefined}
+            onCheck={() => send({ type: 'back' })}
+            onRepair={() => send({ type: 'repair' })}
+          />
+        );
+      case 'repair':
+        return (
+          <RepairGuide
+            fault={stage.fault}
+            stickers={stage.stickers}
+            onRepaired={(stickers) => send({ type: 'confirm', stickers })}
+          />
+        );
+      case 'outcome':
+        return <ScanOutcome stickers={stage.stickers} onRescan={rescan} />;
+    }
+  };
   return (
-    <Page title="Scan your cube">
-      <EmptyNotice title="Not built yet" />
-    </Page>
+    <>
+      {page()}
+      {leaving && (
+        <ConfirmSheet
+          title="Leave the scan?"
+          detail="The colours so far will be lost."
+          confirmLabel="Leave"
+          onConfirm={() => navigation.dispatch(leaving)}
+          onClose={() => setLeaving(undefined)}
+        />
+      )}
+    </>
   );
 }

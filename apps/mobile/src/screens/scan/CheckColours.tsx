@@ -1,0 +1,180 @@
+import type { Colour } from '@cube-timer/core/cube';
+import {
+  SCAN_VIEWS,
+  doubtsOf,
+  judgeStickers,
+  nextOpenSquare,
+  stickersOf,
+  viewShowing,
+  wasPhotographed,
+  withColour,
+  withViewTurned,
+  type CubeDraft,
+  type ScanVerdict,
+} from '@cube-timer/core/scan';
+import { SPACE } from '@cube-timer/shared/tokens';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { CubeNet } from '../../ui/cube/CubeNet';
+import { Column, Inline, TwoPanes, useIsTablet } from '../../ui/layout';
+import { Page } from '../../ui/Page';
+import { ColourKeys } from './ColourKeys';
+import { FaceGrid } from './FaceGrid';
+import { FacePicker } from './FacePicker';
+import type { MarkKind } from './Mark';
+import { viewHold } from './scan-words';
+
+const SQUARE = { least: 48, most: 88 };
+/** What the rest of the page takes from the window, above and below the grid and beside it. */
+const AROUND_GRID = { height: 490, width: 100 };
+const NET_WIDTH = 320;
+
+function Status({ verdict, doubts }: { verdict: ScanVerdict; doubts: number }): ReactElement {
+  if (verdict.kind === 'mistake') {
+    return verdict.cause === 'blank' ? (
+      <Banner text={`Tap the outlined square’s colour. ${verdict.message}.`} />
+    ) : (
+      <Banner tone="danger" text={verdict.message} />
+    );
+  }
+  if (doubts === 0) {
+    return <Banner text="Compare with your cube. To fix a square, tap it, then its colour." />;
+  }
+  const squares = doubts > 1 ? `${doubts} squares` : 'square';
+  return <Banner tone="warning" text={`Check the ${squares} marked ? against your cube.`} />;
+}
+
+interface CheckColoursProps {
+  draft: CubeDraft;
+  /** The face to open at. Otherwise it is the first that needs the user. */
+  firstView?: number;
+  onChange: (draft: CubeDraft) => void;
+  onRetake: (view: number) => void;
+  onConfirm: (stickers: string) => void;
+}
+
+/** The lettered grid, both for correcting a scan and for entering a cube by hand. */
+export function CheckColours({
+  draft,
+  firstView,
+  onChange,
+  onRetake,
+  onConfirm,
+}: CheckColoursProps): ReactElement {
+  const stickers = stickersOf(draft);
+  const verdict = useMemo(() => judgeStickers(stickers), [stickers]);
+  const doubts = doubtsOf(draft);
+  const mistake = verdict.kind === 'mistake' ? verdict : undefined;
+  const needy = mistake?.squares ?? doubts;
+  const firstNeedy = (squares: readonly number[]): number =>
+    squares.find((facelet) => needy.includes(facelet)) ?? squares[0];
+  const everySquare = SCAN_VIEWS.flatMap(({ squares }) => squares);
+  const [selected, setSelected] = useState(() =>
+    firstNeedy(firstView === undefined ? everySquare : SCAN_VIEWS[firstView].squares),
+  );
+  const view = viewShowing(selected);
+
+  const markOf = (facelets: readonly number[]): MarkKind | undefined => {
+    if (mistake?.cause === 'blank') return undefined;
+    if (facelets.some((facelet) => mistake?.squares.includes(facelet))) return 'wrong';
+    return facelets.some((facelet) => doubts.includes(facelet)) ? 'doubt' : undefined;
+  };
+  const paint = (colour: Colour): void => {
+    onChange(withColour(draft, selected, colour));
+    setSelected(nextOpenSquare(draft, selected));
+  };
+  const confirm = (): void =>
+    verdict.kind === 'mistake' ? setSelected(firstNeedy(everySquare)) : onConfirm(verdict.stickers);
+
+  const { width, height } = useWindowDimensions();
+  const wide = useIsTablet();
+  const room = Math.min(height - AROUND_GRID.height, width - AROUND_GRID.width);
+  const squareSize = Math.max(SQUARE.least, Math.min(SQUARE.most, Math.floor(room / 3)));
+  const photographed = wasPhotographed(draft);
+  const keys = <ColourKeys stickers={stickers} onPick={paint} />;
+  const status = (
+    <>
+      <Status verdict={verdict} doubts={doubts.length} />
+      {mistake?.cause === 'turned-face' && (
+        <Button
+          icon="refresh"
+          label="Turn this face’s squares"
+          onPress={() => onChange(withViewTurned(draft, view))}
+        />
+      )}
+    </>
+  );
+  const face = (
+    <Column gap="sm">
+      <FacePicker
+        stickers={stickers}
+        view={view}
+        markOf={(at) => markOf(SCAN_VIEWS[at].squares)}
+        onPick={(at) => setSelected(firstNeedy(SCAN_VIEWS[at].squares))}
+      />
+      <AppText testID="scan-hold" aria-live="polite" variant="label" centred>
+        {viewHold(SCAN_VIEWS[view], 'you')}
+      </AppText>
+      <FaceGrid
+        stickers={stickers}
+        view={SCAN_VIEWS[view]}
+        squareSize={squareSize}
+        selected={selected}
+        markOf={(facelet) => markOf([facelet])}
+        onSelect={setSelected}
+      />
+    </Column>
+  );
+  return (
+    <Page
+      title={photographed ? 'Check the colours' : 'Enter the colours'}
+      footer={
+        <>
+          {!wide && keys}
+          <Inline>
+            {photographed && (
+              <Button grow label="Retake this face" onPress={() => onRetake(view)} />
+            )}
+            <Button
+              grow
+              kind={mistake ? 'outline' : 'primary'}
+              label="Looks right"
+              onPress={confirm}
+            />
+          </Inline>
+        </>
+      }
+    >
+      {wide ? (
+        <TwoPanes
+          first={
+            <>
+              {face}
+              {keys}
+            </>
+          }
+          second={
+            <>
+              {status}
+              <Column style={styles.net}>
+                <CubeNet stickers={stickers} width={NET_WIDTH} />
+              </Column>
+            </>
+          }
+        />
+      ) : (
+        <>
+          {status}
+          {face}
+        </>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  net: { alignItems: 'center', paddingTop: SPACE.lg },
+});

@@ -1,0 +1,67 @@
+import { SCAN_VIEWS } from '@cube-timer/core/scan';
+import { RADII, SIZES } from '@cube-timer/shared/tokens';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { FaceTiles } from '../../ui/cube/FaceTiles';
+import { Inline } from '../../ui/layout';
+import { themedStyles } from '../../ui/palette';
+import { Touchable } from '../../ui/Touchable';
+import { MARK_WORDS, Mark, type MarkKind } from './Mark';
+import { colourTitle } from './scan-words';
+
+const TILES_SIZE = 40;
+
+interface FacePickerProps {
+  stickers: string;
+  view: number;
+  markOf: (view: number) => MarkKind | undefined;
+  onPick: (view: number) => void;
+}
+
+/** The six faces in scanning order, in miniature. */
+export function FacePicker({ stickers, view, markOf, onPick }: FacePickerProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Inline role="radiogroup" aria-label="Face" gap="xs" style={styles.row}>
+      {SCAN_VIEWS.map(({ centres, squares }, at) => {
+        const mark = markOf(at);
+        return (
+          <Touchable
+            key={centres.F}
+            role="radio"
+            aria-label={`${colourTitle(centres.F)} face${mark ? `, ${MARK_WORDS[mark]}` : ''}`}
+            aria-checked={at === view}
+            onPress={() => onPick(at)}
+            style={[styles.face, at === view && styles.chosen]}
+          >
+            <View style={styles.tiles}>
+              <FaceTiles
+                tiles={squares.map((facelet) => stickers[facelet])}
+                size={TILES_SIZE}
+                style={styles.tiles}
+              />
+            </View>
+            {mark && <Mark kind={mark} />}
+          </Touchable>
+        );
+      })}
+    </Inline>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  row: { justifyContent: 'center' },
+  face: {
+    flex: 1,
+    minWidth: SIZES.touchTarget,
+    maxWidth: 52,
+    height: 52,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 2,
+    borderColor: 'transparent',
+    borderRadius: RADII.control,
+  },
+  chosen: { borderColor: palette.primary },
+  tiles: { width: TILES_SIZE, height: TILES_SIZE },
+}));

@@ -1,0 +1,102 @@
+import { blankDraft, draftFromPhotos, stickersOf, withRetake, type CubeDraft } from './draft';
+import { SCAN_VIEWS, inViewOrder } from './scan-order';
+import type { FacePhotos } from './photo-warning';
+import type { Rgb } from './shades';
+import { judgeStickers, type PhysicalFault } from './verdict';
+
+export type ScanStage =
+  | {
+      name: 'camera';
+      photos: FacePhotos;
+      view: number;
+      /** The view before was just taken, so the cube has one known turn to make. */
+      turning: boolean;
+      /** The reading that this photo will correct, when it is a retake. */
+      draft?: CubeDraft;
+    }
+  | { name: 'grid'; draft: CubeDraft; view?: number }
+  | { name: 'rescan-offer' | 'repair'; draft: CubeDraft; stickers: string; fault: PhysicalFault }
+  | { name: 'outcome'; stickers: string };
+
+export type ScanEvent =
+  | { type: 'photo'; colours: Rgb[] }
+  | { type: 'aim'; view: number }
+  | { type: 'edit'; draft: CubeDraft }
+  | { type: 'confirm'; stickers: string }
+  | { type: 'by-hand' | 'rescan' | 'repair' | 'back' };
+
+type CameraStage = Extract<ScanStage, { name: 'camera' }>;
+
+export const FIRST_STAGE: ScanStage = {
+  name: 'camera',
+  photos: SCAN_VIEWS.map(() => undefined),
+  view: 0,
+  turning: false,
+};
+
+function afterPhoto({ photos: before, view, draft }: CameraStage, colours: Rgb[]): ScanStage {
+  if (draft) return { name: 'grid', draft: withRetake(draft, view, colours), view };
+  const photos = before.map((photo, at) => (at === view ? colours : photo));
+  if (photos.every((photo) => photo !== undefined)) {
+    return { name: 'grid', draft: draftFromPhotos(photos) };
+  }
+  const next = photos.indexOf(undefined);
+  return { name: 'camera', photos, view: next, turning: next === view + 1 };
+}
+
+function aimedAt(stage: ScanStage, view: number): ScanStage {
+  if (stage.name === 'camera') return { ...stage, view, turning: false };
+  if (stage.name !== 'grid') return stage;
+  const { draft } = stage;
+  const photos = inViewOrder(draft.squares).map((all) =>
+    all.flatMap(({ sample }) => (sample ? [sample] : [])),
+  );
+  return { name: 'camera', photos, view, turning: false, draft };
+}
+
+function confirmed(stage: ScanStage, stickers: string): ScanStage {
+  const verdict = judgeStickers(stickers);
+  if (verdict.kind === 'legal') return { name: 'outcome', stickers: verdict.stickers };
+  if (verdict.kind === 'mistake' || stage.name === 'camera' || stage.name === 'outcome')
+    return stage;
+  // A cube that fell apart can have a second fault, and its colours have been vouched for by then.
+  const name = stage.name === 'repair' ? 'repair' : 'rescan-offer';
+  return { name, draft: stage.draft, stickers, fault: verdict.fault };
+}
+
+/** Where Back leads within the scan, if it doesn't leave it. */
+export function stageBefore(stage: ScanStage): ScanStage | undefined {
+  if (stage.name === 'grid' || stage.name === 'outcome' || !stage.draft) return undefined;
+  return {
+    name: 'grid',
+    draft: stage.draft,
+    view: stage.name === 'camera' ? stage.view : undefined,
+  };
+}
+
+/** Whether leaving now would lose photos or colours that the user has given. */
+export function holdsWork(stage: ScanStage): boolean {
+  if (stage.name === 'camera') return stage.photos.some(Boolean);
+  return stage.name !== 'outcome' && stickersOf(stage.draft) !== stickersOf(blankDraft());
+}
+
+export function reduceScan(stage: ScanStage, event: ScanEvent): ScanStage {
+  switch (event.type) {
+    case 'photo':
+      return stage.name === 'camera' ? afterPhoto(stage, event.colours) : stage;
+    case 'aim':
+      return aimedAt(stage, event.view);
+    case 'edit':
+      return { name: 'grid', draft: event.draft };
+    case 'confirm':
+      return confirmed(stage, event.stickers);
+    case 'by-hand':
+      return stageBefore(stage) ?? { name: 'grid', draft: blankDraft() };
+    case 'rescan':
+      return FIRST_STAGE;
+    case 'repair':
+      return stage.name === 'rescan-offer' ? { ...stage, name: 'repair' } : stage;
+    case 'back':
+      return stageBefore(stage) ?? stage;
+  }
+}

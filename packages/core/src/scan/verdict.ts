@@ -1,0 +1,118 @@
+import {
+  COLOUR_NAMES,
+  FACES,
+  centreIndex,
+  validateCube,
+  type Colour,
+  type CubeFault,
+} from '../cube';
+import { CENTRES } from './assignments';
+import { COLOURS } from './colour-names';
+import { BLANK } from './draft';
+import { bestTurnings, brokenSlots } from './face-turns';
+
+/** A cube made of the right pieces, put together in a way that turning can't undo. */
+export type PhysicalFault = Extract<CubeFault, 'twisted-corner' | 'flipped-edge' | 'swapped-pair'>;
+
+export interface ScanMistake {
+  kind: 'mistake';
+  cause: 'blank' | 'counts' | 'centres' | 'piece' | 'turned-face';
+  message: string;
+  /** The facelets to highlight. */
+  squares: number[];
+}
+
+export type ScanVerdict =
+  | { kind: 'legal'; stickers: string }
+  | { kind: 'unsolvable'; stickers: string; fault: PhysicalFault }
+  | ScanMistake;
+
+const FIX_THEM = 'fix highlighted squares';
+
+function mistake(cause: ScanMistake['cause'], message: string, squares: number[]): ScanMistake {
+  return { kind: 'mistake', cause, message, squares };
+}
+
+export function squaresOf(stickers: string, letter: string): number[] {
+  return Array.from(stickers).flatMap((sticker, facelet) => (sticker === letter ? facelet : []));
+}
+
+export const nameAt = (stickers: string, facelet: number): string =>
+  COLOUR_NAMES[stickers[facelet] as Colour];
+
+/** "red", "red and blue", or "red, green and blue". */
+export function listed(words: readonly string[]): string {
+  return [words.slice(0, -1).join(', '), ...words.slice(-1)].filter(Boolean).join(' and ');
+}
+
+function miscount(stickers: string): ScanMistake {
+  const surplus = COLOURS.map((colour) => squaresOf(stickers, colour)).filter(
+    ({ length }) => length > 9,
+  );
+  const found = listed(surplus.map((all) => `${all.length} ${nameAt(stickers, all[0])}`));
+  // A wrong sticker spoils its piece, which narrows ten suspects to two or three.
+  const centresDiffer = new Set(CENTRES.map((facelet) => stickers[facelet])).size === 6;
+  const broken = centresDiffer ? brokenSlots(stickers).flat() : [];
+  const suspects = surplus.flatMap((all) => {
+    const spoiling = all.filter((facelet) => broken.includes(facelet));
+    return spoiling.length > 0 ? spoiling : all;
+  });
+  return mistake('counts', `Found ${found} stickers; ${FIX_THEM}`, suspects);
+}
+
+function impossiblePiece(stickers: string, reason: CubeFault, squares: number[]): ScanMistake {
+  const slot = brokenSlots(stickers).find((one) => squares.includes(one[0])) ?? squares;
+  const colours = listed(slot.map((facelet) => nameAt(stickers, facelet)));
+  const piece = slot.length === 3 ? 'corner' : 'edge';
+  const found =
+    reason === 'duplicate-piece'
+      ? `Found two ${colours} ${piece}s`
+      : reason === 'mirrored-corner'
+        ? `The ${colours} corner has two colours swapped`
+        : `No ${piece} is ${colours}`;
+  return mistake('piece', `${found}; ${FIX_THEM}`, squares);
+}
+
+/** Puts right a face that was held the wrong way round, if only one legal cube can result. */
+function turnedFaces(stickers: string): ScanVerdict | undefined {
+  const turnings = bestTurnings(stickers);
+  const legal = turnings.filter((turning) => validateCube(turning.stickers).ok);
+  if (legal.length === 1) return { kind: 'legal', stickers: legal[0].stickers };
+  const likeliest = legal[0] ?? turnings[0];
+  if (!likeliest) return undefined;
+  const faces = FACES.filter((_, face) => likeliest.turns[face] > 0).map(centreIndex);
+  const names = listed(faces.map((centre) => nameAt(stickers, centre)));
+  const were = faces.length > 1 ? 'faces were' : 'face was';
+  return mistake(
+    'turned-face',
+    `The ${names} ${were} probably held the wrong way round; check which centre was on top`,
+    faces.flatMap((centre) => [-4, -3, -2, -1, 1, 2, 3, 4].map((step) => centre + step)),
+  );
+}
+
+/** Says whether 54 colour letters are a cube that can be solved, and if not, why not. */
+export function judgeStickers(stickers: string): ScanVerdict {
+  const blanks = squaresOf(stickers, BLANK);
+  if (blanks.length > 0) {
+    return mistake('blank', `${blanks.length} to go`, blanks);
+  }
+  const validity = validateCube(stickers);
+  if (validity.ok) return { kind: 'legal', stickers };
+  const { reason, squares } = validity;
+  switch (reason) {
+    case 'counts':
+      return miscount(stickers);
+    case 'duplicate-centres':
+      return mistake(
+        'centres',
+        `More than one centre is ${nameAt(stickers, squares[0])}; ${FIX_THEM}`,
+        squares,
+      );
+    case 'non-existent-piece':
+    case 'mirrored-corner':
+    case 'duplicate-piece':
+      return turnedFaces(stickers) ?? impossiblePiece(stickers, reason, squares);
+    default:
+      return { kind: 'unsolvable', stickers, fault: reason };
+  }
+}
