@@ -37,8 +37,8 @@ export interface LessonCube {
   setup?: string;
   /**
    * The pieces that matter, by their colours ("W", "WG", "WGO") or their kind ("centres", "edges",
-   * "corners"), or the layer that they start in ("layer U"), or one face's stickers ("face U").
-   * The rest are dimmed.
+   * "corners"), or the layer that they start in ("layer U"). Single stickers go by their face
+   * ("face U") or their colour ("stickers Y"). The rest are dimmed.
    */
   focus?: readonly string[];
   view?: Viewpoint;
@@ -99,6 +99,8 @@ export interface Lesson {
   id: string;
   title: string;
   summary: string;
+  /** Its picture in a list. */
+  cover?: LessonCube;
   pages: readonly LessonPage[];
 }
 
@@ -123,9 +125,10 @@ const sorted = (letters: string): string => Array.from(letters).sort().join('');
 
 /** The facelets that one entry of a `focus` picks out. */
 export function focusedFacelets(stickers: string, focus: string): number[] {
-  const [word, face] = focus.split(' ');
-  const isOnFace = (index: number): boolean => SOLVED_FACELETS[index] === face;
+  const [word, letter] = focus.split(' ');
+  const isOnFace = (index: number): boolean => SOLVED_FACELETS[index] === letter;
   if (word === 'face') return PIECE_SLOTS.flat().filter(isOnFace);
+  if (word === 'stickers') return PIECE_SLOTS.flat().filter((index) => stickers[index] === letter);
   return PIECE_SLOTS.filter((slot) =>
     word === 'layer'
       ? slot.some(isOnFace)

@@ -2,7 +2,7 @@ import { FACES, type Face } from '@cube-timer/core/cube';
 import type { LessonCube, Viewpoint } from '@cube-timer/core/lessons';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, lazy, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -10,8 +10,10 @@ import { logFault } from '../../lib/device/faults';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { useIsTablet } from '../layout';
+import { lazyPart } from '../lazy-part';
 import { themedStyles, usePalette } from '../palette';
 import { Touchable } from '../Touchable';
+import { Waiting } from '../Waiting';
 import { CubeNet } from './CubeNet';
 import { CubePicture } from './CubePicture';
 import { FaceLabels } from './FaceLabels';
@@ -20,7 +22,7 @@ import { FACE_NAMES, describeStickers } from './sticker-look';
 import { useOrbit } from './use-orbit';
 import { VIEWPOINTS, stickerUnder } from './viewpoints';
 
-const CubeScene = lazy(async () => ({ default: (await import('./scene/CubeScene')).CubeScene }));
+const CubeScene = lazyPart(async () => (await import('./scene/CubeScene')).CubeScene, Waiting);
 
 const LABELS = {
   names: FACES.map((face): [Face, string] => [face, FACE_NAMES[face]]),
@@ -82,7 +84,6 @@ export function Cube3D({
   const [hasGl, setHasGl] = useState(true);
   // A covered screen stays mounted, and would otherwise keep one of the few GL contexts.
   const focused = useIsFocused();
-  const still = <CubePicture stickers={scene.stickers} size={cubeSize} view={view} label={null} />;
   const shownLabels = labels ?? (isHome ? undefined : 'frontOnly');
   return (
     <View style={styles.stage}>
@@ -100,15 +101,13 @@ export function Cube3D({
             setHasGl(false);
           }}
         >
-          <Suspense fallback={still}>
-            {focused ? (
-              <View style={styles.canvas}>
-                <CubeScene {...scene} orbit={orbit} background={surface} />
-              </View>
-            ) : (
-              still
-            )}
-          </Suspense>
+          {focused ? (
+            <View style={styles.canvas}>
+              <CubeScene {...scene} orbit={orbit} background={surface} />
+            </View>
+          ) : (
+            <CubePicture stickers={scene.stickers} size={cubeSize} view={view} label={null} />
+          )}
           {shownLabels && <FaceLabels orbit={orbit} labels={LABELS[shownLabels]} height={height} />}
           <GestureDetector gesture={Gesture.Race(gesture, tap)}>
             <View collapsable={false} style={[styles.grip, { width: cubeSize }]} />

@@ -61,6 +61,7 @@ export function LessonPlayer({ lesson, onDone }: LessonPlayerProps): ReactElemen
   return (
     <Page
       title={title}
+      scrollKey={index}
       actions={
         <AppText variant="label" tone="muted" tabular>
           {index + 1} of {pages.length}
