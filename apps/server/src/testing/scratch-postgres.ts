@@ -81,6 +81,6 @@ async function scratchDatabaseAt(serverUrl: string): Promise<ScratchPostgres> {
 
 /** A throwaway cluster on a free loopback port or, given TEST_DATABASE_URL, a new database there. */
 export function scratchPostgres(): Promise<ScratchPostgres> {
-  const { TEST_DATABASE_URL } = process.env;
-  return TEST_DATABASE_URL ? scratchDatabaseAt(TEST_DATABASE_URL) : scratchCluster();
+  const serverUrl = process.env.TEST_DATABASE_URL;
+  return serverUrl ? scratchDatabaseAt(serverUrl) : scratchCluster();
 }

@@ -1,2 +1,3 @@
 export * from './memory-backend';
 export * from './syncing-device';
+export * from './simulation';

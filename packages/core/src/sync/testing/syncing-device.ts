@@ -6,6 +6,7 @@ import type { SyncParts, TokenVault } from '../parts';
 import { rewindAfterRepairs } from '../state';
 import { SyncClient } from '../sync-client';
 
+export const SAMPLE_ADDRESS = 'https://sync.invalid';
 export const SAMPLE_PASSWORD = 'sune and antisune';
 
 export interface SyncingDevice extends MemoryDevice {
@@ -56,7 +57,7 @@ export async function syncingDevice(
     client: new SyncClient(parts),
     async join(entrance, username) {
       const credentials = { username, password: SAMPLE_PASSWORD };
-      await (await desk.enter(entrance, 'https://sync.invalid', credentials)).accept();
+      await (await desk.enter(entrance, SAMPLE_ADDRESS, credentials)).accept();
     },
   };
 }

@@ -1,0 +1,19 @@
+import { expect, it } from 'vitest';
+import { simulateHistory, withoutMarks } from './testing';
+
+async function failures(count: number, tamper?) {
+  const found = [];
+  for (let seed = 1; seed <= count; seed++) {
+    const faults = await simulateHistory(seed, tamper);
+    if (faults.length > 0) found.push(`seed ${seed}: ${faults[0]}`);
+  }
+  return found;
+}
+
+it('loses no record and converges, in 200 random histories', async () => {
+  expect(await failures(200)).toEqual([]);
+});
+
+it('finds the losses of a protocol that has no marks', async () => {
+  expect((await failures(30, withoutMarks)).length).toBeGreaterThan(0);
+});

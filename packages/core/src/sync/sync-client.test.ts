@@ -1,0 +1,303 @@
+import { describe, expect, it, vi } from 'vitest';
+import { FIRST_SESSION_ID, PROFILE_ID, type Row } from '../storage';
+import { FakeClock, sampleHistory, sampleSolve } from '../testing';
+import { Unreachable, serverAddressSchema, type Courier } from '.';
+import { bookmarkIn, membershipIn, rewindBookmark } from './state';
+import {
+  MemoryBackend,
+  SAMPLE_ADDRESS,
+  SAMPLE_PASSWORD,
+  syncingDevice,
+  type SyncingDevice,
+} from './testing';
+
+/** Two devices on one account. `wire.courier` can be replaced, to interfere with the phone. */
+async function twoDevices(backend = new MemoryBackend()) {
+  const wire = { courier: backend.courier, pause: async () => {} };
+  const phone = await syncingDevice((request) => wire.courier(request), {
+    pause: () => wire.pause(),
+  });
+  const tablet = await syncingDevice(backend.courier, { clock: new FakeClock(1.9e12) });
+  await phone.join('signup', 'cuber');
+  await tablet.join('signin', 'cuber');
+  const syncBoth = async () => {
+    for (const device of [phone, tablet, phone]) await device.client.sync();
+  };
+  /** Runs `work` once, between the server's answer to the phone and its arrival. */
+  const beforeReply = (work: () => Promise<unknown>) => {
+    wire.courier = async (request) => {
+      wire.courier = backend.courier;
+      const reply = await backend.courier(request);
+      await work();
+      return reply;
+    };
+  };
+  return { backend, wire, phone, tablet, syncBoth, beforeReply };
+}
+
+const addSolves = ({ records }: SyncingDevice, solves) =>
+  records.commit(() => solves.map((record): Row => ({ type: 'solve', record, unsent: true })));
+const solveCount = ({ records }: SyncingDevice) => records.list('solve').length;
+
+describe('syncing', () => {
+  it.each([0, 1])('adds 1,000 solves and 1 to make 1,001, device %i going first', async (first) => {
+    const { phone, tablet } = await twoDevices();
+    await addSolves(phone, sampleHistory(1000));
+    await addSolves(tablet, [sampleSolve(1)]);
+    for (const turn of [0, 1, 2]) await [phone, tablet][(first + turn) % 2].client.sync();
+    expect([solveCount(phone), solveCount(tablet)]).toEqual([1001, 1001]);
+  });
+
+  it('gives a newly onboarded device the account’s profile and first session', async () => {
+    const { phone, tablet, syncBoth } = await twoDevices();
+    const profile = { ...phone.records.get('profile', PROFILE_ID), goalMs: 20_000 };
+    await phone.records.commit(() => [{ type: 'profile', record: profile, unsent: true }]);
+    await syncBoth();
+    expect(tablet.records.list('profile')).toEqual([{ ...profile, updatedAt: 0 }]);
+    expect(tablet.records.list('session')).toEqual(phone.records.list('session'));
+    expect(tablet.records.list('session')).toMatchObject([{ id: FIRST_SESSION_ID }]);
+  });
+
+  it('resumes 39,000 solves after a failure, and isn’t synced until the server has all', async () => {
+    const { backend, wire, phone } = await twoDevices();
+    await addSolves(phone, sampleHistory(39_000));
+    const failing = phone.client.sync(({ sent }) => {
+      if (sent >= 20_000) backend.trouble = { kind: 'offline' };
+    });
+    await expect(failing).rejects.toThrow(Unreachable);
+    expect(bookmarkIn(phone.records).lastSyncAt).toBeNull();
+
+    backend.trouble = { kind: 'none' };
+    wire.courier = vi.fn(backend.courier);
+    const onProgress = vi.fn();
+    await phone.client.sync(onProgress);
+    expect(backend.recordsOf('cuber')).toHaveLength(39_002);
+    expect(wire.courier).toHaveBeenCalledTimes(39);
+    expect(onProgress).toHaveBeenLastCalledWith({ sent: 19_002, toSend: 19_002, received: 0 });
+    expect(bookmarkIn(phone.records).lastSyncAt).toBe(phone.clock.wallMs());
+  });
+
+  it('sends an edit that was made while its record was on the way', async () => {
+    const { phone, tablet, beforeReply } = await twoDevices();
+    const solve = sampleSolve(1);
+    await addSolves(phone, [solve]);
+    beforeReply(() => phone.records.edit('solve', solve.id, { penalty: 'dnf' }));
+    await phone.client.sync();
+    await tablet.client.sync();
+    expect(tablet.records.get('solve', solve.id).penalty).toBe('dnf');
+  });
+
+  it('keeps one request in flight, and makes none while a solve runs', async () => {
+    const { backend, wire, phone } = await twoDevices();
+    const log: string[] = [];
+    wire.courier = async (request) => {
+      log.push('out');
+      return backend.courier(request).finally(() => log.push('back'));
+    };
+    let endSolve;
+    const solve = new Promise<void>((resolve) => (endSolve = resolve));
+    wire.pause = () => solve;
+    const syncs = Promise.all([phone.client.sync(), phone.client.sync()]);
+    await new Promise((resolve) => setTimeout(resolve));
+    expect(log).toEqual([]);
+    endSolve();
+    await syncs;
+    expect(log).toEqual(['out', 'back', 'out', 'back']);
+  });
+
+  it('downloads everything again after its storage was salvaged', async () => {
+    const { backend, phone, syncBoth } = await twoDevices();
+    await addSolves(phone, sampleHistory(50));
+    await syncBoth();
+    await phone.records.flushed();
+    for (const { texts } of [phone.primary, phone.spare]) {
+      for (const [key, text] of texts)
+        if (key.startsWith('solve')) texts.set(key, text.slice(0, 900));
+    }
+    const restarted = await syncingDevice(backend.courier, phone);
+    expect(solveCount(restarted)).toBeLessThan(50);
+    await restarted.client.sync();
+    expect(solveCount(restarted)).toBe(50);
+  });
+
+  it('keeps device values on the device', async () => {
+    const { backend, phone } = await twoDevices();
+    await phone.records.save('device', { id: 'voiceConsent', value: true });
+    await phone.client.sync();
+    expect(backend.recordsOf('cuber').map(({ type }) => type)).toEqual(['profile', 'session']);
+  });
+});
+
+describe('a sync that fails', () => {
+  const page =
+    (status: number, body: unknown): Courier =>
+    async () => ({ status, body });
+
+  it.each<[string, (backend: MemoryBackend) => Courier]>([
+    [
+      'a server fault',
+      (backend) => ((backend.trouble = { kind: 'status', status: 500 }), backend.courier),
+    ],
+    ['a Wi-Fi login page', () => page(200, '<html>')],
+    ['a proxy’s own 409', () => page(409, 'Conflict')],
+    ['a reply of the wrong shape', () => page(200, { cursor: 'many', records: [] })],
+    [
+      'a reply that never ends',
+      () => page(200, { cursor: 0, mark: null, records: [], more: true }),
+    ],
+  ])('changes nothing on the device after %s', async (_name, courierFor) => {
+    const { backend, wire, phone, syncBoth } = await twoDevices();
+    await syncBoth();
+    await addSolves(phone, [sampleSolve(1)]);
+    const before = new Map(phone.primary.texts);
+    wire.courier = courierFor(backend);
+    await expect(phone.client.sync()).rejects.toThrow();
+    expect(phone.primary.texts).toEqual(before);
+  });
+
+  it('gives up on a slow server at 15 s, and stores no duplicate on the retry', async () => {
+    const { backend, phone } = await twoDevices();
+    await addSolves(phone, [sampleSolve(1)]);
+    const clock = { after: vi.fn((_ms, task) => (task(), () => {})) };
+    backend.trouble = { kind: 'delay', ms: 60_000, clock };
+    await expect(phone.client.sync()).rejects.toThrow(Unreachable);
+    expect(clock.after).toHaveBeenCalledWith(15_000, expect.anything());
+    expect(phone.records.unsentRows(9)).toHaveLength(3);
+    backend.trouble = { kind: 'delay', ms: 14_000, clock };
+    await phone.client.sync();
+    expect(backend.recordsOf('cuber')).toHaveLength(3);
+  });
+
+  it('signs out of sync only on a 401, and keeps the queue for the next sign-in', async () => {
+    const { backend, phone } = await twoDevices();
+    await addSolves(phone, [sampleSolve(1)]);
+    backend.trouble = { kind: 'status', status: 401 };
+    expect(await phone.client.sync()).toEqual({ kind: 'expired' });
+    expect(membershipIn(phone.records)).toEqual({ phase: 'expired', username: 'cuber' });
+    expect(await phone.vault.read()).toBeNull();
+    backend.trouble = { kind: 'none' };
+    await phone.join('signin', 'cuber');
+    await phone.client.sync();
+    expect(backend.recordsOf('cuber')).toHaveLength(3);
+  });
+
+  it('passes over damaged records, however many, and sends the rest', async () => {
+    const { phone, tablet, syncBoth } = await twoDevices();
+    await addSolves(
+      phone,
+      sampleHistory(1100).map((solve) => ({ ...solve, timeMs: -1 })),
+    );
+    await addSolves(phone, [sampleSolve(1), sampleSolve(2, { id: 'nul\0' })]);
+    expect(await phone.client.sync()).toEqual({ kind: 'synced', unsendable: 1101 });
+    await syncBoth();
+    expect([solveCount(phone), solveCount(tablet)]).toEqual([1102, 1]);
+  });
+
+  it('counts the account’s records that it can’t read, and takes the rest', async () => {
+    const { backend, phone, tablet, syncBoth } = await twoDevices();
+    const strange = {
+      type: 'solve',
+      id: 'x',
+      updatedAt: 1,
+      deleted: false,
+      data: { mode: 'feet' },
+    };
+    const body = { cursor: 0, mark: null, records: [strange] };
+    await backend.courier({ method: 'POST', path: '/sync', token: await phone.vault.read(), body });
+    await addSolves(phone, [sampleSolve(1)]);
+    await syncBoth();
+    await rewindBookmark(tablet.records);
+    await tablet.client.sync();
+    expect([solveCount(tablet), bookmarkIn(tablet.records).unreadable]).toEqual([1, 1]);
+  });
+
+  it('still downloads when the account is full, and says that it is', async () => {
+    const { phone, tablet, syncBoth } = await twoDevices(new MemoryBackend(3));
+    await syncBoth();
+    await addSolves(tablet, [sampleSolve(1)]);
+    await tablet.client.sync();
+    await addSolves(phone, [sampleSolve(2)]);
+    await expect(phone.client.sync()).rejects.toThrow('This account is full.');
+    expect([solveCount(phone), phone.records.unsentRows(9).length]).toEqual([2, 1]);
+  });
+});
+
+describe('accounts', () => {
+  const credentials = { username: 'other', password: SAMPLE_PASSWORD };
+
+  it('drops the reply to a request made before an erase', async () => {
+    const { phone, tablet, beforeReply } = await twoDevices();
+    await addSolves(tablet, [sampleSolve(1)]);
+    await tablet.client.sync();
+    beforeReply(() => phone.records.erase());
+    expect(await phone.client.sync()).toEqual({ kind: 'stopped' });
+    expect(phone.primary.texts.size).toBe(0);
+  });
+
+  it('asks before adding one account’s data to another, and changes nothing until told to', async () => {
+    const { backend, phone, syncBoth } = await twoDevices();
+    await addSolves(phone, [sampleSolve(1)]);
+    await syncBoth();
+    await phone.desk.signOut();
+    const declined = await phone.desk.enter('signup', SAMPLE_ADDRESS, credentials);
+    expect(declined.otherOwner).toBe('cuber');
+    declined.decline();
+    expect(await phone.client.sync()).toEqual({ kind: 'stopped' });
+    expect(backend.recordsOf('other')).toEqual([]);
+
+    await phone.join('signin', 'other');
+    await phone.client.sync();
+    expect(backend.recordsOf('other')).toEqual(expect.arrayContaining(backend.recordsOf('cuber')));
+  });
+
+  it('signs out while offline', async () => {
+    const { backend, phone } = await twoDevices();
+    backend.trouble = { kind: 'offline' };
+    await phone.desk.signOut();
+    expect([membershipIn(phone.records).phase, await phone.vault.read()]).toEqual([
+      'signedOut',
+      null,
+    ]);
+  });
+
+  it('deletes the account only when the server says so, and keeps the local data', async () => {
+    const { backend, wire, phone, tablet, syncBoth } = await twoDevices();
+    await addSolves(phone, [sampleSolve(1)]);
+    await syncBoth();
+    await expect(phone.desk.deleteAccount({ password: 'not it' })).rejects.toThrow(
+      'Wrong password.',
+    );
+    wire.courier = async () => ({ status: 200, body: '<html>' });
+    await expect(phone.desk.deleteAccount(credentials)).rejects.toThrow(Unreachable);
+    expect(membershipIn(phone.records).phase).toBe('signedIn');
+
+    wire.courier = backend.courier;
+    await phone.desk.deleteAccount(credentials);
+    expect(await tablet.client.sync()).toEqual({ kind: 'expired' });
+    expect([backend.recordsOf('cuber'), solveCount(phone), solveCount(tablet)]).toEqual([[], 1, 1]);
+  });
+
+  it.each([
+    [' Cube.Invalid ', 'https://cube.invalid'],
+    ['https://cube.invalid:8443/timer/?x#y', 'https://cube.invalid:8443/timer'],
+    ['http://localhost:8080/', 'http://localhost:8080'],
+    ['http://127.0.0.1:8080', 'http://127.0.0.1:8080'],
+  ])('reads the address %s', (typed, address) => {
+    expect(serverAddressSchema.parse(typed)).toBe(address);
+  });
+
+  it.each([
+    '',
+    'not an address',
+    'ftp://cube.invalid',
+    'http://cube.invalid',
+    'http://192.0.2.1:8080',
+    'http://localhost.cube.invalid',
+    'http://localhost@cube.invalid',
+  ])('sends no password to "%s"', async (address) => {
+    const courier = vi.fn();
+    const { desk } = await syncingDevice(courier);
+    await expect(desk.enter('signin', address, credentials)).rejects.toThrow(/https:/);
+    expect(courier).not.toHaveBeenCalled();
+  });
+});
