@@ -1,0 +1,126 @@
+import { MemoryBackend, SAMPLE_PASSWORD, syncingDevice } from '@cube-timer/core/sync/testing';
+import { sampleSolve } from '@cube-timer/core/testing';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import { setConnected } from 'expo-network';
+import { keychain } from 'expo-secure-store';
+import { startApp } from '../../../../jest/start-app';
+import { records } from '../../../store/records';
+
+const SERVER = 'https://cube.invalid';
+let backend;
+let requests;
+
+beforeEach(() => {
+  backend = new MemoryBackend();
+  requests = [];
+  axios.defaults.adapter = async (config) => {
+    requests.push(config);
+    const { status, body } = await backend.courier({
+      method: config.method.toUpperCase(),
+      path: config.url,
+      token: config.headers.Authorization?.replace('Bearer ', ''),
+      body: JSON.parse(config.data),
+    });
+    return { status, data: body, headers: {}, config };
+  };
+});
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const shown = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const solvesOf = (username) => backend.recordsOf(username).filter(({ type }) => type === 'solve');
+
+async function enter(button, username, password = SAMPLE_PASSWORD) {
+  fireEvent.press(await screen.findByRole('radio', { name: button }));
+  type('Username', username);
+  type('Password', password);
+  await press(button);
+}
+
+async function signedUp() {
+  const rows = [
+    { type: 'solve', record: sampleSolve(1), unsent: true },
+    records.edited('device', { id: 'serverUrl', value: SERVER }),
+  ];
+  await startApp({ path: 'account', rows });
+  await enter('Sign up', 'cuber');
+  await shown(/^Last synced today/);
+}
+
+it('drops a token left by an earlier install, and asks for a safe server address', async () => {
+  keychain.set('sync-token', { value: 'left over' });
+  await startApp({ path: 'settings' });
+  await press(/^Sign up/);
+  await shown(/no recovery/);
+  await waitFor(() => expect(keychain.size).toBe(0));
+  expect(screen.getByRole('button', { name: 'Sign up' })).toBeDisabled();
+
+  await press(/^Change server/);
+  type('Server address', 'http://cube.invalid');
+  await press('Save');
+  await shown(/only over HTTPS/);
+  type('Server address', 'cube.invalid/');
+  await press('Save');
+  await shown(SERVER);
+
+  await enter('Sign up', 'no', 'short');
+  await shown('Use 3 to 20 letters (a–z), digits or underscores.');
+  await shown('Use at least 10 characters.');
+  expect(requests).toEqual([]);
+  await enter('Sign in', 'cuber');
+  await shown('Wrong username or password.');
+  await enter('Sign up', ' Cuber ');
+  await shown('Signed in as cuber');
+  expect(requests[0]).toMatchObject({ baseURL: SERVER, timeout: 15_000 });
+  expect([...keychain.values()]).toMatchObject([{ keychainAccessible: 'this device only' }]);
+  await shown(/^Last synced today/);
+});
+
+it('queues changes offline, sends them on reconnecting, and signs out only of sync on a 401', async () => {
+  await signedUp();
+  expect(solvesOf('cuber')).toHaveLength(1);
+  backend.trouble = { kind: 'offline' };
+  setConnected(false);
+  await act(() => records.save('solve', sampleSolve(2)));
+  await shown('Will sync when online');
+
+  backend.trouble = { kind: 'none' };
+  setConnected(true);
+  await waitFor(() => expect(screen.queryByText('Will sync when online')).toBeNull());
+  expect(solvesOf('cuber')).toHaveLength(2);
+
+  backend.trouble = { kind: 'status', status: 401 };
+  await press('Sync now');
+  await shown('The server signed you out. Your data is still here.');
+  expect(screen.getByLabelText('Username')).toHaveDisplayValue('cuber');
+  expect([records.list('solve').length, keychain.size]).toEqual([2, 0]);
+});
+
+it('asks before adding this device’s data to another account', async () => {
+  await signedUp();
+  await (await syncingDevice(backend.courier)).join('signup', 'other');
+  await press('Sign out');
+  await enter('Sign up', 'other');
+  await shown('That username is taken.');
+  await enter('Sign in', 'other');
+  await press('Cancel');
+  expect(backend.recordsOf('other')).toEqual([]);
+
+  await press('Sign in');
+  await press('Add and sync');
+  await shown(/^Last synced today/);
+  expect(solvesOf('other')).toHaveLength(1);
+});
+
+it('deletes the account with its password, and keeps the local data', async () => {
+  await signedUp();
+  await press('Delete account');
+  type('Password', 'not the password');
+  await press('Delete for good');
+  await shown('Wrong password.');
+  type('Password', SAMPLE_PASSWORD);
+  await press('Delete for good');
+  await shown(/^Account deleted/);
+  expect([backend.recordsOf('cuber'), records.list('solve').length]).toEqual([[], 1]);
+});
