@@ -1,6 +1,6 @@
 import { MemoryBackend, SAMPLE_PASSWORD, syncingDevice } from '@cube-timer/core/sync/testing';
 import { sampleSolve } from '@cube-timer/core/testing';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { setConnected } from 'expo-network';
 import { keychain } from 'expo-secure-store';
@@ -26,15 +26,15 @@ beforeEach(() => {
   };
 });
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+const press = async (name) => fireEventAsync.press(await screen.findByRole('button', { name }));
+const type = (label, text) => fireEventAsync.changeText(screen.getByLabelText(label), text);
 const shown = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const solvesOf = (username) => backend.recordsOf(username).filter(({ type }) => type === 'solve');
 
 async function enter(button, username, password = SAMPLE_PASSWORD) {
-  fireEvent.press(await screen.findByRole('radio', { name: button }));
-  type('Username', username);
-  type('Password', password);
+  await fireEventAsync.press(await screen.findByRole('radio', { name: button }));
+  await type('Username', username);
+  await type('Password', password);
   await press(button);
 }
 
@@ -57,10 +57,10 @@ it('drops a token left by an earlier install, and asks for a safe server address
   expect(screen.getByRole('button', { name: 'Sign up' })).toBeDisabled();
 
   await press(/^Change server/);
-  type('Server address', 'http://cube.invalid');
+  await type('Server address', 'http://cube.invalid');
   await press('Save');
   await shown(/only over HTTPS/);
-  type('Server address', 'cube.invalid/');
+  await type('Server address', 'cube.invalid/');
   await press('Save');
   await shown(SERVER);
 
@@ -116,10 +116,10 @@ it('asks before adding this device’s data to another account', async () => {
 it('deletes the account with its password, and keeps the local data', async () => {
   await signedUp();
   await press('Delete account');
-  type('Password', 'not the password');
+  await type('Password', 'not the password');
   await press('Delete for good');
   await shown('Wrong password.');
-  type('Password', SAMPLE_PASSWORD);
+  await type('Password', SAMPLE_PASSWORD);
   await press('Delete for good');
   await shown(/^Account deleted/);
   expect([backend.recordsOf('cuber'), records.list('solve').length]).toEqual([[], 1]);
