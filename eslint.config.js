@@ -57,6 +57,11 @@ export default defineConfig(
       'import/no-named-as-default': 'off',
     },
   },
+  // Expo inlines environment variables only in the app's own bundle.
+  {
+    ignores: ['apps/mobile/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   { files: ['apps/mobile/jest/**', '**/*.test.tsx'], languageOptions: { globals: globals.jest } },
   {

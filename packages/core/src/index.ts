@@ -3,6 +3,7 @@
 export { algCases, type AlgCase } from './cases';
 export { solveCross } from './cross';
 export { applyMoves, validateCube, type Face } from './cube';
+export { readStickers } from './scan';
 export { averageOf } from './stats';
 export { findBeginnerStep, planBeginnerSolve } from './teaching';
 export { readImport } from './transfer';
