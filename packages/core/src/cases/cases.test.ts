@@ -28,6 +28,7 @@ import {
   patternOf,
   pieceJourneys,
   searchCases,
+  searchFromSet,
   setupsOf,
 } from '.';
 
@@ -237,6 +238,11 @@ describe('search', () => {
         .map(({ id }) => id)
         .join(' '),
     ).toBe(ids);
+  });
+
+  it('stays in the open set until it has no match', () => {
+    expect(searchFromSet('OLL', '27')).toEqual([findCase('OLL-27')]);
+    expect(searchFromSet('OLL', 'ua')).toEqual([findCase('PLL-Ua')]);
   });
 
   it('gathers the cases by shape without losing one', () => {

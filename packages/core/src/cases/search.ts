@@ -28,6 +28,13 @@ export function searchCases(typed: string): AlgCase[] {
   );
 }
 
+/** The matches in the set that is open or, when it has none, those in the other sets. */
+export function searchFromSet(set: CaseSet, typed: string): AlgCase[] {
+  const found = searchCases(typed);
+  const inSet = found.filter((algCase) => algCase.set === set);
+  return inSet.length > 0 ? inSet : found;
+}
+
 export interface ShapeGroup {
   set: CaseSet;
   name: string;

@@ -30,18 +30,18 @@ const TRIGGER_NAMES = new Map([
 const TRIGGER_LENGTHS = [7, 4, 3];
 
 /** Moves that are made in one burst. Those that merely link two bursts are not `bracketed`. */
-export interface MoveGroup {
+export interface TriggerGroup {
   moves: Move[];
   bracketed: boolean;
   name?: string;
 }
 
-function burst(moves: Move[]): MoveGroup {
+function burst(moves: Move[]): TriggerGroup {
   return { moves, bracketed: true, name: TRIGGER_NAMES.get(formatMoves(moves)) };
 }
 
-function findTriggers(moves: readonly Move[]): MoveGroup[] {
-  const groups: MoveGroup[] = [];
+function findTriggers(moves: readonly Move[]): TriggerGroup[] {
+  const groups: TriggerGroup[] = [];
   for (let at = 0; at < moves.length;) {
     const trigger = TRIGGER_LENGTHS.map((length) => burst(moves.slice(at, at + length))).find(
       ({ name }) => name !== undefined,
@@ -56,7 +56,7 @@ function findTriggers(moves: readonly Move[]): MoveGroup[] {
 }
 
 /** Keeps the writer's own plain brackets, and finds the triggers in any other algorithm. */
-export function groupAlgorithm(algorithm: string): MoveGroup[] {
+export function groupAlgorithm(algorithm: string): TriggerGroup[] {
   const moves = parseMoves(algorithm);
   const hasPlainBrackets = /^[^()[\]]*(\([^()[\]]*\)(?!\s*[^\sa-z(])[^()[\]]*)+$/i.test(algorithm);
   if (!hasPlainBrackets) return findTriggers(moves);
@@ -68,7 +68,7 @@ export function groupAlgorithm(algorithm: string): MoveGroup[] {
     .filter((group) => group.moves.length > 0);
 }
 
-export function formatGroups(groups: readonly MoveGroup[]): string {
+export function formatGroups(groups: readonly TriggerGroup[]): string {
   return groups
     .map(({ moves, bracketed }) => (bracketed ? `(${formatMoves(moves)})` : formatMoves(moves)))
     .join(' ');

@@ -14,6 +14,8 @@ export interface Rung {
   id: string;
   title: string;
   summary: string;
+  /** How to practise it. */
+  tips: string[];
   lessonId: string;
   /** The slowest and the fastest average at which it helps most. */
   startsAtMs: number;
@@ -43,6 +45,11 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'four-stages',
     title: 'From seven steps to four',
     summary: 'What Cross, F2L, OLL and PLL are, and how to time each by voice.',
+    tips: [
+      'Say “Check” after the cross, after two layers and after the yellow stage, then “Done”.',
+      'Do ten voice solves. Train then names your weakest stage.',
+      'Change one stage at a time, and keep your old steps for the rest.',
+    ],
     startsAtMs: 90_000,
     endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
@@ -53,6 +60,11 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'bottom-cross',
     title: 'Cross on the bottom',
     summary: 'Send each white edge straight home, with no daisy.',
+    tips: [
+      'Keep white down, and tilt the cube to look.',
+      'Start with the edge that needs the fewest turns.',
+      'Count your turns. Aim for 12, then 10.',
+    ],
     startsAtMs: 90_000,
     endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
@@ -63,6 +75,11 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'finger-tricks',
     title: 'Finger tricks',
     summary: 'Turn with your fingertips, in bursts, without letting go.',
+    tips: [
+      'Loop six Rightys slowly, until there are no gaps.',
+      'Flick the top with your index fingers, and roll the sides with your wrists.',
+      'In timed solves, try never to let go of the cube.',
+    ],
     startsAtMs: 90_000,
     endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
@@ -73,6 +90,10 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'two-look-oll',
     title: 'Two-look OLL',
     summary: 'Make the top yellow in two looks: edges, then corners.',
+    tips: [
+      'Learn two cases a day, one trigger at a time.',
+      'Check how to hold the case before you turn.',
+    ],
     startsAtMs: 60_000,
     endsAtMs: 45_000,
     outgrownBelowMs: 30_000,
@@ -86,6 +107,7 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'two-look-pll',
     title: 'Two-look PLL',
     summary: 'Finish the cube in two looks: corners, then edges.',
+    tips: ['Find the headlights first.', 'Start with T and Ua: repeating them solves any PLL.'],
     startsAtMs: 60_000,
     endsAtMs: 45_000,
     outgrownBelowMs: 30_000,
@@ -99,6 +121,10 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'f2l',
     title: 'F2L pairs',
     summary: 'Join each corner to its edge, and put both in at once.',
+    tips: [
+      'Expect slower times for a week or two.',
+      'Work each case out before you read its moves.',
+    ],
     startsAtMs: 45_000,
     endsAtMs: 30_000,
     outgrownBelowMs: 25_000,
@@ -117,6 +143,10 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'full-pll',
     title: 'Full PLL',
     summary: 'Fifteen more cases, and the last stage takes one look.',
+    tips: [
+      'Learn two or three a week.',
+      'Name the case from its bars, blocks and headlights before you turn.',
+    ],
     startsAtMs: 30_000,
     endsAtMs: 20_000,
     outgrownBelowMs: 15_000,
@@ -132,6 +162,11 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'plan-cross',
     title: 'Planning the cross',
     summary: 'See all four edges home before your first turn.',
+    tips: [
+      'Take as long as you need to plan, then solve with your eyes shut.',
+      'Start with three-turn crosses, and go longer when most come out.',
+      'Compare your plan with the shortest one.',
+    ],
     startsAtMs: 30_000,
     endsAtMs: 20_000,
     outgrownBelowMs: 15_000,
@@ -142,6 +177,11 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'look-ahead',
     title: 'Look-ahead',
     summary: 'Turn slower and finish sooner, by never stopping to search.',
+    tips: [
+      'Turn at one slow, steady beat, and never stop.',
+      'Watch the next pair, not the one in your hands.',
+      'Judge it by your F2L split, over a dozen solves.',
+    ],
     startsAtMs: 30_000,
     endsAtMs: 20_000,
     outgrownBelowMs: 15_000,
@@ -152,6 +192,10 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     id: 'full-oll',
     title: 'Full OLL',
     summary: 'The other 47 cases, one shape at a time.',
+    tips: [
+      'Finish one shape before you start the next.',
+      'Use each new case in real solves at once.',
+    ],
     startsAtMs: 20_000,
     endsAtMs: 0,
     outgrownBelowMs: 0,

@@ -5,6 +5,7 @@ declare global {
     Library: { set?: string } | undefined;
     CaseDetail: { caseId: string };
     Rung: { rungId: string };
+    RungLesson: { rungId: string };
   }
 }
 
@@ -25,6 +26,12 @@ export const CFOP_ROUTES: RouteTable = {
     path: 'rung/:rungId',
     component: lazyScreen(
       async () => (await import('../../screens/learn/ladder/RungScreen')).RungScreen,
+    ),
+  },
+  RungLesson: {
+    path: 'rung/:rungId/lesson',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/ladder/RungLessonScreen')).RungLessonScreen,
     ),
   },
 };

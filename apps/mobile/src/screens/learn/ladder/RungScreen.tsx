@@ -1,11 +1,117 @@
+import { casesWithIds } from '@cube-timer/core/cases';
+import {
+  findRung,
+  ladderRungs,
+  nextRungCases,
+  rungProgress,
+  rungTimes,
+  type Rung,
+} from '@cube-timer/core/ladder';
+import { formatCount, formatTime } from '@cube-timer/core/times';
 import type { ReactElement } from 'react';
-import { EmptyNotice } from '../../../ui/EmptyNotice';
+import { openTab, useAppNavigation } from '../../../flows/app-navigation';
+import { useLadder } from '../../../flows/ladder';
+import type { AppNavigation, ScreenProps } from '../../../types/routes';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { Chip } from '../../../ui/Chip';
+import { Column, Inline, TwoPanes } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
+import { ProgressBar } from '../../../ui/ProgressBar';
+import { LinkRow, RowGroup } from '../../../ui/rows';
+import { CaseGroup } from '../library/CaseGroup';
+import { openDrill } from '../library/open-drill';
+import { RungTips } from './RungTips';
+import { UnknownRung } from './UnknownRung';
 
-export function RungScreen(): ReactElement {
+function practiceOf(
+  rung: Rung,
+  knownCaseIds: ReadonlySet<string>,
+  navigation: AppNavigation,
+): { label: string; onPress: () => void } {
+  if (rung.practice === 'cross') {
+    return { label: 'Cross practice', onPress: () => navigation.navigate('CrossPractice') };
+  }
+  if (rung.practice === 'solves') {
+    return {
+      label: 'Time by voice',
+      onPress: () => openTab(navigation, 'Timer', { mode: 'voice' }),
+    };
+  }
+  const caseIds = nextRungCases(rung, knownCaseIds);
+  return {
+    label: `Drill ${formatCount(caseIds.length, 'case')}`,
+    onPress: () => openDrill(navigation, caseIds, rung.title),
+  };
+}
+
+function RungPage({ rung }: { rung: Rung }): ReactElement {
+  const navigation = useAppNavigation();
+  const { standing, suggested, rungCount } = useLadder();
+  const { done, total, finished } = rungProgress(rung, standing);
+  const taught = standing.completedLessonIds.has(rung.lessonId);
+  const place = ladderRungs.indexOf(rung);
+  const following = ladderRungs.at(place + 1);
+  const lessonWords = taught ? 'Lesson done' : 'Lesson not done yet';
+  const { averageMs } = standing;
   return (
-    <Page title="Get faster">
-      <EmptyNotice title="Not built yet" />
+    <Page
+      title={rung.title}
+      footer={
+        <Inline>
+          <Button
+            grow
+            kind={taught ? 'outline' : 'primary'}
+            label={taught ? 'Lesson again' : 'Start lesson'}
+            onPress={() => navigation.navigate('RungLesson', { rungId: rung.id })}
+          />
+          <Button
+            grow
+            kind={taught ? 'primary' : 'outline'}
+            {...practiceOf(rung, standing.knownCaseIds, navigation)}
+          />
+        </Inline>
+      }
+    >
+      <TwoPanes
+        first={
+          <>
+            <Inline wrap>
+              <AppText variant="label" tone="muted">
+                {place + 1} of {rungCount} · {rungTimes(rung)}
+                {averageMs !== null && ` · You average ${formatTime(averageMs)}`}
+              </AppText>
+              {rung === suggested && !finished && <Chip label="Next" inverted />}
+            </Inline>
+            <AppText variant="heading">{rung.summary}</AppText>
+            <Column gap="xs">
+              <ProgressBar label={rung.title} done={done} total={total} />
+              <AppText testID="rung-progress" variant="label" tone={finished ? 'success' : 'muted'}>
+                {rung.caseIds.length > 0 && `${done} of ${total} cases known · `}
+                {lessonWords}
+              </AppText>
+            </Column>
+          </>
+        }
+        second={<RungTips tips={rung.tips} />}
+      />
+      {rung.batches.map(({ title, caseIds, edgesOnly }) => (
+        <CaseGroup key={title} title={title} cases={casesWithIds(caseIds)} byEdges={edgesOnly} />
+      ))}
+      {following && (
+        <RowGroup label="After this">
+          <LinkRow
+            label={following.title}
+            help={following.summary}
+            onPress={() => navigation.setParams({ rungId: following.id })}
+          />
+        </RowGroup>
+      )}
     </Page>
   );
+}
+
+export function RungScreen({ route }: ScreenProps<'Rung'>): ReactElement {
+  const rung = findRung(route.params.rungId);
+  return rung ? <RungPage key={rung.id} rung={rung} /> : <UnknownRung />;
 }

@@ -1,0 +1,32 @@
+import { ladderCaseIds, ladderRungs, rungProgress, suggestRung } from '@cube-timer/core/ladder';
+import type { LadderStanding, Rung } from '@cube-timer/core/ladder';
+import { recentAverage } from '@cube-timer/core/training';
+import { useMemo } from 'react';
+import { useCaseProgress } from '../store/case-progress';
+import { useCompletedLessons } from '../store/lesson-progress';
+import { sessionSolves, useFromRecords } from '../store/records';
+import { useUserProfile } from '../store/user-profile';
+
+export interface LadderView {
+  standing: LadderStanding;
+  suggested: Rung;
+  finishedCount: number;
+  rungCount: number;
+}
+
+export function useLadder(): LadderView {
+  const progressOf = useCaseProgress();
+  const completedLessonIds = useCompletedLessons();
+  const { level } = useUserProfile();
+  const averageMs = useFromRecords(() => recentAverage(sessionSolves)?.ms ?? null);
+  return useMemo(() => {
+    const knownCaseIds = new Set(ladderCaseIds.filter((id) => progressOf(id).status === 'known'));
+    const standing = { level, averageMs, knownCaseIds, completedLessonIds };
+    return {
+      standing,
+      suggested: suggestRung(standing),
+      finishedCount: ladderRungs.filter((rung) => rungProgress(rung, standing).finished).length,
+      rungCount: ladderRungs.length,
+    };
+  }, [averageMs, completedLessonIds, level, progressOf]);
+}

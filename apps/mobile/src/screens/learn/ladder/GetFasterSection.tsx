@@ -1,0 +1,42 @@
+import { ladderRungs, rungProgress, rungTimes, type Rung } from '@cube-timer/core/ladder';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../../flows/app-navigation';
+import { useLadder } from '../../../flows/ladder';
+import { AppText } from '../../../ui/AppText';
+import { Chip } from '../../../ui/Chip';
+import { LinkRow } from '../../../ui/rows';
+
+/** The ladder's rungs, for the Learn page. None is locked. */
+export function GetFasterSection(): ReactElement {
+  const navigation = useAppNavigation();
+  const { standing, suggested } = useLadder();
+  const progressOf = (rung: Rung): ReactElement => {
+    const { done, total, finished } = rungProgress(rung, standing);
+    if (finished) return <Chip label="Done" tone="success" />;
+    return (
+      <>
+        {rung.caseIds.length > 0 && (
+          <AppText variant="label" tone="muted" tabular>
+            {done} of {total}
+          </AppText>
+        )}
+        {rung === suggested && <Chip label="Next" inverted />}
+      </>
+    );
+  };
+  return (
+    <View>
+      {ladderRungs.map((rung) => (
+        <LinkRow
+          key={rung.id}
+          testID={`rung-${rung.id}`}
+          label={rung.title}
+          help={rungTimes(rung)}
+          trailing={progressOf(rung)}
+          onPress={() => navigation.navigate('Rung', { rungId: rung.id })}
+        />
+      ))}
+    </View>
+  );
+}

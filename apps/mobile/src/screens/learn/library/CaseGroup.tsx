@@ -1,0 +1,138 @@
+import {
+  algorithmFor,
+  caseNickname,
+  caseStickers,
+  caseTitle,
+  edgesOnly,
+  type AlgCase,
+} from '@cube-timer/core/cases';
+import type { CaseStatus } from '@cube-timer/shared/records';
+import { SPACE } from '@cube-timer/shared/tokens';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../../flows/app-navigation';
+import { useCaseProgress } from '../../../store/case-progress';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
+import { STATUS_LABELS, StatusChip } from '../../../ui/cases/StatusChip';
+import { Column, Inline, useIsTablet } from '../../../ui/layout';
+import { themedStyles } from '../../../ui/palette';
+import { Touchable } from '../../../ui/Touchable';
+import { openDrill } from './open-drill';
+
+const DIAGRAM_SIZE = 76;
+
+interface CaseRowProps {
+  algCase: AlgCase;
+  status: CaseStatus;
+  userAlg: string | null;
+  byEdges?: boolean;
+}
+
+/** Spaces inside a trigger don't break, so that a line ends only between two of them. */
+const unbroken = (algorithm: string): string =>
+  algorithm.replace(/\([^)]*\)/g, (trigger) => trigger.replace(/ /g, '\u00A0'));
+
+const CaseRow = memo(function CaseRow({
+  algCase,
+  status,
+  userAlg,
+  byEdges,
+}: CaseRowProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const title = caseTitle(algCase);
+  const nickname = caseNickname(algCase);
+  return (
+    <Touchable
+      testID="case-row"
+      aria-label={[title, nickname, STATUS_LABELS[status]].filter(Boolean).join(', ')}
+      accessibilityHint={algCase.recognition}
+      onPress={() => navigation.navigate('CaseDetail', { caseId: algCase.id })}
+      style={[styles.row, useIsTablet() && styles.half]}
+    >
+      <CaseDiagram
+        decorative
+        algCase={algCase}
+        size={DIAGRAM_SIZE}
+        stickers={byEdges ? edgesOnly(caseStickers(algCase)) : undefined}
+      />
+      <Column gap="xs" style={styles.fill}>
+        <Inline>
+          <Inline wrap style={styles.names}>
+            <AppText bold>{title}</AppText>
+            {nickname !== null && (
+              <AppText variant="label" tone="muted" style={styles.shrink}>
+                {nickname}
+              </AppText>
+            )}
+          </Inline>
+          <StatusChip status={status} />
+        </Inline>
+        <AppText variant="label">{unbroken(algorithmFor(algCase, userAlg))}</AppText>
+      </Column>
+    </Touchable>
+  );
+});
+
+interface CaseGroupProps {
+  title: string;
+  cases: readonly AlgCase[];
+  /** Draws only the edges, as the first look of two-look OLL sees them. */
+  byEdges?: boolean;
+}
+
+/** Cases that are learnt together, under a heading that can drill them. */
+export const CaseGroup = memo(function CaseGroup({
+  title,
+  cases,
+  byEdges,
+}: CaseGroupProps): ReactElement {
+  const styles = useStyles();
+  const navigation = useAppNavigation();
+  const progressOf = useCaseProgress();
+  const ids = cases.map(({ id }) => id);
+  return (
+    <View>
+      <Inline style={styles.head}>
+        <AppText role="heading" aria-level={2} variant="heading" style={styles.fill}>
+          {title}
+        </AppText>
+        <Button
+          kind="quiet"
+          icon="play-outline"
+          label="Drill"
+          aria-label={`Drill ${title}`}
+          onPress={() => openDrill(navigation, ids, title)}
+          style={styles.drill}
+        />
+      </Inline>
+      <View style={styles.rows}>
+        {cases.map((algCase) => {
+          const { status, userAlg } = progressOf(algCase.id);
+          return <CaseRow key={algCase.id} {...{ algCase, status, userAlg, byEdges }} />;
+        })}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles((palette) => ({
+  head: { paddingTop: SPACE.sm },
+  drill: { paddingRight: 0 },
+  rows: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  row: {
+    width: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+  },
+  half: { width: '48%' },
+  names: { flex: 1, rowGap: 0 },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+}));

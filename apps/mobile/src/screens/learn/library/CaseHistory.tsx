@@ -1,0 +1,97 @@
+import { drillTimes } from '@cube-timer/core/cases';
+import { NO_TIME, formatTime, localDayOf } from '@cube-timer/core/times';
+import { isDue, type CaseProgress } from '@cube-timer/core/training';
+import type { DrillAttempt } from '@cube-timer/shared/records';
+import { SPACE } from '@cube-timer/shared/tokens';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useHistoryLoaded } from '../../../store/records';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { Icon } from '../../../ui/Icon';
+import { Inline } from '../../../ui/layout';
+import { themedStyles } from '../../../ui/palette';
+
+const FIRST_ROWS = 5;
+const MORE_ROWS = 25;
+
+function dueWords(progress: CaseProgress, today: string): string {
+  if (isDue(progress, today)) return 'Today';
+  const { status, nextDueAt } = progress;
+  return status === 'new' || nextDueAt === null ? NO_TIME : format(parseISO(nextDueAt), 'd MMM');
+}
+
+function AttemptRow({ attempt: { correct, timeMs, at } }: { attempt: DrillAttempt }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Inline accessible wrap testID="drill-attempt" style={styles.row}>
+      <Icon name={correct ? 'checkmark' : 'close'} tone={correct ? 'success' : 'danger'} />
+      <AppText variant="label">{correct ? 'Got it' : 'Missed'}</AppText>
+      <AppText variant="label" tone="muted" style={styles.when}>
+        {format(at, 'd MMM yyyy, HH:mm')}
+      </AppText>
+      <AppText variant="label" tabular>
+        {formatTime(timeMs)}
+      </AppText>
+    </Inline>
+  );
+}
+
+export function CaseHistory({ progress }: { progress: CaseProgress }): ReactElement {
+  const styles = useStyles();
+  const loaded = useHistoryLoaded();
+  const [rowCount, setRowCount] = useState(FIRST_ROWS);
+  const [today] = useState(() => localDayOf(Date.now()));
+  const { history, attempts, successes } = progress;
+  const { bestMs, recentMs } = useMemo(() => drillTimes(history), [history]);
+  if (!loaded || history.length === 0) {
+    return (
+      <AppText tone="muted">
+        {loaded ? 'Not drilled yet. Three right in a row make it known.' : 'Loading…'}
+      </AppText>
+    );
+  }
+  const figures = {
+    Right: `${successes} of ${attempts}`,
+    Best: formatTime(bestMs),
+    Lately: formatTime(recentMs),
+    Due: dueWords(progress, today),
+  };
+  return (
+    <View>
+      <Inline wrap spread gap="lg" style={styles.figures}>
+        {Object.entries(figures).map(([label, value]) => (
+          <View key={label} accessible testID={`drill-${label.toLowerCase()}`}>
+            <AppText variant="caption" tone="muted">
+              {label}
+            </AppText>
+            <AppText variant="heading" tabular>
+              {value}
+            </AppText>
+          </View>
+        ))}
+      </Inline>
+      {history
+        .slice(-rowCount)
+        .reverse()
+        .map((attempt) => (
+          <AttemptRow key={attempt.id} attempt={attempt} />
+        ))}
+      {history.length > rowCount && (
+        <Button
+          kind="quiet"
+          label="Show earlier"
+          onPress={() => setRowCount(rowCount + MORE_ROWS)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  figures: { paddingBottom: SPACE.md },
+  row: { paddingVertical: SPACE.sm, borderTopWidth: 1, borderTopColor: palette.border },
+  when: { flexGrow: 1 },
+}));

@@ -1,0 +1,79 @@
+import { checkOwnAlgorithm, type AlgCase } from '@cube-timer/core/cases';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { causeOf } from '../../../lib/device/faults';
+import { setUserAlg } from '../../../store/case-progress';
+import { Banner } from '../../../ui/Banner';
+import { BottomSheet } from '../../../ui/BottomSheet';
+import { Button } from '../../../ui/Button';
+import { FormField } from '../../../ui/FormField';
+import { Inline } from '../../../ui/layout';
+import { showToast } from '../../../ui/toasts';
+
+interface OwnAlgorithmSheetProps {
+  algCase: AlgCase;
+  saved: string;
+  onClose: () => void;
+}
+
+function savedWords(before: string, after: string): string {
+  const added = [before && `${before} before it`, after && `${after} after it`].filter(Boolean);
+  return added.length > 0 ? `Saved, with ${added.join(' and ')} to fit the diagram` : 'Saved';
+}
+
+export function OwnAlgorithmSheet({
+  algCase,
+  saved,
+  onClose,
+}: OwnAlgorithmSheetProps): ReactElement {
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: { moves: saved },
+  });
+  const [leaving, setLeaving] = useState(false);
+  const { isDirty, isSubmitting } = formState;
+
+  const save = handleSubmit(async ({ moves }) => {
+    setLeaving(false);
+    const own = checkOwnAlgorithm(algCase, moves);
+    if (!own.ok) return setError('moves', { message: own.reason });
+    try {
+      await setUserAlg(algCase.id, own.algorithm);
+    } catch (error) {
+      // A toast would be hidden behind the sheet.
+      return setError('moves', { message: `Not saved. ${causeOf(error)}` });
+    }
+    onClose();
+    showToast(savedWords(own.before, own.after));
+  });
+
+  return (
+    <BottomSheet title="Your algorithm" onClose={isDirty ? () => setLeaving(true) : onClose}>
+      <FormField
+        control={control}
+        name="moves"
+        label="Moves"
+        help="Type or paste it, for any angle. Brackets and wide turns are fine; spaces are optional."
+        autoFocus
+        multiline
+        // Case matters: r is not R.
+        autoCapitalize="none"
+        autoCorrect={false}
+        spellCheck={false}
+      />
+      {leaving && (
+        <Banner tone="warning" text="This is not saved. Discard it?">
+          <Inline>
+            <Button grow label="Keep editing" onPress={() => setLeaving(false)} />
+            <Button grow kind="danger" label="Discard" onPress={onClose} />
+          </Inline>
+        </Banner>
+      )}
+      <Button
+        kind="primary"
+        label="Check and save"
+        disabled={isSubmitting}
+        onPress={() => void save()}
+      />
+    </BottomSheet>
+  );
+}
