@@ -1,4 +1,5 @@
 import type { Solve } from '@cube-timer/shared/records';
+import { formatCount, formatTime } from '../times';
 
 /** All that a timer finds out about a solve. */
 export type SolveTiming = Pick<
@@ -30,4 +31,11 @@ export type PadEvent =
 
 export function leavesPadClear(event: PadEvent): boolean {
   return event.type === 'interrupted' || (event.type === 'up' && event.fingers === 0);
+}
+
+/** For reading aloud: "23.41", or "1 minute 2.34", since a voice would read 1:02 as a time of day. */
+export function formatSpokenTime(ms: number): string {
+  const minutes = Math.floor(ms / 60_000);
+  const seconds = formatTime(ms % 60_000);
+  return minutes > 0 ? `${formatCount(minutes, 'minute')} ${seconds}` : seconds;
 }

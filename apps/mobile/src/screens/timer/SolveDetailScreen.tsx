@@ -1,11 +1,120 @@
+import { formatResult, formatTime } from '@cube-timer/core/times';
+import type { Solve } from '@cube-timer/shared/records';
+import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../flows/app-navigation';
+import { deleteSolve } from '../../flows/timer/edit-solve';
+import { useHistoryLoaded, useRecord } from '../../store/records';
+import type { ScreenProps } from '../../types/routes';
+import { AppText } from '../../ui/AppText';
+import { Button, IconButton } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { CubeNet } from '../../ui/cube/CubeNet';
 import { EmptyNotice } from '../../ui/EmptyNotice';
+import { TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
+import { ClockDigits } from '../../ui/timer/ClockDigits';
+import { MODE_NAMES } from './modes';
+import { NoteForm } from './NoteForm';
+import { PenaltyEditor } from './PenaltyEditor';
+import { SCRAMBLE_HOLD, scrambledStickers } from './scramble-picture';
+import { remarkOn } from './solve-remarks';
+import { SplitsTable } from './SplitsTable';
 
-export function SolveDetailScreen(): ReactElement {
+const TIME_SIZE = 64;
+
+function SolveHeadline({ solve }: { solve: Solve }): ReactElement {
+  const session = useRecord('session', solve.sessionId);
+  const inspection =
+    solve.inspectionMs !== null && `Inspection: ${formatTime(solve.inspectionMs)} s`;
+  const lines = [
+    solve.penalty === 'plus2' && `${formatTime(solve.timeMs)} + 2`,
+    format(solve.createdAt, 'd MMMM yyyy, HH:mm'),
+    [MODE_NAMES[solve.mode], session?.name].filter(Boolean).join(' · '),
+    inspection || remarkOn(solve),
+  ];
   return (
-    <Page title="Solve">
-      <EmptyNotice title="Not built yet" />
+    <View>
+      <ClockDigits testID="detail-time" text={formatResult(solve)} size={TIME_SIZE} />
+      {lines.map(
+        (line, index) =>
+          line && (
+            <AppText key={index} variant="label" tone="muted" centred>
+              {line}
+            </AppText>
+          ),
+      )}
+    </View>
+  );
+}
+
+function ScrambleCard({ scramble }: { scramble: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const stickers = scrambledStickers(scramble);
+  return (
+    <Card title="Scramble" detail={stickers ? SCRAMBLE_HOLD : undefined}>
+      <AppText selectable>{scramble.trim() || 'None was saved with this solve.'}</AppText>
+      {stickers && (
+        <>
+          <View style={styles.net}>
+            <CubeNet stickers={stickers} />
+          </View>
+          <Button
+            label="Best white cross"
+            onPress={() => navigation.navigate('CrossPractice', { scramble })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function SolveDetailScreen({ route, navigation }: ScreenProps<'SolveDetail'>): ReactElement {
+  const solve = useRecord('solve', route.params.solveId);
+  const historyLoaded = useHistoryLoaded();
+  if (!solve) {
+    return (
+      <Page title="Solve">
+        {historyLoaded ? (
+          <EmptyNotice
+            title="This solve isn’t here"
+            detail="It was deleted, or is on another device."
+            action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+          />
+        ) : (
+          <EmptyNotice title="Loading older solves" />
+        )}
+      </Page>
+    );
+  }
+  const remove = async (): Promise<void> => {
+    if (await deleteSolve(solve)) navigation.goBack();
+  };
+  return (
+    <Page
+      title="Solve"
+      actions={<IconButton label="Delete" icon="trash-outline" onPress={remove} />}
+    >
+      <TwoPanes
+        first={
+          <>
+            <SolveHeadline solve={solve} />
+            <PenaltyEditor solve={solve} />
+            {solve.splitsMs && <SplitsTable solve={solve} splitsMs={solve.splitsMs} />}
+          </>
+        }
+        second={
+          <>
+            <NoteForm key={solve.id} solve={solve} />
+            <ScrambleCard scramble={solve.scramble} />
+          </>
+        }
+      />
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  net: { alignSelf: 'center' },
+});

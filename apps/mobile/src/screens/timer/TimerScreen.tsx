@@ -1,11 +1,77 @@
-import type { ReactElement } from 'react';
-import { EmptyNotice } from '../../ui/EmptyNotice';
-import { Page } from '../../ui/Page';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { chooseMode } from '../../flows/timer/timer-input';
+import { useTimerLifecycle } from '../../flows/timer/timer-lifecycle';
+import { useSpaceBar, useThumbHold } from '../../flows/timer/timer-pad';
+import { useVoiceTimer } from '../../flows/timer/voice-timer';
+import { useVoiceGate } from '../../flows/voice/gate';
+import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
+import type { TabParams } from '../../types/routes';
+import { showToast } from '../../ui/toasts';
+import { ArmControl } from './ArmControl';
+import { MODES } from './modes';
+import { RestingTimer } from './RestingTimer';
+import { TapRun } from './TapRun';
+import { InspectButton, TournamentRun } from './TournamentRun';
+import { VoiceRun } from './VoiceRun';
+
+/** Another screen, or a link, can name a mode. It is used once, so that the switcher still works. */
+function useLinkedMode(): void {
+  const linked = useRoute<RouteProp<TabParams, 'Timer'>>().params?.mode;
+  const navigation = useNavigation<BottomTabNavigationProp<TabParams, 'Timer'>>();
+  useEffect(() => {
+    if (linked === undefined) return;
+    if (MODES.includes(linked)) chooseMode(linked);
+    else showToast('That link names no timer mode. Choose one below.');
+    navigation.setParams({ mode: undefined });
+  }, [linked, navigation]);
+}
 
 export function TimerScreen(): ReactElement {
+  const mode = useTimerState(modeOf);
+  const timing = useTimerState(isTiming);
+  const armed = useTimerState((state) => state.armed);
+  const gate = useVoiceGate();
+  const { listening } = useVoiceTimer();
+  const thumbHold = useThumbHold(mode === 'tournament');
+  useTimerLifecycle();
+  useLinkedMode();
+  useSpaceBar(mode !== 'voice' || armed || timing);
+
+  const run =
+    mode === 'voice' ? <VoiceRun /> : mode === 'tournament' ? <TournamentRun /> : <TapRun />;
+  const control =
+    mode === 'voice' ? (
+      <ArmControl gate={gate} listening={listening} />
+    ) : (
+      mode === 'tournament' && <InspectButton />
+    );
   return (
-    <Page title="Timer">
-      <EmptyNotice title="Not built yet" />
-    </Page>
+    <>
+      <GestureDetector gesture={thumbHold}>
+        <View collapsable={false} style={styles.fill}>
+          {/* It stays mounted, because a thumb that is resting on it must still report its lift. */}
+          <View aria-hidden={timing} style={[styles.fill, timing && styles.covered]}>
+            <RestingTimer
+              voiceBlocked={gate.blocked}
+              listening={listening}
+              notice={mode === 'voice' && gate.notice}
+              control={control}
+            />
+          </View>
+          {timing && run}
+        </View>
+      </GestureDetector>
+      {gate.sheet}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // A browser's Tab key would reach controls that are only transparent.
+  covered: Platform.OS === 'web' ? { display: 'none' } : { opacity: 0 },
+});

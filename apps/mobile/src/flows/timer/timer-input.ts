@@ -1,0 +1,74 @@
+import {
+  reduceTap,
+  reduceTournament,
+  reduceVoice,
+  type PadEvent,
+  type TournamentEvent,
+  type VoiceEvent,
+} from '@cube-timer/core/timing';
+import type { SolveMode } from '@cube-timer/shared/records';
+import { logFault } from '../../lib/device/faults';
+import { useLastSolve } from '../../store/last-solve';
+import { isTiming, modeOf, rememberedMode, useTimerState } from '../../store/timer-state';
+import { saveAndScramble } from './save-solve';
+
+const { getState, setState } = useTimerState;
+
+function sendTap(event: PadEvent): void {
+  const before = getState().tap;
+  const tap = reduceTap(before, event);
+  setState({ tap });
+  if (tap !== before && tap.phase === 'stopped') saveAndScramble(tap.timing);
+}
+
+export function sendTournament(event: TournamentEvent): void {
+  const before = getState().tournament;
+  const tournament = reduceTournament(before, event);
+  setState({ tournament });
+  if (tournament !== before && tournament.phase === 'stopped') saveAndScramble(tournament.timing);
+}
+
+export function sendVoice(event: VoiceEvent): void {
+  setState(({ voice }) => ({ voice: reduceVoice(voice, event) }));
+}
+
+/** Hands a touch, or the space bar, to the current mode. */
+export function sendPad(event: PadEvent): void {
+  const state = getState();
+  const mode = modeOf(state);
+  if (mode === 'tournament') sendTournament(event);
+  else if (mode !== 'voice') sendTap(event);
+  else if (state.armed || isTiming(state)) sendVoice(event);
+}
+
+export function arm(): void {
+  setState((state) => ({ armed: modeOf(state) === 'voice' }));
+}
+
+/** Closes the microphone. A solve in progress runs on, as "Voice lost". */
+export function disarm(): void {
+  setState({ armed: false });
+  sendVoice({ type: 'lost' });
+}
+
+/** For a recogniser that has gone deaf without saying so. Arming again starts a fresh one. */
+export function stopByHold(fromMs: number): void {
+  sendVoice({ type: 'held', atMs: fromMs });
+  disarm();
+}
+
+/** Ends whatever waits on the user. A running clock is left to run. */
+export function standDown(): void {
+  sendPad({ type: 'interrupted' });
+  sendTournament({ type: 'abandon' });
+  disarm();
+}
+
+export function chooseMode(mode: SolveMode): void {
+  if (mode === modeOf(getState()) || isTiming(getState())) return;
+  standDown();
+  setState({ mode });
+  useLastSolve.setState({ shown: null });
+  // The mode has changed either way, and would only be forgotten at the next start.
+  rememberedMode.set(mode).catch(logFault);
+}

@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useScreenAwake } from '../../lib/device/keep-awake';
+import { useRunningClock } from '../../store/quiet';
+import { useHistoryLoaded } from '../../store/records';
+import { solveStats } from '../../store/solve-stats';
+import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
+import { betweenSolves } from '../between-solves';
+import { recoverUnsettledSolve } from './save-solve';
+import { sendTournament, standDown } from './timer-input';
+
+/** Each of these reads the whole history once, which must not fall between a stop and its result. */
+async function prepareComparisons(): Promise<void> {
+  await betweenSolves();
+  solveStats.bestSingleMs();
+  await betweenSolves();
+  solveStats.recentSplitSolves();
+}
+
+/** What the Timer does on opening, on being left, and for as long as a clock runs. */
+export function useTimerLifecycle(): void {
+  const focused = useIsFocused();
+  const timing = useTimerState(isTiming) && focused;
+  const armed = useTimerState((state) => state.armed);
+  const historyLoaded = useHistoryLoaded();
+  useRunningClock(timing);
+  useScreenAwake(timing || armed);
+
+  useEffect(() => {
+    useTimerState.setState((state) => ({ mode: modeOf(state) }));
+    recoverUnsettledSolve();
+  }, []);
+
+  // Arming waits on the user's answers, so it can land after they have left.
+  useEffect(() => {
+    if (!focused) standDown();
+  }, [focused, armed]);
+
+  useEffect(() => {
+    if (historyLoaded) void prepareComparisons();
+  }, [historyLoaded]);
+
+  useEffect(() => {
+    if (!timing || Platform.OS !== 'android') return;
+    // Back abandons an inspection. During a solve it is a slip of the hand, and does nothing.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      sendTournament({ type: 'abandon' });
+      return true;
+    });
+    return () => subscription.remove();
+  }, [timing]);
+}

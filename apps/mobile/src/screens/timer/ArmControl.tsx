@@ -1,0 +1,70 @@
+import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
+import type { ReactElement } from 'react';
+import { arm, disarm } from '../../flows/timer/timer-input';
+import { LevelMeter } from '../../flows/voice/LevelMeter';
+import { isTiming, useTimerState } from '../../store/timer-state';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Inline } from '../../ui/layout';
+import { themedStyles } from '../../ui/palette';
+import { Touchable } from '../../ui/Touchable';
+import { useShownSolve } from './shown-solve';
+import { useTimerFit } from './timer-fit';
+
+interface ArmControlProps {
+  gate: { blocked: boolean; request(): Promise<boolean> };
+  listening: boolean;
+}
+
+/** The microphone slab, inverted while live. */
+export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
+  const styles = useStyles();
+  const armed = useTimerState((state) => state.armed);
+  const covered = useTimerState(isTiming);
+  const sideways = useTimerFit() === 'sideways';
+  // A result takes the place of the hint under the clock, so the slab gives it.
+  const live = useShownSolve() ? 'Say "Go"' : 'Listening';
+  const status = listening ? live : 'Starting';
+  const tone = armed ? 'onPrimary' : 'text';
+  const armIfAllowed = async (): Promise<void> => {
+    if (await gate.request()) arm();
+  };
+  return (
+    <Touchable
+      aria-label={armed ? 'Disarm' : 'Arm'}
+      disabled={gate.blocked && !armed}
+      onPress={armed ? disarm : armIfAllowed}
+      style={[styles.slab, !sideways && styles.tall, armed && styles.live]}
+    >
+      <Inline>
+        <Icon name={armed ? 'mic' : 'mic-outline'} size={26} tone={tone} />
+        <AppText variant="title" tone={tone} style={styles.status}>
+          {armed ? status : 'Arm'}
+        </AppText>
+      </Inline>
+      {armed && !covered && <LevelMeter inverted />}
+      {armed && (
+        <AppText variant="caption" tone={tone}>
+          Tap to disarm
+        </AppText>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  slab: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADII.card,
+  },
+  tall: { minHeight: SIZES.armControl },
+  live: { backgroundColor: palette.primary, borderColor: palette.primary },
+  status: { flexShrink: 1 },
+}));

@@ -1,0 +1,79 @@
+import { formatResult, formatTime } from '@cube-timer/core/times';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { KEYBOARD_AT_HAND } from '../../lib/device/timer-keys';
+import { useLastSolve } from '../../store/last-solve';
+import { isPoised, isTiming, modeOf, useTimerState } from '../../store/timer-state';
+import { AppText } from '../../ui/AppText';
+import { ClockDigits } from '../../ui/timer/ClockDigits';
+import { ClockSlot } from './ClockSlot';
+import { ResultCard } from './ResultCard';
+import { useShownSolve } from './shown-solve';
+import { useClockSize } from './timer-fit';
+
+interface VoiceStatus {
+  listening: boolean;
+  voiceBlocked: boolean;
+}
+
+function Hint({ large, small }: { large?: string; small: string }): ReactElement {
+  return (
+    <>
+      {large !== undefined && (
+        <AppText variant="hint" centred>
+          {large}
+        </AppText>
+      )}
+      <AppText tone="muted" centred>
+        {small}
+      </AppText>
+    </>
+  );
+}
+
+function StartHint({ listening, voiceBlocked }: VoiceStatus): ReactElement | null {
+  const mode = useTimerState(modeOf);
+  const poised = useTimerState(isPoised);
+  const orSpace = KEYBOARD_AT_HAND ? ', or the space bar' : '';
+  if (mode === 'tournament') {
+    return <Hint small={poised ? 'Keep holding' : `Hold with both thumbs${orSpace}`} />;
+  }
+  if (mode !== 'voice') {
+    const start = KEYBOARD_AT_HAND ? 'Tap, or press space, to start' : 'Tap anywhere to start';
+    return <Hint small={poised ? 'Let go to start' : start} />;
+  }
+  if (listening) return <Hint large={'Say "Go"'} small="or tap to start" />;
+  return voiceBlocked ? null : <Hint small={'Arm, then say "Go"'} />;
+}
+
+/** The clock between solves: zero and how to start, or the last result with its card. */
+export function RestingClock(voice: VoiceStatus): ReactElement {
+  const mode = useTimerState(modeOf);
+  const covered = useTimerState(isTiming);
+  const poised = useTimerState(isPoised);
+  const shown = useShownSolve();
+  const unsaved = useLastSolve((state) =>
+    state.unsaved.find(({ id }) => id === state.shown?.solveId),
+  );
+  const last = shown?.solve ?? unsaved;
+  const size = useClockSize(mode, last ? 'result' : 'resting');
+  const poisedTone = mode === 'tournament' ? 'warning' : 'success';
+  return (
+    <View style={styles.middle}>
+      <ClockSlot covered={covered}>
+        <ClockDigits
+          text={last && !poised ? formatResult(last) : formatTime(0)}
+          size={size}
+          tone={poised ? poisedTone : 'text'}
+          testID={shown && !poised && !covered ? 'result-time' : undefined}
+        />
+      </ClockSlot>
+      {shown && <ResultCard key={shown.solveId} {...shown} />}
+      {!last && <StartHint {...voice} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center' },
+});

@@ -1,0 +1,55 @@
+import { SPACE } from '@cube-timer/shared/tokens';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { PAD_HANDLERS } from '../../flows/timer/timer-pad';
+import { AppText } from '../../ui/AppText';
+import { themedStyles } from '../../ui/palette';
+import { ClockSlot } from './ClockSlot';
+import { useTimerFit } from './timer-fit';
+
+interface RunFrameProps {
+  above?: ReactNode;
+  clock: ReactNode;
+  hint: string;
+  below?: ReactNode;
+}
+
+/** The whole screen while a solve or its inspection runs. Every part of it is the pad. */
+export function RunFrame({ above, clock, hint, below }: RunFrameProps): ReactElement {
+  const styles = useStyles();
+  const sideways = useTimerFit() === 'sideways';
+  return (
+    <View {...PAD_HANDLERS} style={[StyleSheet.absoluteFill, styles.pad]}>
+      <SafeAreaView style={styles.fill}>
+        <View style={styles.side}>{above}</View>
+        <ClockSlot>{clock}</ClockSlot>
+        <View style={sideways ? styles.snug : styles.side}>
+          <AppText
+            variant={sideways ? 'title' : 'hint'}
+            centred
+            maxFontSizeMultiplier={1.3}
+            style={styles.hint}
+          >
+            {hint}
+          </AppText>
+          {below}
+        </View>
+      </SafeAreaView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  pad: {
+    padding: SPACE.lg,
+    backgroundColor: palette.page,
+    userSelect: 'none',
+    touchAction: 'none',
+  },
+  fill: { flex: 1 },
+  // Equal halves hold the clock still, whatever comes and goes around it.
+  side: { flex: 1, gap: SPACE.md },
+  snug: { flexGrow: 1, gap: SPACE.xs },
+  hint: { pointerEvents: 'none' },
+}));

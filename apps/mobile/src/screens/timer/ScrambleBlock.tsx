@@ -1,0 +1,50 @@
+import { SPACE } from '@cube-timer/shared/tokens';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { drawScramble, useTimerState } from '../../store/timer-state';
+import { AppText } from '../../ui/AppText';
+import { IconButton } from '../../ui/Button';
+import { CubeNet } from '../../ui/cube/CubeNet';
+import { Inline } from '../../ui/layout';
+import { SCRAMBLE_HOLD, scrambledStickers } from './scramble-picture';
+import { useShownSolve } from './shown-solve';
+import { useTimerFit } from './timer-fit';
+
+const LOOKS = {
+  sideways: { variant: 'label', netWidth: 78 },
+  compact: { variant: 'label', netWidth: 86 },
+  regular: { variant: 'heading', netWidth: 110 },
+  roomy: { variant: 'title', netWidth: 158 },
+} as const;
+
+export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
+  const scramble = useTimerState((state) => state.scramble);
+  const { variant, netWidth } = LOOKS[useTimerFit()];
+  const followsResult = useShownSolve() !== null;
+  const stickers = scrambledStickers(scramble);
+  return (
+    <Inline gap="md" style={styles.block}>
+      <View style={styles.words}>
+        <AppText testID="scramble" variant={variant} style={styles.moves}>
+          {scramble}
+        </AppText>
+        <Inline gap="xs" style={styles.hold}>
+          <AppText variant="caption" tone="muted" style={styles.caption}>
+            {followsResult ? `Next. ${SCRAMBLE_HOLD}` : SCRAMBLE_HOLD}
+          </AppText>
+          <IconButton label="New scramble" icon="refresh" onPress={drawScramble} />
+        </Inline>
+      </View>
+      {stickers && <CubeNet stickers={stickers} width={netWidth} />}
+    </Inline>
+  );
+});
+
+const styles = StyleSheet.create({
+  block: { alignItems: 'flex-start' },
+  words: { flex: 1 },
+  moves: { fontWeight: '600' },
+  // The button keeps its full touch area, and overlaps the empty space around the caption.
+  hold: { marginVertical: -SPACE.sm },
+  caption: { flexShrink: 1 },
+});

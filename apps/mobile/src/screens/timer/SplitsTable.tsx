@@ -1,0 +1,58 @@
+import { STAGES, STAGE_NAMES, formatTime } from '@cube-timer/core/times';
+import { shownSplitsMs, splitPercentages } from '@cube-timer/core/timing';
+import type { Solve, Splits } from '@cube-timer/shared/records';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { clearSplits } from '../../flows/timer/edit-solve';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Column, Inline } from '../../ui/layout';
+import { SplitBar } from '../../ui/timer/SplitBar';
+import { StageDot } from '../../ui/timer/SplitTimes';
+import { describeVerdict } from './solve-remarks';
+import { verdictOn } from './stage-verdict';
+
+export function SplitsTable({ solve, splitsMs }: { solve: Solve; splitsMs: Splits }): ReactElement {
+  const shownMs = shownSplitsMs(splitsMs);
+  const percentages = splitPercentages(splitsMs);
+  const verdict = verdictOn(solve.id, splitsMs);
+  const marked = 'stage' in verdict ? verdict.stage : null;
+  return (
+    <Card title="Splits" detail={describeVerdict(verdict)}>
+      <SplitBar splitsMs={splitsMs} marked={marked} />
+      <Column role="table" aria-label="Splits" gap="xs">
+        {STAGES.map((stage, index) => (
+          <Inline key={stage} role="row">
+            <Inline role="rowheader" style={styles.cell}>
+              <StageDot stage={stage} />
+              <AppText bold={stage === marked}>{STAGE_NAMES[stage]}</AppText>
+            </Inline>
+            <AppText
+              role="cell"
+              testID={`split-${stage}`}
+              bold={stage === marked}
+              tabular
+              style={styles.number}
+            >
+              {formatTime(shownMs[index])}
+            </AppText>
+            <AppText role="cell" tone="muted" tabular style={styles.number}>
+              {percentages[index]}%
+            </AppText>
+          </Inline>
+        ))}
+      </Column>
+      <Button
+        label="Clear splits"
+        accessibilityHint="For splits that were misheard. The time is kept."
+        onPress={() => clearSplits(solve)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flex: 1 },
+  number: { flex: 1, textAlign: 'right' },
+});

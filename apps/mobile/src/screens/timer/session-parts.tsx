@@ -1,0 +1,69 @@
+import { currentAverage, type AverageSize } from '@cube-timer/core/stats';
+import { formatTime } from '@cube-timer/core/times';
+import { SIZES, SPACE } from '@cube-timer/shared/tokens';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../flows/app-navigation';
+import { useCurrentSession } from '../../store/current-session';
+import { useSessionSolves } from '../../store/records';
+import { AppText } from '../../ui/AppText';
+import { Icon } from '../../ui/Icon';
+import { Inline } from '../../ui/layout';
+import { Touchable } from '../../ui/Touchable';
+import { useTimerFit } from './timer-fit';
+
+const SHOWN_AVERAGES: readonly AverageSize[] = [5, 12];
+
+export const TimerTitle = memo(function TimerTitle(): ReactElement {
+  const navigation = useAppNavigation();
+  const name = useCurrentSession()?.name ?? 'No session';
+  const sideways = useTimerFit() === 'sideways';
+  return (
+    <Inline spread gap="lg" style={!sideways && styles.bar}>
+      <AppText role="heading" variant="title">
+        Timer
+      </AppText>
+      <Touchable
+        aria-label={`Session: ${name}`}
+        onPress={() => navigation.navigate('Sessions')}
+        style={styles.session}
+      >
+        <AppText variant="label" numberOfLines={1} style={styles.name}>
+          {name}
+        </AppText>
+        <Icon name="chevron-down" size={16} tone="muted" />
+      </Touchable>
+    </Inline>
+  );
+});
+
+export const CurrentAverages = memo(function CurrentAverages(): ReactElement {
+  const { solves } = useSessionSolves(useCurrentSession()?.id ?? '');
+  const variant = useTimerFit() === 'roomy' ? 'title' : 'body';
+  return (
+    <Inline wrap style={styles.averages}>
+      {SHOWN_AVERAGES.map((size) => (
+        <AppText key={size} variant={variant} tone="muted">
+          Ao{size}{' '}
+          <AppText testID={`timer-ao${size}`} variant={variant} bold tabular>
+            {formatTime(currentAverage(solves, size))}
+          </AppText>
+        </AppText>
+      ))}
+    </Inline>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 56 },
+  session: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+  },
+  name: { flexShrink: 1 },
+  averages: { justifyContent: 'center', columnGap: SPACE.xxxl, paddingBottom: SPACE.xs },
+});

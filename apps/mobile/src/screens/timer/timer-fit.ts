@@ -1,0 +1,34 @@
+import type { SolveMode } from '@cube-timer/shared/records';
+import { TYPE_SCALE } from '@cube-timer/shared/tokens';
+import { useWindowDimensions } from 'react-native';
+
+/** `sideways` is a phone on its side, and `compact` one too short for the full layout. */
+export type TimerFit = 'sideways' | 'compact' | 'regular' | 'roomy';
+
+const SIDEWAYS_UNDER = 520;
+const COMPACT_UNDER = 760;
+const ROOMY_FROM = { width: 600, height: 700 };
+
+export function useTimerFit(): TimerFit {
+  const { width, height } = useWindowDimensions();
+  if (height < SIDEWAYS_UNDER && width > height) return 'sideways';
+  if (width >= ROOMY_FROM.width && height >= ROOMY_FROM.height) return 'roomy';
+  return height < COMPACT_UNDER ? 'compact' : 'regular';
+}
+
+const CLOCK = TYPE_SCALE.clock.fontSize;
+const BEGINNER_SCALE = 1.4;
+
+const CLOCK_SIZES: Record<TimerFit, { resting: number; result: number; running: number }> = {
+  sideways: { resting: CLOCK, result: 56, running: CLOCK },
+  compact: { resting: CLOCK, result: 64, running: CLOCK },
+  regular: { resting: CLOCK, result: CLOCK, running: CLOCK },
+  roomy: { resting: 160, result: 128, running: 200 },
+};
+
+export function useClockSize(mode: SolveMode, moment: 'resting' | 'result' | 'running'): number {
+  const sizes = CLOCK_SIZES[useTimerFit()];
+  // Only Voice, with its splits and its Arm control, needs the room that a smaller result leaves.
+  const size = sizes[moment === 'result' && mode !== 'voice' ? 'resting' : moment];
+  return mode === 'beginner' ? size * BEGINNER_SCALE : size;
+}

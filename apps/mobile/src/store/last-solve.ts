@@ -1,0 +1,45 @@
+import type { SolveTiming } from '@cube-timer/core/timing';
+import type { Solve } from '@cube-timer/shared/records';
+import { create } from 'zustand';
+import { deviceValue } from './device-value';
+import { records } from './records';
+
+/** A solve that has ended, and may not be stored yet. */
+export interface FinishedSolve extends SolveTiming, Pick<Solve, 'id' | 'mode' | 'scramble'> {
+  createdAt: number;
+  /** Null when the device had no session. */
+  sessionId: string | null;
+}
+
+/** What the result card knows beyond the stored record. */
+export interface ShownResult {
+  solveId: string;
+  /** The best single before this solve, or null if there was none or it wasn't known yet. */
+  bestBeforeMs: number | null;
+  /** Its timing to a Stop or Done that was withdrawn. */
+  earlier: SolveTiming | null;
+}
+
+interface LastSolveState {
+  shown: ShownResult | null;
+  /** Oldest first. A solve leaves only when its write has succeeded. */
+  unsaved: readonly FinishedSolve[];
+  /** Why the last write failed, if it did. */
+  failure: string | null;
+}
+
+export const useLastSolve = create<LastSolveState>(() => ({
+  shown: null,
+  unsaved: [],
+  failure: null,
+}));
+
+records.on('erased', () => useLastSolve.setState(useLastSolve.getInitialState()));
+
+export const UNSETTLED_SOLVE_ID = 'unsettledSolve';
+
+/**
+ * A voice solve whose last word may yet be withdrawn. It is kept apart from the solves, where it
+ * would count towards bests and badges, and becomes one if the app is killed first.
+ */
+export const unsettledSolve = deviceValue<FinishedSolve | null>(UNSETTLED_SOLVE_ID, null);

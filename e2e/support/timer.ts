@@ -1,0 +1,37 @@
+import { expect, type Page } from '@playwright/test';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Fingers {
+  /** `atMs` is the touch's own time, in Unix milliseconds. It is now unless given. */
+  down(points: Point[], atMs?: number): Promise<void>;
+  up(atMs?: number): Promise<void>;
+}
+
+/** Real touches, several at once, through the browser's own input pipeline. */
+export async function fingersOn(page: Page): Promise<Fingers> {
+  const devtools = await page.context().newCDPSession(page);
+  const send = async (type: 'touchStart' | 'touchEnd', points: Point[], atMs = Date.now()) => {
+    const touchPoints = points.map((point, id) => ({ ...point, id }));
+    await devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: atMs / 1000 });
+  };
+  return {
+    down: (points, atMs) => send('touchStart', points, atMs),
+    up: (atMs) => send('touchEnd', [], atMs),
+  };
+}
+
+export function chooseMode(page: Page, name: string): Promise<void> {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
+/** One solve in Tap or Beginner mode, as short as the browser can make it. */
+export async function tapSolve(page: Page): Promise<void> {
+  await page.getByTestId('clock').tap();
+  await expect(page.getByText('Tap to stop')).toBeVisible();
+  await page.getByTestId('clock').tap();
+  await expect(page.getByText('Tap to stop')).toBeHidden();
+}
