@@ -9,7 +9,7 @@ import { ClockDigits } from '../../ui/timer/ClockDigits';
 import { ClockSlot } from './ClockSlot';
 import { ResultCard } from './ResultCard';
 import { useShownSolve } from './shown-solve';
-import { useClockSize } from './timer-fit';
+import { useClockSize, useTimerFit } from './timer-fit';
 
 interface VoiceStatus {
   listening: boolean;
@@ -58,8 +58,11 @@ export function RestingClock(voice: VoiceStatus): ReactElement {
   const last = shown?.solve ?? unsaved;
   const size = useClockSize(mode, last ? 'result' : 'resting');
   const poisedTone = mode === 'tournament' ? 'warning' : 'success';
+  const hint = <StartHint {...voice} />;
+  const roomForHint = useTimerFit() !== 'sideways' && mode !== 'voice';
   return (
     <View style={styles.middle}>
+      {shown && <View style={styles.middle} />}
       <ClockSlot covered={covered}>
         <ClockDigits
           text={last && !poised ? formatResult(last) : formatTime(0)}
@@ -68,8 +71,8 @@ export function RestingClock(voice: VoiceStatus): ReactElement {
           testID={shown && !poised && !covered ? 'result-time' : undefined}
         />
       </ClockSlot>
-      {shown && <ResultCard key={shown.solveId} {...shown} />}
-      {!last && <StartHint {...voice} />}
+      {shown && <ResultCard key={shown.solveId} {...shown} hint={roomForHint && hint} />}
+      {!last && hint}
     </View>
   );
 }

@@ -13,7 +13,7 @@ import { MODES, MODE_NAMES } from './modes';
 import { RestingClock } from './RestingClock';
 import { ScrambleBlock } from './ScrambleBlock';
 import { CurrentAverages, TimerTitle } from './session-parts';
-import { useTimerFit } from './timer-fit';
+import { FIT_GAPS, useTimerFit } from './timer-fit';
 import { UnsavedBanner } from './UnsavedBanner';
 
 interface RestingTimerProps {
@@ -43,7 +43,7 @@ export function RestingTimer({
   }));
 
   const setup = (
-    <Column gap={fit === 'sideways' || fit === 'compact' ? 'sm' : 'md'}>
+    <Column gap={fit === 'roomy' ? 'xl' : 'sm'}>
       <View>
         <TimerTitle />
         <Selector label="Mode" choices={choices} value={mode} onChange={chooseMode} />
@@ -75,7 +75,7 @@ export function RestingTimer({
               </Column>
             </Inline>
           ) : (
-            <Column gap={fit === 'compact' ? 'xs' : 'md'} style={styles.content}>
+            <Column gap={FIT_GAPS[fit]} style={styles.content}>
               {setup}
               {readout}
               {control}

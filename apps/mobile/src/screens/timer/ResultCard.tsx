@@ -1,8 +1,8 @@
 import { countedMs, formatTime } from '@cube-timer/core/times';
 import type { SolveTiming } from '@cube-timer/core/timing';
-import type { Solve, Splits } from '@cube-timer/shared/records';
+import type { Solve } from '@cube-timer/shared/records';
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { deleteSolve, editSolve } from '../../flows/timer/edit-solve';
@@ -16,29 +16,15 @@ import { Column, Inline } from '../../ui/layout';
 import { SplitBar } from '../../ui/timer/SplitBar';
 import { SplitTimes } from '../../ui/timer/SplitTimes';
 import { PenaltyEditor, PenaltyQuestion } from './PenaltyEditor';
-import { describeVerdict, remarkOn } from './solve-remarks';
-import { verdictOn } from './stage-verdict';
-import { useTimerFit } from './timer-fit';
-
-function SplitSummary({ id, splitsMs }: { id: string; splitsMs: Splits }): ReactElement {
-  const verdict = verdictOn(id, splitsMs);
-  const marked = 'stage' in verdict ? verdict.stage : null;
-  return (
-    <Column gap="xs">
-      <SplitBar splitsMs={splitsMs} marked={marked} />
-      <SplitTimes splitsMs={splitsMs} marked={marked} />
-      <AppText variant="label" centred>
-        {describeVerdict(verdict)}
-      </AppText>
-    </Column>
-  );
-}
+import { remarkOn } from './solve-remarks';
+import { judgeSplits } from './stage-verdict';
+import { FIT_GAPS, useTimerFit } from './timer-fit';
 
 function EarlierStop({ id, earlier }: { id: string; earlier: SolveTiming }): ReactElement {
   const { timeMs, splitsMs, markSources, voiceLost } = earlier;
   return (
     <Inline spread>
-      <AppText variant="label" style={styles.question}>
+      <AppText variant="label" style={styles.words}>
         Did you stop earlier?
       </AppText>
       <Button
@@ -55,7 +41,8 @@ export function ResultCard({
   solve,
   bestBeforeMs,
   earlier,
-}: ShownResult & { solve: Solve }): ReactElement {
+  hint,
+}: ShownResult & { solve: Solve; hint: ReactNode }): ReactElement {
   const navigation = useAppNavigation();
   const fit = useTimerFit();
   const [asking, setAsking] = useState(solve.mode === 'beginner');
@@ -65,24 +52,25 @@ export function ResultCard({
       countedMs(solve) < bestBeforeMs &&
       countedMs(solve) === solveStats.bestSingleMs(),
   );
-  const remark = remarkOn(solve);
+  const splits = judgeSplits(solve);
+  const remark = splits?.verdict ?? remarkOn(solve);
   return (
-    <Column
-      role="group"
-      aria-label="Result"
-      gap={fit === 'sideways' || fit === 'compact' ? 'xs' : 'md'}
-      style={styles.card}
-    >
-      {best && (
-        <View style={styles.best}>
-          <Chip inverted label="New best" />
-        </View>
+    <Column role="group" aria-label="Result" gap={FIT_GAPS[fit]} style={styles.card}>
+      {splits && (
+        <Column gap="xs">
+          <SplitBar {...splits} />
+          <SplitTimes {...splits} />
+        </Column>
       )}
-      {solve.splitsMs && <SplitSummary id={solve.id} splitsMs={solve.splitsMs} />}
-      {remark !== null && (
-        <AppText variant="label" tone="muted" centred>
-          {remark}
-        </AppText>
+      {(best || remark !== null) && (
+        <Inline wrap style={styles.remarks}>
+          {best && <Chip inverted label="New best" />}
+          {remark !== null && (
+            <AppText variant="label" centred style={styles.words}>
+              {remark}
+            </AppText>
+          )}
+        </Inline>
       )}
       {earlier && earlier.timeMs !== solve.timeMs && (
         <EarlierStop id={solve.id} earlier={earlier} />
@@ -90,25 +78,36 @@ export function ResultCard({
       {asking ? (
         <PenaltyQuestion solve={solve} onAnswered={() => setAsking(false)} />
       ) : (
-        <Inline wrap gap="xs">
-          <View style={styles.penalty}>
-            <PenaltyEditor solve={solve} />
-          </View>
-          <Button
-            kind="quiet"
-            label="Details"
-            onPress={() => navigation.navigate('SolveDetail', { solveId: solve.id })}
-          />
-          <IconButton label="Delete" icon="trash-outline" onPress={() => deleteSolve(solve)} />
-        </Inline>
+        <>
+          {hint}
+          <Inline wrap gap="xs" style={styles.controls}>
+            <View style={styles.penalty}>
+              <PenaltyEditor solve={solve} />
+            </View>
+            <Button
+              kind="quiet"
+              label="Details"
+              onPress={() => navigation.navigate('SolveDetail', { solveId: solve.id })}
+            />
+            <IconButton label="Delete" icon="trash-outline" onPress={() => deleteSolve(solve)} />
+          </Inline>
+        </>
       )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { alignSelf: 'center', width: '100%', maxWidth: SIZES.sheet, paddingBottom: SPACE.xs },
-  best: { alignSelf: 'center', marginTop: -SPACE.sm },
-  question: { flexShrink: 1 },
+  card: {
+    flexGrow: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: SIZES.sheet,
+    paddingBottom: SPACE.xs,
+  },
+  remarks: { justifyContent: 'center' },
+  words: { flexShrink: 1 },
+  // Away from the middle of the screen, where a hand lands to start the next solve.
+  controls: { marginTop: 'auto' },
   penalty: { flexGrow: 1 },
 });

@@ -24,7 +24,7 @@ export function RunFrame({ above, clock, hint, below }: RunFrameProps): ReactEle
       <SafeAreaView style={styles.fill}>
         <View style={styles.side}>{above}</View>
         <ClockSlot>{clock}</ClockSlot>
-        <View style={sideways ? styles.snug : styles.side}>
+        <View style={sideways && below ? styles.row : styles.side}>
           <AppText
             variant={sideways ? 'title' : 'hint'}
             centred
@@ -49,7 +49,8 @@ const useStyles = themedStyles((palette) => ({
   },
   fill: { flex: 1 },
   // Equal halves hold the clock still, whatever comes and goes around it.
-  side: { flex: 1, gap: SPACE.md },
-  snug: { flexGrow: 1, gap: SPACE.xs },
+  side: { flex: 1, justifyContent: 'space-between', gap: SPACE.md },
+  // A phone on its side has no height to spare for a second line.
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.xxl },
   hint: { pointerEvents: 'none' },
 }));

@@ -10,22 +10,27 @@ import { SCRAMBLE_HOLD, scrambledStickers } from './scramble-picture';
 import { useShownSolve } from './shown-solve';
 import { useTimerFit } from './timer-fit';
 
+const LINE_EMS = 1.3;
+
 const LOOKS = {
-  sideways: { variant: 'label', netWidth: 78 },
-  compact: { variant: 'label', netWidth: 86 },
-  regular: { variant: 'heading', netWidth: 110 },
-  roomy: { variant: 'title', netWidth: 158 },
-} as const;
+  sideways: { fontSize: 17, netWidth: 78 },
+  compact: { fontSize: 17, netWidth: 86 },
+  regular: { fontSize: 21, netWidth: 110 },
+  roomy: { fontSize: 32, netWidth: 158 },
+};
 
 export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
   const scramble = useTimerState((state) => state.scramble);
-  const { variant, netWidth } = LOOKS[useTimerFit()];
+  const { fontSize, netWidth } = LOOKS[useTimerFit()];
   const followsResult = useShownSolve() !== null;
   const stickers = scrambledStickers(scramble);
   return (
     <Inline gap="md" style={styles.block}>
       <View style={styles.words}>
-        <AppText testID="scramble" variant={variant} style={styles.moves}>
+        <AppText
+          testID="scramble"
+          style={[styles.moves, { fontSize, lineHeight: fontSize * LINE_EMS }]}
+        >
           {scramble}
         </AppText>
         <Inline gap="xs" style={styles.hold}>

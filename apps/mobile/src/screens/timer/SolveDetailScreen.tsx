@@ -15,6 +15,7 @@ import { EmptyNotice } from '../../ui/EmptyNotice';
 import { TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { ClockDigits } from '../../ui/timer/ClockDigits';
+import { Waiting } from '../../ui/Waiting';
 import { MODE_NAMES } from './modes';
 import { NoteForm } from './NoteForm';
 import { PenaltyEditor } from './PenaltyEditor';
@@ -83,7 +84,7 @@ export function SolveDetailScreen({ route, navigation }: ScreenProps<'SolveDetai
             action={{ label: 'Go back', onPress: () => navigation.goBack() }}
           />
         ) : (
-          <EmptyNotice title="Loading older solves" />
+          <Waiting />
         )}
       </Page>
     );
@@ -101,7 +102,7 @@ export function SolveDetailScreen({ route, navigation }: ScreenProps<'SolveDetai
           <>
             <SolveHeadline solve={solve} />
             <PenaltyEditor solve={solve} />
-            {solve.splitsMs && <SplitsTable solve={solve} splitsMs={solve.splitsMs} />}
+            <SplitsTable solve={solve} />
           </>
         }
         second={

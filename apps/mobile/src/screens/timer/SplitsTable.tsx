@@ -1,6 +1,6 @@
 import { STAGES, STAGE_NAMES, formatTime } from '@cube-timer/core/times';
 import { shownSplitsMs, splitPercentages } from '@cube-timer/core/timing';
-import type { Solve, Splits } from '@cube-timer/shared/records';
+import type { Solve } from '@cube-timer/shared/records';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { clearSplits } from '../../flows/timer/edit-solve';
@@ -10,16 +10,16 @@ import { Card } from '../../ui/Card';
 import { Column, Inline } from '../../ui/layout';
 import { SplitBar } from '../../ui/timer/SplitBar';
 import { StageDot } from '../../ui/timer/SplitTimes';
-import { describeVerdict } from './solve-remarks';
-import { verdictOn } from './stage-verdict';
+import { judgeSplits } from './stage-verdict';
 
-export function SplitsTable({ solve, splitsMs }: { solve: Solve; splitsMs: Splits }): ReactElement {
+export function SplitsTable({ solve }: { solve: Solve }): ReactElement | null {
+  const splits = judgeSplits(solve);
+  if (!splits) return null;
+  const { splitsMs, marked, verdict } = splits;
   const shownMs = shownSplitsMs(splitsMs);
   const percentages = splitPercentages(splitsMs);
-  const verdict = verdictOn(solve.id, splitsMs);
-  const marked = 'stage' in verdict ? verdict.stage : null;
   return (
-    <Card title="Splits" detail={describeVerdict(verdict)}>
+    <Card title="Splits" detail={verdict}>
       <SplitBar splitsMs={splitsMs} marked={marked} />
       <Column role="table" aria-label="Splits" gap="xs">
         {STAGES.map((stage, index) => (

@@ -82,11 +82,10 @@ const useStyles = themedStyles((palette) => ({
   hold: {
     alignSelf: 'center',
     justifyContent: 'center',
-    marginTop: 'auto',
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACE.xl,
     borderWidth: 1,
-    borderColor: palette.border,
+    borderColor: palette.outline,
     borderRadius: RADII.pill,
   },
 }));

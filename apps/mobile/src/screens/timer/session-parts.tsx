@@ -41,7 +41,7 @@ export const CurrentAverages = memo(function CurrentAverages(): ReactElement {
   const { solves } = useSessionSolves(useCurrentSession()?.id ?? '');
   const variant = useTimerFit() === 'roomy' ? 'title' : 'body';
   return (
-    <Inline wrap style={styles.averages}>
+    <Inline wrap gap="xxl" style={styles.averages}>
       {SHOWN_AVERAGES.map((size) => (
         <AppText key={size} variant={variant} tone="muted">
           Ao{size}{' '}
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     minWidth: SIZES.touchTarget,
   },
   name: { flexShrink: 1 },
-  averages: { justifyContent: 'center', columnGap: SPACE.xxxl, paddingBottom: SPACE.xs },
+  averages: { justifyContent: 'center', paddingBottom: SPACE.xs },
 });

@@ -1,5 +1,5 @@
-import { STAGE_NAMES, formatTime } from '@cube-timer/core/times';
-import { CHECKS_A_SOLVE, inspectionPenalty, type StageVerdict } from '@cube-timer/core/timing';
+import { formatTime } from '@cube-timer/core/times';
+import { CHECKS_A_SOLVE, inspectionPenalty } from '@cube-timer/core/timing';
 import type { Solve } from '@cube-timer/shared/records';
 
 /** Why a solve lacks its splits or came with a penalty, in a few words. */
@@ -12,11 +12,4 @@ export function remarkOn({ voiceLost, markSources, inspectionMs }: Solve): strin
   }
   if (inspectionPenalty(inspectionMs) === 'none') return null;
   return `Inspection took ${formatTime(inspectionMs)} s`;
-}
-
-export function describeVerdict(verdict: StageVerdict): string {
-  if (verdict.kind === 'on pace') return 'No stage over your average';
-  const stage = STAGE_NAMES[verdict.stage];
-  if (verdict.kind === 'longest') return `${stage} took longest`;
-  return `${stage}: ${formatTime(verdict.byMs, 1)} s over your average`;
 }

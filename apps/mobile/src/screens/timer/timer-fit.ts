@@ -1,20 +1,25 @@
 import type { SolveMode } from '@cube-timer/shared/records';
 import { TYPE_SCALE } from '@cube-timer/shared/tokens';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** `sideways` is a phone on its side, and `compact` one too short for the full layout. */
 export type TimerFit = 'sideways' | 'compact' | 'regular' | 'roomy';
 
 const SIDEWAYS_UNDER = 520;
-const COMPACT_UNDER = 760;
+const COMPACT_UNDER = 750;
 const ROOMY_FROM = { width: 600, height: 700 };
 
 export function useTimerFit(): TimerFit {
   const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   if (height < SIDEWAYS_UNDER && width > height) return 'sideways';
   if (width >= ROOMY_FROM.width && height >= ROOMY_FROM.height) return 'roomy';
-  return height < COMPACT_UNDER ? 'compact' : 'regular';
+  return height - top - bottom < COMPACT_UNDER ? 'compact' : 'regular';
 }
+
+/** The gap between the Timer's blocks. */
+export const FIT_GAPS = { sideways: 'xs', compact: 'xs', regular: 'sm', roomy: 'md' } as const;
 
 const CLOCK = TYPE_SCALE.clock.fontSize;
 const BEGINNER_SCALE = 1.4;

@@ -1,14 +1,18 @@
 import { STAGES, STAGE_NAMES, type Stage } from '@cube-timer/core/times';
 import { splitPercentages } from '@cube-timer/core/timing';
 import type { Splits } from '@cube-timer/shared/records';
+import { RADII } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { lazyDrawing } from '../lazy-drawing';
+import { Painting } from '../painting/Painting';
+import type { Shape } from '../painting/shapes';
 import { usePalette } from '../palette';
 
 const BAR_HEIGHT = 22;
-
-const Drawing = lazyDrawing(async () => (await import('./SplitBarDrawing')).SplitBarDrawing);
+const UNMARKED_INSET = 5;
+const GAP = 2;
+/** Even a skipped stage stays visible. */
+const SEGMENT_MIN_WIDTH = 4;
 
 export interface SplitsProps {
   splitsMs: Splits;
@@ -16,11 +20,34 @@ export interface SplitsProps {
   marked: Stage | null;
 }
 
+function segments(
+  { splitsMs, marked }: SplitsProps,
+  width: number,
+  fills: Record<Stage, string>,
+): Shape[] {
+  const msBefore = (index: number): number =>
+    splitsMs.slice(0, index).reduce((sum, ms) => sum + ms, 0);
+  const fixedPitch = SEGMENT_MIN_WIDTH + GAP;
+  const pointsPerMs = (width + GAP - STAGES.length * fixedPitch) / (msBefore(STAGES.length) || 1);
+  return STAGES.map((stage, index) => {
+    const inset = stage === marked ? 0 : UNMARKED_INSET;
+    return {
+      kind: 'box',
+      colour: fills[stage],
+      x: index * fixedPitch + msBefore(index) * pointsPerMs,
+      y: inset,
+      width: SEGMENT_MIN_WIDTH + splitsMs[index] * pointsPerMs,
+      height: BAR_HEIGHT - 2 * inset,
+      radius: RADII.xs,
+    };
+  });
+}
+
 /** The four stages to scale. The marked one stands taller. */
-export function SplitBar({ splitsMs, marked }: SplitsProps): ReactElement {
+export function SplitBar(splits: SplitsProps): ReactElement {
   const [width, setWidth] = useState(0);
   const fills = usePalette().stage;
-  const percentages = splitPercentages(splitsMs);
+  const percentages = splitPercentages(splits.splitsMs);
   const shares = STAGES.map((stage, index) => `${STAGE_NAMES[stage]} ${percentages[index]}%`);
   return (
     <View
@@ -28,10 +55,9 @@ export function SplitBar({ splitsMs, marked }: SplitsProps): ReactElement {
       role="img"
       testID="split-bar"
       aria-label={`Split bar: ${shares.join(', ')}`}
-      style={{ height: BAR_HEIGHT }}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {width > 0 && <Drawing {...{ splitsMs, marked, fills, width }} height={BAR_HEIGHT} />}
+      <Painting width={width} height={BAR_HEIGHT} shapes={segments(splits, width, fills)} />
     </View>
   );
 }
