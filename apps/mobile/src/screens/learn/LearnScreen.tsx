@@ -1,11 +1,83 @@
+import { algCases } from '@cube-timer/core/cases';
 import type { ReactElement } from 'react';
-import { EmptyNotice } from '../../ui/EmptyNotice';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../flows/app-navigation';
+import { useLadder } from '../../flows/ladder';
+import { useCoachPlace } from '../../store/coach-place';
+import { useCompletedLessons } from '../../store/lesson-progress';
+import { Button } from '../../ui/Button';
+import { TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
+import { ContinueCard } from './home/ContinueCard';
+import { BASICS_ITEMS, STEP_ITEMS, type CourseItem } from './home/course';
+import { CourseRows } from './home/CourseRows';
+import { FoldingSection } from './home/FoldingSection';
+import { useNextAction } from './home/next-action';
+import { GetFasterSection } from './ladder/GetFasterSection';
+import { LibrarySection } from './library/LibrarySection';
 
+/** The whole teaching path. For someone who has never solved, this is Beginner Home. */
 export function LearnScreen(): ReactElement {
+  const navigation = useAppNavigation();
+  const action = useNextAction();
+  const completed = useCompletedLessons();
+  const { finishedCount, rungCount } = useLadder();
+  const coached = useCoachPlace();
+  const progressOf = (items: readonly CourseItem[]): { done: number; total: number } => ({
+    done: items.filter(({ lessonId }) => completed.has(lessonId)).length,
+    total: items.length,
+  });
+  const fast = action.section === 'faster';
   return (
     <Page title="Learn">
-      <EmptyNotice title="Not built yet" />
+      <TwoPanes
+        first={
+          <>
+            <ContinueCard action={action} />
+            <Button
+              label="Stuck? Scan your cube"
+              icon="scan-outline"
+              onPress={() => navigation.navigate('Scan')}
+            />
+            <Button
+              label={
+                coached ? `Back to the coach, step ${coached.step}` : 'Practise with the coach'
+              }
+              icon="cube-outline"
+              onPress={() => navigation.navigate('Coach')}
+            />
+          </>
+        }
+        second={
+          <View>
+            <FoldingSection
+              title="Cube Basics"
+              current={action.section === 'basics'}
+              {...progressOf(BASICS_ITEMS)}
+            >
+              <CourseRows items={BASICS_ITEMS} currentId={action.lessonId} />
+            </FoldingSection>
+            <FoldingSection
+              title="First solve in 7 steps"
+              current={action.section === 'steps'}
+              {...progressOf(STEP_ITEMS)}
+            >
+              <CourseRows items={STEP_ITEMS} currentId={action.lessonId} />
+            </FoldingSection>
+            <FoldingSection
+              title="Get faster"
+              current={fast}
+              done={finishedCount}
+              total={rungCount}
+            >
+              <GetFasterSection />
+            </FoldingSection>
+            <FoldingSection title="CFOP library" current total={algCases.length}>
+              <LibrarySection />
+            </FoldingSection>
+          </View>
+        }
+      />
     </Page>
   );
 }

@@ -4,10 +4,13 @@ import { Canvas, useFrame, useThree } from '@react-three/fiber';
 import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand';
+import { ensureFinalizationRegistry } from '../../../lib/device/finalization-registry';
 import { eased } from '../use-orbit';
 import { EYE_DISTANCE, HALF_FIELD, type Orbit } from '../viewpoints';
 import { CubeModel } from './CubeModel';
 import { shadowShape } from './shapes';
+
+ensureFinalizationRegistry();
 
 export interface Turn {
   move: Move;
@@ -29,6 +32,9 @@ const CAMERA = {
   near: EYE_DISTANCE - 4,
   far: EYE_DISTANCE + 5,
 };
+
+// By default a browser's Canvas measures itself, and so draws, whenever the page scrolls.
+const MEASURING = { scroll: false };
 
 function TurningCube({ stickers, arrow, turn, orbit }: CubeSceneProps): ReactElement {
   const [model] = useState(() => new CubeModel());
@@ -78,7 +84,7 @@ function Shadow(): ReactElement {
 /** Draws a frame only when asked. On a phone, fiber's Canvas is expo-gl's view. */
 export function CubeScene(props: CubeSceneProps): ReactElement {
   return (
-    <Canvas flat frameloop="demand" camera={CAMERA}>
+    <Canvas flat frameloop="demand" camera={CAMERA} resize={MEASURING}>
       <color attach="background" args={[props.background]} />
       <ambientLight intensity={3} />
       <directionalLight position={[-3, 6, 8]} intensity={2.5} />
