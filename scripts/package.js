@@ -17,8 +17,10 @@ const { name, dependencies } = JSON.parse(readFileSync(join(ROOT, 'package.json'
 const { npm_command, npm_config_global, npm_config_global_prefix, INIT_CWD = ROOT } = process.env;
 // From a git URL, npm first installs inside its own clone with this set, and then packs the clone.
 const isInNpmsClone = process.env._PACOTE_NO_PREPARE_ !== undefined;
-const isInstallingHere =
-  ['install', 'ci'].includes(npm_command) && !relative(ROOT, INIT_CWD).startsWith('..');
+const isForElsewhere =
+  ['pack', 'publish'].includes(npm_command) ||
+  npm_config_global ||
+  relative(ROOT, INIT_CWD).startsWith('..');
 
 /**
  * With `--global`, that first install is global too: it replaces the folder that the package and its
@@ -42,7 +44,7 @@ function restoreGlobalFolder() {
 
 if (isInNpmsClone && npm_config_global) restoreGlobalFolder();
 // An install in a checkout also runs `prepare`, and needs no package.
-if (isInNpmsClone || (isInstallingHere && !npm_config_global)) process.exit(0);
+if (isInNpmsClone || !isForElsewhere) process.exit(0);
 
 installPackages();
 run(process.execPath, ['scripts/build.js']);
