@@ -35,8 +35,9 @@ export const drillAttemptSchema = recordBaseSchema.extend({
 });
 
 const routineBlockSchema = z.object({
-  type: z.enum(['steps', 'coach', 'learn', 'review', 'cross', 'warmUp', 'solves', 'slowSolves']),
+  type: z.enum(['lesson', 'learn', 'review', 'cross', 'warmUp', 'solves', 'slowSolves']),
   caseIds: z.array(recordIdSchema),
+  lessonId: recordIdSchema.nullable(),
   minutes: z.int().min(1),
   /** How many attempts, crosses or solves fill those minutes. */
   target: z.int().min(1),

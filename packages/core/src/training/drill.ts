@@ -1,0 +1,98 @@
+import type { Random } from '../interfaces';
+import type { DrillAnswer } from './case-ledger';
+import type { CaseProgress, ProgressOf } from './spacing';
+
+const RECENT_ATTEMPTS = 5;
+/** A case is slow when it takes this much longer than the middle case of its drill. */
+const SLOW_RATIO = 1.2;
+
+export interface Drill {
+  caseIds: readonly string[];
+  /** What is left of this round. The first is the case on show. */
+  round: readonly string[];
+  answers: readonly DrillAnswer[];
+}
+
+function meanCorrectMs(answers: readonly DrillAnswer[]): number | null {
+  const times = answers.flatMap(({ correct, timeMs }) =>
+    correct && timeMs !== null ? [timeMs] : [],
+  );
+  return times.length > 0 ? times.reduce((sum, ms) => sum + ms) / times.length : null;
+}
+
+function recentMs({ history }: CaseProgress): number | null {
+  return meanCorrectMs(history.slice(-RECENT_ATTEMPTS));
+}
+
+/** Every case once: those last missed, then the slow ones from the slowest, then the rest at random. */
+function dealRound(caseIds: readonly string[], progressOf: ProgressOf, random: Random): string[] {
+  const cases = caseIds.map(progressOf).map((progress) => ({
+    caseId: progress.caseId,
+    missed: progress.history.length > 0 && progress.run === 0,
+    timeMs: recentMs(progress) ?? 0,
+    luck: random(),
+  }));
+  const times = cases
+    .map(({ timeMs }) => timeMs)
+    .filter((ms) => ms > 0)
+    .sort((a, b) => a - b);
+  const slowFromMs = (times[(times.length - 1) >> 1] ?? 0) * SLOW_RATIO;
+  const slowness = (timeMs: number): number => (timeMs > slowFromMs ? timeMs : 0);
+  return cases
+    .sort(
+      (a, b) => +b.missed - +a.missed || slowness(b.timeMs) - slowness(a.timeMs) || a.luck - b.luck,
+    )
+    .map(({ caseId }) => caseId);
+}
+
+export function startDrill(
+  caseIds: readonly string[],
+  progressOf: ProgressOf,
+  random: Random,
+): Drill {
+  return { caseIds, round: dealRound(caseIds, progressOf, random), answers: [] };
+}
+
+/** Moves on from the case on show. `progressOf` already counts this answer. */
+export function answerDrill(
+  { caseIds, round, answers }: Drill,
+  answer: DrillAnswer,
+  progressOf: ProgressOf,
+  random: Random,
+): Drill {
+  const next = round.length > 1 ? round.slice(1) : dealRound(caseIds, progressOf, random);
+  // The same case twice running would test nothing but the last few seconds.
+  if (next[0] === answer.caseId && next.length > 1) [next[0], next[1]] = [next[1], next[0]];
+  return { caseIds, round: next, answers: [...answers, answer] };
+}
+
+export interface DrillTally {
+  attempts: number;
+  correct: number;
+  /** Of the correct answers that were timed. */
+  meanMs: number | null;
+}
+
+export interface DrillSummary extends DrillTally {
+  /** The most missed first, then the slowest. */
+  cases: (DrillTally & { caseId: string })[];
+  missedCaseIds: string[];
+}
+
+function tally(answers: readonly DrillAnswer[]): DrillTally {
+  return {
+    attempts: answers.length,
+    correct: answers.filter(({ correct }) => correct).length,
+    meanMs: meanCorrectMs(answers),
+  };
+}
+
+export function summariseDrill({ caseIds, answers }: Drill): DrillSummary {
+  const misses = ({ attempts, correct }: DrillTally): number => attempts - correct;
+  const cases = caseIds
+    .map((caseId) => ({ caseId, ...tally(answers.filter((answer) => answer.caseId === caseId)) }))
+    .filter(({ attempts }) => attempts > 0)
+    .sort((a, b) => misses(b) - misses(a) || (b.meanMs ?? 0) - (a.meanMs ?? 0));
+  const missedCaseIds = cases.filter((each) => misses(each) > 0).map(({ caseId }) => caseId);
+  return { ...tally(answers), cases, missedCaseIds };
+}
