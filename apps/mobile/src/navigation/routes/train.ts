@@ -2,8 +2,11 @@ import { lazyScreen, type RouteTable } from '../lazy-screen';
 
 declare global {
   interface StackRoutes {
-    Drill: { caseIds: string; title?: string };
-    CrossPractice: { scramble?: string } | undefined;
+    /** With a `target`, it ends after that many attempts. */
+    Drill: { caseIds: string; title?: string; target?: string };
+    PickCases: undefined;
+    /** With a `scramble`, it shows that scramble's best white cross. */
+    CrossPractice: { scramble?: string; target?: string } | undefined;
   }
 }
 
@@ -12,6 +15,12 @@ export const TRAIN_ROUTES: RouteTable = {
     path: 'drill',
     component: lazyScreen(
       async () => (await import('../../screens/train/DrillScreen')).DrillScreen,
+    ),
+  },
+  PickCases: {
+    path: 'pick-cases',
+    component: lazyScreen(
+      async () => (await import('../../screens/train/PickCasesScreen')).PickCasesScreen,
     ),
   },
   CrossPractice: {

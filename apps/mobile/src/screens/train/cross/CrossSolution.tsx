@@ -1,0 +1,45 @@
+import type { WhiteCross } from '@cube-timer/core/cross';
+import { formatCount } from '@cube-timer/core/times';
+import type { ReactElement } from 'react';
+import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { AppText } from '../../../ui/AppText';
+import { Column } from '../../../ui/layout';
+
+export function CrossSolution({
+  scramble,
+  cross: { stickers, rotation, solution, turns },
+}: {
+  scramble: string;
+  cross: WhiteCross;
+}): ReactElement {
+  const groups = [
+    { name: 'White to the bottom', moves: rotation },
+    { name: 'Cross', moves: solution },
+  ].filter(({ moves }) => moves !== '');
+  return (
+    <MoveViewer
+      stickers={stickers}
+      moves={groups}
+      view="bottom"
+      intro={
+        <Column gap="xs">
+          <AppText variant="heading" testID="cross-solution">
+            {turns > 0
+              ? `${formatCount(turns, 'turn')}: ${rotation} ${solution}`
+              : 'The white cross is already solved'}
+          </AppText>
+          <AppText variant="label" tone="muted">
+            {`Start as you scrambled, with white on top and green in front.${rotation === 'z2' ? ' z2 turns the cube over, keeping green in front.' : ''}`}
+          </AppText>
+        </Column>
+      }
+    >
+      <Column gap="xs">
+        <AppText variant="caption" tone="muted">
+          Scramble
+        </AppText>
+        <AppText>{scramble}</AppText>
+      </Column>
+    </MoveViewer>
+  );
+}

@@ -1,0 +1,104 @@
+import { formatTime } from '@cube-timer/core/times';
+import { RADII, SIZES, SPACE, TYPE_SCALE } from '@cube-timer/shared/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { LevelMeter } from '../../../flows/voice/LevelMeter';
+import { touchTimeMs } from '../../../lib/device/solve-clock';
+import { AppText } from '../../../ui/AppText';
+import { themedStyles } from '../../../ui/palette';
+import { ClockDigits } from '../../../ui/timer/ClockDigits';
+import { RunningClock } from '../../../ui/timer/RunningClock';
+import { Touchable } from '../../../ui/Touchable';
+import type { DrillClockControls } from './use-drill-clock';
+
+const DIGITS_SIZE = TYPE_SCALE.stage.fontSize;
+
+const WAITING_WORDS = {
+  off: { action: 'Start', hint: 'Then tap anywhere to stop' },
+  starting: { action: 'Start', hint: 'Starting the microphone' },
+  listening: { action: 'Say “Go”', hint: 'or tap to start' },
+  unarmed: { action: 'Arm', hint: 'Go starts. Done is Got it. Cancel is Missed.' },
+};
+
+function tap({ handDown, handUp }: DrillClockControls, event: GestureResponderEvent): void {
+  const atMs = touchTimeMs(event);
+  handDown(atMs);
+  handUp(atMs);
+}
+
+function hintFor({ clock, microphone }: DrillClockControls): string {
+  if (clock.phase === 'said') return clock.correct ? 'Got it' : 'Missed';
+  if (clock.phase === 'touched') return 'Did you get it?';
+  return microphone === 'listening' ? 'Say “Done” or “Cancel”' : 'Tap anywhere to stop';
+}
+
+interface ClockPadProps {
+  controls: DrillClockControls;
+  /** Given while voice is wanted and the microphone is off. */
+  onArm?: () => void;
+}
+
+export function ClockPad({ controls, onArm }: ClockPadProps): ReactElement {
+  const styles = useStyles();
+  const { clock, microphone } = controls;
+  if (clock.phase === 'waiting') {
+    const { action, hint } = WAITING_WORDS[onArm ? 'unarmed' : microphone];
+    const live = microphone === 'listening';
+    return (
+      <Touchable
+        aria-label={action}
+        accessibilityHint={hint}
+        onPress={onArm ?? ((event) => tap(controls, event))}
+        style={[styles.slab, live && styles.live]}
+      >
+        <AppText variant="title" tone={live ? 'onPrimary' : 'text'} centred>
+          {action}
+        </AppText>
+        <AppText variant="caption" tone={live ? 'onPrimary' : 'muted'} centred>
+          {hint}
+        </AppText>
+        {live && <LevelMeter inverted />}
+      </Touchable>
+    );
+  }
+  return (
+    <View style={[styles.slab, styles.timing]}>
+      {clock.phase === 'running' ? (
+        <RunningClock testID="drill-clock" startedAtMs={clock.startedAtMs} size={DIGITS_SIZE} />
+      ) : (
+        <ClockDigits testID="drill-clock" text={formatTime(clock.timeMs)} size={DIGITS_SIZE} />
+      )}
+      <AppText variant="label" aria-live="polite" centred>
+        {hintFor(controls)}
+      </AppText>
+    </View>
+  );
+}
+
+/** Covers the page while the clock runs, and stays until the hand has left, so it presses nothing else. */
+export function StopAnywhere({ controls }: { controls: DrillClockControls }): ReactElement | null {
+  const { clock } = controls;
+  if (clock.phase !== 'running' && !(clock.phase === 'touched' && clock.held)) return null;
+  return (
+    <Touchable
+      aria-label="Stop"
+      onPressIn={(event) => controls.handDown(touchTimeMs(event))}
+      onPress={(event) => tap(controls, event)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  slab: {
+    minHeight: SIZES.armControl,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    borderRadius: RADII.card,
+  },
+  live: { gap: 2, backgroundColor: palette.primary, borderColor: palette.primary },
+  timing: { backgroundColor: palette.surface, borderColor: palette.surface },
+}));

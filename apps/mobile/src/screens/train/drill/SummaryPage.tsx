@@ -1,0 +1,93 @@
+import { caseTitle, findCase, type AlgCase } from '@cube-timer/core/cases';
+import { formatCount, formatTime } from '@cube-timer/core/times';
+import { summariseDrill, type DrillTally } from '@cube-timer/core/training';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { parseISO } from 'date-fns/parseISO';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppNavigation } from '../../../flows/app-navigation';
+import { deviceClock } from '../../../lib/device/clock';
+import { useCaseProgress } from '../../../store/case-progress';
+import { AppText } from '../../../ui/AppText';
+import { Button } from '../../../ui/Button';
+import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
+import { StatusChip } from '../../../ui/cases/StatusChip';
+import { Inline } from '../../../ui/layout';
+import { Page } from '../../../ui/Page';
+import { LinkRow } from '../../../ui/rows';
+import { LastAnswer } from './LastAnswer';
+import type { Showing } from './use-drill';
+
+const DIAGRAM_SIZE = 44;
+
+function dueWords(day: string): string {
+  const days = differenceInCalendarDays(parseISO(day), deviceClock.wallMs());
+  if (days > 1) return `due in ${days} days`;
+  return days === 1 ? 'due tomorrow' : 'due today';
+}
+
+function CaseResult({ caseId, ...tally }: DrillTally & { caseId: string }): ReactElement {
+  const navigation = useAppNavigation();
+  const algCase = findCase(caseId) as AlgCase;
+  const { status, nextDueAt } = useCaseProgress()(caseId);
+  const facts = [
+    `${tally.correct} of ${tally.attempts}`,
+    tally.meanMs !== null && `mean ${formatTime(tally.meanMs)}`,
+    nextDueAt !== null && dueWords(nextDueAt),
+  ];
+  return (
+    <LinkRow
+      label={caseTitle(algCase)}
+      help={facts.filter(Boolean).join(', ')}
+      leading={<CaseDiagram decorative algCase={algCase} size={DIAGRAM_SIZE} />}
+      trailing={<StatusChip status={status} />}
+      onPress={() => navigation.navigate('CaseDetail', { caseId })}
+    />
+  );
+}
+
+interface SummaryPageProps {
+  showing: Showing;
+  onUndo: () => void;
+  onResume: () => void;
+}
+
+export function SummaryPage({ showing, onUndo, onResume }: SummaryPageProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { attempts, correct, meanMs, cases, missedCaseIds } = summariseDrill(showing.drill);
+  const drillMissed = (): void =>
+    navigation.replace('Drill', { caseIds: missedCaseIds.join(), title: 'Missed cases' });
+  return (
+    <Page
+      title="Summary"
+      footer={
+        <>
+          <LastAnswer showing={showing} onUndo={onUndo} />
+          <Inline>
+            <Button grow label="Keep going" onPress={onResume} />
+            <Button grow kind="primary" label="Done" onPress={() => navigation.goBack()} />
+          </Inline>
+        </>
+      }
+    >
+      <View>
+        <AppText variant="hint">{`${correct} of ${attempts} correct`}</AppText>
+        <AppText tone="muted">
+          {formatCount(cases.length, 'case')}
+          {meanMs !== null && `, mean time ${formatTime(meanMs)}`}
+        </AppText>
+      </View>
+      {missedCaseIds.length > 0 && (
+        <Button
+          label={`Drill ${formatCount(missedCaseIds.length, 'missed case')}`}
+          onPress={drillMissed}
+        />
+      )}
+      <View>
+        {cases.map((result) => (
+          <CaseResult key={result.caseId} {...result} />
+        ))}
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,82 @@
+import { caseTitle, casesWithIds } from '@cube-timer/core/cases';
+import { STAGE_NAMES, formatCount } from '@cube-timer/core/times';
+import { remainderOf, timerModeFor, type TrainingDay } from '@cube-timer/core/training';
+import type { RoutineBlock } from '@cube-timer/shared/records';
+import { openTab } from '../../../flows/app-navigation';
+import { reportingFailure } from '../../../flows/report-failure';
+import { deviceClock } from '../../../lib/device/clock';
+import { caseLedger } from '../../../store/case-progress';
+import { records } from '../../../store/records';
+import type { AppNavigation } from '../../../types/routes';
+import { FIRST_LESSONS, type FirstLesson } from './first-lessons';
+
+const CASES_NAMED = 3;
+
+const lessonOf = ({ lessonId }: RoutineBlock): FirstLesson | undefined =>
+  FIRST_LESSONS.find(({ id }) => id === lessonId);
+
+/** "OLL 45, OLL 44, OLL 2 and 4 more". */
+export function namedCases(caseIds: readonly string[]): string {
+  const named = casesWithIds(caseIds.slice(0, CASES_NAMED)).map(caseTitle).join(', ');
+  return caseIds.length > CASES_NAMED ? `${named} and ${caseIds.length - CASES_NAMED} more` : named;
+}
+
+export function blockWords(
+  block: RoutineBlock,
+  { plan, paceMs }: TrainingDay,
+): { title: string; detail: string } {
+  const cases = plan.weakestStage === 'none' ? 'cases' : `${STAGE_NAMES[plan.weakestStage]} cases`;
+  const solves = formatCount(block.target, 'solve');
+  switch (block.type) {
+    case 'lesson':
+      return { title: lessonOf(block)?.title ?? 'Lesson', detail: lessonOf(block)?.part ?? '' };
+    case 'learn':
+      return { title: `Learn ${cases}`, detail: namedCases(block.caseIds) };
+    case 'review':
+      return { title: `Review ${cases}`, detail: namedCases(block.caseIds) };
+    case 'cross':
+      return {
+        title: 'Cross practice',
+        detail: `${formatCount(block.target, 'cross', 'crosses')}, planned before you turn`,
+      };
+    case 'warmUp':
+      return { title: 'Warm-up solves', detail: `${solves} at an easy pace` };
+    case 'slowSolves':
+      return { title: 'Slow solves', detail: `${solves}, turning slowly and never pausing` };
+    case 'solves':
+      return {
+        title: 'Timed solves',
+        detail: timerModeFor(paceMs) === 'voice' ? `${solves} by voice, with splits` : solves,
+      };
+  }
+}
+
+function noteOpened({ plan }: TrainingDay, index: number): void {
+  const openedAt = deviceClock.wallMs();
+  const blocks = plan.blocks.map((block, at) => (at === index ? { ...block, openedAt } : block));
+  void reportingFailure(records.save('routinePlan', { ...plan, blocks }), 'Routine not saved.');
+}
+
+export function openBlock(navigation: AppNavigation, day: TrainingDay, index: number): void {
+  const block = day.plan.blocks[index];
+  const left = remainderOf(block, day.done[index], day.plan.date, caseLedger.progressOf);
+  const target = String(left.target);
+  noteOpened(day, index);
+  switch (block.type) {
+    case 'lesson':
+      return lessonOf(block)?.open(navigation);
+    case 'learn':
+    case 'review': {
+      const { title } = blockWords(block, day);
+      return navigation.navigate('Drill', { caseIds: left.caseIds.join(), title, target });
+    }
+    case 'cross':
+      return navigation.navigate('CrossPractice', { target });
+    // Tap mode takes no splits, so deliberate slowness can't pass for a weak stage.
+    case 'slowSolves':
+      return openTab(navigation, 'Timer', { mode: 'tap' });
+    case 'warmUp':
+    case 'solves':
+      return openTab(navigation, 'Timer', { mode: timerModeFor(day.paceMs) });
+  }
+}
