@@ -19,6 +19,7 @@ type Projection = (position: Vector) => Point;
 const HALF_CUBE = 1.5;
 const HALF_STICKER = 0.44;
 const FLAP_DEPTH = 0.42;
+const SPAN_FROM_ABOVE = 4;
 
 /** The square of this half-width that lies on the cube's surface round a sticker's middle. */
 function squareOn(index: number, half: number): Vector[] {
@@ -32,15 +33,19 @@ function squareOn(index: number, half: number): Vector[] {
   return [at(-half, -half), at(half, -half), at(half, half), at(-half, half)];
 }
 
-/** From above, with the top layer's sides folded out as narrow flaps. */
-function fromAbove(index: number): Projection {
+/** Where a point of the top layer lies, seen from above, once its side is folded out as a flap. */
+function foldedOut(index: number, [x, y, z]: Vector): [x: number, z: number] {
   const { normal } = STICKER_PLACES[index];
-  const span = 2 * (HALF_CUBE + FLAP_DEPTH + 0.08);
-  return ([x, y, z]) => {
-    const out = (HALF_CUBE - y) * FLAP_DEPTH;
-    return { x: 0.5 + (x + normal[0] * out) / span, y: 0.5 + (z + normal[2] * out) / span };
-  };
+  const out = (HALF_CUBE - y) * FLAP_DEPTH;
+  return [x + normal[0] * out, z + normal[2] * out];
 }
+
+const fromAbove =
+  (index: number): Projection =>
+  (position) => {
+    const [x, z] = foldedOut(index, position);
+    return { x: 0.5 + x / SPAN_FROM_ABOVE, y: 0.5 + z / SPAN_FROM_ABOVE };
+  };
 
 /** From above the front-right slot. */
 const fromCorner: Projection = ([x, y, z]) => ({
@@ -50,44 +55,41 @@ const fromCorner: Projection = ([x, y, z]) => ({
 
 const topSquareMiddle = (square: number): Point => fromAbove(square)(squareOn(square, 0)[0]);
 
+/** A sticker at the back or left is out of sight from the corner, so it is folded up level. */
+const foldedUp =
+  (index: number): Projection =>
+  (position) => {
+    const [x, z] = foldedOut(index, position);
+    return fromCorner([x, HALF_CUBE, z]);
+  };
+
+/** The stickers that a picture shows, each with the way to draw it. */
+function projectionsOf(set: CaseSet, stickers: string): [number, Projection][] {
+  return STICKER_PLACES.flatMap(({ face }, index): [number, Projection][] => {
+    if (set !== 'F2L') return inTopLayer(index) ? [[index, fromAbove(index)]] : [];
+    if ('UFR'.includes(face)) return [[index, fromCorner]];
+    return inTopLayer(index) && stickers[index] !== '.' ? [[index, foldedUp(index)]] : [];
+  });
+}
+
 /**
  * Lays out a case's picture. A PLL's arrows come from `pattern`, which a drill leaves out, since
  * they would do the recognising.
  */
 export function diagramShapes(set: CaseSet, stickers: string, pattern?: string): DiagramShapes {
-  const isF2l = set === 'F2L';
-  const shown = STICKER_PLACES.flatMap(({ face }, index) =>
-    (isF2l ? 'UFR'.includes(face) : inTopLayer(index)) ? [index] : [],
-  );
-  const outline = (index: number, half: number): Point[] =>
-    squareOn(index, half).map(isF2l ? fromCorner : fromAbove(index));
+  const shown = projectionsOf(set, stickers);
   const journeys = set === 'PLL' && pattern !== undefined ? pieceJourneys(pattern) : [];
   return {
-    body: shown.map((index) => outline(index, 0.5)),
-    tiles: [
-      ...shown.map((index) => ({
-        sticker: stickers[index],
-        corners: outline(index, HALF_STICKER),
-      })),
-      ...(isF2l ? hiddenEdgeTiles(stickers) : []),
-    ],
+    body: shown.map(([index, project]) => squareOn(index, 0.5).map(project)),
+    tiles: shown.map(([index, project]) => ({
+      sticker: stickers[index],
+      corners: squareOn(index, HALF_STICKER).map(project),
+    })),
     arrows: journeys.map(({ from, to }) => ({
       from: topSquareMiddle(from),
       to: topSquareMiddle(to),
     })),
   };
-}
-
-/** A pair's piece at the back or left has a sticker out of sight, which is shown as a raised flap. */
-function hiddenEdgeTiles(stickers: string): DiagramShapes['tiles'] {
-  return STICKER_PLACES.flatMap(({ face, normal }, index) => {
-    if (!'LB'.includes(face) || !inTopLayer(index) || stickers[index] === '.') return [];
-    const corners = squareOn(index, HALF_STICKER).map(([x, y, z]) => {
-      const out = (HALF_CUBE - y) * FLAP_DEPTH + 0.05;
-      return fromCorner([x + normal[0] * out, HALF_CUBE, z + normal[2] * out]);
-    });
-    return [{ sticker: stickers[index], corners }];
-  });
 }
 
 /** Blanks the top layer's corners, for the first look of two-look OLL. */

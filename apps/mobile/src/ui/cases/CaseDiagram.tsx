@@ -1,9 +1,8 @@
-import { caseStickers, caseTitle, type AlgCase } from '@cube-timer/core/cases';
+import { caseStickers, caseTitle, diagramShapes, type AlgCase } from '@cube-timer/core/cases';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { lazyDrawing } from '../lazy-drawing';
-
-const DiagramImage = lazyDrawing(async () => (await import('./DiagramImage')).DiagramImage);
+import { Painting } from '../painting/Painting';
+import { diagramPicture } from './diagram-picture';
 
 interface CaseDiagramProps {
   algCase: AlgCase;
@@ -20,6 +19,8 @@ export const CaseDiagram = memo(function CaseDiagram({
   stickers,
   decorative,
 }: CaseDiagramProps): ReactElement {
+  const shown = stickers ?? caseStickers(algCase);
+  const shapes = diagramShapes(algCase.set, shown, stickers ? undefined : algCase.stickerPattern);
   const words = decorative
     ? { 'aria-hidden': true }
     : ({
@@ -29,12 +30,8 @@ export const CaseDiagram = memo(function CaseDiagram({
       } as const);
   return (
     <View testID="case-diagram" {...words} style={{ width: size, height: size }}>
-      <DiagramImage
-        set={algCase.set}
-        stickers={stickers ?? caseStickers(algCase)}
-        pattern={stickers === undefined ? algCase.stickerPattern : undefined}
-        size={size}
-      />
+      {/* Keyed, so that a drill never shows the last case under the next one's setup. */}
+      <Painting key={shown} width={size} height={size} shapes={diagramPicture(shapes, size)} />
     </View>
   );
 });
