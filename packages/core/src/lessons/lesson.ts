@@ -112,6 +112,32 @@ export function movesOf(sequence: Sequence): Move[] {
   return groupsOf(sequence).flatMap(({ moves }) => parseMoves(moves));
 }
 
+export interface ListedMove {
+  move: Move;
+  /** Its place in the whole sequence. */
+  position: number;
+  groupName: string | undefined;
+  /** Its place among the `groupSize` moves of its group. */
+  offset: number;
+  groupSize: number;
+}
+
+/** The moves group by group, leaving out any group that has none. */
+export function listMoves(sequence: Sequence): ListedMove[][] {
+  let position = 0;
+  return groupsOf(sequence)
+    .map(({ name, moves }) =>
+      parseMoves(moves).map((move, offset, { length }) => ({
+        move,
+        position: position++,
+        groupName: name,
+        offset,
+        groupSize: length,
+      })),
+    )
+    .filter((group) => group.length > 0);
+}
+
 /** The facelets of each of the 26 pieces. */
 export const PIECE_SLOTS: readonly (readonly number[])[] = [
   ...FACES.map((face) => [centreIndex(face)]),

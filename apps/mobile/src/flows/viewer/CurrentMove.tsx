@@ -1,5 +1,5 @@
-import { formatMove, type Move } from '@cube-timer/core/cube';
-import { describeMove } from '@cube-timer/core/lessons';
+import { formatMove } from '@cube-timer/core/cube';
+import { describeMove, type ListedMove } from '@cube-timer/core/lessons';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
@@ -9,14 +9,20 @@ import { Inline } from '../../ui/layout';
 export const FINISHED_WORDS = 'That is how the cube looks afterwards';
 
 interface CurrentMoveProps {
-  moves: readonly Move[];
-  current: number;
+  /** Undefined once every move has been made. */
+  listed: ListedMove | undefined;
   /** Off while playing, when a screen reader could not keep up. */
   announce: boolean;
 }
 
-export function CurrentMove({ moves, current, announce }: CurrentMoveProps): ReactElement {
-  const move: Move | undefined = moves[current];
+function placeOf({ groupName, offset, groupSize }: ListedMove): string {
+  const count = groupSize > 1 && `Move ${offset + 1} of ${groupSize}`;
+  return [groupName, count].filter(Boolean).join(' · ');
+}
+
+export function CurrentMove({ listed, announce }: CurrentMoveProps): ReactElement {
+  const move = listed?.move;
+  const place = listed ? placeOf(listed) : '';
   return (
     <Inline accessible aria-live={announce ? 'polite' : 'off'} style={styles.row}>
       <View style={styles.mark}>
@@ -28,21 +34,23 @@ export function CurrentMove({ moves, current, announce }: CurrentMoveProps): Rea
           <Icon name="checkmark-circle" size={32} tone="success" />
         )}
       </View>
-      <AppText variant="label" testID="move-words" style={styles.words}>
-        {move ? describeMove(move) : FINISHED_WORDS}
-      </AppText>
-      {move && moves.length > 1 && (
-        <AppText variant="caption" tone="muted" tabular>
-          {current + 1} of {moves.length}
+      <View style={styles.words}>
+        {place !== '' && (
+          <AppText variant="caption" tone="muted" bold tabular>
+            {place}
+          </AppText>
+        )}
+        <AppText variant="label" testID="move-words">
+          {move ? describeMove(move) : FINISHED_WORDS}
         </AppText>
-      )}
+      </View>
     </Inline>
   );
 }
 
 const styles = StyleSheet.create({
-  // Room for two lines, so that the controls below stay under the thumb from move to move.
-  row: { minHeight: 44 },
+  // Room for three lines, so that the controls below stay under the thumb from move to move.
+  row: { minHeight: 56 },
   mark: { minWidth: 48, alignItems: 'center' },
   words: { flex: 1 },
 });

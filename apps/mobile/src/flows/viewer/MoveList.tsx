@@ -1,5 +1,5 @@
-import { formatMove, parseMoves } from '@cube-timer/core/cube';
-import { groupsOf, type Sequence } from '@cube-timer/core/lessons';
+import { formatMove } from '@cube-timer/core/cube';
+import type { ListedMove } from '@cube-timer/core/lessons';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -8,36 +8,30 @@ import { themedStyles } from '../../ui/palette';
 import { Touchable } from '../../ui/Touchable';
 
 interface MoveListProps {
-  sequence: Sequence;
+  groups: readonly ListedMove[][];
   current: number;
   onJump: (position: number) => void;
 }
 
-export function MoveList({ sequence, current, onJump }: MoveListProps): ReactElement {
+export function MoveList({ groups, current, onJump }: MoveListProps): ReactElement {
   const styles = useStyles();
-  const groups = groupsOf(sequence)
-    .map(({ name, moves }) => ({ name, moves: parseMoves(moves).map(formatMove) }))
-    .filter(({ moves }) => moves.length > 0);
-  const firstOf = (group: number): number =>
-    groups.slice(0, group).reduce((count, { moves }) => count + moves.length, 0);
   return (
     <View role="group" aria-label="Moves" testID="move-list" style={styles.list}>
-      {groups.map(({ name, moves }, group) => (
+      {groups.map((moves, group) => (
         <View key={group} style={styles.group}>
-          {name !== undefined && (
+          {moves[0].groupName !== undefined && (
             <AppText variant="caption" tone="muted" bold>
-              {name}
+              {moves[0].groupName}
             </AppText>
           )}
           <View style={styles.moves}>
-            {moves.map((move, offset) => {
-              const position = firstOf(group) + offset;
+            {moves.map(({ move, position }) => {
               const isCurrent = position === current;
               return (
                 <Touchable
-                  key={offset}
+                  key={position}
                   testID="move"
-                  aria-label={`Move ${position + 1}: ${move}${isCurrent ? ', current' : ''}`}
+                  aria-label={`Move ${position + 1}: ${formatMove(move)}${isCurrent ? ', current' : ''}`}
                   onPress={() => onJump(position)}
                   style={[styles.move, isCurrent && styles.current]}
                 >
@@ -45,7 +39,7 @@ export function MoveList({ sequence, current, onJump }: MoveListProps): ReactEle
                     variant="heading"
                     tone={isCurrent ? 'onPrimary' : position < current ? 'muted' : 'text'}
                   >
-                    {move}
+                    {formatMove(move)}
                   </AppText>
                 </Touchable>
               );

@@ -1,5 +1,5 @@
 import { formatMove } from '@cube-timer/core/cube';
-import { describeMove, type Sequence } from '@cube-timer/core/lessons';
+import { describeMove, listMoves, type Sequence } from '@cube-timer/core/lessons';
 import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { viewerSpeed } from '../../store/viewer-options';
 import { Cube3D, type Cube3DProps } from '../../ui/cube/Cube3D';
@@ -53,6 +53,8 @@ export function MoveViewer({
   const [speaking, setSpeaking] = useState(false);
   const playback = usePlayback(stickers, sequence, { speed, startAt, waiting: speaking });
   const { moves, position, turning, playing, finished, send, cube } = playback;
+  const groups = listMoves(sequence);
+  const listed = groups.flat();
   const current = turning === -1 ? position - 1 : position;
 
   const report = useEffectEvent(() => {
@@ -67,11 +69,12 @@ export function MoveViewer({
     onSpeaking: setSpeaking,
     words() {
       if (position === moves.length) return hasMoves ? FINISHED_WORDS : (narration ?? '');
-      const move = moves[position];
+      const { move, groupName, offset } = listed[position];
+      const name = `${offset === 0 && groupName ? `${groupName}. ` : ''}${formatMove(move)}.`;
       // Short while playing, which keeps the pace and leaves gaps for "Stop" to be heard in.
-      if (playing) return formatMove(move);
+      if (playing) return name;
       const opening = position === 0 && narration ? `${narration} ` : '';
-      return `${opening}${formatMove(move)}. ${describeMove(move)}.`;
+      return `${opening}${name} ${describeMove(move)}.`;
     },
   });
   const handsFree = useHandsFree((word) => {
@@ -89,7 +92,7 @@ export function MoveViewer({
       stage={
         <>
           <Cube3D large={!hasMoves} {...cube} {...look} />
-          {hasMoves && <CurrentMove moves={moves} current={current} announce={!playing} />}
+          {hasMoves && <CurrentMove listed={listed.at(current)} announce={!playing} />}
           {hasMoves && <Transport playback={playback} />}
         </>
       }
@@ -98,7 +101,7 @@ export function MoveViewer({
         <>
           {(moves.length > 1 || typeof sequence !== 'string') && (
             <MoveList
-              sequence={sequence}
+              groups={groups}
               current={current}
               onJump={(to) => send({ type: 'jump', position: to })}
             />

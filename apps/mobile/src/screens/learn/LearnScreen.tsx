@@ -1,16 +1,14 @@
 import { algCases } from '@cube-timer/core/cases';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAppNavigation } from '../../flows/app-navigation';
 import { useLadder } from '../../flows/ladder';
-import { useCoachPlace } from '../../store/coach-place';
 import { useCompletedLessons } from '../../store/lesson-progress';
-import { Button } from '../../ui/Button';
-import { TwoPanes } from '../../ui/layout';
+import { TwoPanes, useIsTablet } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { ContinueCard } from './home/ContinueCard';
 import { BASICS_ITEMS, STEP_ITEMS, type CourseItem } from './home/course';
 import { CourseRows } from './home/CourseRows';
+import { CubeHelp } from './home/CubeHelp';
 import { FoldingSection } from './home/FoldingSection';
 import { useNextAction } from './home/next-action';
 import { GetFasterSection } from './ladder/GetFasterSection';
@@ -18,34 +16,22 @@ import { LibrarySection } from './library/LibrarySection';
 
 /** The whole teaching path. For someone who has never solved, this is Beginner Home. */
 export function LearnScreen(): ReactElement {
-  const navigation = useAppNavigation();
   const action = useNextAction();
   const completed = useCompletedLessons();
   const { finishedCount, rungCount } = useLadder();
-  const coached = useCoachPlace();
   const progressOf = (items: readonly CourseItem[]): { done: number; total: number } => ({
     done: items.filter(({ lessonId }) => completed.has(lessonId)).length,
     total: items.length,
   });
   const fast = action.section === 'faster';
+  const helpComesLast = !useIsTablet() && fast;
   return (
     <Page title="Learn">
       <TwoPanes
         first={
           <>
             <ContinueCard action={action} />
-            <Button
-              label="Stuck? Scan your cube"
-              icon="scan-outline"
-              onPress={() => navigation.navigate('Scan')}
-            />
-            <Button
-              label={
-                coached ? `Back to the coach, step ${coached.step}` : 'Practise with the coach'
-              }
-              icon="cube-outline"
-              onPress={() => navigation.navigate('Coach')}
-            />
+            {!helpComesLast && <CubeHelp />}
           </>
         }
         second={
@@ -78,6 +64,7 @@ export function LearnScreen(): ReactElement {
           </View>
         }
       />
+      {helpComesLast && <CubeHelp />}
     </Page>
   );
 }

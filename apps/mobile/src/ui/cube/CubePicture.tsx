@@ -8,6 +8,8 @@ import { VIEWPOINTS, facing, seenFrom, type Orbit } from './viewpoints';
 
 /** The cube's edge, as a share of the picture. */
 const EDGE_SHARE = 0.64;
+/** Lit from above. With every face alike, a dimmed cube can look like the inside of a box. */
+const FACE_LIGHT: Record<Face, number> = { U: 1, F: 0.9, B: 0.9, R: 0.65, L: 0.65, D: 0.45 };
 
 /**
  * Slants a flat square onto a face. Android can't skew a view, so the slant is split into a
@@ -21,11 +23,13 @@ function slant(face: Face, from: Orbit, edge: number): { outer: ViewStyle; inner
   const [a, b, c, d] = [rightX - x, belowX - x, y - rightY, y - belowY];
   const [turnSize, mirrorSize] = [Math.hypot(a + d, c - b) / 2, Math.hypot(a - d, c + b) / 2];
   const [turnRad, mirrorRad] = [Math.atan2(c - b, a + d), Math.atan2(c + b, a - d)];
+  // A little under half, so that the faces overlap and no light seam shows between them.
+  const reach = edge * 0.48 - 0.25;
   return {
     outer: {
       transform: [
-        { translateX: (x * edge) / 2 },
-        { translateY: (-y * edge) / 2 },
+        { translateX: x * reach },
+        { translateY: -y * reach },
         { rotate: `${(turnRad + mirrorRad) / 2}rad` },
         { scaleX: turnSize + mirrorSize },
         { scaleY: turnSize - mirrorSize },
@@ -71,6 +75,7 @@ export const CubePicture = memo(function CubePicture({
             <FaceTiles
               tiles={faceStickers(stickers, face)}
               size={edge}
+              light={FACE_LIGHT[face]}
               style={{ left: inset, top: inset, ...inner }}
             />
           </View>

@@ -2,16 +2,17 @@ import { BufferAttribute, RingGeometry, Shape, ShapeGeometry, Vector2 } from 'th
 import { RoundedBoxGeometry } from 'three/examples/jsm/geometries/RoundedBoxGeometry.js';
 
 // Lengths are in pieces' widths.
-const STICKER_HALF = 0.425;
-const SHAFT_HALF = 0.085;
-const HEAD_HALF = 0.28;
-const HEAD_LENGTH = 0.42;
-const OUTLINE = 0.06;
-const ARC_RADIUS = 0.98;
+const STICKER_HALF = 0.415;
+const SHAFT_HALF = 0.055;
+const HEAD_HALF = 0.2;
+const HEAD_LENGTH = 0.32;
+const OUTLINE = 0.045;
+/** Close round the centre, so that it hides no sticker that the learner is following. */
+const ARC_RADIUS = 0.58;
 const SHAFT_STEPS = 24;
 
 export function pieceShape(): RoundedBoxGeometry {
-  return new RoundedBoxGeometry(0.99, 0.99, 0.99, 2, 0.09);
+  return new RoundedBoxGeometry(0.99, 0.99, 0.99, 2, 0.06);
 }
 
 export function stickerShape(cornerRadius: number): ShapeGeometry {
@@ -47,7 +48,7 @@ export interface ArrowStyle {
 
 export function arrowShape({ curved, heads, outline }: ArrowStyle): ShapeGeometry {
   const grow = outline ? OUTLINE : 0;
-  const length = curved ? ARC_RADIUS * Math.PI * (0.45 + 0.35 * heads) : 2.4;
+  const length = curved ? ARC_RADIUS * Math.PI * (0.95 + 0.3 * heads) : 2.1;
   const neck = length / 2 - heads * HEAD_LENGTH - grow;
   const tail = -length / 2 - grow;
   const side = Array.from({ length: SHAFT_STEPS + 1 }, (_, step) => [
