@@ -1,8 +1,12 @@
+import type { Keyword } from '@cube-timer/core/interfaces';
 import type { AdoptedWords } from '@cube-timer/core/keywords';
 import { deviceValue } from './device-value';
 
 /** Whether the first-Arm sheet has been seen. */
 export const voiceIntroduced = deviceValue('voice-introduced', false);
+
+/** The same, for screens that the words control but don't time. */
+export const handsFreeIntroduced = deviceValue('voice-hands-free-introduced', false);
 
 /** Whether the user accepts a recogniser that may use a network service. */
 export const networkConsent = deviceValue('voice-network-consent', false);
@@ -15,3 +19,10 @@ export const adoptedWords = deviceValue<Record<string, AdoptedWords | undefined>
   'voice-adopted-words',
   {},
 );
+
+/** Makes `text` count as `keyword` in this locale, or with null stops it counting. */
+export function adoptWord(locale: string, text: string, keyword: Keyword | null): Promise<void> {
+  const all = adoptedWords.get();
+  const { [text]: _replaced, ...others } = all[locale] ?? {};
+  return adoptedWords.set({ ...all, [locale]: keyword ? { ...others, [text]: keyword } : others });
+}

@@ -5,7 +5,13 @@ export interface LevelFrame extends LevelReading {
   atMs: number;
 }
 
-export const FINE_FRAME_MS = 10;
+export interface LevelTrace {
+  kind: MeterKind;
+  frames: LevelFrame[];
+  periodMs: number;
+}
+
+const FINE_FRAME_MS = 10;
 const KEPT_MS = 6000;
 
 /** The value that `share` of the others lie under. */
@@ -28,7 +34,7 @@ export class LevelHistory {
   }
 
   /** Readings are taken evenly but arrive in fits, so a punctual one dates all those before it. */
-  frames(): { frames: LevelFrame[]; periodMs: number } {
+  trace(): LevelTrace {
     const periodMs = this.periodMs();
     const frames: LevelFrame[] = [];
     let atMs = Infinity;
@@ -37,7 +43,7 @@ export class LevelHistory {
       atMs = Math.min(atMs, arrivedMs) - periodMs;
       frames.push({ ...reading, atMs });
     }
-    return { frames: frames.reverse(), periodMs };
+    return { kind: this.kind, frames: frames.reverse(), periodMs };
   }
 
   private periodMs(): number {

@@ -96,7 +96,7 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
         runEnded: (trouble) => {
           spotter.endRun();
           if (!traits.meterCanStarve || hasHeard) return;
-          if (trouble === 'busy' || findBursts(levels).length > 0) hearing.closeMeter();
+          if (trouble === 'busy' || findBursts(levels.trace()).length > 0) hearing.closeMeter();
         },
         lost: (reason) => this.lose(reason),
         isOwnInterruption: () => ownSpeech.isRecent(),

@@ -5,7 +5,7 @@ import type { OwnSpeech } from './own-speech';
 import { beginsAfresh, repeatsClosed, tokensOf, withoutClosed, type Token } from './transcript';
 import { followWords, refusalOf, type SpokenWord } from './utterance';
 import type { Vocabulary } from './vocabulary';
-import { claimedStartMs, measuredDelayMs, type WordTimer } from './word-timer';
+import { claimedStartMs, measuredDelayMs, type TimedWord, type WordTimer } from './word-timer';
 
 interface SpotterParts {
   clock: Clock;
@@ -48,7 +48,7 @@ export class KeywordSpotter {
     this.lastResultMs = nowMs;
     if (final && !this.isOpen && repeatsClosed(this.lastUtterance, tokens, context)) return;
     if (beginsAfresh(this.open, tokens, context)) this.read('unchanged');
-    this.open = followWords(this.open, tokens, nowMs, this.newWord);
+    this.open = followWords(this.open, tokens, { nowMs, final }, this.newWord);
     this.read(final ? 'final' : 'open');
   }
 
@@ -80,7 +80,7 @@ export class KeywordSpotter {
     const candidates = words.filter((_, index) => refusals[index] === null);
     const times = timer.time(candidates, clock.monotonicMs());
 
-    const accepted: Parameters<WordTimer['close']>[0][number][] = [];
+    const accepted: TimedWord[] = [];
     const reports = words.map((word, index): WordReport => {
       const { id, text, keyword, score } = word;
       const facts = { id, text, settled, scored: settled && score !== null };

@@ -29,7 +29,7 @@ export function tokensOf(words: readonly TranscribedWord[], vocabulary: Vocabula
   );
 }
 
-function alike(a: Token, b: Token): boolean {
+export function alike(a: Token, b: Token): boolean {
   return a.keyword ? a.keyword === b.keyword : a.text === b.text;
 }
 

@@ -1,5 +1,5 @@
 import type { Expecting, Refusal } from '../interfaces';
-import { alignTokens, type Token } from './transcript';
+import { alignTokens, alike, type Token } from './transcript';
 import type { Vocabulary } from './vocabulary';
 
 /** A word of the open utterance, followed through every rewrite. */
@@ -17,12 +17,19 @@ type NewWord = (token: Token, seenMs: number, followers: number) => SpokenWord;
 
 const EARLIER_WORD_BREATH_MS = 900;
 const LATER_WORD_BREATH_MS = 600;
+const LATEST_INTERIM_REWRITE_MS = 1000;
+
+/** Clatter can leave a stray word hanging, and the next real word then takes its place. */
+function isDisplaced(old: SpokenWord, token: Token, final: boolean, nowMs: number): boolean {
+  const isSecondThought = final || token.score !== null;
+  return !isSecondThought && !alike(old, token) && nowMs - old.seenMs > LATEST_INTERIM_REWRITE_MS;
+}
 
 /** The open utterance after one more result. */
 export function followWords(
   open: readonly SpokenWord[],
   incoming: readonly Token[],
-  nowMs: number,
+  { nowMs, final }: { nowMs: number; final: boolean },
   newWord: NewWord,
 ): SpokenWord[] {
   const origins = alignTokens(open, incoming);
@@ -32,9 +39,10 @@ export function followWords(
     const token = incoming[index];
     const origin = origins[index];
     // A word inserted late was said before the one that follows it.
-    next = origin
-      ? { ...origin, ...token, startMs: token.startMs ?? origin.startMs }
-      : newWord(token, next?.seenMs ?? nowMs, next ? next.followers + 1 : 0);
+    next =
+      origin && !isDisplaced(origin, token, final, nowMs)
+        ? { ...origin, ...token, startMs: token.startMs ?? origin.startMs }
+        : newWord(token, next?.seenMs ?? nowMs, next ? next.followers + 1 : 0);
     words.push(next);
   }
   return words.reverse();

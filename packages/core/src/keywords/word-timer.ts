@@ -1,8 +1,10 @@
 import type { TimeSource } from '@cube-timer/shared/records';
 import { MIN_GAP_MS } from './accepted';
-import { findBursts, type Burst } from './bursts';
+import { findBursts } from './bursts';
 import type { SoundEvidence } from './confidence';
-import { quantile, type LevelHistory } from './levels';
+import type { LevelHistory } from './levels';
+import { matchBursts } from './matching';
+import { wordStartMs } from './onset';
 import type { SpokenWord } from './utterance';
 
 export interface WordTime {
@@ -11,25 +13,21 @@ export interface WordTime {
   sound: SoundEvidence;
 }
 
+export interface TimedWord {
+  word: SpokenWord;
+  time: WordTime;
+}
+
 export const USUAL_DELAY_MS = 700;
-const SHORTEST_DELAY_MS = 200;
+const SHORTEST_DELAY_MS = 50;
 const LONGEST_DELAY_MS = 1400;
-const SHORTEST_CLAIMED_DELAY_MS = 50;
 const LONGEST_CLAIMED_DELAY_MS = 3500;
 const WORD_PACE_MS = 400;
 const LONGEST_PAUSE_IN_RESULT_MS = 2000;
 /** A word's estimate can change for this long, as more levels and the next word come in. */
 const OPEN_TO_CHANGE_MS = 2500;
-const DB_PER_SECOND_OFF = 6;
-const DELAYS_KEPT = 31;
-/** How many heard words the starting delay counts as. */
-const STARTING_DELAY_WEIGHT = 10;
-
-interface Placing {
-  score: number;
-  lastMs: number;
-  bursts: (Burst | null)[];
-}
+/** How far each timed word moves the delay towards its own. */
+const LEARNING_RATE = 0.04;
 
 /** The recogniser's own time for the word, unless it can't be true. */
 export function claimedStartMs({ startMs, seenMs, followers }: SpokenWord): number | null {
@@ -37,7 +35,7 @@ export function claimedStartMs({ startMs, seenMs, followers }: SpokenWord): numb
   const delayMs = seenMs - startMs;
   // A word that came with others may have waited for them.
   const tooLate = followers === 0 && delayMs > LONGEST_CLAIMED_DELAY_MS;
-  return delayMs < SHORTEST_CLAIMED_DELAY_MS || tooLate ? null : startMs;
+  return delayMs < SHORTEST_DELAY_MS || tooLate ? null : startMs;
 }
 
 /** How late the word was first reported, where that is known and tells of the recogniser. */
@@ -45,23 +43,23 @@ export function measuredDelayMs(word: SpokenWord, time: WordTime): number | null
   return time.source === 'delay' || word.followers > 0 ? null : Math.round(word.seenMs - time.atMs);
 }
 
+/** A doubtful burst moves the time only part of the way, so that a wrong one does little harm. */
+function towards(guess: WordTime, burstMs: number, trust: number): WordTime {
+  return trust === 1
+    ? { atMs: burstMs, source: 'burst', sound: 'burst' }
+    : { ...guess, atMs: guess.atMs + (burstMs - guess.atMs) * trust };
+}
+
 /** Works out when keywords were said: by the recogniser's word time, a burst, or the delay. */
 export class WordTimer {
   private estimates = new Map<number, WordTime>();
   private lastClosed: WordTime | null = null;
   private meterHasMatched = false;
-  private delaysMs: number[];
 
   constructor(
     private readonly levels: LevelHistory,
-    delayMs: number,
-  ) {
-    this.delaysMs = Array.from({ length: STARTING_DELAY_WEIGHT }, () => delayMs);
-  }
-
-  get delayMs(): number {
-    return quantile(this.delaysMs, 0.5);
-  }
+    public delayMs: number,
+  ) {}
 
   /** The times of an utterance's keywords, in order. */
   time(words: readonly SpokenWord[], nowMs: number): WordTime[] {
@@ -88,13 +86,13 @@ export class WordTimer {
   }
 
   /** Ends the utterance, and learns from the keywords that were accepted in it. */
-  close(accepted: readonly { word: SpokenWord; time: WordTime }[]): void {
+  close(accepted: readonly TimedWord[]): void {
     this.estimates = new Map();
     for (const { word, time } of accepted) {
       this.lastClosed = time;
       this.meterHasMatched ||= time.sound === 'burst';
       const delayMs = measuredDelayMs(word, time);
-      if (delayMs !== null) this.delaysMs = [...this.delaysMs, delayMs].slice(-DELAYS_KEPT);
+      if (delayMs !== null) this.delayMs += (delayMs - this.delayMs) * LEARNING_RATE;
     }
   }
 
@@ -106,53 +104,26 @@ export class WordTimer {
     };
   }
 
-  /** Shares the bursts out among the words, in order, for the best fit over all of them. */
   private estimate(words: readonly SpokenWord[], afterMs: number): void {
-    const bursts = findBursts(this.levels);
-    let placings: Placing[] = [{ score: 0, lastMs: afterMs, bursts: [] }];
-    for (const word of words) {
-      const expectedMs = this.byDelay(word, 'unknown').atMs;
-      const before = placings;
-      placings = [
-        ...before.map((placing) => ({ ...placing, bursts: [...placing.bursts, null] })),
-        ...this.within(word, bursts).flatMap((burst) => {
-          const best = bestOf(before.filter(({ lastMs }) => lastMs + 200 < burst.startMs));
-          if (!best) return [];
-          const offDb = (Math.abs(burst.startMs - expectedMs) / 1000) * DB_PER_SECOND_OFF;
-          return {
-            score: best.score + burst.clearDb - offDb,
-            lastMs: burst.startMs,
-            bursts: [...best.bursts, burst],
-          };
-        }),
-      ];
-    }
-
-    const chosen = bestOf(placings)?.bursts ?? [];
-    const silent = this.meterHasMatched && this.levels.kind === 'fine' && bursts.length === 0;
+    const trace = this.levels.trace();
+    const bursts = findBursts(trace);
+    const windows = words.map((word) => ({
+      expectedMs: this.byDelay(word, 'unknown').atMs,
+      fromMs:
+        word.seenMs -
+        Math.max(LONGEST_DELAY_MS, this.delayMs * 1.75) -
+        word.followers * LONGEST_PAUSE_IN_RESULT_MS,
+      toMs: word.seenMs - SHORTEST_DELAY_MS,
+    }));
+    const matched = matchBursts(windows, bursts, afterMs);
+    const silent = this.meterHasMatched && trace.kind === 'fine' && bursts.length === 0;
     words.forEach((word, index) => {
-      const burst = chosen[index];
+      const burst = matched[index];
+      const guess = this.byDelay(word, silent ? 'silence' : 'unknown');
       this.estimates.set(
         word.id,
-        burst
-          ? { atMs: burst.startMs, source: 'burst', sound: 'burst' }
-          : this.byDelay(word, silent ? 'silence' : 'unknown'),
+        burst ? towards(guess, wordStartMs(word.text, burst, bursts, trace), burst.trust) : guess,
       );
     });
   }
-
-  private within({ seenMs, followers }: SpokenWord, bursts: readonly Burst[]): Burst[] {
-    const longestMs =
-      Math.max(LONGEST_DELAY_MS, this.delayMs * 1.75) + followers * LONGEST_PAUSE_IN_RESULT_MS;
-    return bursts.filter(
-      ({ startMs }) => seenMs - startMs >= SHORTEST_DELAY_MS && seenMs - startMs <= longestMs,
-    );
-  }
-}
-
-function bestOf(placings: readonly Placing[]): Placing | undefined {
-  return placings.reduce<Placing | undefined>(
-    (best, placing) => (!best || placing.score > best.score ? placing : best),
-    undefined,
-  );
 }

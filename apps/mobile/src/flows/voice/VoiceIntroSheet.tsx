@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useUserProfile } from '../../store/user-profile';
 import { networkConsent } from '../../store/voice-setup';
 import { useVoiceStatus } from '../../store/voice-status';
@@ -15,22 +15,32 @@ export type IntroAnswer = 'listen' | 'test' | 'refuse' | 'close';
 export const NETWORK_WARNING =
   'This device’s recogniser may use a network service, which would receive your audio. This app never records it.';
 
+export interface VoiceIntro {
+  title: string;
+  words: ReactNode;
+}
+
 interface VoiceIntroSheetProps {
+  intro?: VoiceIntro;
   offerTest: boolean;
   /** `consents` is true if the answer was given under the network warning. */
   onAnswer: (answer: IntroAnswer, consents: boolean) => void;
 }
 
 /** The words, what happens to the audio, and the consent where that is needed. */
-export function VoiceIntroSheet({ offerTest, onAnswer }: VoiceIntroSheetProps): ReactElement {
+export function VoiceIntroSheet({
+  intro,
+  offerTest,
+  onAnswer,
+}: VoiceIntroSheetProps): ReactElement {
   const { voiceLocale } = useUserProfile();
   const access = useVoiceStatus((status) => status.access);
   const onDevice = access?.place === 'device';
   const asking = !networkConsent.useValue() && !onDevice;
   const answer = (chosen: IntroAnswer) => () => onAnswer(chosen, asking);
   return (
-    <BottomSheet title="Time by voice" onClose={answer('close')}>
-      <KeywordList locale={voiceLocale} />
+    <BottomSheet title={intro?.title ?? 'Time by voice'} onClose={answer('close')}>
+      {intro?.words ?? <KeywordList locale={voiceLocale} />}
       {onDevice ? (
         <Banner
           tone="success"

@@ -2,14 +2,13 @@ import type { LostReason } from '@cube-timer/core/interfaces';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { openSystemSettings } from '../../lib/device/system-settings';
-import { useVoiceStatus } from '../../store/voice-status';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Inline } from '../../ui/layout';
 import { openTab, useAppNavigation } from '../app-navigation';
 import { reportingFailure } from '../report-failure';
-import { refreshVoiceAccess, type VoiceBlock } from './access';
+import { askPermission, type VoiceBlock } from './access';
 
 type Matter = VoiceBlock | LostReason;
 
@@ -26,10 +25,10 @@ const TEXTS: Record<Matter, string> = {
   interrupted: 'A call or another app took the microphone. Try again when it is free.',
   language: 'The recogniser doesn’t have this language. Choose another, or download it.',
   network: 'The recogniser can’t reach its network service. Go online, or use Tap mode.',
-  failed: 'The recogniser stopped working. Try again, or use Tap mode.',
+  failed: 'The recogniser isn’t working. Check that the device’s dictation is on, then try again.',
 };
 
-function PermissionActions({ onRetry }: { onRetry: () => void }): ReactElement {
+function PermissionActions(): ReactElement {
   const [showsDirections, setShowsDirections] = useState(false);
   const open = async (): Promise<void> => setShowsDirections(!(await openSystemSettings()));
   return (
@@ -45,7 +44,7 @@ function PermissionActions({ onRetry }: { onRetry: () => void }): ReactElement {
           label="Open settings"
           onPress={() => void reportingFailure(open(), 'Settings did not open.')}
         />
-        <Button kind="quiet" label="Check again" onPress={onRetry} />
+        <Button kind="quiet" label="Check again" onPress={() => void askPermission()} />
       </Inline>
     </>
   );
@@ -60,13 +59,9 @@ export function VoiceNotice({
   onReview: () => void;
 }): ReactElement {
   const navigation = useAppNavigation();
-  const retry = (): void => {
-    useVoiceStatus.setState({ refused: null, trouble: null });
-    void refreshVoiceAccess();
-  };
   return (
     <Banner tone="warning" text={TEXTS[matter]}>
-      {matter === 'permission' && <PermissionActions onRetry={retry} />}
+      {matter === 'permission' && <PermissionActions />}
       {matter === 'consent' && <Button label="Review" onPress={onReview} />}
       {matter === 'language' && (
         <Button label="Voice settings" onPress={() => openTab(navigation, 'Settings')} />

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { logFault } from '../../lib/device/faults';
 import type { VoiceAccess } from '../../lib/voice/access-types';
-import { readVoiceAccess } from '../../lib/voice/platform';
+import { askForMicrophone, readVoiceAccess } from '../../lib/voice/platform';
 import { useUserProfile, userProfile } from '../../store/user-profile';
 import { networkConsent } from '../../store/voice-setup';
 import { useVoiceStatus, type VoiceStatus } from '../../store/voice-status';
@@ -20,6 +20,13 @@ export async function refreshVoiceAccess(): Promise<VoiceAccess> {
   if (locale !== userProfile().voiceLocale) return refreshVoiceAccess();
   useVoiceStatus.setState({ access: { ...access, locale } });
   return access;
+}
+
+export async function askPermission(): Promise<boolean> {
+  const granted = (await askForMicrophone().catch(logFault)) === true;
+  useVoiceStatus.setState({ refused: granted ? null : 'permission', trouble: null });
+  await refreshVoiceAccess();
+  return granted;
 }
 
 export function needsConsent({ place }: VoiceAccess): boolean {

@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { logFault } from '../../lib/device/faults';
-import { askForMicrophone } from '../../lib/voice/platform';
-import { networkConsent, voiceIntroduced } from '../../store/voice-setup';
+import { handsFreeIntroduced, networkConsent, voiceIntroduced } from '../../store/voice-setup';
 import { useVoiceStatus } from '../../store/voice-status';
 import { useAppNavigation } from '../app-navigation';
 import { reportingFailure } from '../report-failure';
-import { blockOf, needsConsent, refreshVoiceAccess, useVoiceAccess } from './access';
-import { VoiceIntroSheet, type IntroAnswer } from './VoiceIntroSheet';
+import { askPermission, blockOf, needsConsent, refreshVoiceAccess, useVoiceAccess } from './access';
+import { VoiceIntroSheet, type IntroAnswer, type VoiceIntro } from './VoiceIntroSheet';
 import { VoiceNotice } from './VoiceNotice';
 
 export interface VoiceGate {
@@ -18,21 +16,20 @@ export interface VoiceGate {
   sheet: ReactElement | null;
 }
 
-type Reply = (answer: IntroAnswer, consents: boolean) => void;
-
-async function obtainPermission(): Promise<boolean> {
-  if (useVoiceStatus.getState().access?.permission === 'granted') return true;
-  const granted = (await askForMicrophone().catch(logFault)) === true;
-  useVoiceStatus.setState({ refused: granted ? null : 'permission' });
-  await refreshVoiceAccess();
-  return granted;
+interface GateOptions {
+  offerTest?: boolean;
+  /** For a screen where the words mean something else. The Timer's sheet is then still to come. */
+  intro?: VoiceIntro;
 }
 
+type Reply = (answer: IntroAnswer, consents: boolean) => void;
+
 /** Everything that comes before listening: the first-Arm sheet, consent and permission. */
-export function useVoiceGate({ offerTest = true } = {}): VoiceGate {
+export function useVoiceGate({ offerTest = true, intro }: GateOptions = {}): VoiceGate {
   const navigation = useAppNavigation();
   const status = useVoiceAccess();
   const block = blockOf(status, networkConsent.useValue());
+  const introduced = intro ? handsFreeIntroduced : voiceIntroduced;
   const [reply, setReply] = useState<Reply | null>(null);
 
   async function introduce(): Promise<boolean> {
@@ -47,7 +44,7 @@ export function useVoiceGate({ offerTest = true } = {}): VoiceGate {
     if (answer === 'refuse') useVoiceStatus.setState({ refused: 'consent' });
     if (answer === 'refuse' || answer === 'close') return false;
     if (consents && !(await reportingFailure(networkConsent.set(true)))) return false;
-    await reportingFailure(voiceIntroduced.set(true));
+    await reportingFailure(introduced.set(true));
     if (answer === 'test') navigation.navigate('KeywordTest');
     return answer === 'listen';
   }
@@ -56,8 +53,9 @@ export function useVoiceGate({ offerTest = true } = {}): VoiceGate {
     useVoiceStatus.setState({ trouble: null });
     const access = await refreshVoiceAccess();
     if (access.recogniser !== 'present' || access.permission === 'denied') return false;
-    if ((!voiceIntroduced.get() || needsConsent(access)) && !(await introduce())) return false;
-    return obtainPermission();
+    const isNew = !voiceIntroduced.get() && !introduced.get();
+    if ((isNew || needsConsent(access)) && !(await introduce())) return false;
+    return access.permission === 'granted' || askPermission();
   }
 
   const matter = block ?? status.trouble;
@@ -65,6 +63,6 @@ export function useVoiceGate({ offerTest = true } = {}): VoiceGate {
     blocked: block !== null,
     request,
     notice: matter && <VoiceNotice matter={matter} onReview={() => void request()} />,
-    sheet: reply && <VoiceIntroSheet offerTest={offerTest} onAnswer={reply} />,
+    sheet: reply && <VoiceIntroSheet intro={intro} offerTest={offerTest} onAnswer={reply} />,
   };
 }

@@ -10,14 +10,23 @@ import { logFault } from '../device/faults';
 const LONGEST_START_MS = 3000;
 const LONGEST_MS_PER_LETTER = 150;
 
-let tickPlayer: AudioPlayer | undefined;
+let tickPlayer: Promise<AudioPlayer> | undefined;
 let duckingPlayer: Promise<AudioPlayer> | undefined;
 let voicesSpeaking = 0;
 
-async function createDuckingPlayer(): Promise<AudioPlayer> {
-  await setAudioModeAsync({ interruptionMode: 'duckOthers' });
-  const player = createAudioPlayer(silence);
-  player.loop = true;
+async function openPlayer(source: number, loop: boolean): Promise<AudioPlayer> {
+  // Android pauses other apps' music unless told otherwise. On iOS the recogniser sets the session.
+  if (Platform.OS === 'android') {
+    await setAudioModeAsync({
+      interruptionMode: 'duckOthers',
+      playsInSilentMode: true,
+      shouldPlayInBackground: false,
+      allowsBackgroundRecording: false,
+    });
+  }
+  // By default iOS closes the audio session when a clip ends, and the recogniser with it.
+  const player = createAudioPlayer(source, { keepAudioSessionActive: true });
+  player.loop = loop;
   return player;
 }
 
@@ -25,7 +34,7 @@ async function createDuckingPlayer(): Promise<AudioPlayer> {
 function duckMusic(change: 1 | -1): void {
   if (Platform.OS !== 'android') return;
   voicesSpeaking += change;
-  (duckingPlayer ??= createDuckingPlayer())
+  (duckingPlayer ??= openPlayer(silence, true))
     .then((player) => (voicesSpeaking > 0 ? player.play() : player.pause()))
     .catch(logFault);
 }
@@ -61,10 +70,10 @@ export function stopSpeaking(): void {
 }
 
 export function soundTick(): void {
-  // By default iOS closes the audio session when a clip ends, and the recogniser with it.
-  const player = (tickPlayer ??= createAudioPlayer(tick, { keepAudioSessionActive: true }));
-  player
-    .seekTo(0)
-    .then(() => player.play())
+  (tickPlayer ??= openPlayer(tick, false))
+    .then(async (player) => {
+      await player.seekTo(0);
+      player.play();
+    })
     .catch(logFault);
 }

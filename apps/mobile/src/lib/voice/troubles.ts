@@ -5,7 +5,6 @@ const TROUBLES: Record<string, LostReason | null | undefined> = {
   'speech-timeout': null,
   aborted: null,
   'not-allowed': 'permission',
-  'service-not-allowed': 'permission',
   'audio-capture': 'busy',
   busy: 'busy',
   interrupted: 'interrupted',

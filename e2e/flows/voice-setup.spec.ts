@@ -1,0 +1,82 @@
+import AxeBuilder from '@axe-core/playwright';
+import { VOICE_READY, failRecogniser, installFakeSpeech, say } from '../support/fake-speech';
+import { openSeeded } from '../support/seed';
+import { expect, test } from '../support/test';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const runIsLocal = (page) => page.evaluate(() => window.fakeSpeech.run?.processLocally === true);
+
+test('the first Arm offers the keyword test, which passes all five words', async ({ page }) => {
+  await installFakeSpeech(page, { permission: 'prompt' });
+  await openSeeded(page, '/timer');
+  await page.getByRole('radio', { name: 'Voice' }).click();
+  await button(page, 'Arm').click();
+  await button(page, 'Test the words first').click();
+  await button(page, 'Start test').click();
+
+  await say(page, 'go', 0.5);
+  await expect(page.getByTestId('heard-word')).toContainText('confidence under 0.6');
+  for (const word of ['Go', 'Check', 'Stop', 'Done', 'Cancel']) {
+    await expect(page.getByText(`Say “${word}”`)).toBeVisible();
+    await say(page, word);
+  }
+  await expect(page.getByText('All five heard')).toBeVisible();
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
+    [],
+  );
+
+  await button(page, 'Back').click();
+  await expect.poll(() => page.evaluate(() => window.fakeSpeech.run)).toBeNull();
+});
+
+test('downloading the language makes consent unnecessary', async ({ page }) => {
+  await installFakeSpeech(page, { onDevice: 'downloadable' });
+  await openSeeded(page, '/keyword-test');
+  await button(page, 'Start test').click();
+  await expect(page.getByText(/may use a network service/)).toBeVisible();
+  await button(page, 'Download English (United States)').click();
+  await button(page, 'Start listening').click();
+  await expect.poll(() => runIsLocal(page)).toBe(true);
+});
+
+test('consent that is withdrawn in Settings is asked for again', async ({ page }) => {
+  await installFakeSpeech(page, { onDevice: false });
+  await openSeeded(page, '/settings', {
+    device: { ...VOICE_READY, 'voice-network-consent': true },
+  });
+  const consent = page.getByRole('switch', { name: 'Allow network recognition' });
+  await consent.click();
+  await expect(consent).not.toBeChecked();
+  await page.getByRole('button', { name: /Keyword test/ }).click();
+  await button(page, 'Start test').click();
+  await button(page, 'Not now').click();
+  await expect(button(page, 'Start test')).toBeDisabled();
+  expect(await page.evaluate(() => window.fakeSpeech.run)).toBeNull();
+});
+
+test('a busy microphone is explained, and works once it is free', async ({ page }) => {
+  await installFakeSpeech(page);
+  await openSeeded(page, '/keyword-test', { device: VOICE_READY });
+  await failRecogniser(page, 'audio-capture');
+  await button(page, 'Start test').click();
+  await expect(page.getByText(/microphone is busy/)).toBeVisible();
+  await failRecogniser(page, null);
+  await button(page, 'Start test').click();
+  await expect(page.getByText('Say “Go”')).toBeVisible();
+});
+
+test('a browser with no recogniser says so', async ({ page }) => {
+  await page.addInitScript(
+    'delete window.SpeechRecognition; delete window.webkitSpeechRecognition',
+  );
+  await openSeeded(page, '/keyword-test');
+  await expect(page.getByText(/no speech recogniser/)).toBeVisible();
+  await expect(button(page, 'Start test')).toBeDisabled();
+});
+
+test('the browser’s own recogniser can be asked where it runs', async ({ page }) => {
+  await openSeeded(page, '/keyword-test');
+  await button(page, 'Start test').click();
+  await expect(page.getByRole('heading', { name: 'Time by voice' })).toBeVisible();
+});
