@@ -17,6 +17,8 @@ export interface SyncParts {
   newId: () => string;
   /** Awaited before each slice of work, so that a solve in progress finishes first. */
   pause: () => Promise<void>;
+  /** Runs `work` when no other copy of the app on this device is syncing. */
+  inTurn: <T>(work: () => Promise<T>) => Promise<T>;
   /** Told of faults that cost the user nothing. */
   onFault: (error: unknown) => void;
 }

@@ -97,11 +97,14 @@ describe('syncing', () => {
     let endSolve;
     const solve = new Promise<void>((resolve) => (endSolve = resolve));
     wire.pause = () => solve;
-    const syncs = Promise.all([phone.client.sync(), phone.client.sync()]);
-    await new Promise((resolve) => setTimeout(resolve));
+    const syncs = [];
+    for (let call = 0; call < 5; call++) {
+      syncs.push(phone.client.sync());
+      await new Promise((resolve) => setTimeout(resolve));
+    }
     expect(log).toEqual([]);
     endSolve();
-    await syncs;
+    await Promise.all(syncs);
     expect(log).toEqual(['out', 'back', 'out', 'back']);
   });
 

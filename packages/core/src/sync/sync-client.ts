@@ -26,14 +26,21 @@ type ProgressHandler = (progress: SyncProgress) => void;
 /** Brings a device and its account into step. A request that fails changes nothing on the device. */
 export class SyncClient {
   private queue: Promise<unknown> = Promise.resolve();
+  private waiting: Promise<SyncOutcome> | null = null;
 
   constructor(private readonly parts: SyncParts) {}
 
-  /** Starts when any earlier sync has ended, so that one request is in flight at a time. */
+  /**
+   * Starts when any earlier sync has ended, so that one request is in flight at a time. Calls made
+   * in the meantime share one sync, whose progress goes to the first of them.
+   */
   sync(onProgress: ProgressHandler = () => {}): Promise<SyncOutcome> {
-    const outcome = this.queue.then(() => this.attempt(onProgress));
-    this.queue = Promise.allSettled([outcome]);
-    return outcome;
+    this.waiting ??= this.queue.then(() => {
+      this.waiting = null;
+      return this.parts.inTurn(() => this.attempt(onProgress));
+    });
+    this.queue = Promise.allSettled([this.waiting]);
+    return this.waiting;
   }
 
   private async attempt(onProgress: ProgressHandler): Promise<SyncOutcome> {
@@ -76,13 +83,11 @@ class SyncPass {
   async run(): Promise<SyncOutcome> {
     const { signature, parts } = this;
     const token = await signature.token();
-    for (let more = true, counted = false; ; counted = true) {
-      await parts.pause();
-      const resend = signature.bookmark?.resend;
-      if (resend) await this.flagEverything();
+    await parts.pause();
+    this.countUnsent();
+    for (let more = true; ; await parts.pause()) {
+      if (signature.bookmark?.resend) await this.flagEverything();
       if (!signature.bookmark) return { kind: 'stopped' };
-      if (resend || !counted)
-        this.report({ sent: 0, toSend: parts.records.unsentRows(Infinity).length });
       const page = this.accountFull ? [] : this.outbox.nextPage();
       if (!more && page.length === 0) break;
       more = await this.exchange(token, page);
@@ -165,6 +170,12 @@ class SyncPass {
       await commitInBatches(records, sent, (batch) => batch.flatMap(flagged), pause);
     }
     await this.signature.moveBookmark(() => ({ resend: false }));
+    this.countUnsent();
+    await pause();
+  }
+
+  private countUnsent(): void {
+    this.report({ sent: 0, toSend: this.parts.records.unsentRows(Infinity).length });
   }
 
   private report(change: Partial<SyncProgress>): void {

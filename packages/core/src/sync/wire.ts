@@ -7,7 +7,7 @@ import {
 import { RECORD_SCHEMAS, type RecordBase } from '@cube-timer/shared/records';
 import type { RecordStore, Row } from '../storage';
 
-// An incoming record's `data` is checked by its own type's schema, which is stricter.
+// `data` is checked by its own type's schema, which is stricter than the server's.
 const envelopeSchema = wireRecordSchema.omit({ data: true });
 
 export function rowKey({ type, record }: Row): string {
@@ -19,7 +19,8 @@ export function toWire({ type, record }: Row): WireRecord | null {
   const sound = type === 'device' ? undefined : RECORD_SCHEMAS[type].safeParse(record).data;
   if (!sound) return null;
   const { id, updatedAt, deleted, ...data } = sound;
-  return wireRecordSchema.safeParse({ type, id, updatedAt, deleted, data }).data ?? null;
+  const envelope = envelopeSchema.safeParse({ type, id, updatedAt, deleted }).data;
+  return envelope ? { ...envelope, data } : null;
 }
 
 /** Null for a record that this version of the app can't read. */

@@ -30,6 +30,7 @@ const parts: SyncParts = {
   clock: deviceClock,
   newId,
   pause: betweenSolves,
+  inTurn: inSyncTurn,
   onFault: logFault,
 };
 
@@ -38,9 +39,7 @@ export const accountDesk = new AccountDesk(parts);
 const syncClient = new SyncClient(parts);
 const queries = new QueryClient();
 
-async function syncOnce(signal: AbortSignal): Promise<SyncOutcome> {
-  // A sync that was asked for again while it waited its turn leaves the work to the later one.
-  if (signal.aborted) return { kind: 'stopped' };
+async function syncOnce(): Promise<SyncOutcome> {
   try {
     const outcome = await syncClient.sync((progress) => useSyncStatus.setState({ progress }));
     const unsendable = outcome.kind === 'synced' ? outcome.unsendable : 0;
@@ -60,7 +59,7 @@ async function syncOnce(signal: AbortSignal): Promise<SyncOutcome> {
 
 const SYNC_QUERY = queryOptions({
   queryKey: ['sync'],
-  queryFn: ({ signal }) => inSyncTurn(() => syncOnce(signal)),
+  queryFn: syncOnce,
   // The server may be on this machine or this network, so "offline" is no reason not to try.
   networkMode: 'always',
   retry: (_count, error) => isPassingFailure(error),

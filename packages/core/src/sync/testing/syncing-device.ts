@@ -42,6 +42,7 @@ export async function syncingDevice(
     courierTo: () => courier,
     newId: () => `sign-in-${++signInsMade}`,
     pause: earlier.pause ?? (async () => {}),
+    inTurn: (work) => work(),
     onFault: (error) => faults.push(error),
   };
   rewindAfterRepairs(records, parts.onFault);

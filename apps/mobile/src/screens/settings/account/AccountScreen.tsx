@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useMembership } from '../../../store/sync-status';
 import type { ScreenProps } from '../../../types/routes';
 import { Page } from '../../../ui/Page';
@@ -7,8 +7,12 @@ import { EntranceForm } from './EntranceForm';
 import { ServerRow } from './ServerRow';
 import { SignedInPanes } from './SignedInPanes';
 
-export function AccountScreen({ route }: ScreenProps<'Account'>): ReactElement {
+export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): ReactElement {
   const membership = useMembership();
+  // Someone who signs up and later signs out wants "Sign in" next.
+  useEffect(() => {
+    if (membership.phase === 'signedIn') navigation.setParams({ entrance: undefined });
+  }, [membership.phase, navigation]);
   return (
     <Page title="Account">
       {membership.phase === 'signedIn' ? (

@@ -47,8 +47,8 @@ function OtherOwnerSheet({
     <BottomSheet title={`Add this device’s data to ${admission.username}?`} onClose={cancel}>
       <AppText>
         The solves and progress here were last synced with a different account,{' '}
-        {admission.otherOwner}. Adding them replaces nothing. To keep them apart, cancel, and erase
-        all data in Settings first.
+        {admission.otherOwner}. Adding them removes no solve from either. To keep them apart,
+        cancel, and erase all data in Settings first.
       </AppText>
       <Button kind="primary" label="Add and sync" onPress={add} />
       <Button label="Cancel" onPress={cancel} />
