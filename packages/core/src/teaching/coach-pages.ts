@@ -31,6 +31,9 @@ const SEEN_FROM: Partial<Record<string, Viewpoint>> = {
   'middle-goes-left': 'left',
   'edge-underneath': 'bottom',
   'white-layer-turned': 'bottom',
+  'yellow-dot': 'above',
+  'yellow-l': 'above',
+  'yellow-line': 'above',
 };
 const FIRST_TWISTS = ['twist-twice', 'twist-four-times'];
 

@@ -37,7 +37,7 @@ export type Standing =
   | { kind: 'paused'; step: StepNumber; pause: Pause };
 
 /** Six Rightys, of four moves each, leave a cube as it was. */
-export const ROUND_MOVES = 24;
+const ROUND_MOVES = 24;
 
 const UPPER_TWO_LAYERS = [...TOP_EDGES, ...MIDDLE_EDGES, ...TOP_CORNERS].flat();
 const roundEndings = new Map<Hand, Permutation[]>();
@@ -87,6 +87,15 @@ function findPause(cube: string, white: string): Pause | undefined {
   return undefined;
 }
 
+export function movesMade({ movesLeft }: Pause): number {
+  return ROUND_MOVES - movesLeft;
+}
+
+/** Less than one Righty, on a cube with no corner waiting to be twisted: a slip, and not step 7. */
+export function isStrayStart(pause: Pause): boolean {
+  return movesMade(pause) < 4 && pause.then !== 7;
+}
+
 function stepLeft(progress: BeginnerProgress): StepNumber {
   return progress === 'solved' ? 7 : progress;
 }
@@ -98,7 +107,8 @@ export function standingOf(cube: string, white: string): Standing {
   const progress = stepByGoals(turned(held, turn));
   const step = stepLeft(progress);
   const pause = step < 5 ? findPause(cube, white) : undefined;
-  if (pause) return { kind: 'paused', step: stepLeft(pause.then), pause };
+  if (pause)
+    return { kind: 'paused', step: isStrayStart(pause) ? step : stepLeft(pause.then), pause };
   if (turn !== '') return { kind: 'layer-turned', step, turn };
   return progress === 'solved' ? { kind: 'solved' } : { kind: 'ready', step };
 }

@@ -88,7 +88,7 @@ describe('finding the step', () => {
   });
 
   it('undoes a stray turn of a solved cube', () => {
-    expect(planForStickers(after('z2 R'))).toMatchObject([{ moves: "R'" }]);
+    expect(planForStickers(after('z2 R'))).toMatchObject([{ step: 1, moves: "R'" }]);
   });
 });
 

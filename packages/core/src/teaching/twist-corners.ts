@@ -1,5 +1,5 @@
 import { formatMoves, invertMoves, parseMoves } from '../cube';
-import { ROUND_MOVES, type Pause } from './find-step';
+import { isStrayStart, movesMade, type Pause } from './find-step';
 import {
   BOTTOM_CORNERS,
   BOTTOM_EDGES,
@@ -125,23 +125,27 @@ export function twistTasks(start: string, names: ColourNames, pause?: Pause): Ta
 }
 
 /** Whether the learner can carry on from a pause, or began the Rightys before step 7 needed them. */
-export function canKeepGoing({ then, movesLeft }: Pause): boolean {
-  return then === 7 || (then === 'solved' && ROUND_MOVES - movesLeft >= 4);
+export function canKeepGoing(pause: Pause): boolean {
+  return (pause.then === 7 || pause.then === 'solved') && !isStrayStart(pause);
 }
 
 export function bringLayersBack(cube: string, pause: Pause): Task {
   const { hand, movesLeft } = pause;
-  const made = ROUND_MOVES - movesLeft;
-  const undo = invertMoves(parseMoves(NAMED_SEQUENCES[hand]).slice(0, made));
+  const stray = parseMoves(NAMED_SEQUENCES[hand]).slice(0, movesMade(pause));
+  const way = isStrayStart(pause)
+    ? {
+        why: 'Nothing is lost. A turn or two by accident is hiding your first two layers.',
+        actions: doTurn('Undo', formatMoves(invertMoves(stray)), 'Undo the stray turns.'),
+      }
+    : {
+        why: `Nothing is lost. An unfinished set of ${hand}s is hiding your first two layers.`,
+        actions: [...finishSequence(pause), ...repeat(hand, Math.floor(movesLeft / 4))],
+      };
   return {
+    ...way,
     caseId: 'twist-too-soon',
     title: 'Bring your layers back',
-    why: `Nothing is lost. An unfinished ${made < 4 ? hand : `set of ${hand}s`} is hiding your first two layers.`,
     focus: Array.from(cube, (_, index) => index),
-    actions:
-      made < 4
-        ? doTurn('Undo', formatMoves(undo), `Undo the start of the ${hand}.`)
-        : [...finishSequence(pause), ...repeat(hand, Math.floor(movesLeft / 4))],
     outcome: 'The white layer and the middle layer are whole again.',
   };
 }

@@ -34,16 +34,16 @@ const SHAPES = [
   {
     caseId: 'yellow-l',
     arms: [UB, UL],
-    title: 'Yellow L',
-    why: 'Two yellow edges make an L, at the back and the left. Ignore the corners.',
-    outcome: 'The L has become a yellow line.',
+    title: 'Yellow L shape',
+    why: 'Two yellow edges make an L shape, at the back and the left. Ignore the corners.',
+    outcome: 'The L shape has become a yellow line.',
   },
   {
     caseId: 'yellow-dot',
     arms: [],
     title: 'Yellow dot',
     why: 'No edge has yellow on top yet. Ignore the corners.',
-    outcome: 'The dot has become a yellow L.',
+    outcome: 'The dot has become a yellow L shape.',
   },
 ];
 

@@ -85,6 +85,7 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
         <Column gap="xs">
           <LinkRow
             label={`Read about step ${step.number}`}
+            help={step.goal.text}
             onPress={() => navigation.push('Step', { step: String(step.number) })}
           />
           <LinkRow label="Start with another cube" onPress={onNewCube} />

@@ -3,12 +3,11 @@ import type { BeginnerStep } from '@cube-timer/core/teaching';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { AppText } from '../../../ui/AppText';
-import { CubePicture } from '../../../ui/cube/CubePicture';
 import { Icon } from '../../../ui/Icon';
 import { Column, Inline, useIsTablet } from '../../../ui/layout';
 import { themedStyles } from '../../../ui/palette';
 import { Touchable } from '../../../ui/Touchable';
-import { SubHeading } from './parts';
+import { StillCube, SubHeading } from './parts';
 
 const PICTURE_SIZE = { phone: 96, tablet: 128 };
 
@@ -23,7 +22,8 @@ export function CasePicker({ step, onPick }: CasePickerProps): ReactElement {
   return (
     <Column gap="xl">
       <AppText tone="muted">
-        Tap the one that looks like yours, to see its moves. Your side colours may be different.
+        Tap the one that looks like yours. The wider side in a picture is the front. Your side
+        colours may be different.
       </AppText>
       {step.sections.map(({ title, cases }) => (
         <Column key={title} gap="sm">
@@ -35,7 +35,7 @@ export function CasePicker({ step, onPick }: CasePickerProps): ReactElement {
                 onPress={() => onPick(id)}
                 style={[styles.option, wide && styles.half]}
               >
-                <CubePicture
+                <StillCube
                   stickers={startingStickers(cube)}
                   view={cube.view}
                   size={wide ? PICTURE_SIZE.tablet : PICTURE_SIZE.phone}

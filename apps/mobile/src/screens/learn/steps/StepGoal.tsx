@@ -18,7 +18,7 @@ export function StepGoal({ step }: { step: BeginnerStep }): ReactElement {
         <Cube3D
           stickers={startingStickers(goal.cube)}
           view={goal.cube.view}
-          caption={goal.cube.focus && 'Dark pieces don’t matter yet. Drag to look round.'}
+          caption={`Drag to look round.${goal.cube.focus ? ' Dark pieces don’t matter yet.' : ''}`}
         />
       }
     >

@@ -1,7 +1,7 @@
 import type { Viewpoint } from '@cube-timer/core/lessons';
 import { SPACE } from '@cube-timer/shared/tokens';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { openTab, useAppNavigation } from '../../../flows/app-navigation';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
@@ -38,6 +38,20 @@ export function NumberedList({ items }: { items: readonly string[] }): ReactElem
   );
 }
 
+/** A flat cube seen from below is easily taken for one seen from above, so it says which it is. */
+export function StillCube(props: ComponentProps<typeof CubePicture>): ReactElement {
+  return (
+    <View>
+      <CubePicture {...props} />
+      {props.view === 'bottom' && (
+        <AppText variant="caption" tone="muted" centred style={{ width: props.size }}>
+          From below
+        </AppText>
+      )}
+    </View>
+  );
+}
+
 /** What the cube looks like once the moves are made. */
 export function Afterwards({
   stickers,
@@ -51,7 +65,7 @@ export function Afterwards({
   return (
     <Card>
       <Inline gap="md">
-        <CubePicture stickers={stickers} view={view} size={RESULT_PICTURE_SIZE} />
+        <StillCube stickers={stickers} view={view} size={RESULT_PICTURE_SIZE} />
         <Column gap="xs" style={styles.fill}>
           <AppText bold>Afterwards</AppText>
           <AppText>{text}</AppText>
