@@ -1,6 +1,6 @@
 import type { Colour } from '../cube';
 import { cheapestColumns } from './assignments';
-import { byChannel, shadeOf, sumOf, type Rgb } from './shades';
+import { byChannel, meanColour, shadeOf, type Rgb } from './shades';
 
 export const COLOURS: readonly Colour[] = ['W', 'Y', 'G', 'B', 'R', 'O'];
 
@@ -24,9 +24,8 @@ const EXPECTED_NAME_BONUS = 0.02;
  */
 export function typicalPalette(samples: readonly Rgb[]): Rgb[] {
   const typical = COLOURS.map((colour) => TYPICAL_COLOURS[colour]);
-  const mean = (colours: readonly Rgb[], channel: number): number =>
-    sumOf(colours, (colour) => colour[channel]) / colours.length;
-  const light = byChannel((channel) => mean(samples, channel) / mean(typical, channel));
+  const [seen, usual] = [samples, typical].map(meanColour);
+  const light = byChannel((channel) => seen[channel] / usual[channel]);
   return typical.map((colour) => byChannel((channel) => colour[channel] * light[channel]));
 }
 

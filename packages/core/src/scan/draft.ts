@@ -107,6 +107,17 @@ export function withColour(draft: CubeDraft, facelet: number, colour: Colour): C
   };
 }
 
+/** The draft once the user has vouched for these colours, or changed the real cube to match them. */
+export function withStickers(draft: CubeDraft, stickers: string): CubeDraft {
+  return {
+    squares: draft.squares.map((square, at) =>
+      square.colour === stickers[at] && square.from !== 'guess'
+        ? square
+        : { ...square, colour: stickers[at] as Colour, from: 'user' },
+    ),
+  };
+}
+
 /** Turns one view's nine squares a quarter turn clockwise. */
 export function withViewTurned(draft: CubeDraft, view: number): CubeDraft {
   const face = photoOf(SCAN_VIEWS[view].squares[4]);

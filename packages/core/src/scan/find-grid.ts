@@ -1,4 +1,5 @@
 import { GUIDE_SHARE, type Picture } from './picture';
+import { meanOf } from './shades';
 
 /** Where a face lies in a picture: its middle and the spacing of its stickers, in pixels. */
 export interface Grid {
@@ -20,6 +21,7 @@ const SEAM_HALF_WIDTH = 0.12;
 const FLATNESS_WEIGHT = 2;
 /** Where the picture has no seams to go by, the grid stays on the guide. */
 const PULL_TO_GUIDE = 0.1;
+const FAINTEST_SEAM = 0.05;
 const CLIMBS = 3;
 /** A change between neighbouring pixels that counts as half an edge, against their brightness. */
 const HALF_EDGE = { share: 0.25, level: 8 };
@@ -70,30 +72,36 @@ export function stickerPoint(
   return { x: x + across * cos - down * sin, y: y + across * sin + down * cos };
 }
 
-/** High where the stickers are flat and the seams between them are edges. */
-function gridScore(grid: Grid, edges: BoxMean): number {
+/** How much of each of the twelve seams, and of the eight outer stickers, is edges. */
+function edgesOn(grid: Grid, edges: BoxMean): { seams: number[]; stickers: number[] } {
   const flat = grid.pitch * FLAT_HALF_WIDTH;
   const seam = grid.pitch * SEAM_HALF_WIDTH;
   const halfX = (grid.pitch / 2) * Math.cos(grid.tilt);
   const halfY = (grid.pitch / 2) * Math.sin(grid.tilt);
-  let seams = 0;
-  let rough = 0;
+  const seams: number[] = [];
+  const stickers: number[] = [];
   for (let square = 0; square < 9; square++) {
     const { x, y } = stickerPoint(grid, square);
     // The centre may carry a logo.
-    if (square !== 4) rough += edges(x - flat, y - flat, x + flat, y + flat);
+    if (square !== 4) stickers.push(edges(x - flat, y - flat, x + flat, y + flat));
     if (square % 3 < 2) {
-      seams += edges(x + halfX - seam, y + halfY - flat, x + halfX + seam, y + halfY + flat);
+      seams.push(edges(x + halfX - seam, y + halfY - flat, x + halfX + seam, y + halfY + flat));
     }
     if (square < 6) {
-      seams += edges(x - halfY - flat, y + halfX - seam, x - halfY + flat, y + halfX + seam);
+      seams.push(edges(x - halfY - flat, y + halfX - seam, x - halfY + flat, y + halfX + seam));
     }
   }
-  return seams / 12 - (FLATNESS_WEIGHT * rough) / 8;
+  return { seams, stickers };
+}
+
+/** High where the stickers are flat and the seams between them are edges. */
+function gridScore(grid: Grid, edges: BoxMean): number {
+  const { seams, stickers } = edgesOn(grid, edges);
+  return meanOf(seams) - FLATNESS_WEIGHT * meanOf(stickers);
 }
 
 /** Finds a face that is up to about half a sticker off the guide, a little too far or near, or tilted. */
-export function findGrid(picture: Picture): Grid {
+export function findGrid(picture: Picture): Grid & { seamsSeen: number } {
   const edges = edgeMeter(picture);
   const middle = picture.size / 2;
   const pitch = (picture.size * GUIDE_SHARE) / 3;
@@ -129,7 +137,9 @@ export function findGrid(picture: Picture): Grid {
       ),
     ),
   );
-  return coarse.sort(bestFirst).slice(0, CLIMBS).map(climb).sort(bestFirst)[0].grid;
+  const [{ grid }] = coarse.sort(bestFirst).slice(0, CLIMBS).map(climb).sort(bestFirst);
+  const seamsSeen = edgesOn(grid, edges).seams.filter((seam) => seam > FAINTEST_SEAM).length;
+  return { ...grid, seamsSeen };
 }
 
 function bestFirst(one: { score: number }, other: { score: number }): number {

@@ -1,4 +1,5 @@
 import {
+  COLOUR_NAMES,
   CORNER_SLOTS,
   EDGE_SLOTS,
   ORIENTATIONS,
@@ -8,13 +9,13 @@ import {
   validateCube,
 } from '../cube';
 import { stepOfStickers } from '../teaching';
+import { pieceName } from '../teaching/wording';
 import { CENTRES } from './assignments';
 import { photoOf } from './colour-model';
 import { sumOf } from './shades';
-import { listed, nameAt, type PhysicalFault } from './verdict';
+import { nameAt, type PhysicalFault } from './verdict';
 
 export interface Repair {
-  fault: PhysicalFault;
   /** What to do with the real cube, in order. */
   steps: string[];
   /** The cube held with the pieces in view and the rest dimmed, before and after. */
@@ -37,7 +38,7 @@ const CHANGES: Record<PhysicalFault, () => Change[]> = {
       ),
     ),
 };
-const MOST_RANKED_BY_STEP = 8;
+const MOST_RANKED_BY_STEP = 12;
 const EASE_OUT =
   'Turn a layer that holds it half of a quarter turn. Lift the edge out gently with your thumb.';
 
@@ -67,28 +68,28 @@ function progress(stickers: string): number {
 function stepsFor(fault: PhysicalFault, stickers: string, [ring]: Change): string[] {
   const piece = (facelet: number): string => {
     const slot = [...CORNER_SLOTS, ...EDGE_SLOTS].find((one) => one.includes(facelet)) ?? [];
-    return listed(slot.map((at) => nameAt(stickers, at)));
+    return pieceName(stickers, slot, COLOUR_NAMES);
   };
   const sticker = nameAt(stickers, ring[0]);
   const side = `the side with the ${nameAt(stickers, CENTRES[photoOf(ring[1])])} centre`;
   switch (fault) {
     case 'twisted-corner':
       return [
-        `Find the ${piece(ring[0])} corner.`,
+        `Find the ${piece(ring[0])}.`,
         `Pinch it and twist it where it is, until its ${sticker} sticker is on ${side}.`,
         'If it is stiff, don’t force it. Take out an edge beside it first, and put that edge back the same way.',
       ];
     case 'flipped-edge':
       return [
-        `Find the ${piece(ring[0])} edge.`,
+        `Find the ${piece(ring[0])}.`,
         EASE_OUT,
         `Press it back in the other way round, and turn the layer back. Its ${sticker} sticker is now on ${side}.`,
       ];
     case 'swapped-pair':
       return [
-        `Find the ${piece(ring[0])} edge.`,
+        `Find the ${piece(ring[0])}.`,
         `${EASE_OUT} Turn the layer back.`,
-        `Take out the ${piece(ring[1])} edge in the same way.`,
+        `Take out the ${piece(ring[1])} in the same way.`,
         `Press each into the other’s gap. The first one’s ${sticker} sticker goes on ${side}. The second one’s ${nameAt(stickers, ring[1])} sticker goes on the side with the ${nameAt(stickers, CENTRES[photoOf(ring[0])])} centre.`,
       ];
   }
@@ -121,7 +122,6 @@ export function planRepair(stickers: string, fault: PhysicalFault): Repair {
     .map((option) => ({ ...option, progress: progress(option.after) }))
     .sort((one, other) => other.progress - one.progress);
   return {
-    fault,
     steps: stepsFor(fault, stickers, best.change),
     pictures: picturesOf(stickers, best.change),
     stickers: best.after,

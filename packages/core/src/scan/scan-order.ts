@@ -1,4 +1,5 @@
 import {
+  COLOUR_NAMES,
   FACES,
   SOLVED_FACELETS,
   YELLOW_ON_TOP,
@@ -9,6 +10,7 @@ import {
   type Colour,
   type FaceColours,
 } from '../cube';
+import { capitalised } from '../teaching/wording';
 
 /** One of the six ways that the cube is shown to the camera. */
 export interface ScanView {
@@ -44,6 +46,13 @@ export const SCAN_VIEWS: readonly ScanView[] = TURNS.map((turn, view) => {
     squares: permutationOf(hold).slice(18, 27),
   };
 });
+
+export const colourTitle = (colour: Colour): string => capitalised(COLOUR_NAMES[colour]);
+
+/** In colours, because left and right depend on which side of the cube the camera is. */
+export function viewHold({ centres }: ScanView, towards: 'the camera' | 'you'): string {
+  return `${colourTitle(centres.F)} centre facing ${towards}, ${COLOUR_NAMES[centres.U]} centre on top`;
+}
 
 export function viewShowing(facelet: number): number {
   return SCAN_VIEWS.findIndex(({ squares }) => squares.includes(facelet));

@@ -31,6 +31,10 @@ export function byChannel(value: (channel: 0 | 1 | 2) => number): Rgb {
   return [value(0), value(1), value(2)];
 }
 
+export function meanOf(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
 export function middleOf(values: readonly number[]): number {
   const sorted = [...values].sort((a, b) => a - b);
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
@@ -38,6 +42,10 @@ export function middleOf(values: readonly number[]): number {
 
 export function middleColour(colours: readonly Rgb[]): Rgb {
   return byChannel((channel) => middleOf(colours.map((colour) => colour[channel])));
+}
+
+export function meanColour(colours: readonly Rgb[]): Rgb {
+  return byChannel((channel) => meanOf(colours.map((colour) => colour[channel])));
 }
 
 export function sumOf<T>(items: readonly T[], value: (item: T, index: number) => number): number {

@@ -1,4 +1,11 @@
-import { blankDraft, draftFromPhotos, stickersOf, withRetake, type CubeDraft } from './draft';
+import {
+  blankDraft,
+  draftFromPhotos,
+  stickersOf,
+  withRetake,
+  withStickers,
+  type CubeDraft,
+} from './draft';
 import { SCAN_VIEWS, inViewOrder } from './scan-order';
 import type { FacePhotos } from './photo-warning';
 import type { Rgb } from './shades';
@@ -15,8 +22,8 @@ export type ScanStage =
       draft?: CubeDraft;
     }
   | { name: 'grid'; draft: CubeDraft; view?: number }
-  | { name: 'rescan-offer' | 'repair'; draft: CubeDraft; stickers: string; fault: PhysicalFault }
-  | { name: 'outcome'; stickers: string };
+  | { name: 'rescan-offer' | 'repair'; draft: CubeDraft; fault: PhysicalFault }
+  | { name: 'outcome'; draft: CubeDraft };
 
 export type ScanEvent =
   | { type: 'photo'; colours: Rgb[] }
@@ -56,28 +63,25 @@ function aimedAt(stage: ScanStage, view: number): ScanStage {
 
 function confirmed(stage: ScanStage, stickers: string): ScanStage {
   const verdict = judgeStickers(stickers);
-  if (verdict.kind === 'legal') return { name: 'outcome', stickers: verdict.stickers };
-  if (verdict.kind === 'mistake' || stage.name === 'camera' || stage.name === 'outcome')
-    return stage;
-  // A cube that fell apart can have a second fault, and its colours have been vouched for by then.
-  const name = stage.name === 'repair' ? 'repair' : 'rescan-offer';
-  return { name, draft: stage.draft, stickers, fault: verdict.fault };
+  if (verdict.kind === 'mistake' || !stage.draft) return stage;
+  const draft = withStickers(stage.draft, verdict.stickers);
+  if (verdict.kind === 'legal') return { name: 'outcome', draft };
+  // A cube that fell apart can have a second fault, and its colours are not in question by then.
+  return { name: stage.name === 'repair' ? 'repair' : 'rescan-offer', draft, fault: verdict.fault };
+}
+
+/** Whether leaving now would lose photos or colours that have led to no answer yet. */
+export function holdsWork(stage: ScanStage): boolean {
+  if (stage.name === 'camera') return stage.photos.some(Boolean);
+  return stage.name !== 'outcome' && stickersOf(stage.draft) !== stickersOf(blankDraft());
 }
 
 /** Where Back leads within the scan, if it doesn't leave it. */
 export function stageBefore(stage: ScanStage): ScanStage | undefined {
-  if (stage.name === 'grid' || stage.name === 'outcome' || !stage.draft) return undefined;
-  return {
-    name: 'grid',
-    draft: stage.draft,
-    view: stage.name === 'camera' ? stage.view : undefined,
-  };
-}
-
-/** Whether leaving now would lose photos or colours that the user has given. */
-export function holdsWork(stage: ScanStage): boolean {
-  if (stage.name === 'camera') return stage.photos.some(Boolean);
-  return stage.name !== 'outcome' && stickersOf(stage.draft) !== stickersOf(blankDraft());
+  if (stage.name === 'grid') return holdsWork(stage) ? undefined : FIRST_STAGE;
+  if (stage.name === 'outcome' || !stage.draft) return undefined;
+  const view = stage.name === 'camera' ? stage.view : undefined;
+  return { name: 'grid', draft: stage.draft, view };
 }
 
 export function reduceScan(stage: ScanStage, event: ScanEvent): ScanStage {
@@ -91,7 +95,7 @@ export function reduceScan(stage: ScanStage, event: ScanEvent): ScanStage {
     case 'confirm':
       return confirmed(stage, event.stickers);
     case 'by-hand':
-      return stageBefore(stage) ?? { name: 'grid', draft: blankDraft() };
+      return { name: 'grid', draft: stage.draft ?? blankDraft() };
     case 'rescan':
       return FIRST_STAGE;
     case 'repair':

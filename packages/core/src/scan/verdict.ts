@@ -6,6 +6,7 @@ import {
   type Colour,
   type CubeFault,
 } from '../cube';
+import { pieceName } from '../teaching/wording';
 import { CENTRES } from './assignments';
 import { COLOURS } from './colour-names';
 import { BLANK } from './draft';
@@ -28,6 +29,8 @@ export type ScanVerdict =
   | ScanMistake;
 
 const FIX_THEM = 'fix highlighted squares';
+/** Two squares in each other's places spoil two pieces, and may double two more. */
+const MOST_SPOILT_BY_A_SLIP = 4;
 
 function mistake(cause: ScanMistake['cause'], message: string, squares: number[]): ScanMistake {
   return { kind: 'mistake', cause, message, squares };
@@ -41,7 +44,7 @@ export const nameAt = (stickers: string, facelet: number): string =>
   COLOUR_NAMES[stickers[facelet] as Colour];
 
 /** "red", "red and blue", or "red, green and blue". */
-export function listed(words: readonly string[]): string {
+function listed(words: readonly string[]): string {
   return [words.slice(0, -1).join(', '), ...words.slice(-1)].filter(Boolean).join(' and ');
 }
 
@@ -62,14 +65,13 @@ function miscount(stickers: string): ScanMistake {
 
 function impossiblePiece(stickers: string, reason: CubeFault, squares: number[]): ScanMistake {
   const slot = brokenSlots(stickers).find((one) => squares.includes(one[0])) ?? squares;
-  const colours = listed(slot.map((facelet) => nameAt(stickers, facelet)));
-  const piece = slot.length === 3 ? 'corner' : 'edge';
+  const piece = pieceName(stickers, slot, COLOUR_NAMES);
   const found =
     reason === 'duplicate-piece'
-      ? `Found two ${colours} ${piece}s`
+      ? `Found the ${piece} twice`
       : reason === 'mirrored-corner'
-        ? `The ${colours} corner has two colours swapped`
-        : `No ${piece} is ${colours}`;
+        ? `The ${piece} has two colours swapped`
+        : `No cube has this piece: ${piece}`;
   return mistake('piece', `${found}; ${FIX_THEM}`, squares);
 }
 
@@ -78,7 +80,8 @@ function turnedFaces(stickers: string): ScanVerdict | undefined {
   const turnings = bestTurnings(stickers);
   const legal = turnings.filter((turning) => validateCube(turning.stickers).ok);
   if (legal.length === 1) return { kind: 'legal', stickers: legal[0].stickers };
-  const likeliest = legal[0] ?? turnings[0];
+  const spoilsMany = brokenSlots(stickers).length > MOST_SPOILT_BY_A_SLIP;
+  const likeliest = legal[0] ?? (spoilsMany ? turnings[0] : undefined);
   if (!likeliest) return undefined;
   const faces = FACES.filter((_, face) => likeliest.turns[face] > 0).map(centreIndex);
   const names = listed(faces.map((centre) => nameAt(stickers, centre)));

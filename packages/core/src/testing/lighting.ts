@@ -1,6 +1,6 @@
 import { FACES } from '../cube';
 import type { Random } from '../interfaces';
-import { byChannel, sumOf, type Rgb } from '../scan/shades';
+import { byChannel, meanColour, type Rgb } from '../scan/shades';
 
 /** Changes the 54 samples of a scan to what the camera would have given in other light. */
 export type Lighting = (samples: readonly Rgb[], random: Random) => Rgb[];
@@ -48,7 +48,7 @@ export const LIGHTINGS = {
    */
   automatic: (samples, random) => {
     const mean = (colours: readonly Rgb[], channel: number): number =>
-      sumOf(colours, (colour) => colour[channel]) / colours.length + BACKGROUND_LEVEL;
+      meanColour(colours)[channel] + BACKGROUND_LEVEL;
     const settings = forEachPhoto((photo) => {
       const face = samples.slice(photo * 9, photo * 9 + 9);
       const [exposure, warmth] = [within(0.6, random) - 0.3, within(0.35, random)];

@@ -1,8 +1,8 @@
 import { PICTURE_PIXELS, previewedSquare, type Picture } from '@cube-timer/core/scan';
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import type { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { loadSkia } from '../device/skia';
 
 /** Android blends only neighbouring pixels as it shrinks, so one big step would keep all the noise. */
 const SHRINK_STEPS = [8, 4, 2, 1].map((times) => times * PICTURE_PIXELS);
@@ -24,7 +24,8 @@ async function saveThumbnail(camera: CameraView): Promise<string> {
   }
 }
 
-function decoded(png: Uint8Array): Picture {
+async function decoded(png: Uint8Array): Promise<Picture> {
+  const { AlphaType, ColorType, Skia } = await loadSkia();
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBytes(png));
   const pixels = image?.readPixels(0, 0, {
     width: PICTURE_PIXELS,
@@ -41,7 +42,7 @@ function decoded(png: Uint8Array): Picture {
 export async function takePicture(camera: CameraView): Promise<Picture> {
   const file = new File(await saveThumbnail(camera));
   try {
-    return decoded(await file.bytes());
+    return await decoded(await file.bytes());
   } finally {
     file.delete();
   }

@@ -5,6 +5,7 @@ import {
   judgeStickers,
   nextOpenSquare,
   stickersOf,
+  viewHold,
   viewShowing,
   wasPhotographed,
   withColour,
@@ -15,27 +16,28 @@ import {
 import { SPACE } from '@cube-timer/shared/tokens';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { CubeNet } from '../../ui/cube/CubeNet';
 import { Column, Inline, TwoPanes, useIsTablet } from '../../ui/layout';
 import { Page } from '../../ui/Page';
+import { BarButton } from './BarButton';
 import { ColourKeys } from './ColourKeys';
 import { FaceGrid } from './FaceGrid';
 import { FacePicker } from './FacePicker';
 import type { MarkKind } from './Mark';
-import { viewHold } from './scan-words';
 
-const SQUARE = { least: 48, most: 88 };
+const SQUARE = { least: 48, most: 96 };
 /** What the rest of the page takes from the window, above and below the grid and beside it. */
-const AROUND_GRID = { height: 490, width: 100 };
+const AROUND_GRID = { height: 450, width: 100 };
 const NET_WIDTH = 320;
 
 function Status({ verdict, doubts }: { verdict: ScanVerdict; doubts: number }): ReactElement {
   if (verdict.kind === 'mistake') {
     return verdict.cause === 'blank' ? (
-      <Banner text={`Tap the outlined square’s colour. ${verdict.message}.`} />
+      <Banner text={`Pick the colour of each square in turn: ${verdict.message}.`} />
     ) : (
       <Banner tone="danger" text={verdict.message} />
     );
@@ -53,6 +55,7 @@ interface CheckColoursProps {
   firstView?: number;
   onChange: (draft: CubeDraft) => void;
   onRetake: (view: number) => void;
+  onRescan: () => void;
   onConfirm: (stickers: string) => void;
 }
 
@@ -62,6 +65,7 @@ export function CheckColours({
   firstView,
   onChange,
   onRetake,
+  onRescan,
   onConfirm,
 }: CheckColoursProps): ReactElement {
   const stickers = stickersOf(draft);
@@ -90,8 +94,12 @@ export function CheckColours({
     verdict.kind === 'mistake' ? setSelected(firstNeedy(everySquare)) : onConfirm(verdict.stickers);
 
   const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
   const wide = useIsTablet();
-  const room = Math.min(height - AROUND_GRID.height, width - AROUND_GRID.width);
+  const room = Math.min(
+    height - top - bottom - AROUND_GRID.height,
+    (wide ? width / 2 : width) - AROUND_GRID.width,
+  );
   const squareSize = Math.max(SQUARE.least, Math.min(SQUARE.most, Math.floor(room / 3)));
   const photographed = wasPhotographed(draft);
   const keys = <ColourKeys stickers={stickers} onPick={paint} />;
@@ -131,6 +139,7 @@ export function CheckColours({
   return (
     <Page
       title={photographed ? 'Check the colours' : 'Enter the colours'}
+      actions={photographed && <BarButton label="Scan again" onPress={onRescan} />}
       footer={
         <>
           {!wide && keys}

@@ -1,12 +1,11 @@
 import type { Colour } from '@cube-timer/core/cube';
-import { COLOURS, squaresOf } from '@cube-timer/core/scan';
+import { COLOURS, colourTitle, squaresOf } from '@cube-timer/core/scan';
 import { SIZES } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Inline } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
-import { colourTitle } from './scan-words';
 import { StickerLetter } from './StickerLetter';
 
 /** A key for each colour, with how many of its nine the cube has so far. */

@@ -1,4 +1,4 @@
-import { SCAN_VIEWS } from '@cube-timer/core/scan';
+import { SCAN_VIEWS, colourTitle } from '@cube-timer/core/scan';
 import { RADII, SIZES } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -7,7 +7,6 @@ import { Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { Touchable } from '../../ui/Touchable';
 import { MARK_WORDS, Mark, type MarkKind } from './Mark';
-import { colourTitle } from './scan-words';
 
 const TILES_SIZE = 40;
 

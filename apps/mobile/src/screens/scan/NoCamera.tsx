@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ActivityIndicator, Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 import { reportingFailure } from '../../flows/report-failure';
 import type { CameraAccess } from '../../lib/camera/camera-access';
 import { openSystemSettings } from '../../lib/device/system-settings';
@@ -7,7 +7,7 @@ import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { Page } from '../../ui/Page';
-import { usePalette } from '../../ui/palette';
+import { Waiting } from '../../ui/Waiting';
 import { BY_HAND, SCAN_TITLE } from './scan-words';
 
 const NOTICES = {
@@ -39,11 +39,10 @@ interface NoCameraProps {
 /** Before the camera has been allowed, and whenever it can't be used. */
 export function NoCamera({ access, onAsk, onByHand }: NoCameraProps): ReactElement {
   const [settingsOpened, setSettingsOpened] = useState<boolean>();
-  const { muted } = usePalette();
   if (access === 'checking') {
     return (
       <Page title={SCAN_TITLE}>
-        <ActivityIndicator aria-label="Looking for a camera" color={muted} style={styles.fill} />
+        <Waiting />
       </Page>
     );
   }
@@ -75,7 +74,3 @@ export function NoCamera({ access, onAsk, onByHand }: NoCameraProps): ReactEleme
     </Page>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});

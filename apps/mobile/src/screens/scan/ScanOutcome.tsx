@@ -1,82 +1,62 @@
-import { beginnerSteps, planForStickers } from '@cube-timer/core/teaching';
+import { beginnerSteps, planForStickers, type CoachInstruction } from '@cube-timer/core/teaching';
 import { useMemo, type ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Cube3D } from '../../ui/cube/Cube3D';
-import { Column, Inline, TwoPanes } from '../../ui/layout';
+import { Column, TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { ProgressBar } from '../../ui/ProgressBar';
+import { BarButton } from './BarButton';
+
+function NextInstruction({ next }: { next: CoachInstruction }): ReactElement {
+  const navigation = useAppNavigation();
+  const step = String(next.step);
+  return (
+    <>
+      <Card testID="next-instruction" title={`Next: ${next.title}`}>
+        <AppText>
+          {next.hold} {next.why}
+        </AppText>
+        <AppText bold>{next.actions.map(({ words }) => words).join(' ')}</AppText>
+      </Card>
+      <Button label={`Learn step ${step}`} onPress={() => navigation.navigate('Step', { step })} />
+    </>
+  );
+}
 
 /** Where a legal cube stands in the seven steps, and the first thing to do with it. */
 export function ScanOutcome({
   stickers,
-  onRescan,
+  onEdit,
 }: {
   stickers: string;
-  onRescan: () => void;
+  onEdit: () => void;
 }): ReactElement {
   const navigation = useAppNavigation();
   const next = useMemo(() => planForStickers(stickers).at(0), [stickers]);
-  const again = <Button grow label="Scan again" onPress={onRescan} />;
-  if (!next) {
-    const time = (): void => openTab(navigation, 'Timer', { mode: 'beginner' });
-    return (
-      <Page
-        title="Your cube"
-        footer={
-          <Inline>
-            {again}
-            <Button grow kind="primary" label="Time a solve" onPress={time} />
-          </Inline>
-        }
-      >
-        <AppText role="heading" variant="title">
-          Your cube is solved
-        </AppText>
-        <AppText tone="muted">Every face is one colour. Mix it up and solve it again.</AppText>
-        <Cube3D stickers={stickers} />
-      </Page>
-    );
-  }
-  const step = String(next.step);
+  const onward = next
+    ? { label: 'Show me, on my cube', onPress: () => navigation.popTo('Coach', { stickers }) }
+    : { label: 'Time a solve', onPress: () => openTab(navigation, 'Timer', { mode: 'beginner' }) };
+  const total = beginnerSteps.length;
+  const cube = <Cube3D stickers={next?.held ?? stickers} />;
   return (
     <Page
       title="Your cube"
-      footer={
-        <>
-          <Button
-            kind="primary"
-            label="Show me, on my cube"
-            onPress={() => navigation.popTo('Coach', { stickers })}
-          />
-          <Inline>
-            {again}
-            <Button
-              grow
-              label={`Learn step ${step}`}
-              onPress={() => navigation.navigate('Step', { step })}
-            />
-          </Inline>
-        </>
-      }
+      actions={<BarButton label="Edit colours" onPress={onEdit} />}
+      footer={<Button kind="primary" {...onward} />}
     >
       <Column gap="xs">
         <AppText role="heading" variant="title">
-          You are on step {step}
+          {next ? `You are on step ${next.step}` : 'Your cube is solved'}
         </AppText>
-        <AppText tone="muted">{beginnerSteps[next.step - 1].title}</AppText>
-        <ProgressBar label="Steps done" done={next.step - 1} total={beginnerSteps.length} />
+        <AppText tone="muted">
+          {next ? beginnerSteps[next.step - 1].title : 'Mix it up and solve it again.'}
+        </AppText>
+        <ProgressBar label="Steps done" done={next ? next.step - 1 : total} total={total} />
       </Column>
-      <TwoPanes
-        first={<Cube3D stickers={next.held} />}
-        second={
-          <Card title="What to do next">
-            <AppText testID="next-instruction">{next.instruction}</AppText>
-          </Card>
-        }
-      />
+      {next ? <TwoPanes first={cube} second={<NextInstruction next={next} />} /> : cube}
     </Page>
   );
 }

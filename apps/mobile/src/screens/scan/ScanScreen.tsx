@@ -3,6 +3,7 @@ import {
   holdsWork,
   reduceScan,
   stageBefore,
+  stickersOf,
   wasPhotographed,
 } from '@cube-timer/core/scan';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
@@ -20,8 +21,9 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
   const [stage, send] = useReducer(reduceScan, FIRST_STAGE);
   const [leaving, setLeaving] = useState<NavigationAction>();
   const { access, ask, fail } = useCameraGate();
-  usePreventRemove(holdsWork(stage), ({ data }) =>
-    stageBefore(stage) ? send({ type: 'back' }) : setLeaving(data.action),
+  const goesBack = stageBefore(stage) !== undefined;
+  usePreventRemove(goesBack || holdsWork(stage), ({ data }) =>
+    goesBack ? send({ type: 'back' }) : setLeaving(data.action),
   );
   const rescan = (): void => send({ type: 'rescan' });
   const byHand = (): void => send({ type: 'by-hand' });
@@ -37,7 +39,8 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
             turning={stage.turning}
             onPhoto={(colours) => send({ type: 'photo', colours })}
             onPickView={(view) => send({ type: 'aim', view })}
-            onByHand={stage.draft ? undefined : byHand}
+            retake={stage.draft !== undefined}
+            onByHand={byHand}
             onCameraFailure={fail}
           />
         );
@@ -48,6 +51,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
             firstView={stage.view}
             onChange={(draft) => send({ type: 'edit', draft })}
             onRetake={(view) => send({ type: 'aim', view })}
+            onRescan={rescan}
             onConfirm={(stickers) => send({ type: 'confirm', stickers })}
           />
         );
@@ -64,12 +68,17 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
         return (
           <RepairGuide
             fault={stage.fault}
-            stickers={stage.stickers}
+            stickers={stickersOf(stage.draft)}
             onRepaired={(stickers) => send({ type: 'confirm', stickers })}
           />
         );
       case 'outcome':
-        return <ScanOutcome stickers={stage.stickers} onRescan={rescan} />;
+        return (
+          <ScanOutcome
+            stickers={stickersOf(stage.draft)}
+            onEdit={() => send({ type: 'edit', draft: stage.draft })}
+          />
+        );
     }
   };
   return (

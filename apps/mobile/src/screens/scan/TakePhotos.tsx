@@ -5,13 +5,13 @@ import {
   photoWarning,
   sampleFace,
   stickersOf,
+  viewHold,
   type FacePhotos,
   type Rgb,
 } from '@cube-timer/core/scan';
-import { SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLiveCamera } from '../../lib/camera/live-camera';
 import { causeOf, logFault } from '../../lib/device/faults';
 import { useScreenAwake } from '../../lib/device/keep-awake';
@@ -19,16 +19,16 @@ import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { LoopingCube } from '../../ui/cube/LoopingCube';
-import { Column, Inline, TwoPanes, useIsTablet } from '../../ui/layout';
+import { Column, Inline } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { FEEDBACK } from '../../ui/palette';
+import { BarButton } from './BarButton';
 import { FacePicker } from './FacePicker';
-import { BY_HAND, SCAN_TITLE, viewHold } from './scan-words';
+import { BY_HAND, SCAN_TITLE } from './scan-words';
+import { useCaptureLayout } from './use-capture-layout';
 import { Viewfinder } from './Viewfinder';
 
 const CENTRES_ONLY = stickersOf(blankDraft());
-const TURN_STAGE = { width: 156, height: 108, tabletHeight: 260 };
-const VIEWFINDER = { least: 200, aroundPhone: 350, aroundTablet: 150 };
 
 type Shutter =
   { state: 'ready' | 'busy' } | { state: 'refused'; view: number; text: string; colours?: Rgb[] };
@@ -38,25 +38,18 @@ interface TakePhotosProps {
   view: number;
   /** The cube is in the view before this one, so the turn between them is shown. */
   turning: boolean;
+  retake: boolean;
   onPhoto: (colours: Rgb[]) => void;
   onPickView: (view: number) => void;
-  /** Left out for a retake, when there is a grid to go back to. */
-  onByHand?: () => void;
+  onByHand: () => void;
   onCameraFailure: () => void;
-}
-
-function useViewfinderSize(): number {
-  const { width, height } = useWindowDimensions();
-  const wide = useIsTablet();
-  const content = Math.min(width, SIZES.content) - 2 * SPACE.lg;
-  const room = height - (wide ? VIEWFINDER.aroundTablet : VIEWFINDER.aroundPhone);
-  return Math.min(wide ? (content - SPACE.xxl) / 2 : content, Math.max(VIEWFINDER.least, room));
 }
 
 export function TakePhotos({
   photos,
   view,
   turning,
+  retake,
   onPhoto,
   onPickView,
   onByHand,
@@ -65,8 +58,7 @@ export function TakePhotos({
   const { preview, take } = useLiveCamera(onCameraFailure);
   const [shutter, setShutter] = useState<Shutter>({ state: 'ready' });
   const focused = useIsFocused();
-  const wide = useIsTablet();
-  const size = useViewfinderSize();
+  const { panes, viewfinderSize, turnHeight, turnBesideWords } = useCaptureLayout();
   useScreenAwake(focused);
 
   const accept = (colours: Rgb[]): void => {
@@ -95,24 +87,35 @@ export function TakePhotos({
       stickers={applyMoves(CENTRES_ONLY, SCAN_VIEWS[turning ? view - 1 : view].hold)}
       moves={turning ? shown.turn : ''}
       view="front"
-      height={wide ? TURN_STAGE.tabletHeight : TURN_STAGE.height}
+      height={turnHeight}
     />
   );
   const words = (
-    <Column gap="xs" aria-live="polite" style={!wide && styles.fill}>
+    <Column gap="xs" aria-live="polite" style={turnBesideWords && styles.fill}>
       <AppText variant="caption" tone="muted" bold>
         Face {view + 1} of {SCAN_VIEWS.length}
       </AppText>
-      <AppText testID="scan-hold" variant={wide ? 'heading' : 'label'} bold>
+      <AppText testID="scan-hold" variant={turnBesideWords ? 'label' : 'heading'} bold>
         {viewHold(shown, 'the camera')}
       </AppText>
-      <AppText variant={wide ? 'body' : 'caption'} tone="muted">
-        {turning ? 'Turn the whole cube, not a layer.' : 'Fill the grid with that face.'}
+      <AppText variant={turnBesideWords ? 'caption' : 'label'} tone="muted">
+        {turning ? 'Turn the whole cube.' : 'Fill the grid with it.'}
       </AppText>
     </Column>
   );
+  const guidance = turnBesideWords ? (
+    <Inline gap="md">
+      {words}
+      <View style={styles.turn}>{turn}</View>
+    </Inline>
+  ) : (
+    <>
+      {words}
+      {turn}
+    </>
+  );
   const viewfinder = (
-    <Viewfinder size={size} view={shown}>
+    <Viewfinder size={viewfinderSize} view={shown}>
       {focused && preview}
     </Viewfinder>
   );
@@ -126,10 +129,8 @@ export function TakePhotos({
   );
   return (
     <Page
-      title={onByHand ? SCAN_TITLE : 'Retake a face'}
-      actions={
-        onByHand && <Button kind="quiet" label={BY_HAND} onPress={onByHand} style={styles.action} />
-      }
+      title={retake ? 'Retake a face' : SCAN_TITLE}
+      actions={!photos.some(Boolean) && <BarButton label={BY_HAND} onPress={onByHand} />}
       footer={
         <>
           {refusal && <Banner tone="warning" text={refusal.text} />}
@@ -149,23 +150,17 @@ export function TakePhotos({
         </>
       }
     >
-      {wide ? (
-        <TwoPanes
-          first={viewfinder}
-          second={
-            <>
-              {words}
-              {turn}
-              {picker}
-            </>
-          }
-        />
+      {panes ? (
+        <Inline gap="xxl" style={styles.panes}>
+          {viewfinder}
+          <Column style={styles.fill}>
+            {guidance}
+            {picker}
+          </Column>
+        </Inline>
       ) : (
         <>
-          <Inline gap="md">
-            {words}
-            <View style={styles.turn}>{turn}</View>
-          </Inline>
+          {guidance}
           {viewfinder}
           {picker}
         </>
@@ -176,7 +171,7 @@ export function TakePhotos({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  action: { flexShrink: 1, maxWidth: '45%' },
-  turn: { width: TURN_STAGE.width },
+  panes: { alignItems: 'flex-start' },
+  turn: { width: 132 },
   shutter: { minHeight: 52 },
 });

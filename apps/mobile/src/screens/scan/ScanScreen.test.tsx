@@ -1,0 +1,107 @@
+import { applyMoves } from '@cube-timer/core/cube';
+import { SCAN_VIEWS, SOLVED_STICKERS, colourTitle, inViewOrder } from '@cube-timer/core/scan';
+import { facePicture, typicalSamples } from '@cube-timer/core/testing';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { lens } from 'expo-camera';
+import { savedFiles } from 'expo-image-manipulator';
+import { openSettings } from 'expo-linking';
+import { AppState } from 'react-native';
+import { startApp } from '../../../jest/start-app';
+
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  openSettings: jest.fn(),
+}));
+
+const TWO_LAYERS = applyMoves(SOLVED_STICKERS, "F R U R' U' F'");
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const filesLeft = () => savedFiles.filter((file) => file.exists);
+
+async function openScan(camera = {}) {
+  Object.assign(lens, { status: 'granted', answer: 'granted', starts: true }, camera);
+  await startApp({ path: 'scan' });
+}
+
+async function photograph(face) {
+  lens.picture = facePicture(typicalSamples(face), { right: 0.2, scale: 0.9 });
+  await press('Take photo');
+}
+
+async function photographCube(cube) {
+  for (const [view, face] of inViewOrder(cube).entries()) {
+    await screen.findByText(`Face ${view + 1} of 6`);
+    await photograph(face);
+  }
+  await screen.findByRole('heading', { name: 'Check the colours' });
+}
+
+it('asks for the camera, reads six photos, keeps none, and gives the step', async () => {
+  await openScan({ status: 'undetermined' });
+  await press('Allow camera');
+  await photographCube(TWO_LAYERS);
+  expect(screen.queryByTestId('camera')).toBeNull();
+  expect([savedFiles.length, filesLeft()]).toEqual([6, []]);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'Top left: white' }));
+  await press(/^Red/);
+  expect(screen.getByText('Found 10 red stickers; fix highlighted squares')).toBeOnTheScreen();
+  await press('Retake this face');
+  await photograph(inViewOrder(TWO_LAYERS)[0]);
+  await press('Looks right');
+  expect(await screen.findByText('You are on step 5')).toBeOnTheScreen();
+  expect(screen.getByTestId('next-instruction')).toHaveTextContent(/Righty/);
+});
+
+it('deletes a photo that it can’t read, and says so', async () => {
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const before = savedFiles.length;
+  await openScan({ picture: undefined });
+  await press('Take photo');
+  expect(await screen.findByText(/The photo could not be read/)).toBeOnTheScreen();
+  expect([savedFiles.length, filesLeft()]).toEqual([before + 1, []]);
+  warn.mockRestore();
+});
+
+it('offers a rescan for a flipped edge, then shows how to mend it', async () => {
+  const flipped = Array.from(SOLVED_STICKERS);
+  [flipped[7], flipped[19]] = [flipped[19], flipped[7]];
+  await openScan();
+  await photographCube(flipped);
+  await press('Looks right');
+  expect(screen.getByText('An edge looks flipped')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Scan again' })).toBeOnTheScreen();
+  await press('The colours are right');
+  expect(screen.getByText('Find the yellow and green edge.')).toBeOnTheScreen();
+  await press('I have fixed it');
+  expect(await screen.findByText('Your cube is solved')).toBeOnTheScreen();
+});
+
+it('opens settings when denied, and starts the camera on coming back with it allowed', async () => {
+  await openScan({ status: 'undetermined', answer: 'denied' });
+  await press('Allow camera');
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  lens.status = 'granted';
+  await act(async () => {
+    for (const [event, listener] of AppState.addEventListener.mock.calls) {
+      if (event === 'change') listener('active');
+    }
+  });
+  expect(await screen.findByText('Face 1 of 6')).toBeOnTheScreen();
+});
+
+it('takes colours by hand when the camera won’t start, and asks before losing them', async () => {
+  await openScan({ starts: false });
+  await screen.findByText('The camera could not start');
+  await press('Enter by hand');
+  for (const facelet of SCAN_VIEWS[0].squares.filter((_, square) => square !== 4)) {
+    await press(new RegExp(`^${colourTitle(TWO_LAYERS[facelet])},`));
+  }
+  expect(screen.getByText('Red centre facing you, blue centre on top')).toBeOnTheScreen();
+  await press('Back');
+  await press('Cancel');
+  expect(screen.getByText(/40 to go/)).toBeOnTheScreen();
+  await press('Back');
+  await press('Leave');
+  expect(screen.queryByText(/40 to go/)).toBeNull();
+});

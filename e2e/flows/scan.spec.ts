@@ -1,0 +1,97 @@
+import AxeBuilder from '@axe-core/playwright';
+import { applyMoves } from '@cube-timer/core/cube';
+import { SOLVED_STICKERS, colourTitle, inViewOrder } from '@cube-timer/core/scan';
+import {
+  faceAskedFor,
+  installCamera,
+  isCameraOn,
+  photograph,
+  photographCube,
+  scanCube,
+} from '../support/fake-camera';
+import { openSeeded } from '../support/seed';
+import { expect, test } from '../support/test';
+
+const TWO_LAYERS = applyMoves(SOLVED_STICKERS, "F R U R' U' F' U R U R' U R U2 R'");
+const SCRAMBLED = applyMoves(SOLVED_STICKERS, "D2 F' L U2 B R' D F2 U' L2 B' R U F D' L' B2");
+
+const press = (page, name) => page.getByRole('button', { name }).click();
+
+async function openScan(page, access?) {
+  await installCamera(page, access);
+  await openSeeded(page, '/scan');
+}
+
+async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+}
+
+test('acceptance 9: a scan of a cube with two layers solved gives step 5 and an instruction', async ({
+  page,
+}) => {
+  await openScan(page, 'prompt');
+  await press(page, 'Allow camera');
+  await expect(page.getByTestId('scan-hold')).toHaveText(/^White centre facing the camera/);
+  await expectAccessible(page);
+  await scanCube(page, TWO_LAYERS);
+  await expect(page.getByRole('heading', { name: 'You are on step 5' })).toBeVisible();
+  await expect(page.getByTestId('next-instruction')).toContainText('Righty');
+  expect(await isCameraOn(page)).toBe(false);
+  await press(page, 'Show me, on my cube');
+  await expect(page.getByTestId('coach-hold')).toContainText('yellow on top');
+});
+
+test('a tenth red sticker is counted and highlighted, and a retake clears it', async ({ page }) => {
+  await openScan(page);
+  await photographCube(page, TWO_LAYERS.replace('W', 'R'));
+  await expect(page.getByRole('alert')).toContainText(
+    'Found 10 red stickers; fix highlighted squares',
+  );
+  await expect(page.getByRole('radio', { name: /: red, highlighted/ })).toBeChecked();
+  await expectAccessible(page);
+  await press(page, 'Retake this face');
+  await expect(page.getByRole('heading', { name: 'Retake a face' })).toBeVisible();
+  await photograph(page, await faceAskedFor(page, TWO_LAYERS), { stickerless: true, glare: 2 });
+  await press(page, 'Looks right');
+  await expect(page.getByRole('heading', { name: 'You are on step 5' })).toBeVisible();
+});
+
+test('a face shown twice is noticed at once, and one held upside down is put right', async ({
+  page,
+}) => {
+  await openScan(page);
+  const [white, red, ...rest] = inViewOrder(SCRAMBLED).map((face) => face.join(''));
+  await photograph(page, white);
+  await expect(page.getByText('Face 2 of 6')).toBeVisible();
+  await photograph(page, white);
+  await expect(page.getByText('That looks like the white face again')).toBeVisible();
+  for (const [at, face] of [[...red].reverse().join(''), ...rest].entries()) {
+    await expect(page.getByText(`Face ${at + 2} of 6`)).toBeVisible();
+    await photograph(page, face);
+  }
+  await press(page, 'Looks right');
+  await expect(page.getByRole('heading', { name: 'You are on step 1' })).toBeVisible();
+});
+
+test('with the camera denied there is a way to settings, and a cube takes 48 taps', async ({
+  page,
+}) => {
+  await openScan(page, 'denied');
+  await expect(page.getByText('Camera access is off')).toBeVisible();
+  await press(page, 'Open settings');
+  await expect(page.getByText('allow the camera, then try again')).toBeVisible();
+  await press(page, 'Enter by hand');
+  for (const face of inViewOrder(TWO_LAYERS)) {
+    for (const colour of face.toSpliced(4, 1)) await press(page, `${colourTitle(colour)},`);
+  }
+  await press(page, 'Looks right');
+  await expect(page.getByRole('heading', { name: 'You are on step 5' })).toBeVisible();
+});
+
+test('with no camera it says so, and Back from an empty grid asks nothing', async ({ page }) => {
+  await openScan(page, 'absent');
+  await press(page, 'Enter by hand');
+  await press(page, 'Back');
+  await expect(page.getByText('No camera found')).toBeVisible();
+});
