@@ -27,6 +27,7 @@ const PULL = { spread: 10, exposure: 2, whiteBalance: 1 };
 /** Student's t has heavy tails, so one sticker under glare or a finger can't decide a reading. */
 const DEGREES_OF_FREEDOM = 3;
 const DEVIATIONS_PER_MEAN_STRAY = 1.25;
+const OUTLIER_FROM_MEDIANS = 5;
 const CLIPPED_FROM = 250;
 
 export const photoOf = (square: number): number => Math.floor(square / 9);
@@ -96,10 +97,12 @@ function lightOf(seen: readonly Rgb[], colours: readonly Rgb[]): Rgb {
 }
 
 function spreadOf(strays: readonly Stray[]): Stray {
-  const along = (way: keyof Stray): number =>
-    (DEVIATIONS_PER_MEAN_STRAY * sumOf(strays, (stray) => Math.abs(stray[way])) +
-      PULL.spread * USUAL_SPREAD[way]) /
-    (strays.length + PULL.spread);
+  const along = (way: keyof Stray): number => {
+    const sizes = strays.map((stray) => Math.abs(stray[way]));
+    const most = OUTLIER_FROM_MEDIANS * Math.max(middleOf(sizes), USUAL_SPREAD[way] / 4);
+    const total = DEVIATIONS_PER_MEAN_STRAY * sumOf(sizes, (size) => Math.min(size, most));
+    return (total + PULL.spread * USUAL_SPREAD[way]) / (sizes.length + PULL.spread);
+  };
   return { hue: along('hue'), saturation: along('saturation'), brightness: along('brightness') };
 }
 

@@ -138,8 +138,9 @@ export function findGrid(picture: Picture): Grid & { seamsSeen: number } {
     ),
   );
   const [{ grid }] = coarse.sort(bestFirst).slice(0, CLIMBS).map(climb).sort(bestFirst);
-  const seamsSeen = edgesOn(grid, edges).seams.filter((seam) => seam > FAINTEST_SEAM).length;
-  return { ...grid, seamsSeen };
+  const { seams, stickers } = edgesOn(grid, edges);
+  const faintest = meanOf(stickers) + FAINTEST_SEAM;
+  return { ...grid, seamsSeen: seams.filter((seam) => seam > faintest).length };
 }
 
 function bestFirst(one: { score: number }, other: { score: number }): number {
