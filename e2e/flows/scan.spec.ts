@@ -1,6 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { applyMoves } from '@cube-timer/core/cube';
-import { SOLVED_STICKERS, colourTitle, inViewOrder } from '@cube-timer/core/scan';
+import { COLOUR_NAMES, SOLVED_FACELETS, YELLOW_ON_TOP, applyMoves, paintFacelets } from '@cube-timer/core/cube';
 import {
   faceAskedFor,
   installCamera,
@@ -12,8 +11,9 @@ import {
 import { openSeeded } from '../support/seed';
 import { expect, test } from '../support/test';
 
-const TWO_LAYERS = applyMoves(SOLVED_STICKERS, "F R U R' U' F' U R U R' U R U2 R'");
-const SCRAMBLED = applyMoves(SOLVED_STICKERS, "D2 F' L U2 B R' D F2 U' L2 B' R U F D' L' B2");
+const SOLVED = paintFacelets(SOLVED_FACELETS, YELLOW_ON_TOP);
+const TWO_LAYERS = applyMoves(SOLVED, "F R U R' U' F' U R U R' U R U2 R'");
+const SCRAMBLED = applyMoves(SOLVED, "D2 F' L U2 B R' D F2 U' L2 B' R U F D' L' B2");
 
 const press = (page, name) => page.getByRole('button', { name }).click();
 
@@ -61,14 +61,15 @@ test('a face shown twice is noticed at once, and one held upside down is put rig
   page,
 }) => {
   await openScan(page);
-  const [white, red, ...rest] = inViewOrder(SCRAMBLED).map((face) => face.join(''));
+  const white = await faceAskedFor(page, SCRAMBLED);
   await photograph(page, white);
   await expect(page.getByText('Face 2 of 6')).toBeVisible();
   await photograph(page, white);
   await expect(page.getByText('That looks like the white face again')).toBeVisible();
-  for (const [at, face] of [[...red].reverse().join(''), ...rest].entries()) {
-    await expect(page.getByText(`Face ${at + 2} of 6`)).toBeVisible();
-    await photograph(page, face);
+  await photograph(page, [...(await faceAskedFor(page, SCRAMBLED))].reverse().join(''));
+  for (const face of [3, 4, 5, 6]) {
+    await expect(page.getByText(`Face ${face} of 6`)).toBeVisible();
+    await photograph(page, await faceAskedFor(page, SCRAMBLED));
   }
   await press(page, 'Looks right');
   await expect(page.getByRole('heading', { name: 'You are on step 1' })).toBeVisible();
@@ -82,8 +83,11 @@ test('with the camera denied there is a way to settings, and a cube takes 48 tap
   await press(page, 'Open settings');
   await expect(page.getByText('allow the camera, then try again')).toBeVisible();
   await press(page, 'Enter by hand');
-  for (const face of inViewOrder(TWO_LAYERS)) {
-    for (const colour of face.toSpliced(4, 1)) await press(page, `${colourTitle(colour)},`);
+  for (let left = 48; left > 0; left -= 8) {
+    await expect(page.getByText(`${left} to go`)).toBeVisible();
+    for (const colour of [...(await faceAskedFor(page, TWO_LAYERS))].toSpliced(4, 1)) {
+      await press(page, `${COLOUR_NAMES[colour]},`);
+    }
   }
   await press(page, 'Looks right');
   await expect(page.getByRole('heading', { name: 'You are on step 5' })).toBeVisible();

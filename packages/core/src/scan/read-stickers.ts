@@ -35,7 +35,7 @@ const MOST_REFITS = 3;
 const UNTURNED = faceTurning(FACES.map(() => 0));
 // These are differences of log-likelihood.
 /** Whole pieces may explain the samples this much worse than free stickers do, and be believed. */
-const MOST_COST_OF_PIECES = 16;
+const MOST_COST_OF_PIECES = 20;
 /** Most faces are held as asked, so a reading that turns one must be this much better. */
 const COST_OF_TURNING = 4;
 /** A sticker is doubtful unless its colour beats every other by this much. */
