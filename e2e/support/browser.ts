@@ -3,6 +3,8 @@ import { findBrowser } from '../../scripts/find-browser.js';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
+
 export function launchOptions(extraArgs: string[] = []): LaunchOptions {
-  return { executablePath: findBrowser(), args: ['--disable-quic', ...extraArgs] };
+  return { executablePath: findBrowser(), args: ['--disable-quic', LOOPBACK_ONLY, ...extraArgs] };
 }

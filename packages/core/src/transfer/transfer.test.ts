@@ -215,6 +215,11 @@ describe('a Twisty Timer backup', () => {
     ).toEqual(readImport(clean));
   });
 
+  it('reads the same with an empty extra column and spaces after the separators', () => {
+    const resaved = `${TWISTY_HEADER.trim()};\n333; Normal ; 9000; 1; R U; 0; fine;\n`;
+    expect(readImport(resaved)).toEqual(readImport(twisty(['333', 'Normal', 9000, 1, 'R U', 0, 'fine'])));
+  });
+
   it('refuses a file that is cut off anywhere inside a row', () => {
     const whole = twisty(
       ['333', 'Normal', 9000, 1, 'R', 0, ''],
@@ -269,6 +274,7 @@ describe('any file', () => {
       'Line 3',
     ],
     [twisty(['333', 'Normal', 9000, 1, 'R', 7, '']), 'unknown penalty 7'],
+[`${TWISTY_HEADER}333;Normal;9000;1.56511E+12;R;0;`, 'a spreadsheet has rounded'],
     [Buffer.from('\ufeff{"session1":[]}', 'utf16le').toString(), 'UTF-16'],
   ])('names the cause when it can’t be read (%#)', (text, cause) => {
     expect(() => readImport(text)).toThrow(cause);

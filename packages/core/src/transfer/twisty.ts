@@ -8,9 +8,9 @@ import { RECORDS_A_STEP, type Steps } from './steps';
 // A row is found by the six fields before its comment, which then runs up to the next row. A
 // spreadsheet may have dropped the quotes and changed the separator.
 const HEADER =
-  /^"?Puzzle\W+Category\W+Time ?\(millis\)\W+Date ?\(millis\)\W+Scramble\W+Penalty\W+Comment.*$/im;
+  /^"?Puzzle\W+Category\W+Time ?\(millis\)\W+Date ?\(millis\)\W+Scramble\W+Penalty\W+Comment"?(.*)$/im;
 const ROW_START =
-  /^("?)(\w{1,20})\1([;,\t])("?)(.{0,200}?)\4\3("?)(\d+)\6\3("?)(\d+)\8\3("[^"]*"|[^"\n]*?)\3("?)(\d+)\11(?:\3|$)/gm;
+  /^("?)(\w{1,20})\1([;,\t]) ?("?)(.{0,200}?)\4\3 ?("?)(\d+)\6\3 ?("?)(\d+)\8\3 ?("[^"]*"|[^"\n]*?)\3 ?("?)(\d+)\11(?:\3 ?|$)/gm;
 const BROKEN_ROW = /^"?(?:(\d)\1\1|skewb|mega|pyra|sq1|clock)(?:"|[;,\t].*[;,\t])|^".*";".*";"/m;
 const EMPTY_ROWS = /(?:\n[ ;,\t]*)+$/;
 const PENALTIES: Record<string, Penalty | undefined> = { 0: 'none', 1: 'plus2', 2: 'dnf' };
@@ -28,16 +28,23 @@ function rowError(text: string, at: number, cause: string): ImportError {
   );
 }
 
-function commentOf(text: string, row: RegExpExecArray, end: number): string {
+function damageAt(text: string, at: number): ImportError {
+  const isRounded = /^.*\d[.,]\d+E\+\d/.test(text.slice(at, at + 500));
+  return rowError(text, at, isRounded ? 'has a number that a spreadsheet has rounded' : 'is damaged or cut off');
+}
+
+/** `padding` is what follows the header's last name: the separators of any empty columns. */
+function commentOf(text: string, row: RegExpExecArray, end: number, padding: string): string {
   const start = row.index + row[0].length;
-  const field = text.slice(start, end).replace(EMPTY_ROWS, '').trimEnd();
+  const rest = text.slice(start, end).replace(EMPTY_ROWS, '').trimEnd();
+  const field = rest.endsWith(padding) ? rest.slice(0, rest.length - padding.length) : rest;
   if (field === '""') return '';
   const broken = BROKEN_ROW.exec(field.replace(/^.*/, (first) => ' '.repeat(first.length)));
-  if (broken) throw rowError(text, start + broken.index, 'is damaged or cut off');
+  if (broken) throw damageAt(text, start + broken.index);
   const fromTheApp = row[1] === '"' && row[3] === ';' && row[6] === '"';
   const quoted = field.length > 1 && field.startsWith('"') && field.endsWith('"');
   if (!quoted && (fromTheApp || /^"|\n/.test(field)))
-    throw rowError(text, row.index, 'is damaged or cut off');
+    throw damageAt(text, row.index);
   if (!quoted) return field;
   return fromTheApp ? field.slice(1, -1) : field.slice(1, -1).replace(/""/g, '"');
 }
@@ -67,15 +74,16 @@ export function* readTwisty(saved: string): Steps<ImportFile> {
   const bodyAt = (rows.lastIndex = header.index + header[0].length);
   let row = rows.exec(text);
   const stray = text.slice(bodyAt, row?.index).search(/[^\s;,]/);
-  if (stray >= 0) throw rowError(text, bodyAt + stray, 'is damaged or cut off');
+  if (stray >= 0) throw damageAt(text, bodyAt + stray);
 
   const file = new ForeignFile('Twisty Timer');
   const categories = new Map<string, (solve: ForeignSolve) => void>();
   const leftOut = new Map<string, LeftOutSession>();
   for (let count = 1; row; count++) {
     const next = rows.exec(text);
-    const note = commentOf(text, row, next?.index ?? text.length);
-    const { 2: puzzle, 5: name } = row;
+    const note = commentOf(text, row, next?.index ?? text.length, header[1].trim());
+    const puzzle = row[2];
+    const name = row[5].trim().normalize();
     if (row[12] !== PLACEHOLDER_PENALTY && puzzle === '333') {
       const add = categories.get(name) ?? file.session(name);
       categories.set(name, add);

@@ -60,7 +60,7 @@ export function AveragesCard({
           testID="solve-count"
         />
         <Figure label="Mean" value={settled((from) => from.meanMs)} testID="session-mean" />
-        <Figure label="DNF" value={tally ? String(tally.dnfCount) : PENDING} />
+        <Figure label="DNF" value={tally ? String(tally.dnfCount) : PENDING} testID="dnf-count" />
       </Inline>
       <Inline aria-hidden>
         {['', 'Current', 'Best'].map((heading) => (
