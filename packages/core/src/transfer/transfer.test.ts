@@ -59,7 +59,7 @@ describe('our own export', () => {
     algProgress: fc.record({
       caseId: text(20),
       status: fc.constant('known'),
-      statusSetAt: stamp,
+      setByHand: fc.record({ status: fc.constant('known'), at: stamp }),
       userAlg: fc.option(text(40)),
       attempts: fc.nat(),
       successes: fc.nat(),
@@ -174,7 +174,9 @@ describe('a csTimer export', () => {
   });
 
   it('makes ids that never change and don’t collide', () => {
-    expect(contentId('1700000000000 9000 R U')).toMatchInlineSnapshot(`"32c8cc5d-a94c-8613-a6e2-0501e9253eaa"`);
+    expect(contentId('1700000000000 9000 R U')).toMatchInlineSnapshot(
+      `"32c8cc5d-a94c-8613-a6e2-0501e9253eaa"`,
+    );
     expect(
       new Set(Array.from({ length: 200_000 }, (_, i) => contentId(`${i} 9000`).slice(0, 18))).size,
     ).toBe(200_000);
@@ -217,7 +219,9 @@ describe('a Twisty Timer backup', () => {
 
   it('reads the same with an empty extra column and spaces after the separators', () => {
     const resaved = `${TWISTY_HEADER.trim()};\n333; Normal ; 9000; 1; R U; 0; fine;\n`;
-    expect(readImport(resaved)).toEqual(readImport(twisty(['333', 'Normal', 9000, 1, 'R U', 0, 'fine'])));
+    expect(readImport(resaved)).toEqual(
+      readImport(twisty(['333', 'Normal', 9000, 1, 'R U', 0, 'fine'])),
+    );
   });
 
   it('refuses a file that is cut off anywhere inside a row', () => {
@@ -274,7 +278,7 @@ describe('any file', () => {
       'Line 3',
     ],
     [twisty(['333', 'Normal', 9000, 1, 'R', 7, '']), 'unknown penalty 7'],
-[`${TWISTY_HEADER}333;Normal;9000;1.56511E+12;R;0;`, 'a spreadsheet has rounded'],
+    [`${TWISTY_HEADER}333;Normal;9000;1.56511E+12;R;0;`, 'a spreadsheet has rounded'],
     [Buffer.from('\ufeff{"session1":[]}', 'utf16le').toString(), 'UTF-16'],
   ])('names the cause when it can’t be read (%#)', (text, cause) => {
     expect(() => readImport(text)).toThrow(cause);

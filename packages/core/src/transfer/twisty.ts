@@ -30,7 +30,11 @@ function rowError(text: string, at: number, cause: string): ImportError {
 
 function damageAt(text: string, at: number): ImportError {
   const isRounded = /^.*\d[.,]\d+E\+\d/.test(text.slice(at, at + 500));
-  return rowError(text, at, isRounded ? 'has a number that a spreadsheet has rounded' : 'is damaged or cut off');
+  return rowError(
+    text,
+    at,
+    isRounded ? 'has a number that a spreadsheet has rounded' : 'is damaged or cut off',
+  );
 }
 
 /** `padding` is what follows the header's last name: the separators of any empty columns. */
@@ -43,8 +47,7 @@ function commentOf(text: string, row: RegExpExecArray, end: number, padding: str
   if (broken) throw damageAt(text, start + broken.index);
   const fromTheApp = row[1] === '"' && row[3] === ';' && row[6] === '"';
   const quoted = field.length > 1 && field.startsWith('"') && field.endsWith('"');
-  if (!quoted && (fromTheApp || /^"|\n/.test(field)))
-    throw damageAt(text, row.index);
+  if (!quoted && (fromTheApp || /^"|\n/.test(field))) throw damageAt(text, row.index);
   if (!quoted) return field;
   return fromTheApp ? field.slice(1, -1) : field.slice(1, -1).replace(/""/g, '"');
 }
