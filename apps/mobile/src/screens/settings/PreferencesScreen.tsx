@@ -10,6 +10,7 @@ import { Selector, type Choice } from '../../ui/Selector';
 import { AccountGroup } from './account/AccountGroup';
 import { DataGroup } from './data/DataGroup';
 import { GoalField } from './GoalField';
+import { VoiceSettingsGroup } from './voice/VoiceSettingsGroup';
 
 const THEMES: Choice<Profile['theme']>[] = [
   { value: 'system', label: 'System' },
@@ -55,6 +56,7 @@ export function PreferencesScreen(): ReactElement {
               />
               <GoalField />
             </RowGroup>
+            <VoiceSettingsGroup />
           </>
         }
         second={
