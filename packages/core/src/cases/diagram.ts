@@ -11,7 +11,7 @@ export interface DiagramShapes {
   /** Outlines of the plastic behind the stickers. */
   body: Point[][];
   tiles: { sticker: string; corners: Point[] }[];
-  arrows: { from: Point; to: Point }[];
+  arrows: { from: Point; to: Point; piece: 'corner' | 'edge' }[];
 }
 
 type Projection = (position: Vector) => Point;
@@ -19,7 +19,9 @@ type Projection = (position: Vector) => Point;
 const HALF_CUBE = 1.5;
 const HALF_STICKER = 0.44;
 const FLAP_DEPTH = 0.42;
-const SPAN_FROM_ABOVE = 4;
+const FLAP_GAP = 0.12;
+const SPAN_FROM_ABOVE = 4.2;
+const CORNER_ARROW_REACH = 1.22;
 
 /** The square of this half-width that lies on the cube's surface round a sticker's middle. */
 function squareOn(index: number, half: number): Vector[] {
@@ -36,7 +38,7 @@ function squareOn(index: number, half: number): Vector[] {
 /** Where a point of the top layer lies, seen from above, once its side is folded out as a flap. */
 function foldedOut(index: number, [x, y, z]: Vector): [x: number, z: number] {
   const { normal } = STICKER_PLACES[index];
-  const out = (HALF_CUBE - y) * FLAP_DEPTH;
+  const out = (HALF_CUBE - y) * FLAP_DEPTH + (normal[1] === 0 ? FLAP_GAP : 0);
   return [x + normal[0] * out, z + normal[2] * out];
 }
 
@@ -53,7 +55,12 @@ const fromCorner: Projection = ([x, y, z]) => ({
   y: 0.5 + (x + z) * 0.074 - y * 0.172,
 });
 
-const topSquareMiddle = (square: number): Point => fromAbove(square)(squareOn(square, 0)[0]);
+/** Corners' arrows run a little outside their middles, so that they clear the edges' arrows. */
+function arrowEnd(square: number): Point {
+  const [x, , z] = STICKER_PLACES[square].position;
+  const reach = (x * z === 0 ? 1 : CORNER_ARROW_REACH) / SPAN_FROM_ABOVE;
+  return { x: 0.5 + x * reach, y: 0.5 + z * reach };
+}
 
 /** A sticker at the back or left is out of sight from the corner, so it is folded up level. */
 const foldedUp =
@@ -86,8 +93,9 @@ export function diagramShapes(set: CaseSet, stickers: string, pattern?: string):
       corners: squareOn(index, HALF_STICKER).map(project),
     })),
     arrows: journeys.map(({ from, to }) => ({
-      from: topSquareMiddle(from),
-      to: topSquareMiddle(to),
+      from: arrowEnd(from),
+      to: arrowEnd(to),
+      piece: from % 2 === 0 ? 'corner' : 'edge',
     })),
   };
 }

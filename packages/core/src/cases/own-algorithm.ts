@@ -8,6 +8,7 @@ import {
   parseMoves,
   permutationOf,
   permute,
+  type Permutation,
 } from '../cube';
 import { caseTitle, casesOfSet, type AlgCase } from './catalogue';
 import { TOP_TURNS, inTopLayer, isHome, rotationHome } from './patterns';
@@ -29,47 +30,38 @@ const LEAD_INS = ORIENTATIONS.flatMap((rotation) =>
 );
 const UPRIGHT_LEAD_INS = LEAD_INS.filter((leadIn) => !/[xz]/.test(leadIn));
 
-/** Runs the moves after each lead-in, and gives the cube that results, held as it began. */
-function trials(
-  pattern: string,
-  moves: string,
-  leadIns: readonly string[],
-): { before: string; result: string }[] {
-  const permutation = permutationOf(moves);
-  return leadIns.map((before) => {
-    const result = permute(applyMoves(pattern, before), permutation);
-    return { before, result: applyMoves(result, rotationHome(result)) };
-  });
+/** The cube that the moves leave after a lead-in, held as it began. */
+function resultOf({ stickerPattern }: AlgCase, before: string, moves: Permutation): string {
+  const result = permute(applyMoves(stickerPattern, before), moves);
+  return applyMoves(result, rotationHome(result));
 }
 
-function finishingTurn(result: string): string | undefined {
-  return TOP_TURNS.find((turn) => isHome(applyMoves(result, turn)));
+function fitOf(algCase: AlgCase, moves: Permutation, leadIns: readonly string[]): Fit | undefined {
+  for (const before of leadIns) {
+    const result = resultOf(algCase, before, moves);
+    const turn = TOP_TURNS.find((candidate) => isHome(applyMoves(result, candidate)));
+    if (turn === undefined) continue;
+    const held = permute(applyMoves(algCase.stickerPattern, before), moves);
+    const upright = held[centreIndex('U')] === 'U' ? '' : rotationHome(held);
+    return { before, after: joined(upright, turn) };
+  }
+  return undefined;
 }
 
-function fitOf({ stickerPattern }: AlgCase, moves: string, leadIns: string[]): Fit | undefined {
-  const found = trials(stickerPattern, moves, leadIns).find(
-    ({ result }) => finishingTurn(result) !== undefined,
-  );
-  if (!found) return undefined;
-  const left = applyMoves(stickerPattern, joined(found.before, moves));
-  const upright = left[centreIndex('U')] === 'U' ? '' : rotationHome(left);
-  return { before: found.before, after: joined(upright, finishingTurn(found.result) ?? '') };
-}
-
-function whyNot(algCase: AlgCase, moves: string): string {
-  const other = casesOfSet(algCase.set).find((rival) => fitOf(rival, moves, UPRIGHT_LEAD_INS));
-  if (other) return `That solves ${caseTitle(other)}, not ${caseTitle(algCase)}.`;
+function whyNot(algCase: AlgCase, moves: Permutation): string {
   const isF2l = algCase.set === 'F2L';
   const inSlot = (index: number): boolean =>
     STICKER_PLACES[index].position[0] === 1 && STICKER_PLACES[index].position[2] === 1;
   const alreadyDone = (index: number): boolean => !inTopLayer(index) && !(isF2l && inSlot(index));
-  const harmless = trials(algCase.stickerPattern, moves, UPRIGHT_LEAD_INS).some(({ result }) =>
-    isHome(result, alreadyDone),
+  const harmless = UPRIGHT_LEAD_INS.filter((before) =>
+    isHome(resultOf(algCase, before, moves), alreadyDone),
   );
-  if (!harmless) {
+  if (harmless.length === 0) {
     const broken = isF2l ? 'the cross or another pair' : 'the first two layers';
     return `That breaks ${broken}. Look for a missing move or prime mark.`;
   }
+  const other = casesOfSet(algCase.set).find((rival) => fitOf(rival, moves, harmless));
+  if (other) return `That solves ${caseTitle(other)}, not ${caseTitle(algCase)}.`;
   return {
     F2L: 'That leaves the pair unsolved, from every angle.',
     OLL: 'That does not make the top yellow, from any angle.',
@@ -92,8 +84,9 @@ export function checkOwnAlgorithm(algCase: AlgCase, typed: string): OwnAlgorithm
   }
   const moves = formatGroups(groupAlgorithm(typed));
   if (moves.length > USER_ALG_MAX_CHARS) return tooLong;
-  const fit = fitOf(algCase, moves, LEAD_INS);
-  if (!fit) return { ok: false, reason: whyNot(algCase, moves) };
+  const permutation = permutationOf(moves);
+  const fit = fitOf(algCase, permutation, LEAD_INS);
+  if (!fit) return { ok: false, reason: whyNot(algCase, permutation) };
   const algorithm = joined(fit.before, moves, fit.after);
   return algorithm.length > USER_ALG_MAX_CHARS ? tooLong : { ok: true, algorithm, ...fit };
 }

@@ -1,12 +1,11 @@
 import {
   CORNER_SLOTS,
   EDGE_SLOTS,
-  FACES,
   ORIENTATIONS,
   SOLVED_FACELETS,
   STICKER_PLACES,
-  applyMoves,
   centreIndex,
+  permutationOf,
   pieceShowing,
   stickersAt,
 } from '../cube';
@@ -40,14 +39,19 @@ export function inTopLayer(index: number): boolean {
   return STICKER_PLACES[index].position[1] === 1;
 }
 
+let rotations: { moves: string; top: number; front: number }[] | undefined;
+
 /** The rotation that brings every centre back to its own face. */
 export function rotationHome(pattern: string): string {
-  const rotation = ORIENTATIONS.find((candidate) => {
-    const turned = applyMoves(pattern, candidate);
-    return FACES.every((face) => turned[centreIndex(face)] === face);
+  rotations ??= ORIENTATIONS.map((moves) => {
+    const sources = permutationOf(moves);
+    return { moves, top: sources[centreIndex('U')], front: sources[centreIndex('F')] };
   });
-  if (rotation === undefined) throw new RangeError('These centres are not those of a cube.');
-  return rotation;
+  const rotation = rotations.find(
+    ({ top, front }) => pattern[top] === 'U' && pattern[front] === 'F',
+  );
+  if (!rotation) throw new RangeError('These centres are not those of a cube.');
+  return rotation.moves;
 }
 
 /** Where each misplaced piece of a PLL has to go, as the top face's squares 0–8. */

@@ -38,7 +38,14 @@ const shape = (set: CaseSet, title: string, except: readonly string[] = []): Run
     .map(({ id }) => id),
 });
 
-const YELLOW_EDGES = ids('OLL', '45 44 2');
+/** The cases whose algorithms make the yellow cross, as they look when only the edges count. */
+export const EDGE_SHAPES: Record<string, { name: string; hold: string } | undefined> = {
+  'OLL-45': { name: 'Line', hold: 'Hold the line across, from left to right.' },
+  'OLL-44': { name: 'L', hold: 'Hold the two yellow edges at the front and right.' },
+  'OLL-2': { name: 'Dot', hold: 'With no yellow edge on top, start from any side.' },
+};
+
+const YELLOW_EDGES = Object.keys(EDGE_SHAPES);
 
 const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
   {

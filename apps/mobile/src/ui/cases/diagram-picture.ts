@@ -4,11 +4,13 @@ import type { Dot, Shape } from '../painting/shapes';
 
 // Lengths are shares of the picture's side.
 const BODY_RIM = 0.022;
-const ARROW_WIDTH = 0.024;
-const ARROW_HEAD = 0.1;
-const ARROW_INSET = 0.02;
+const ARROW_WIDTH = 0.022;
+const ARROW_HEAD = 0.088;
+const ARROW_INSET = 0.012;
 
 const FILLS: Record<string, string | undefined> = STICKER_FILLS;
+/** Two colours, since a G perm's two rings cross each other. */
+const ARROW_FILLS = { corner: CUBE_BODY_FILL, edge: STICKER_FILLS.B };
 
 /** A shaft, and a head that points from the piece to its place. */
 function arrowOutlines({ from, to }: DiagramShapes['arrows'][number]): [Point[], Point[]] {
@@ -40,11 +42,10 @@ export function diagramPicture({ body, tiles, arrows }: DiagramShapes, size: num
   return [
     ...body.map((outline) => polygon(outline, CUBE_BODY_FILL, BODY_RIM)),
     ...tiles.map(({ sticker, corners }) => polygon(corners, FILLS[sticker] ?? BLANK_STICKER_FILL)),
-    ...arrows
-      .map(arrowOutlines)
-      .flatMap(([shaft, head]): Shape[] => [
-        { kind: 'line', colour: CUBE_BODY_FILL, points: scaled(shaft), thickness },
-        polygon(head, CUBE_BODY_FILL),
-      ]),
+    ...arrows.flatMap((arrow): Shape[] => {
+      const [shaft, head] = arrowOutlines(arrow);
+      const colour = ARROW_FILLS[arrow.piece];
+      return [{ kind: 'line', colour, points: scaled(shaft), thickness }, polygon(head, colour)];
+    }),
   ];
 }

@@ -21,6 +21,7 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { LinkRow, RowGroup } from '../../../ui/rows';
 import { CaseGroup } from '../library/CaseGroup';
 import { openDrill } from '../library/open-drill';
+import { RungLessonRow } from './RungLessonRow';
 import { RungTips } from './RungTips';
 import { UnknownRung } from './UnknownRung';
 
@@ -52,7 +53,7 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
   const taught = standing.completedLessonIds.has(rung.lessonId);
   const place = ladderRungs.indexOf(rung);
   const following = ladderRungs.at(place + 1);
-  const lessonWords = taught ? 'Lesson done' : 'Lesson not done yet';
+  const openLesson = (): void => navigation.navigate('RungLesson', { rungId: rung.id });
   const { averageMs } = standing;
   return (
     <Page
@@ -62,8 +63,8 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
           <Button
             grow
             kind={taught ? 'outline' : 'primary'}
-            label={taught ? 'Lesson again' : 'Start lesson'}
-            onPress={() => navigation.navigate('RungLesson', { rungId: rung.id })}
+            label={taught ? 'Lesson again' : 'Open lesson'}
+            onPress={openLesson}
           />
           <Button
             grow
@@ -78,19 +79,25 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
           <>
             <Inline wrap>
               <AppText variant="label" tone="muted">
-                {place + 1} of {rungCount} · {rungTimes(rung)}
+                Rung {place + 1} of {rungCount} · {rungTimes(rung)}
                 {averageMs !== null && ` · You average ${formatTime(averageMs)}`}
               </AppText>
               {rung === suggested && !finished && <Chip label="Next" inverted />}
             </Inline>
             <AppText variant="heading">{rung.summary}</AppText>
-            <Column gap="xs">
-              <ProgressBar label={rung.title} done={done} total={total} />
-              <AppText testID="rung-progress" variant="label" tone={finished ? 'success' : 'muted'}>
-                {rung.caseIds.length > 0 && `${done} of ${total} cases known · `}
-                {lessonWords}
-              </AppText>
-            </Column>
+            {rung.caseIds.length > 0 && (
+              <Column gap="xs">
+                <ProgressBar label="Cases known" done={done} total={total} />
+                <AppText
+                  testID="rung-progress"
+                  variant="label"
+                  tone={finished ? 'success' : 'muted'}
+                >
+                  {done} of {total} cases known
+                </AppText>
+              </Column>
+            )}
+            <RungLessonRow rung={rung} done={taught} onPress={openLesson} />
           </>
         }
         second={<RungTips tips={rung.tips} />}

@@ -23,6 +23,7 @@ import { Selector } from '../../../ui/Selector';
 import { CaseAlgorithms } from './CaseAlgorithms';
 import { CaseHistory } from './CaseHistory';
 import { CaseViewer } from './CaseViewer';
+import { FirstLookNote } from './FirstLookNote';
 import { openDrill } from './open-drill';
 
 const DIAGRAM_SIZES = { phone: 128, tablet: 160 };
@@ -59,6 +60,7 @@ function CaseDetail({ algCase }: { algCase: AlgCase }): ReactElement {
                 <AppText>{algCase.recognition}</AppText>
               </Column>
             </Inline>
+            <FirstLookNote algCase={algCase} />
             <Selector
               label="Status"
               choices={STATUS_CHOICES}

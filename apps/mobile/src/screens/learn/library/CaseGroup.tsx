@@ -6,6 +6,7 @@ import {
   edgesOnly,
   type AlgCase,
 } from '@cube-timer/core/cases';
+import { EDGE_SHAPES } from '@cube-timer/core/ladder';
 import type { CaseStatus } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { memo, type ReactElement } from 'react';
@@ -43,7 +44,7 @@ const CaseRow = memo(function CaseRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const title = caseTitle(algCase);
-  const nickname = caseNickname(algCase);
+  const nickname = (byEdges ? EDGE_SHAPES[algCase.id]?.name : null) ?? caseNickname(algCase);
   return (
     <Touchable
       testID="case-row"

@@ -51,7 +51,7 @@ export function OwnAlgorithmSheet({
       <FormField
         control={control}
         name="moves"
-        label="Moves"
+        label="Your moves"
         help="Type or paste it, for any angle. Brackets and wide turns are fine; spaces are optional."
         autoFocus
         multiline

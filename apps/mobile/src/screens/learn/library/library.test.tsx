@@ -32,13 +32,13 @@ describe('Case Detail', () => {
   it('refuses a wrong algorithm, asks before losing it, and keeps a right one', async () => {
     await startApp({ path: 'case/OLL-26' });
     fireEvent.press(await screen.findByRole('button', { name: 'Use my own algorithm' }));
-    fireEvent.changeText(screen.getByLabelText('Moves'), 'RUR’URU2R’');
+    fireEvent.changeText(screen.getByLabelText('Your moves'), 'RUR’URU2R’');
     press('button', 'Check and save');
     expect(await screen.findByText('That solves OLL 27, not OLL 26.')).toBeOnTheScreen();
     press('button', 'Close');
     press('button', 'Keep editing');
 
-    fireEvent.changeText(screen.getByLabelText('Moves'), "R' U' R U' R' U2 R");
+    fireEvent.changeText(screen.getByLabelText('Your moves'), "R' U' R U' R' U2 R");
     press('button', 'Check and save');
     await screen.findByText('Drills and the cube below use yours.');
     expect(caseLedger.progressOf('OLL-26').userAlg).toBe("U' (R' U' R U' R' U2 R)");
@@ -85,15 +85,13 @@ describe('Case Detail', () => {
 describe('a rung', () => {
   it('is done once its lesson is finished', async () => {
     await startApp({ path: 'rung/look-ahead' });
-    fireEvent.press(await screen.findByRole('button', { name: 'Start lesson' }));
+    fireEvent.press(await screen.findByRole('button', { name: 'Open lesson' }));
     await screen.findByRole('heading', { name: 'The pauses are the slow part' });
     while (!screen.queryByRole('button', { name: 'Finish' })) {
       await act(async () => press('button', /^(Next|Skip)$/));
     }
     press('button', 'Finish');
-    await waitFor(() =>
-      expect(screen.getByTestId('rung-progress')).toHaveTextContent('Lesson done'),
-    );
+    await waitFor(() => expect(screen.getByTestId('rung-lesson')).toHaveTextContent(/Done/));
   });
 
   it('counts its known cases, and drills the next few', async () => {
