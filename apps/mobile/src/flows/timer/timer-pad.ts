@@ -68,7 +68,7 @@ export const PAD_HANDLERS: ViewProps = {
   },
   onResponderRelease(event) {
     // A browser would follow with a click, on whichever control has just appeared under the finger.
-    if (event.cancelable) event.preventDefault();
+    event.preventDefault();
     lift(event, 0);
   },
   // A scroll may take the touch while no clock runs. A browser's long-press menu never may.

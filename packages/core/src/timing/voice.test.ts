@@ -1,0 +1,210 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { NO_MARKS, readVoiceSolve, reduceVoice } from '.';
+
+/** A word's id is the time at which it was first heard. */
+const heard = (word, atMs, fields = {}) => ({
+  id: atMs,
+  word,
+  atMs,
+  confidence: 0.9,
+  source: 'word',
+  settled: false,
+  ...fields,
+});
+const said = (...args) => ({ type: 'keyword', heard: heard(...args) });
+const revised = (...args) => ({ type: 'revised', heard: heard(...args) });
+const withdrawn = (id) => ({ type: 'withdrawn', id });
+const down = (atMs) => ({ type: 'down', fingersBefore: 0, fingers: 1, atMs });
+const up = (atMs) => ({ type: 'up', fingers: 0, atMs });
+const after = (...events) => readVoiceSolve(events.reduce(reduceVoice, NO_MARKS));
+
+const GO = said('go', 1000);
+const IN_PLL = [GO, said('check', 4100), said('check', 16_120), said('check', 19_730)];
+
+describe('a voice solve', () => {
+  it.each(['stop', 'done'])('ends on "%s" with four splits', (word) => {
+    expect(after(...IN_PLL, said(word, 24_410, { source: 'burst' }))).toMatchObject({
+      phase: 'stopped',
+      earlier: null,
+      timing: {
+        timeMs: 23_410,
+        splitsMs: [3100, 12_020, 3610, 4680],
+        penalty: 'none',
+        voiceLost: false,
+        markSources: ['word', 'word', 'word', 'word', 'burst'],
+      },
+    });
+  });
+
+  it('waits through every word but Go, and ignores a second Go', () => {
+    const chatter = [said('check', 0), said('done', 300), said('cancel', 600)];
+    expect(after(...chatter).phase).toBe('waiting');
+    expect(after(...chatter, GO, said('go', 5000))).toMatchObject({ startedAtMs: 1000 });
+  });
+
+  it('keeps the clock running after a fourth Check', () => {
+    const extra = [...IN_PLL, said('check', 21_000)];
+    expect(after(...extra)).toMatchObject({ phase: 'solving', splitsMs: [3100, 12_020, 3610] });
+    expect(after(...extra, said('done', 24_410)).timing.splitsMs[3]).toBe(4680);
+  });
+
+  it('has no splits with fewer than three Checks', () => {
+    expect(after(...IN_PLL.slice(0, 3), said('stop', 21_000)).timing).toMatchObject({
+      timeMs: 20_000,
+      splitsMs: null,
+      penalty: 'none',
+    });
+  });
+
+  it('needs a confidence of 0.6, and 300 ms between words', () => {
+    expect(after(said('go', 0, { confidence: 0.59 })).phase).toBe('waiting');
+    expect(after(said('go', 0, { confidence: 0.6 })).phase).toBe('solving');
+    expect(after(GO, said('check', 3000), said('check', 3299)).splitsMs).toEqual([2000]);
+    expect(after(GO, said('check', 3000), said('check', 3300)).splitsMs).toEqual([2000, 300]);
+  });
+
+  it('starts as a tap lifts, and then takes no notice of taps', () => {
+    expect(after(down(0), up(80), down(900), up(990))).toMatchObject({
+      phase: 'solving',
+      startedAtMs: 80,
+    });
+    expect(after(down(0), { type: 'interrupted' }, up(80)).phase).toBe('waiting');
+  });
+
+  it('is not started by a finger that was resting through the last solve', () => {
+    expect(after(GO, down(2000), said('done', 9000), { type: 'closed' }, up(9900)).phase).toBe(
+      'waiting',
+    );
+  });
+
+  it('takes the revised time of any mark', () => {
+    const { timing } = after(
+      ...IN_PLL,
+      said('done', 24_410),
+      revised('go', 900, { id: 1000 }),
+      revised('done', 24_000, { id: 24_410 }),
+    );
+    expect(timing).toMatchObject({ timeMs: 23_100, splitsMs: [3200, 12_020, 3610, 4270] });
+  });
+
+  it('depends on when words were said, and not on the order in which they arrive', () => {
+    const gaps = fc.array(fc.double({ min: 301, max: 60_000, noNaN: true }), {
+      minLength: 5,
+      maxLength: 5,
+    });
+    const orders = fc.shuffledSubarray([0, 1, 2, 3, 4], { minLength: 5 });
+    fc.assert(
+      fc.property(gaps, orders, (gapsMs, order) => {
+        let atMs = 0;
+        const words = ['go', 'check', 'check', 'check', 'done'].map((word, index) =>
+          said(word, (atMs += gapsMs[index])),
+        );
+        const { timing } = after(...order.map((index) => words[index]));
+        expect(timing).toEqual(after(...words).timing);
+        expect(timing.splitsMs.every(Number.isInteger)).toBe(true);
+        expect(timing.splitsMs.reduce((sum, ms) => sum + ms)).toBe(timing.timeMs);
+      }),
+    );
+  });
+});
+
+describe('Cancel', () => {
+  it('offers a finished solve with its splits', () => {
+    expect(after(...IN_PLL, said('cancel', 24_410))).toMatchObject({
+      phase: 'cancelled',
+      timing: { timeMs: 23_410, penalty: 'none', splitsMs: [3100, 12_020, 3610, 4680] },
+    });
+  });
+
+  it('offers an unfinished solve as a DNF', () => {
+    expect(after(GO, said('check', 4000), said('cancel', 7120)).timing).toMatchObject({
+      timeMs: 6120,
+      penalty: 'dnf',
+      splitsMs: null,
+    });
+  });
+
+  it('keeps a Go that was said before the cancelled solve was closed', () => {
+    const events = [GO, said('cancel', 3000), said('go', 3800), { type: 'closed' }];
+    expect(after(...events)).toMatchObject({ phase: 'solving', startedAtMs: 3800 });
+  });
+
+  it('makes no solve of a late word from before the close', () => {
+    const closed = [GO, said('cancel', 3000), { type: 'closed' }];
+    expect(after(...closed, said('go', 2000)).phase).toBe('waiting');
+    expect(after(...closed, said('go', 3200)).phase).toBe('waiting');
+  });
+});
+
+describe('withdrawing', () => {
+  it('takes back a lone Go, but not once a later word is accepted or voice is lost', () => {
+    expect(after(GO, withdrawn(1000)).phase).toBe('waiting');
+    expect(after(GO, said('check', 4000), withdrawn(1000)).phase).toBe('solving');
+    expect(after(GO, said('check', 4000), revised('go', 1000, { confidence: 0.2 })).phase).toBe(
+      'solving',
+    );
+    expect(after(GO, { type: 'lost' }, withdrawn(1000)).phase).toBe('solving');
+  });
+
+  it('goes back a stage for a Check', () => {
+    expect(after(...IN_PLL, withdrawn(19_730)).splitsMs).toEqual([3100, 12_020]);
+  });
+
+  it('resumes a cancelled solve', () => {
+    expect(after(GO, said('cancel', 3000), withdrawn(3000))).toMatchObject({
+      phase: 'solving',
+      startedAtMs: 1000,
+      missedStop: false,
+    });
+  });
+
+  it('lets the clock run on after a Stop, and then offers the earlier time', () => {
+    const missed = [...IN_PLL, said('done', 24_410), withdrawn(24_410)];
+    expect(after(...missed)).toMatchObject({ phase: 'solving', missedStop: true });
+    expect(after(...missed, said('done', 28_000))).toMatchObject({
+      timing: { timeMs: 27_000 },
+      earlier: { timeMs: 23_410, splitsMs: [3100, 12_020, 3610, 4680] },
+    });
+  });
+
+  it('forgets a withdrawn Stop once a Check shows that the solve went on', () => {
+    const events = [GO, said('stop', 2000), withdrawn(2000), said('check', 4000)];
+    expect(after(...events).missedStop).toBe(false);
+    expect(after(...events, said('done', 9000)).earlier).toBeNull();
+  });
+
+  it('never costs a solve that is under way', () => {
+    const words = [...IN_PLL, said('cancel', 22_000), said('done', 24_410)];
+    fc.assert(
+      fc.property(fc.subarray(words), (doubted) => {
+        const withdrawals = doubted.map((event) => withdrawn(event.heard.id));
+        expect(after(...words, ...withdrawals).phase).not.toBe('waiting');
+      }),
+    );
+  });
+});
+
+describe('when voice is lost', () => {
+  it('runs on until a tap, and saves without splits', () => {
+    const lost = [...IN_PLL, { type: 'lost' }];
+    expect(after(...lost)).toMatchObject({ phase: 'solving', lost: true });
+    expect(after(...lost, down(25_000)).timing).toMatchObject({
+      timeMs: 24_000,
+      splitsMs: null,
+      voiceLost: true,
+    });
+  });
+
+  it('keeps a Done that had already been heard', () => {
+    const { timing } = after(...IN_PLL, said('done', 24_410), { type: 'lost' });
+    expect(timing).toMatchObject({ timeMs: 23_410, voiceLost: false });
+  });
+
+  it('times "Hold to stop" to when the hold began', () => {
+    expect(after(GO, { type: 'held', atMs: 13_000 }).timing).toMatchObject({
+      timeMs: 12_000,
+      voiceLost: true,
+    });
+  });
+});
