@@ -48,6 +48,8 @@ export interface Cube3DProps extends Pick<CubeSceneProps, 'stickers' | 'arrow' |
   height?: number;
   /** For a page with no playback controls to leave room for. */
   large?: boolean;
+  /** Leaves out the drag and the button, for a picture whose point is the way it is held. */
+  plain?: boolean;
   /** A line under the cube, such as how to hold it. */
   caption?: string;
   labels?: LessonCube['labels'];
@@ -61,6 +63,7 @@ export function Cube3D({
   view = 'top',
   height: fixedHeight,
   large = false,
+  plain = false,
   caption,
   labels,
   subject,
@@ -109,12 +112,14 @@ export function Cube3D({
             <CubePicture stickers={scene.stickers} size={cubeSize} view={view} label={null} />
           )}
           {shownLabels && <FaceLabels orbit={orbit} labels={LABELS[shownLabels]} height={height} />}
-          <GestureDetector gesture={Gesture.Race(gesture, tap)}>
-            <View collapsable={false} style={[styles.grip, { width: cubeSize }]} />
-          </GestureDetector>
+          {!plain && (
+            <GestureDetector gesture={Gesture.Race(gesture, tap)}>
+              <View collapsable={false} style={[styles.grip, { width: cubeSize }]} />
+            </GestureDetector>
+          )}
         </ErrorBoundary>
       </View>
-      {hasGl && (
+      {hasGl && !plain && (
         <Touchable onPress={isHome ? showOtherSide : reset} style={styles.corner}>
           <Icon name={isHome ? 'eye-outline' : 'refresh'} />
           <AppText variant="caption" maxFontSizeMultiplier={1.3}>

@@ -4,8 +4,10 @@ import { useEffect, useState } from 'react';
 import { useScreenAwake } from '../../lib/device/keep-awake';
 import { useVoiceCommands } from '../voice/commands';
 import { useVoiceGate, type VoiceGate } from '../voice/gate';
+import { CommandList } from './CommandList';
 
 const IDLE_LIMIT_MS = 10 * 60_000;
+const INTRO = { title: 'Keep your hands on the cube', words: <CommandList /> };
 
 export interface HandsFree extends Pick<VoiceGate, 'notice' | 'sheet'> {
   on: boolean;
@@ -15,7 +17,7 @@ export interface HandsFree extends Pick<VoiceGate, 'notice' | 'sheet'> {
 
 /** Listens from when it is switched on until the screen is left, or nothing is said for a while. */
 export function useHandsFree(onWord: (word: Keyword) => void): HandsFree {
-  const gate = useVoiceGate({ offerTest: false });
+  const gate = useVoiceGate({ offerTest: false, intro: INTRO });
   const [mode, setMode] = useState<'unasked' | 'off' | 'on'>('unasked');
   const [wordsHeard, setWordsHeard] = useState(0);
   if (!useIsFocused() && mode === 'on') setMode('off');

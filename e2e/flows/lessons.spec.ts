@@ -1,0 +1,208 @@
+import { basicsLessons, startingStickers } from '@cube-timer/core/lessons';
+import AxeBuilder from '@axe-core/playwright';
+import { VOICE_READY, installFakeSpeech, say } from '../support/fake-speech';
+import { openSeeded } from '../support/seed';
+import { expect, onboard, test } from '../support/test';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const cube = (page) => page.getByTestId('cube-3d').filter({ visible: true });
+const currentMove = (page) => page.getByTestId('current-move');
+
+function openPage(page, title, device = {}) {
+  const lesson = basicsLessons.find(({ pages }) => pages.some((each) => each.title === title));
+  const places = { [lesson.id]: lesson.pages.findIndex((each) => each.title === title) };
+  return openSeeded(page, `/lesson/${lesson.id}`, {
+    profile: { level: 'never' },
+    device: { 'lesson-places': places, ...device },
+  });
+}
+
+/** Keeps every GL context that the page opens, and counts the frames drawn in them. */
+function watchGraphics(page) {
+  return page.addInitScript(`{
+    window.graphics = { contexts: new Set(), frames: 0 };
+    const { clear } = WebGL2RenderingContext.prototype;
+    WebGL2RenderingContext.prototype.clear = function (mask) {
+      graphics.contexts.add(this);
+      graphics.frames++;
+      clear.call(this, mask);
+    };
+  }`);
+}
+const framesDrawn = (page) => page.evaluate('graphics.frames');
+const liveContexts = (page) =>
+  page.evaluate('[...graphics.contexts].filter((gl) => !gl.isContextLost()).length');
+
+async function atRest(page) {
+  await expect(async () => {
+    const before = await framesDrawn(page);
+    await page.waitForTimeout(700);
+    expect(before).toBeGreaterThan(0);
+    expect(await framesDrawn(page)).toBe(before);
+  }).toPass();
+}
+
+async function swipe(page, x, y, dx, dy) {
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', [{ x, y }]);
+  for (let step = 1; step <= 10; step++) {
+    await touch('touchMove', [{ x: x + (dx * step) / 10, y: y + (dy * step) / 10 }]);
+  }
+  await touch('touchEnd', []);
+}
+
+test('a first-timer does a lesson, and Continue moves on, also after a restart', async ({
+  page,
+}) => {
+  await onboard(page, 'Never solved');
+  await button(page, 'Continue: Meet the pieces').click();
+  for (const step of basicsLessons[0].pages) {
+    await expect(page.getByRole('heading', { name: step.title })).toBeVisible();
+    if (step.kind === 'find') await button(page, 'Show me').click();
+    if (step.kind === 'check') await page.getByRole('radio', { name: step.answer }).click();
+    if (step.kind === 'try') {
+      await page.reload();
+      for (const label of ['Right', 'Top', 'Right']) await button(page, label).click();
+      await expect(page.getByText(step.praise)).toBeVisible();
+    }
+    await button(page, /^(Next|Finish)$/).click();
+  }
+  await button(page, 'Stop for now').click();
+  await page.reload();
+  await expect(button(page, 'Continue: Faces and layers')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Cube Basics/ })).toContainText('1 of 7');
+});
+
+test('the viewer opens paused, steps, jumps and plays, all in view on a small phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openPage(page, 'Undo it backwards');
+  for (const part of [cube(page), currentMove(page), button(page, 'Play')]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+  await expect(page.getByTestId('move-words')).toHaveText('Turn the right side up, away from you');
+  await button(page, 'Step forward').click();
+  await expect(cube(page)).toHaveAccessibleName(/Front: green, green, white,/);
+  await button(page, 'Step back').click();
+  await expect(cube(page)).toHaveAccessibleName(/Front: all green/);
+  await button(page, "Move 3: U'").click();
+  await expect(currentMove(page)).toHaveText("U'");
+
+  const slider = page.getByRole('slider', { name: 'Speed' });
+  await slider.click({ position: { x: 2, y: 22 } });
+  await expect(page.getByText('0.25×')).toBeVisible();
+  for (let press = 0; press < 9; press++) await slider.press('ArrowRight');
+  await expect(slider).toHaveAttribute('aria-valuenow', '2');
+  await button(page, 'Play').click();
+  await expect(button(page, 'Play again')).toBeVisible();
+  await expect(cube(page)).toHaveAccessibleName(/Top: all yellow.*Front: all green/);
+});
+
+test('a finger on the cube turns it, one beside it scrolls, and at rest nothing is drawn', async ({
+  page,
+}) => {
+  await watchGraphics(page);
+  await page.setViewportSize({ width: 360, height: 560 });
+  await openPage(page, 'Undo it backwards');
+  await atRest(page);
+  const box = await cube(page).boundingBox();
+  const picture = () => page.screenshot({ clip: { ...box, x: 100, width: 160 } });
+  const opening = await picture();
+  const middle = box.y + box.height / 2;
+
+  await swipe(page, 180, middle, 20, -70);
+  await atRest(page);
+  expect(await cube(page).boundingBox()).toEqual(box);
+  expect((await picture()).equals(opening)).toBe(false);
+  await button(page, 'Reset').click();
+  await expect.poll(async () => (await picture()).equals(opening)).toBe(true);
+
+  await swipe(page, 40, middle, 0, -90);
+  await expect.poll(async () => (await cube(page).boundingBox()).y).toBeLessThan(box.y);
+  await expect(button(page, 'Other side')).toBeVisible();
+});
+
+test('a tap on the cube picks the piece under the finger', async ({ page }) => {
+  await openPage(page, 'Find an edge');
+  await cube(page).locator('canvas').waitFor();
+  const { x, y, width, height } = await cube(page).boundingBox();
+  const tapAt = (right, down) =>
+    page.touchscreen.tap(x + width / 2 + right * height, y + height / 2 + down * height);
+  await tapAt(-0.16, 0.12);
+  await expect(page.getByText('That is the green centre. Try another.')).toBeVisible();
+  await tapAt(-0.16, -0.05);
+  await expect(page.getByText('Yes. Two colours make an edge.')).toBeVisible();
+});
+
+test('only the cube on screen holds a GL context', async ({ page }) => {
+  await watchGraphics(page);
+  await openPage(page, 'Meet Righty');
+  for (let turned = 0; turned < 3; turned++) {
+    await atRest(page);
+    await expect.poll(() => liveContexts(page)).toBe(1);
+    await button(page, /^(Next|Skip)$/).click();
+  }
+  await button(page, 'Back').click();
+  await expect.poll(() => liveContexts(page)).toBe(0);
+
+  const stickers = startingStickers({ setup: 'R U F' });
+  await page.goto(`/coach?stickers=${stickers}`);
+  await expect.poll(() => liveContexts(page)).toBe(1);
+  await page.getByRole('button', { name: /Read about step/ }).click();
+  await page.getByRole('radio', { name: 'Mine looks like this' }).click();
+  await expect.poll(() => liveContexts(page)).toBe(0);
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect.poll(() => liveContexts(page)).toBe(1);
+});
+
+test('the cube is drawn by an engine that, like Hermes, has no FinalizationRegistry', async ({
+  page,
+}) => {
+  await page.addInitScript('delete window.FinalizationRegistry');
+  await watchGraphics(page);
+  await openPage(page, 'This is your cube');
+  await expect.poll(() => framesDrawn(page)).toBeGreaterThan(0);
+});
+
+test('without GL the moves still play, on a flat picture', async ({ page }) => {
+  await page.addInitScript('HTMLCanvasElement.prototype.getContext = () => null');
+  await openPage(page, 'R is the right side');
+  await expect(cube(page).getByRole('img', { includeHidden: true })).toBeVisible();
+  await expect(button(page, 'Other side')).toBeHidden();
+  await button(page, 'Play').click();
+  await expect(cube(page)).toHaveAccessibleName(/Front: grey, grey, white,/);
+});
+
+test('hands-free, Check and Cancel step, Go plays, and Check turns the page', async ({ page }) => {
+  await installFakeSpeech(page);
+  await openPage(page, 'A sequence is moves in a row', VOICE_READY);
+  await page.getByRole('switch', { name: 'Hands-free' }).click();
+  await say(page, 'check');
+  await expect(currentMove(page)).toHaveText('U');
+  await say(page, 'cancel');
+  await expect(cube(page)).toHaveAccessibleName(/Front: all green/);
+  await say(page, 'go');
+  await expect(button(page, 'Play again')).toBeVisible();
+  await say(page, 'check');
+  await expect(page.getByRole('heading', { name: 'Go at your own speed' })).toBeVisible();
+  await expect(page.getByText('Listening')).toBeVisible();
+});
+
+test('Learn and each kind of lesson page have no serious accessibility fault', async ({ page }) => {
+  const faults = async () =>
+    (await new AxeBuilder({ page }).analyze()).violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+  await openPage(page, 'Meet Righty');
+  await expect(currentMove(page)).toBeVisible();
+  expect(await faults()).toEqual([]);
+  await button(page, 'Next').click();
+  await expect(button(page, 'Hint')).toBeVisible();
+  expect(await faults()).toEqual([]);
+  await page.goto('/learn');
+  await expect(page.getByTestId('next-up')).toBeVisible();
+  expect(await faults()).toEqual([]);
+});
