@@ -5,6 +5,7 @@ import { centreOf, holdsWith, turned } from './held-cube';
 import { planForStickers, type CoachInstruction } from './plan';
 import { groupsOfActions, movesOfActions } from './sequences';
 import { beginnerSteps } from './steps';
+import { listed } from './wording';
 
 /** One screenful of coaching: a piece to solve, or the warning before step 7. */
 export interface CoachPage {
@@ -101,6 +102,17 @@ export function coachPages(stickers: string): CoachPage[] {
       ? [warningPage(instruction), piecePage(instruction)]
       : piecePage(instruction),
   );
+}
+
+/** What to say on opening a page that begins a step, so that a skipped step isn't a puzzle. */
+export function newsAt(pages: readonly CoachPage[], index: number): string | undefined {
+  if (index === 0) return 'To hold it right, look only at the centres.';
+  const finished = beginnerSteps.slice(pages[index - 1].step - 1, pages[index].step - 1);
+  if (finished.length === 0) return undefined;
+  const [{ number }, ...skipped] = finished;
+  const numbers = listed(skipped.map((step) => String(step.number)));
+  const luck = skipped.length > 1 ? `so are steps ${numbers}` : `so is step ${numbers}`;
+  return `Step ${number} is done${skipped.length > 0 ? ` and, by luck, ${luck}` : ''}.`;
 }
 
 /** Where a learner is in a coached solve. It holds cubes, so it outlives a change to the planner. */

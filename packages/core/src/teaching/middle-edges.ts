@@ -13,15 +13,15 @@ import { aboutPiece, type Task, type TaskFinder } from './task';
 import { centreName, type ColourNames } from './wording';
 
 const SEND_RIGHT = [
-  ...doTurn('Away', 'U', 'Turn the top to the left, away from the gap.'),
+  ...doTurn('Top away', 'U', 'Turn the top to the left, away from the gap.'),
   doSequence('Righty'),
-  ...doTurn('Whole cube', 'y', 'Turn the whole cube so that the right side faces you.'),
+  ...doTurn('Turn cube', 'y', 'Turn the whole cube so that the right side faces you.'),
   doSequence('Lefty'),
 ];
 const SEND_LEFT = [
-  ...doTurn('Away', "U'", 'Turn the top to the right, away from the gap.'),
+  ...doTurn('Top away', "U'", 'Turn the top to the right, away from the gap.'),
   doSequence('Lefty'),
-  ...doTurn('Whole cube', "y'", 'Turn the whole cube so that the left side faces you.'),
+  ...doTurn('Turn cube', "y'", 'Turn the whole cube so that the left side faces you.'),
   doSequence('Righty'),
 ];
 

@@ -19,7 +19,9 @@ import {
   coachPages,
   findBeginnerStep,
   lessonsDoneBy,
+  newsAt,
   pagesAround,
+  practiceCube,
   planBeginnerSolve,
   planForStickers,
   stepOfStickers,
@@ -120,7 +122,7 @@ describe('the plan', () => {
   it('names pieces and holds by colour, or by place when only white is known', () => {
     const moves = `${Sune} y' (${Righty})5 y`;
     expect(planForStickers(after(moves))[0].instruction).toBe(
-      'Hold yellow on top and red in front. White, green and red corner. It is in the top layer, at the front right. Its home is at the bottom, between the red and green centres. Its white sticker faces right. Do Righty once. Afterwards: It sits at the bottom front right with white down, and both its sides match.',
+      'Hold yellow on top and red in front. White, green and red corner. It is in the top layer, at the front right. Its home is at the bottom, between the red and green centres. Its white square faces right. Do Righty once. Afterwards: It sits at the bottom front right with white down, and both its sides match.',
     );
     expect(planBeginnerSolve(applyMoves(SOLVED_FACELETS, moves), 'D')[0].instruction).toContain(
       'Hold yellow on top, and bring what is now the left side to the front. White corner. It is in the top layer, at the front right. Its home is at the bottom, between the front and right centres.',
@@ -181,6 +183,15 @@ describe('the coach’s pages', () => {
     expect(kinds(`${TWISTED} ${Righty}`)).not.toContain('warning');
   });
 
+  it('say when a step is finished, and when the next needed no moves', () => {
+    const pages = [2, 2, 3, 5, 5].map((step) => ({ step }));
+    expect([1, 2, 3].map((index) => newsAt(pages, index))).toEqual([
+      undefined,
+      'Step 2 is done.',
+      'Step 3 is done and, by luck, so is step 4.',
+    ]);
+  });
+
   it('start afresh from a kept cube that the plan no longer passes through', () => {
     const now = after(Sune);
     expect(pagesAround({ start: after(TWISTED), now })[0].step).toBe(5);
@@ -191,5 +202,22 @@ describe('the coach’s pages', () => {
     expect(lessonsDoneBy(pages, 0, 'scan')).toHaveLength(6);
     expect(lessonsDoneBy(pages, 0, 'practice')).toEqual([]);
     expect(lessonsDoneBy(pages, pages.length - 1, 'practice')).toEqual(['step-7']);
+  });
+});
+
+describe('a practice scramble', () => {
+  it('is applied with white on top and green in front', () => {
+    const { scramble, scrambled } = practiceCube('r’R’ r R2');
+    expect(scramble).toBe("r' R' r R2");
+    expect(scrambled.slice(0, 9)).toBe('WWGWWGWWG');
+  });
+
+  it.each([
+    ['', 'leaves the cube solved'],
+    ['x y', 'leaves the cube solved'],
+    ['R Q', 'is not a move'],
+    ['(R U)51', 'at most 100 moves'],
+  ])('refuses “%s”', (typed, reason) => {
+    expect(practiceCube(typed).error).toContain(reason);
   });
 });

@@ -15,7 +15,7 @@ const cubeOf = (cube) => startingStickers(cube).toUpperCase();
 const allCases = beginnerSteps.flatMap((step) =>
   casesOfStep(step).map((stepCase) => ({ ...stepCase, step: step.number })),
 );
-const LINING_UP = ['Make room', 'Match', 'Line up', 'Next corner'];
+const LINING_UP = ['Make room', 'Match', 'Line up', 'Turn bottom'];
 
 describe.each(beginnerSteps)('step $number, $title', (step) => {
   it('pictures a cube that has just finished it', () => {

@@ -37,7 +37,7 @@ function untwisted(cube: string): boolean {
 function outcomeOf(cube: string): string {
   return untwisted(cube)
     ? 'The whole bottom is yellow, and the rest of the cube has come back.'
-    : 'Its yellow sticker faces down. The rest may look mixed up. Keep the same side in front.';
+    : 'Its yellow square faces down. The rest may look mixed up. Keep the same side in front.';
 }
 
 function timesUntilYellowDown(cube: string, hand: Hand): number {
@@ -67,13 +67,13 @@ function twistNextCorner(cube: string, hand: Hand, names: ColourNames): Task {
     corner.every((index) => colours.includes(cube[index])),
   );
   const actions = [
-    ...doTurn('Next corner', bring, `Turn only the bottom, to bring it to the ${place}.`),
+    ...doTurn('Turn bottom', bring, `Turn only the bottom, to bring it to the ${place}.`),
     doSequence(hand, times),
   ];
   return {
     caseId: bring ? 'twist-next' : times === 2 ? 'twist-twice' : 'twist-four-times',
     title: capitalised(pieceName(cube, from, names)),
-    why: `It is ${placeName(from)}. Its yellow sticker needs to face down.`,
+    why: `It is ${placeName(from)}. Its yellow square needs to face down.`,
     focus: from,
     actions,
     outcome: outcomeOf(turned(cube, movesOfActions(actions))),

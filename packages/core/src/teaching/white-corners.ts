@@ -34,7 +34,7 @@ function cornersFromAbove(cube: string, names: ColourNames): Task[] {
       ...aboutPiece(cube, slot, names, `Its home is at the bottom, between the ${centres}.`),
       actions: [
         ...doTurn('Line up', line, 'Turn the top until the corner is above its home.'),
-        { ...righty, words: `Its white sticker faces ${faces}. ${righty.words}` },
+        { ...righty, words: `Its white square faces ${faces}. ${righty.words}` },
       ],
       outcome: AT_HOME,
     };

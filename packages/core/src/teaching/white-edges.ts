@@ -48,7 +48,7 @@ const TO_THE_RIGHT = {
   label: 'To the right',
   words: 'Turn the front to bring the edge to the right.',
 };
-const FACES_YOU = 'Its white sticker faces you, and needs to face up.';
+const FACES_YOU = 'Its white square faces you, and needs to face up.';
 
 const WHITE_EDGE_CASES = [
   { caseId: 'edge-on-right', slot: FR, white: FR[0], why: FACES_YOU, lifts: [RIGHT_UP] },
@@ -57,7 +57,7 @@ const WHITE_EDGE_CASES = [
     caseId: 'edge-underneath',
     slot: DF,
     white: DF[0],
-    why: 'Its white sticker faces down, and needs to face up.',
+    why: 'Its white square faces down, and needs to face up.',
     lifts: [{ ...FRONT, label: 'Lift', move: 'F2', words: 'Turn the front twice.' }],
   },
   {
@@ -119,6 +119,6 @@ export const whiteCrossTasks: TaskFinder = (cube, names) =>
         ...doTurn('Match', match, `Turn the top until its side matches the ${front} centre.`),
         ...doTurn('Send down', 'F2', 'Turn the front twice.'),
       ],
-      outcome: `Its white sticker faces down, and its side matches the ${front} centre.`,
+      outcome: `Its white square faces down, and its side matches the ${front} centre.`,
     };
   });

@@ -19,8 +19,9 @@ export function capitalised(text: string): string {
   return text[0].toUpperCase() + text.slice(1);
 }
 
-function listed(words: readonly string[]): string {
-  return `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}`;
+/** "red", "red and blue", "red, blue and white" */
+export function listed(words: readonly string[]): string {
+  return [...words.slice(0, -2), words.slice(-2).join(' and ')].join(', ');
 }
 
 /** "white, green and red corner", or just "white corner" when the side colours aren't known. */

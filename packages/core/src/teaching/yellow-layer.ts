@@ -18,9 +18,9 @@ import type { Task, TaskFinder } from './task';
 import { pieceName } from './wording';
 
 const GROW_CROSS = [
-  ...doTurn('Open', 'F', 'Turn the front so its top goes right.'),
+  ...doTurn('Turn front', 'F', 'Turn the front so its top goes right.'),
   doSequence('Righty'),
-  ...doTurn('Close', "F'", 'Turn the front back.'),
+  ...doTurn('Turn it back', "F'", 'Turn the front back.'),
 ];
 
 const SHAPES = [

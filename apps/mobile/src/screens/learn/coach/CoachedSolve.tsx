@@ -1,6 +1,8 @@
+import { movesOf } from '@cube-timer/core/lessons';
 import {
   beginnerSteps,
   lessonsDoneBy,
+  newsAt,
   pagesAround,
   placeAt,
   type CoachPlace,
@@ -18,8 +20,8 @@ import { Column } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { LinkRow } from '../../../ui/rows';
-import { Afterwards, ChoiceOfWays, NumberedList, SubHeading } from '../steps/parts';
-import { onwardLabel } from './onward-label';
+import { Afterwards, NumberedList, SubHeading } from '../steps/parts';
+import { OnwardFooter } from './OnwardFooter';
 import { PieceBrief } from './PieceBrief';
 
 interface CoachedSolveProps {
@@ -61,8 +63,10 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
       }
       scrollKey={now}
       footer={
-        <ChoiceOfWays
-          main={{ label: onwardLabel(page.groups, place.move), onPress: next }}
+        <OnwardFooter
+          played={place.move === movesOf(page.groups).length}
+          outcome={page.outcome}
+          onNext={next}
           other={{ label: 'Mine looks different', onPress: () => navigation.navigate('Scan') }}
         />
       }
@@ -73,7 +77,7 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
         moves={page.groups}
         view={page.view}
         startAt={place.move}
-        intro={<PieceBrief page={page} />}
+        intro={<PieceBrief page={page} news={newsAt(pages, index)} />}
         narration={`${page.title}. ${page.hold.words} ${page.why} ${page.recipe.replace(/× (\d)/, '$1 times')}.`}
         onPosition={(move) => move !== place.move && onPlace({ ...place, move })}
         onPastEnd={next}

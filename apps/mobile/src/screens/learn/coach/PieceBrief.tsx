@@ -9,11 +9,16 @@ import { themedStyles } from '../../../ui/palette';
 import { SubHeading } from '../steps/parts';
 
 /** Which piece, how to hold the cube, why, and what to do, in the least room. */
-export function PieceBrief({ page }: { page: CoachPage }): ReactElement {
+export function PieceBrief({ page, news }: { page: CoachPage; news?: string }): ReactElement {
   const styles = useStyles();
   const { kind, title, hold, why, recipe } = page;
   return (
     <Column gap="xs" aria-live="polite">
+      {news !== undefined && (
+        <AppText variant="label" tone="muted">
+          {news}
+        </AppText>
+      )}
       <SubHeading>{title}</SubHeading>
       <Inline>
         <View aria-hidden>

@@ -1,14 +1,16 @@
+import { movesOf } from '@cube-timer/core/lessons';
 import { practiceCube } from '@cube-timer/core/teaching';
 import { useState, type ReactElement } from 'react';
 import { MoveViewer } from '../../../flows/viewer/MoveViewer';
 import { AppText } from '../../../ui/AppText';
 import { EmptyNotice } from '../../../ui/EmptyNotice';
 import { Page } from '../../../ui/Page';
-import { Afterwards, ChoiceOfWays } from '../steps/parts';
-import { onwardLabel } from './onward-label';
+import { Afterwards } from '../steps/parts';
+import { OnwardFooter } from './OnwardFooter';
 
 const DIRECTIONS =
   'Start with a solved cube. Hold white on top and green in front, and make these moves.';
+const OUTCOME = 'Your cube should look just like the picture.';
 
 interface PracticeScrambleProps {
   typed: string;
@@ -32,8 +34,10 @@ export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): Rea
     <Page
       title="Mix up your cube"
       footer={
-        <ChoiceOfWays
-          main={{ label: onwardLabel(cube.scramble, made), onPress: begin }}
+        <OnwardFooter
+          played={made === movesOf(cube.scramble).length}
+          outcome={OUTCOME}
+          onNext={begin}
           other={another}
         />
       }
@@ -46,7 +50,7 @@ export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): Rea
         onPosition={setMade}
         onPastEnd={begin}
       >
-        <Afterwards stickers={cube.scrambled} text="Your cube should look like this." />
+        <Afterwards stickers={cube.scrambled} text={OUTCOME} />
       </MoveViewer>
     </Page>
   );

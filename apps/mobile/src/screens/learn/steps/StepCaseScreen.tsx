@@ -1,10 +1,11 @@
 import { applyMoves } from '@cube-timer/core/cube';
 import { movesOf, startingStickers } from '@cube-timer/core/lessons';
 import { casesOfStep, demonstrationOf, stepNumbered } from '@cube-timer/core/teaching';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { MoveViewer } from '../../../flows/viewer/MoveViewer';
 import type { ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
+import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Page } from '../../../ui/Page';
 import { Afterwards, NoSuchStep } from './parts';
@@ -13,6 +14,7 @@ export function StepCaseScreen({
   route: { params },
   navigation,
 }: ScreenProps<'StepCase'>): ReactElement {
+  const [made, setMade] = useState(0);
   const step = stepNumbered(params.step);
   const stepCase = step && casesOfStep(step).find(({ id }) => id === params.caseId);
   if (!stepCase) return <NoSuchStep />;
@@ -24,11 +26,14 @@ export function StepCaseScreen({
     <Page
       title={title}
       footer={
-        <Button
-          kind="primary"
-          label="Done. Look at my cube again"
-          onPress={() => navigation.popTo('Step', { step: params.step, part: 'cases' })}
-        />
+        <>
+          {made === movesOf(moves).length && <Banner tone="success" text={after} />}
+          <Button
+            kind="primary"
+            label="Done. Look at my cube again"
+            onPress={() => navigation.popTo('Step', { step: params.step, part: 'cases' })}
+          />
+        </>
       }
     >
       <MoveViewer
@@ -37,6 +42,7 @@ export function StepCaseScreen({
         view={cube.view}
         caption={step.hold}
         intro={<AppText>{text}</AppText>}
+        onPosition={setMade}
         narration={`${step.hold} ${text}`}
       >
         <Afterwards stickers={applyMoves(stickers, movesOf(moves))} view={cube.view} text={after} />

@@ -75,7 +75,7 @@ export function Afterwards({
   );
 }
 
-interface Way {
+export interface Way {
   label: string;
   onPress: () => void;
 }
