@@ -2,6 +2,9 @@ import { PAGE_MAX_RECORDS, firstPage, type WireRecord } from '@cube-timer/shared
 import type { RecordStore, Row } from '../storage';
 import { rowKey, toWire } from './wire';
 
+// So that another device never holds a solve without its session, or earns its badge a second time.
+const SENT_FIRST = ['profile', 'session', 'badge'] as const;
+
 export interface Outgoing {
   row: Row;
   wire: WireRecord;
@@ -32,9 +35,8 @@ export class Outbox {
     return firstPage(sendable, ({ wire }) => JSON.stringify(wire.data).length);
   }
 
-  /** Sessions go first, so that another device never holds a solve without its session. */
   private waiting(): Row[] {
-    return [...this.records.rows('profile'), ...this.records.rows('session')]
+    return SENT_FIRST.flatMap((type) => this.records.rows(type))
       .filter(({ unsent }) => unsent)
       .concat(this.records.unsentRows(PAGE_MAX_RECORDS + this.passedOver.size));
   }

@@ -123,6 +123,19 @@ describe('syncing', () => {
     expect(solveCount(restarted)).toBe(50);
   });
 
+  it('sends a session and a badge before the solves that depend on them', async () => {
+    const { backend, phone, syncBoth } = await twoDevices();
+    await syncBoth();
+    await addSolves(phone, sampleHistory(600));
+    await phone.records.save('session', { id: 'later', name: 'Later', createdAt: 1 });
+    await phone.records.save('badge', { id: 'sub-30', earnedAt: 1 });
+    await phone.client.sync();
+    expect(backend.recordsOf('cuber').slice(2, 4)).toMatchObject([
+      { id: 'later' },
+      { id: 'sub-30' },
+    ]);
+  });
+
   it('keeps device values on the device', async () => {
     const { backend, phone } = await twoDevices();
     await phone.records.save('device', { id: 'voiceConsent', value: true });
