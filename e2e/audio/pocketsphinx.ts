@@ -3,12 +3,13 @@ import { once } from 'node:events';
 import { existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
-import { KEYWORDS } from '@cube-timer/core/keywords';
 import type { Page } from '@playwright/test';
 import { installFakeSpeech, sayFinal } from '../support/fake-speech';
+import { SAMPLE_RATE } from '../support/sound';
 
 const MODEL = '/usr/share/pocketsphinx/model/en-us';
-const RATE = 16_000;
+
+const KEYWORDS = ['go', 'check', 'stop', 'done', 'cancel'];
 
 // Listens to the stream that the app opens. A second capture would play the file from its start.
 const TAP_MICROPHONE = `{
@@ -26,14 +27,14 @@ const TAP_MICROPHONE = `{
           for (const sample of block) {
             sum += sample;
             count++;
-            phase += ${RATE};
+            phase += ${SAMPLE_RATE};
             if (phase < audio.sampleRate) continue;
             phase -= audio.sampleRate;
             samples.push(Math.round((sum / count) * 32767));
             sum = count = 0;
           }
           audio.close();
-          if (samples.length >= ${RATE / 10}) window.toRecogniser(samples.splice(0));
+          if (samples.length >= ${SAMPLE_RATE / 10}) window.toRecogniser(samples.splice(0));
         },
       }),
     );

@@ -9,6 +9,8 @@ import { mixInto, samplesIn, synthesise, toWav } from '../support/sound';
 import { expect, openTab, test } from '../support/test';
 import { attachPocketSphinx } from './pocketsphinx';
 
+/** PocketSphinx mishears espeak-ng's default voice, but not this one. */
+const VOICE = 'en-us+klatt2';
 const GO_AT_MS = 4000;
 const SPLITS_MS = { cross: 2000, f2l: 8000, oll: 4000, pll: 6000 };
 /** Wide, because a busy machine plays the file slowly. It still tells each stage from the others. */
@@ -22,7 +24,7 @@ function solveEndingIn(lastWord: string): Buffer {
   const random = seededRandom(1);
   const track = new Float32Array(samplesIn(marksMs[4] + 4000)).map(() => (random() - 0.5) * 0.002);
   ['go', 'check', 'check', 'check', lastWord].forEach((word, index) =>
-    mixInto(track, synthesise(word), marksMs[index], 0.6),
+    mixInto(track, synthesise(word, VOICE), marksMs[index], 0.6),
   );
   return toWav(track);
 }

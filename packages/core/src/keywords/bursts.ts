@@ -30,7 +30,7 @@ const RULES: Record<MeterKind, BurstRule> = {
     stayMs: 120,
     quietestWeight: 0.5,
     backgroundShare: 0.5,
-    clearDb: 6,
+    clearDb: 5,
     sureDb: 2,
     vowelWithinDb: 9,
   },

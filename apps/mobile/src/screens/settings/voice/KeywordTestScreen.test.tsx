@@ -54,6 +54,8 @@ it('shows why a word was refused, adopts a mishearing and stores no transcript',
   await say('Jack');
   await press('Count “jack” as Check');
   await screen.findByText('“jack” counts as Check');
+  // Adopting restarts the listener, and a word within 300 ms of the Go would be ignored.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 350)));
   await say('Jack');
   expect(screen.getByText('Accepted as Check')).toBeOnTheScreen();
   expect(screen.getByText('Say “Stop”')).toBeOnTheScreen();
