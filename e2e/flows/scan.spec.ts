@@ -24,7 +24,8 @@ async function openScan(page, access?) {
 
 async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }
 
 test('acceptance 9: a scan of a cube with two layers solved gives step 5 and an instruction', async ({
@@ -86,7 +87,7 @@ test('with the camera denied there is a way to settings, and a cube takes 48 tap
   for (let left = 48; left > 0; left -= 8) {
     await expect(page.getByText(`${left} to go`)).toBeVisible();
     for (const colour of [...(await faceAskedFor(page, TWO_LAYERS))].toSpliced(4, 1)) {
-      await press(page, `${COLOUR_NAMES[colour]},`);
+      await press(page, COLOUR_NAMES[colour]);
     }
   }
   await press(page, 'Looks right');

@@ -15,13 +15,13 @@ import {
 } from '@cube-timer/core/scan';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { CubeNet } from '../../ui/cube/CubeNet';
-import { Column, Inline, TwoPanes, useIsTablet } from '../../ui/layout';
+import { Column, Inline, useIsTablet } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { BarButton } from './BarButton';
 import { ColourKeys } from './ColourKeys';
@@ -95,7 +95,8 @@ export function CheckColours({
 
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  const wide = useIsTablet();
+  const tablet = useIsTablet();
+  const wide = tablet || width > height;
   const room = Math.min(
     height - top - bottom - AROUND_GRID.height,
     (wide ? width / 2 : width) - AROUND_GRID.width,
@@ -158,22 +159,18 @@ export function CheckColours({
       }
     >
       {wide ? (
-        <TwoPanes
-          first={
-            <>
-              {face}
-              {keys}
-            </>
-          }
-          second={
-            <>
-              {status}
-              <Column style={styles.net}>
+        <Inline gap="xxl" style={styles.panes}>
+          <View style={styles.pane}>{face}</View>
+          <Column style={styles.pane}>
+            {keys}
+            {status}
+            {tablet && (
+              <View style={styles.net}>
                 <CubeNet stickers={stickers} width={NET_WIDTH} />
-              </Column>
-            </>
-          }
-        />
+              </View>
+            )}
+          </Column>
+        </Inline>
       ) : (
         <>
           {status}
@@ -185,5 +182,7 @@ export function CheckColours({
 }
 
 const styles = StyleSheet.create({
+  panes: { alignItems: 'flex-start' },
+  pane: { flex: 1 },
   net: { alignItems: 'center', paddingTop: SPACE.lg },
 });

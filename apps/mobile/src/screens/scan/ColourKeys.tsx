@@ -2,7 +2,7 @@ import type { Colour } from '@cube-timer/core/cube';
 import { COLOURS, colourTitle, squaresOf } from '@cube-timer/core/scan';
 import { SIZES } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Inline } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
@@ -21,13 +21,10 @@ export function ColourKeys({
       {COLOURS.map((colour) => {
         const count = squaresOf(stickers, colour).length;
         return (
-          <Touchable
-            key={colour}
-            aria-label={`${colourTitle(colour)}, ${count} of 9`}
-            onPress={() => onPick(colour)}
-            style={styles.key}
-          >
-            <StickerLetter colour={colour} style={styles.cap} />
+          <View key={colour} style={styles.key}>
+            <Touchable aria-label={colourTitle(colour)} onPress={() => onPick(colour)}>
+              <StickerLetter colour={colour} style={styles.cap} />
+            </Touchable>
             <AppText
               variant="caption"
               tone={count > 9 ? 'danger' : 'muted'}
@@ -38,7 +35,7 @@ export function ColourKeys({
             >
               {count}/9
             </AppText>
-          </Touchable>
+          </View>
         );
       })}
     </Inline>

@@ -43,7 +43,7 @@ it('asks for the camera, reads six photos, keeps none, and gives the step', asyn
   expect([savedFiles.length, filesLeft()]).toEqual([6, []]);
 
   fireEvent.press(screen.getByRole('radio', { name: 'Top left: white' }));
-  await press(/^Red/);
+  await press('Red');
   expect(screen.getByText('Found 10 red stickers; fix highlighted squares')).toBeOnTheScreen();
   await press('Retake this face');
   await photograph(inViewOrder(TWO_LAYERS)[0]);
@@ -95,7 +95,7 @@ it('takes colours by hand when the camera won’t start, and asks before losing 
   await screen.findByText('The camera could not start');
   await press('Enter by hand');
   for (const facelet of SCAN_VIEWS[0].squares.filter((_, square) => square !== 4)) {
-    await press(new RegExp(`^${colourTitle(TWO_LAYERS[facelet])},`));
+    await press(colourTitle(TWO_LAYERS[facelet]));
   }
   expect(screen.getByText('Red centre facing you, blue centre on top')).toBeOnTheScreen();
   await press('Back');

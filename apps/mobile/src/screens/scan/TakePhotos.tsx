@@ -162,7 +162,7 @@ export function TakePhotos({
         <>
           {guidance}
           {viewfinder}
-          {picker}
+          {!refusal && picker}
         </>
       )}
     </Page>
