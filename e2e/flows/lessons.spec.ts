@@ -1,6 +1,7 @@
 import { basicsLessons, startingStickers } from '@cube-timer/core/lessons';
 import AxeBuilder from '@axe-core/playwright';
 import { VOICE_READY, installFakeSpeech, say } from '../support/fake-speech';
+import { framesDrawn, liveContexts, watchGraphics } from '../support/graphics';
 import { openSeeded } from '../support/seed';
 import { expect, onboard, test } from '../support/test';
 
@@ -16,22 +17,6 @@ function openPage(page, title, device = {}) {
     device: { 'lesson-places': places, ...device },
   });
 }
-
-/** Keeps every GL context that the page opens, and counts the frames drawn in them. */
-function watchGraphics(page) {
-  return page.addInitScript(`{
-    window.graphics = { contexts: new Set(), frames: 0 };
-    const { clear } = WebGL2RenderingContext.prototype;
-    WebGL2RenderingContext.prototype.clear = function (mask) {
-      graphics.contexts.add(this);
-      graphics.frames++;
-      clear.call(this, mask);
-    };
-  }`);
-}
-const framesDrawn = (page) => page.evaluate('graphics.frames');
-const liveContexts = (page) =>
-  page.evaluate('[...graphics.contexts].filter((gl) => !gl.isContextLost()).length');
 
 async function atRest(page) {
   await expect(async () => {

@@ -13,6 +13,7 @@ interface CurrentMoveProps {
   listed: ListedMove | undefined;
   /** Off while playing, when a screen reader could not keep up. */
   announce: boolean;
+  listening: boolean;
 }
 
 function placeOf({ groupName, offset, groupSize }: ListedMove): string {
@@ -20,7 +21,7 @@ function placeOf({ groupName, offset, groupSize }: ListedMove): string {
   return [groupName, count].filter(Boolean).join(' · ');
 }
 
-export function CurrentMove({ listed, announce }: CurrentMoveProps): ReactElement {
+export function CurrentMove({ listed, announce, listening }: CurrentMoveProps): ReactElement {
   const move = listed?.move;
   const place = listed ? placeOf(listed) : '';
   return (
@@ -44,6 +45,7 @@ export function CurrentMove({ listed, announce }: CurrentMoveProps): ReactElemen
           {move ? describeMove(move) : FINISHED_WORDS}
         </AppText>
       </View>
+      {listening && <Icon name="mic" tone="info" />}
     </Inline>
   );
 }

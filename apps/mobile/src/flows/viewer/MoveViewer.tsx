@@ -92,7 +92,13 @@ export function MoveViewer({
       stage={
         <>
           <Cube3D large={!hasMoves} {...cube} {...look} />
-          {hasMoves && <CurrentMove listed={listed.at(current)} announce={!playing} />}
+          {hasMoves && (
+            <CurrentMove
+              listed={listed.at(current)}
+              announce={!playing}
+              listening={handsFree.listening}
+            />
+          )}
           {hasMoves && <Transport playback={playback} />}
         </>
       }

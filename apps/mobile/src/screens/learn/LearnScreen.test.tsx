@@ -14,8 +14,10 @@ const row = (type, record) => ({
   record: { ...record, updatedAt: 1, deleted: false },
 });
 const finished = (lessonId) => row('lessonProgress', { id: lessonId, lessonId, completed: true });
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 const moveShown = (move) =>
   waitFor(() => expect(screen.getByTestId('current-move')).toHaveTextContent(move));
 

@@ -33,6 +33,7 @@ const LABELS = {
 const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, largeShare: 0.4, tabletShare: 0.5 };
 /** How much of the stage's height the cube spans. */
 const CUBE_SHARE = 0.86;
+const NET_MOST_WIDTH = 280;
 
 function useFittingHeight(large: boolean): number {
   const { width, height } = useWindowDimensions();
@@ -98,7 +99,7 @@ export function Cube3D({
         style={[styles.picture, { height }]}
       >
         <ErrorBoundary
-          fallback={<CubeNet stickers={scene.stickers} width={height * 1.2} />}
+          fallback={<CubeNet stickers={scene.stickers} width={Math.min(height, NET_MOST_WIDTH)} />}
           onError={(error) => {
             logFault(error);
             setHasGl(false);

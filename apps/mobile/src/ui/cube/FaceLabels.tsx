@@ -8,7 +8,7 @@ import { facing, projected, stickerPoint, type Orbit } from './viewpoints';
 
 const LEAST_FACING = 0.25;
 
-/** Words that ride on the middle of each face that shows. */
+/** Words that ride on each face that shows. */
 export function FaceLabels({
   orbit,
   labels,
@@ -23,7 +23,9 @@ export function FaceLabels({
     <View aria-hidden style={styles.layer}>
       {labels.map(([face, label]) => {
         if (facing(from, FACE_NORMALS[face]) < LEAST_FACING) return null;
-        const { x, y } = projected(from, stickerPoint(centreIndex(face)));
+        // Under a side's centre, whose colour says which way the cube is held.
+        const facelet = centreIndex(face) + (FACE_NORMALS[face][1] === 0 ? 3 : 0);
+        const { x, y } = projected(from, stickerPoint(facelet));
         const transform = [{ translateX: x * height }, { translateY: y * height }];
         return (
           <View key={face} style={[styles.pill, { transform }]}>

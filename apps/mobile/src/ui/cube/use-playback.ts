@@ -19,7 +19,7 @@ const HALF_TURN_MS = 850;
 /** Between two moves, with the next one's arrow showing. */
 const REST_MS = 450;
 
-export function turnMs({ turns }: Move): number {
+function turnMs({ turns }: Move): number {
   return Math.abs(turns) === 2 ? HALF_TURN_MS : QUARTER_TURN_MS;
 }
 
@@ -63,11 +63,14 @@ export function usePlayback(
     [moves],
   );
 
+  // A turn keeps the speed that it began with, or it would start over as the slider moves.
+  const [turnSpeed, setTurnSpeed] = useState(speed);
+  if (turning === null && turnSpeed !== speed) setTurnSpeed(speed);
   const reducedMotion = useReducedMotion();
   const turn = useMemo(() => {
     const move = turningMove(moves, { position, turning });
-    return move ? { move, durationMs: turnMs(move) / speed } : undefined;
-  }, [moves, position, turning, speed]);
+    return move ? { move, durationMs: turnMs(move) / turnSpeed } : undefined;
+  }, [moves, position, turning, turnSpeed]);
   useEffect(() => {
     if (!turn) return;
     const timer = setTimeout(() => send({ type: 'turned' }), reducedMotion ? 0 : turn.durationMs);
