@@ -3,6 +3,7 @@ import { sampleSolve } from '@cube-timer/core/testing';
 import { VOICE_READY, failRecogniser, installFakeSpeech, say } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, onboard, openTab, test } from '../support/test';
+import { chooseMode, tapSolve } from '../support/timer';
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const block = (page, title) => page.getByTestId('routine-block').filter({ hasText: title });
@@ -80,12 +81,24 @@ test('a block ticks itself off, stays for the day, and is replaced at midnight',
   await expect(block(page, 'Learn F2L cases')).toContainText('F2L 4, F2L 5, F2L 6');
 });
 
+test('the Timer says when a block’s solves are made, and leads back', async ({ page }) => {
+  await page.clock.install({ time: new Date(2027, 0, 6, 12) });
+  await openSeeded(page, '/train', { device: { 'routine-minutes': 10 } });
+  await expect(block(page, 'Warm-up solves')).toContainText('1 solve');
+  await button(page, 'Start').click();
+  await chooseMode(page, 'Tap');
+  await tapSolve(page);
+  await expect(page.getByText('Warm-up solves done')).toBeVisible();
+  await button(page, 'Routine').click();
+  await expect(block(page, 'Warm-up solves')).toContainText('Done');
+});
+
 test('the OLL 27 drill has yellow on top, and the algorithm shown solves its setup', async ({
   page,
 }) => {
   await openSeeded(page, '/drill?caseIds=OLL-27');
   await expect(page.getByText(/yellow on top and green in front/)).toBeVisible();
-  await expect(page.getByTestId('case-picture')).toBeVisible();
+  await expect(page.getByTestId('case-diagram').locator('img')).toBeAttached();
   for (let run = 0; run < 3; run++) {
     await expect(page.getByText(`${run} of 3 in a row`)).toBeVisible();
     const cube = applyMoves(SOLVED_FACELETS, await page.getByTestId('drill-setup').innerText());

@@ -18,10 +18,14 @@ export function TrainScreen(): ReactElement {
               {day.reached && <GoalPrompt reached={day.reached} />}
               <RoutineCard day={day} />
               <MinutesSetting />
-              <RoutineReason day={day} />
             </>
           }
-          second={<DrillSetup today={day.plan.date} />}
+          second={
+            <>
+              <RoutineReason day={day} />
+              <DrillSetup today={day.plan.date} />
+            </>
+          }
         />
       ) : (
         <EmptyNotice title="Reading your history" detail="Today’s routine follows in a moment." />

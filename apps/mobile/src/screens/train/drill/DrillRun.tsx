@@ -17,6 +17,10 @@ import { SummaryPage } from './SummaryPage';
 import { useDrill, type DrillControls } from './use-drill';
 import { useDrillClock } from './use-drill-clock';
 
+const VOICE_WORDS =
+  '“Go” starts the clock. Then “Done” is Got it, “Cancel” is Missed, and “Check” shows the algorithm.';
+const VOICE_INTRO = { title: 'Drill by voice', words: <AppText>{VOICE_WORDS}</AppText> };
+
 interface DrillRunProps {
   caseIds: readonly string[];
   title: string;
@@ -32,7 +36,7 @@ function Answering({ drill, title, target, onFinish }: AnsweringProps): ReactEle
   const { showing } = drill;
   const answered = showing.drill.answers.length;
   const timing = drillTiming.useValue();
-  const gate = useVoiceGate();
+  const gate = useVoiceGate({ intro: VOICE_INTRO, offerTest: false });
   const controls = useDrillClock(timing, drill.answer);
   const { clock, microphone } = controls;
 
@@ -97,7 +101,7 @@ function Answering({ drill, title, target, onFinish }: AnsweringProps): ReactEle
             />
             {timing === 'voice' && (
               <AppText variant="caption" tone="muted">
-                After “Go”: “Done” is Got it, “Cancel” is Missed, and “Check” shows the algorithm.
+                {VOICE_WORDS}
               </AppText>
             )}
           </Column>

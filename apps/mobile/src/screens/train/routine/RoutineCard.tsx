@@ -13,6 +13,7 @@ import { Column } from '../../../ui/layout';
 import { LinkRow, RowGroup } from '../../../ui/rows';
 import { Selector } from '../../../ui/Selector';
 import { blockWords, namedCases, openBlock } from './blocks';
+import { goalSeconds, seconds, tenths } from './seconds';
 
 const MINUTE_CHOICES = ROUTINE_MINUTES.map((value) => ({ value, label: String(value) }));
 
@@ -20,6 +21,13 @@ function headline({ plan }: TrainingDay): string {
   if (plan.weakestStage !== 'none')
     return `${STAGE_NAMES[plan.weakestStage]} is your weakest stage`;
   return plan.blocks[0].type === 'lesson' ? 'Towards your first solve' : 'General routine';
+}
+
+function reasonInBrief({ plan, reason }: TrainingDay): string | null {
+  const weak = reason.stages.find(({ stage }) => stage === plan.weakestStage);
+  if (!weak || reason.weakest === 'none') return null;
+  const [mean, target] = [weak.meanMs, weak.targetMs].map((ms) => seconds(tenths(ms)));
+  return `It takes you ${mean}. Its share of ${goalSeconds(plan.goalMs)} is ${target}.`;
 }
 
 function BlockRow({ day, index }: { day: TrainingDay; index: number }): ReactElement {
@@ -58,11 +66,17 @@ function BlockRow({ day, index }: { day: TrainingDay; index: number }): ReactEle
 export function RoutineCard({ day }: { day: TrainingDay }): ReactElement {
   const navigation = useAppNavigation();
   const { plan, done, reviewCaseIds } = day;
+  const brief = reasonInBrief(day);
   const next = plan.blocks.findIndex(({ target }, index) => done[index] < target);
   return (
     <RowGroup label="Today’s routine">
       <View>
         <AppText variant="heading">{headline(day)}</AppText>
+        {brief !== null && (
+          <AppText variant="label" tone="muted">
+            {brief}
+          </AppText>
+        )}
         {plan.blocks.map(({ type, lessonId }, index) => (
           <BlockRow key={`${type}${lessonId}${index}`} day={day} index={index} />
         ))}

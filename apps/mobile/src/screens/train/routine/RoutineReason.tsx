@@ -13,10 +13,7 @@ import { Column, Inline } from '../../../ui/layout';
 import { themedStyles, usePalette } from '../../../ui/palette';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { RowGroup } from '../../../ui/rows';
-
-const tenths = (ms: number): number => Math.round(ms / 100);
-const seconds = (inTenths: number): string => `${(Math.abs(inTenths) / 10).toFixed(1)} s`;
-const goalSeconds = (ms: number): string => `${ms / 1000} s`;
+import { goalSeconds, seconds, tenths } from './seconds';
 
 function Movement({ movedMs }: { movedMs: number }): ReactElement {
   const moved = tenths(movedMs);
@@ -51,8 +48,10 @@ function StageLine({ standing, longestMs, weakest }: StageLineProps): ReactEleme
           {verdict}
         </AppText>
       </Inline>
-      <View aria-hidden style={styles.track}>
-        <View style={[styles.bar, { width: along(meanMs), backgroundColor }]} />
+      <View aria-hidden style={styles.gauge}>
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: along(meanMs), backgroundColor }]} />
+        </View>
         <View style={[styles.mark, { left: along(targetMs) }]} />
       </View>
       <Inline spread wrap>
@@ -101,9 +100,10 @@ export function RoutineReason({ day: { plan, reason } }: { day: TrainingDay }): 
         ))}
       </Column>
       <AppText variant="caption" tone="muted">
+        The weakest stage is the one furthest over its share, in proportion.{' '}
         {comparedSolves > 0
-          ? `The weakest stage is the one furthest over its share, in proportion. Faster and slower compare your last ${comparedSolves} with the ${comparedSolves} before.`
-          : `The weakest stage is the one furthest over its share, in proportion. From ${2 * WEAKEST_STAGE_MIN_SOLVES} voice solves, this also shows how each has moved.`}
+          ? `Faster and slower compare your last ${comparedSolves} with the ${comparedSolves} before.`
+          : `From ${2 * WEAKEST_STAGE_MIN_SOLVES} voice solves, this also shows how each has moved.`}
       </AppText>
       {weakest !== plan.weakestStage && (
         <Banner
@@ -130,7 +130,8 @@ export function GoalPrompt({ reached }: { reached: ReachedGoal }): ReactElement 
 }
 
 const useStyles = themedStyles((palette) => ({
-  track: { height: SPACE.lg, justifyContent: 'center' },
+  gauge: { height: SPACE.lg, justifyContent: 'center' },
+  track: { borderRadius: RADII.pill, backgroundColor: palette.surface },
   bar: { height: SPACE.sm, borderRadius: RADII.pill },
   mark: {
     position: 'absolute',

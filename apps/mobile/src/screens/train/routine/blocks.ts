@@ -8,6 +8,7 @@ import { deviceClock } from '../../../lib/device/clock';
 import { caseLedger } from '../../../store/case-progress';
 import { records } from '../../../store/records';
 import type { AppNavigation } from '../../../types/routes';
+import { announceWhenDone } from './announce-block';
 import { FIRST_LESSONS, type FirstLesson } from './first-lessons';
 
 const CASES_NAMED = 3;
@@ -42,7 +43,7 @@ export function blockWords(
     case 'warmUp':
       return { title: 'Warm-up solves', detail: `${solves} at an easy pace` };
     case 'slowSolves':
-      return { title: 'Slow solves', detail: `${solves}, turning slowly and never pausing` };
+      return { title: 'Slow solves', detail: `${solves}, with no pauses` };
     case 'solves':
       return {
         title: 'Timed solves',
@@ -61,22 +62,21 @@ export function openBlock(navigation: AppNavigation, day: TrainingDay, index: nu
   const block = day.plan.blocks[index];
   const left = remainderOf(block, day.done[index], day.plan.date, caseLedger.progressOf);
   const target = String(left.target);
+  const { title } = blockWords(block, day);
   noteOpened(day, index);
   switch (block.type) {
     case 'lesson':
       return lessonOf(block)?.open(navigation);
     case 'learn':
-    case 'review': {
-      const { title } = blockWords(block, day);
+    case 'review':
       return navigation.navigate('Drill', { caseIds: left.caseIds.join(), title, target });
-    }
     case 'cross':
       return navigation.navigate('CrossPractice', { target });
-    // Tap mode takes no splits, so deliberate slowness can't pass for a weak stage.
-    case 'slowSolves':
-      return openTab(navigation, 'Timer', { mode: 'tap' });
-    case 'warmUp':
-    case 'solves':
-      return openTab(navigation, 'Timer', { mode: timerModeFor(day.paceMs) });
+    default: {
+      if (day.done[index] < block.target) announceWhenDone(navigation, index, title);
+      // Tap mode takes no splits, so deliberate slowness can't pass for a weak stage.
+      const mode = block.type === 'slowSolves' ? 'tap' : timerModeFor(day.paceMs);
+      return openTab(navigation, 'Timer', { mode });
+    }
   }
 }

@@ -12,7 +12,7 @@ import { crossesToday, currentDay, routineMinutes } from '../../../store/trainin
 import { userProfile } from '../../../store/user-profile';
 import { FIRST_LESSONS } from './first-lessons';
 
-function readToday(): TrainingDay | null {
+export function readToday(): TrainingDay | null {
   if (!records.isLoaded) return null;
   return readTrainingDay({
     records,
