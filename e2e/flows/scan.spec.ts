@@ -1,5 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
-import { COLOUR_NAMES, SOLVED_FACELETS, YELLOW_ON_TOP, applyMoves, paintFacelets } from '@cube-timer/core/cube';
+import {
+  COLOUR_NAMES,
+  SOLVED_FACELETS,
+  YELLOW_ON_TOP,
+  applyMoves,
+  paintFacelets,
+} from '@cube-timer/core/cube';
 import {
   faceAskedFor,
   installCamera,

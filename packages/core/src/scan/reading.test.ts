@@ -76,7 +76,11 @@ describe('reading 54 samples', () => {
   it('settles a red that looks orange by its piece, and marks it', () => {
     const cube = cubeFrom(5);
     const samples = LIGHTINGS.uneven(typicalSamples(cube), seededRandom(1));
-    const [red, orange] = ['RG', 'OW'].map(([colour, partner]) => EDGE_SLOTS.find((slot) => slot.some((at) => cube[at] === colour) && slot.some((at) => cube[at] === partner)).find((at) => cube[at] === colour));
+    const [red, orange] = ['RG', 'OW'].map(([colour, partner]) =>
+      EDGE_SLOTS.find(
+        (slot) => slot.some((at) => cube[at] === colour) && slot.some((at) => cube[at] === partner),
+      ).find((at) => cube[at] === colour),
+    );
     samples[red] = [205, 70, 25];
     samples[orange] = [180, 45, 25];
     const { facelets, doubts } = readStickers(samples);

@@ -6,7 +6,7 @@ import {
   type Colour,
   type CubeFault,
 } from '../cube';
-import { pieceName } from '../teaching/wording';
+import { listed, pieceName } from '../teaching/wording';
 import { CENTRES } from './assignments';
 import { COLOURS } from './colour-names';
 import { BLANK } from './draft';
@@ -42,11 +42,6 @@ export function squaresOf(stickers: string, letter: string): number[] {
 
 export const nameAt = (stickers: string, facelet: number): string =>
   COLOUR_NAMES[stickers[facelet] as Colour];
-
-/** "red", "red and blue", or "red, green and blue". */
-function listed(words: readonly string[]): string {
-  return [words.slice(0, -1).join(', '), ...words.slice(-1)].filter(Boolean).join(' and ');
-}
 
 function miscount(stickers: string): ScanMistake {
   const surplus = COLOURS.map((colour) => squaresOf(stickers, colour)).filter(

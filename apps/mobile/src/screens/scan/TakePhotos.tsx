@@ -87,6 +87,7 @@ export function TakePhotos({
       stickers={applyMoves(CENTRES_ONLY, SCAN_VIEWS[turning ? view - 1 : view].hold)}
       moves={turning ? shown.turn : ''}
       view="front"
+      plain
       height={turnHeight}
     />
   );
