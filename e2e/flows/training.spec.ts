@@ -43,7 +43,7 @@ test('acceptance 11: twelve voice solves with a slow F2L change the routine that
   await block(page, 'Timed solves').click();
   await button(page, 'Arm').click();
   for (let solve = 0; solve < 12; solve++) {
-    await expect(page.getByText('Say “Go”').first()).toBeVisible();
+    await expect(page.getByText('Say "Go"').first()).toBeVisible();
     for (const [word, waitMs] of [
       ['go', 4000],
       ['check', 60_000],
@@ -136,7 +136,7 @@ test('a drill runs hands-free, and by touch once the voice is lost', async ({ pa
     ['done', 'got it in'],
     ['cancel', 'missed'],
   ]) {
-    await expect(button(page, 'Say “Go”')).toBeVisible();
+    await expect(button(page, 'Say "Go"')).toBeVisible();
     const shown = await page.getByTestId('drill-case').innerText();
     await say(page, 'go');
     await expect(page.getByTestId('drill-clock')).toBeVisible();

@@ -116,7 +116,7 @@ describe('a drill', () => {
     await startApp({ path });
     await act(() => voiceIntroduced.set(true));
     await press('Voice', 'radio');
-    await sees('Say “Go”');
+    await sees('Say "Go"');
     act(() => recogniser.say('go'));
     act(() => recogniser.say('check'));
     expect(await screen.findByTestId('algorithm')).toBeOnTheScreen();

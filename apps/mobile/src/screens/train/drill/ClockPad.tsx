@@ -16,7 +16,7 @@ const DIGITS_SIZE = TYPE_SCALE.stage.fontSize;
 const WAITING_WORDS = {
   off: { action: 'Start', hint: 'Then tap anywhere to stop' },
   starting: { action: 'Start', hint: 'Starting the microphone' },
-  listening: { action: 'Say “Go”', hint: 'or tap to start' },
+  listening: { action: 'Say "Go"', hint: 'or tap to start' },
   unarmed: { action: 'Arm', hint: 'Go starts. Done is Got it. Cancel is Missed.' },
 };
 
@@ -29,7 +29,7 @@ function tap({ handDown, handUp }: DrillClockControls, event: GestureResponderEv
 function hintFor({ clock, microphone }: DrillClockControls): string {
   if (clock.phase === 'said') return clock.correct ? 'Got it' : 'Missed';
   if (clock.phase === 'touched') return 'Did you get it?';
-  return microphone === 'listening' ? 'Say “Done” or “Cancel”' : 'Tap anywhere to stop';
+  return microphone === 'listening' ? 'Say "Done" or "Cancel"' : 'Tap anywhere to stop';
 }
 
 interface ClockPadProps {

@@ -18,7 +18,7 @@ import { useDrill, type DrillControls } from './use-drill';
 import { useDrillClock } from './use-drill-clock';
 
 const VOICE_WORDS =
-  '“Go” starts the clock. Then “Done” is Got it, “Cancel” is Missed, and “Check” shows the algorithm.';
+  '"Go" starts the clock. Then "Done" is Got it, "Cancel" is Missed, and "Check" shows the algorithm.';
 const VOICE_INTRO = { title: 'Drill by voice', words: <AppText>{VOICE_WORDS}</AppText> };
 
 interface DrillRunProps {
