@@ -106,7 +106,7 @@ export function coachPages(stickers: string): CoachPage[] {
 
 /** What to say on opening a page that begins a step, so that a skipped step isn't a puzzle. */
 export function newsAt(pages: readonly CoachPage[], index: number): string | undefined {
-  if (index === 0) return 'To hold it right, look only at the centres.';
+  if (index === 0) return 'For the hold, look only at the centres.';
   const finished = beginnerSteps.slice(pages[index - 1].step - 1, pages[index].step - 1);
   if (finished.length === 0) return undefined;
   const [{ number }, ...skipped] = finished;
