@@ -11,7 +11,7 @@ import { records } from '../../store/records';
 import { voiceIntroduced } from '../../store/voice-setup';
 
 const press = async (name, role = 'button') => {
-  const control = await screen.findByRole(role, { name });
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => {
     fireEvent.press(control);
     await records.flushed();
@@ -44,7 +44,7 @@ describe('Train', () => {
     await startApp({ path: 'train' });
     await sees('0 of 10 voice solves');
     await press('10', 'radio');
-    await press(/Cross practice.*1 cross/);
+    await press(/^1 cross, planned/);
     await press('5', 'radio');
     const { solution } = bestWhiteCross(textOf('cross-scramble'));
     await press('Show solution');
