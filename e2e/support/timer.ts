@@ -35,3 +35,15 @@ export async function tapSolve(page: Page): Promise<void> {
   await page.getByTestId('clock').tap();
   await expect(page.getByText('Tap to stop')).toBeHidden();
 }
+
+/** Everything that is on disk, whatever the screen says. */
+export function storedText(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    const opening = indexedDB.open('voice-cube-timer');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const reading = opening.result.transaction('texts').objectStore('texts').getAll();
+    await new Promise((resolve) => (reading.onsuccess = resolve));
+    opening.result.close();
+    return reading.result.join();
+  });
+}

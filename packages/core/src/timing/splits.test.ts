@@ -31,7 +31,10 @@ it('marks the stage furthest over the solver’s own average, and not the longes
     stage: 'oll',
     byMs: 1300,
   });
-  expect(judgeStages(slowOll, { solveCount: 2, meanMs })).toEqual({ kind: 'longest', stage: 'f2l' });
+  expect(judgeStages(slowOll, { solveCount: 2, meanMs })).toEqual({
+    kind: 'longest',
+    stage: 'f2l',
+  });
   expect(judgeStages([3050, 9000, 2000, 4000], { solveCount: 50, meanMs }).kind).toBe('on pace');
 });
 

@@ -16,6 +16,7 @@ const UNREACHABLE_DISTANCE = 100_000;
 let cancelHold: (() => void) | null = null;
 
 function completeHold(): void {
+  cancelHold = null;
   sendTournament({ type: 'held', inspection: userProfile().inspection });
 }
 

@@ -3,7 +3,7 @@ import type { HeardKeyword } from '@cube-timer/core/interfaces';
 import { useEffect, useEffectEvent } from 'react';
 import { deviceClock } from '../../lib/device/clock';
 import { logFault } from '../../lib/device/faults';
-import { solveClock } from '../../lib/device/solve-clock';
+import { onSolveClock } from '../../lib/device/solve-clock';
 import { useLastSolve, type FinishedSolve } from '../../store/last-solve';
 import { drawScramble, useTimerState, type TimerState } from '../../store/timer-state';
 import { voiceOptions } from '../../store/voice-options';
@@ -18,10 +18,6 @@ const SETTLE_LIMIT_MS = 2000;
 
 const currentSolve = (): ReturnType<typeof readVoiceSolve> =>
   readVoiceSolve(useTimerState.getState().voice);
-
-function onSolveClock(heard: HeardKeyword): HeardKeyword {
-  return { ...heard, atMs: solveClock.fromMonotonic(heard.atMs) };
-}
 
 function stagesEnded(): number {
   const solve = currentSolve();

@@ -1,3 +1,4 @@
+import type { HeardKeyword } from '@cube-timer/core/interfaces';
 import { UnbrokenClock } from '@cube-timer/core/timing';
 import { AppState, type GestureResponderEvent } from 'react-native';
 import { deviceClock } from './clock';
@@ -14,4 +15,8 @@ AppState.addEventListener('change', (state) =>
  */
 export function touchTimeMs(event?: GestureResponderEvent): number {
   return solveClock.fromMonotonic(event?.nativeEvent?.timestamp ?? deviceClock.monotonicMs());
+}
+
+export function onSolveClock(heard: HeardKeyword): HeardKeyword {
+  return { ...heard, atMs: solveClock.fromMonotonic(heard.atMs) };
 }

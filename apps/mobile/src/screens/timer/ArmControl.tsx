@@ -1,5 +1,6 @@
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { arm, disarm } from '../../flows/timer/timer-input';
 import { LevelMeter } from '../../flows/voice/LevelMeter';
 import { isTiming, useTimerState } from '../../store/timer-state';
@@ -29,26 +30,36 @@ export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
   const armIfAllowed = async (): Promise<void> => {
     if (await gate.request()) arm();
   };
+  const slab = [styles.slab, !sideways && styles.tall];
+  const headline = (
+    <Inline>
+      <Icon name={armed ? 'mic' : 'mic-outline'} size={26} tone={tone} />
+      <AppText variant="title" tone={tone} style={styles.status}>
+        {armed ? status : 'Arm'}
+      </AppText>
+    </Inline>
+  );
   return (
-    <Touchable
-      aria-label={armed ? 'Disarm' : 'Arm'}
-      disabled={gate.blocked && !armed}
-      onPress={armed ? disarm : armIfAllowed}
-      style={[styles.slab, !sideways && styles.tall, armed && styles.live]}
-    >
-      <Inline>
-        <Icon name={armed ? 'mic' : 'mic-outline'} size={26} tone={tone} />
-        <AppText variant="title" tone={tone} style={styles.status}>
-          {armed ? status : 'Arm'}
-        </AppText>
-      </Inline>
-      {armed && !covered && <LevelMeter inverted />}
+    <View>
+      <Touchable
+        aria-label={armed ? 'Disarm' : 'Arm'}
+        disabled={gate.blocked && !armed}
+        onPress={armed ? disarm : armIfAllowed}
+        style={armed ? [StyleSheet.absoluteFill, styles.live] : [slab, styles.outlined]}
+      >
+        {!armed && headline}
+      </Touchable>
+      {/* Over the button and not in it, since the status is no part of its name. */}
       {armed && (
-        <AppText variant="caption" tone={tone}>
-          Tap to disarm
-        </AppText>
+        <View style={[slab, styles.untouchable]}>
+          {headline}
+          {!covered && <LevelMeter inverted />}
+          <AppText variant="caption" tone={tone}>
+            Tap to disarm
+          </AppText>
+        </View>
       )}
-    </Touchable>
+    </View>
   );
 }
 
@@ -60,11 +71,10 @@ const useStyles = themedStyles((palette) => ({
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACE.lg,
     paddingVertical: SPACE.sm,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    borderRadius: RADII.card,
   },
+  outlined: { borderWidth: 1, borderColor: palette.outline, borderRadius: RADII.card },
   tall: { minHeight: SIZES.armControl },
-  live: { backgroundColor: palette.primary, borderColor: palette.primary },
+  live: { backgroundColor: palette.primary, borderRadius: RADII.card },
+  untouchable: { pointerEvents: 'none' },
   status: { flexShrink: 1 },
 }));

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { chooseMode } from '../../flows/timer/timer-input';
 import { PAD_HANDLERS } from '../../flows/timer/timer-pad';
-import { modeOf, useTimerState } from '../../store/timer-state';
+import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
 import { Column, Inline } from '../../ui/layout';
 import { PagePlaceContext } from '../../ui/Page';
 import { themedStyles } from '../../ui/palette';
@@ -36,6 +36,8 @@ export function RestingTimer({
   const { edges } = useContext(PagePlaceContext);
   const fit = useTimerFit();
   const mode = useTimerState(modeOf);
+  // Thumbs that drift during a long inspection must not become a scroll.
+  const covered = useTimerState(isTiming);
   const choices = MODES.map((value) => ({
     value,
     label: MODE_NAMES[value],
@@ -61,7 +63,11 @@ export function RestingTimer({
   );
   return (
     <SafeAreaView edges={edges} style={styles.page}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.grow}>
+      <ScrollView
+        scrollEnabled={!covered}
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.grow}
+      >
         {/* Inside the scroll view: iOS won't scroll one whose ancestor holds the touch. */}
         <View {...PAD_HANDLERS} style={styles.pad}>
           {fit === 'sideways' ? (

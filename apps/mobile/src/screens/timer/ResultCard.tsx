@@ -1,9 +1,9 @@
-import { countedMs, formatTime } from '@cube-timer/core/times';
+import { countedMs, formatResult, formatTime } from '@cube-timer/core/times';
 import type { SolveTiming } from '@cube-timer/core/timing';
 import type { Solve } from '@cube-timer/shared/records';
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { deleteSolve, editSolve } from '../../flows/timer/edit-solve';
 import type { ShownResult } from '../../store/last-solve';
@@ -52,6 +52,10 @@ export function ResultCard({
       countedMs(solve) < bestBeforeMs &&
       countedMs(solve) === solveStats.bestSingleMs(),
   );
+  const result = formatResult(solve);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(result);
+  }, [result]);
   const splits = judgeSplits(solve);
   const remark = splits?.verdict ?? remarkOn(solve);
   return (

@@ -23,7 +23,7 @@ import { useClockSize } from './timer-fit';
 type Solving = Extract<VoiceSolve, { phase: 'solving' }>;
 
 function hintFor({ lost, missedStop, splitsMs }: Solving): string {
-  if (lost) return 'Voice lost. Tap to stop.';
+  if (lost) return 'Voice lost.\nTap to stop.';
   if (missedStop) return 'Say "Done" again';
   return splitsMs.length < CHECKS_A_SOLVE ? 'Say "Check"' : 'Say "Done"';
 }
