@@ -6,14 +6,13 @@ import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
 
-export const FINISHED_WORDS = 'That is how the cube looks afterwards';
-
 interface CurrentMoveProps {
   /** Undefined once every move has been made. */
   listed: ListedMove | undefined;
   /** Off while playing, when a screen reader could not keep up. */
   announce: boolean;
   listening: boolean;
+  outcome: string;
 }
 
 function placeOf({ groupName, offset, groupSize }: ListedMove): string {
@@ -21,7 +20,12 @@ function placeOf({ groupName, offset, groupSize }: ListedMove): string {
   return [groupName, count].filter(Boolean).join(' · ');
 }
 
-export function CurrentMove({ listed, announce, listening }: CurrentMoveProps): ReactElement {
+export function CurrentMove({
+  listed,
+  announce,
+  listening,
+  outcome,
+}: CurrentMoveProps): ReactElement {
   const move = listed?.move;
   const place = listed ? placeOf(listed) : '';
   return (
@@ -42,7 +46,7 @@ export function CurrentMove({ listed, announce, listening }: CurrentMoveProps): 
           </AppText>
         )}
         <AppText variant="label" testID="move-words">
-          {move ? describeMove(move) : FINISHED_WORDS}
+          {move ? describeMove(move) : outcome}
         </AppText>
       </View>
       {listening && <Icon name="mic" tone="info" />}

@@ -5,7 +5,7 @@ import { viewerSpeed } from '../../store/viewer-options';
 import { Cube3D, type Cube3DProps } from '../../ui/cube/Cube3D';
 import { usePlayback } from '../../ui/cube/use-playback';
 import { reportingFailure } from '../report-failure';
-import { CurrentMove, FINISHED_WORDS } from './CurrentMove';
+import { CurrentMove } from './CurrentMove';
 import { useHandsFree } from './hands-free';
 import { MoveList } from './MoveList';
 import { useNarration } from './narration';
@@ -23,6 +23,8 @@ interface MoveViewerProps extends Pick<
   intro?: ReactNode;
   /** Read aloud before the first move. */
   narration?: string;
+  /** Shown and read aloud after the last move. */
+  outcome?: string;
   /** The position to open at. */
   startAt?: number;
   onFinished?: () => void;
@@ -41,6 +43,7 @@ export function MoveViewer({
   moves: sequence,
   intro,
   narration,
+  outcome = 'That is how the cube looks afterwards',
   startAt,
   onFinished,
   onPosition,
@@ -68,7 +71,7 @@ export function MoveViewer({
     cue: `${cube.subject} ${position} ${narration}`,
     onSpeaking: setSpeaking,
     words() {
-      if (position === moves.length) return hasMoves ? FINISHED_WORDS : (narration ?? '');
+      if (position === moves.length) return hasMoves ? outcome : (narration ?? '');
       const { move, groupName, offset } = listed[position];
       const name = `${offset === 0 && groupName ? `${groupName}. ` : ''}${formatMove(move)}.`;
       // Short while playing, which keeps the pace and leaves gaps for "Stop" to be heard in.
@@ -96,6 +99,7 @@ export function MoveViewer({
             <CurrentMove
               listed={listed.at(current)}
               announce={!playing}
+              outcome={outcome}
               listening={handsFree.listening}
             />
           )}

@@ -31,9 +31,7 @@ export function LessonFinished({ lesson, next, onLeave }: LessonFinishedProps): 
       }
     >
       <Column style={styles.centre}>
-        <View style={styles.tick}>
-          <Icon name="checkmark-circle" size={72} tone="success" />
-        </View>
+        <Icon name="checkmark-circle" size={72} tone="success" />
         <AppText role="heading" aria-level={2} variant="title" centred>
           {done === total ? 'You know the basics' : 'Lesson done'}
         </AppText>
@@ -42,19 +40,15 @@ export function LessonFinished({ lesson, next, onLeave }: LessonFinishedProps): 
             ? 'Now solve your own cube, in seven steps.'
             : `That is ${done} of the ${total} lessons in Cube Basics.`}
         </AppText>
-        <ProgressBar label="Cube Basics" done={done} total={total} />
+        <View style={styles.bar}>
+          <ProgressBar label="Cube Basics" done={done} total={total} />
+        </View>
       </Column>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  centre: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    width: '100%',
-    maxWidth: SIZES.emptyState,
-  },
-  tick: { alignItems: 'center' },
+  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  bar: { width: '100%', maxWidth: SIZES.emptyState },
 });

@@ -1,5 +1,6 @@
 import { startingStickers, type Lesson } from '@cube-timer/core/lessons';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { reportingFailure } from '../../../flows/report-failure';
 import { MoveViewer } from '../../../flows/viewer/MoveViewer';
 import { useNarration } from '../../../flows/viewer/narration';
@@ -19,6 +20,8 @@ interface LessonPlayerProps {
   lesson: Lesson;
   /** The last page was passed. Recording that the lesson is complete is the caller's job. */
   onDone: () => void;
+  /** A small picture to stand beside a page's words. */
+  figure?: (pageIndex: number) => ReactNode;
 }
 
 function keepPlace(lessonId: string, index: number): void {
@@ -26,7 +29,7 @@ function keepPlace(lessonId: string, index: number): void {
 }
 
 /** A whole screen that takes the learner through a lesson, from the page where they left it. */
-export function LessonPlayer({ lesson, onDone }: LessonPlayerProps): ReactElement {
+export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): ReactElement {
   const { id, title, pages } = lesson;
   const [index, setIndex] = useState(() => Math.min(lessonPlaces.get()[id] ?? 0, pages.length - 1));
   const [verdict, setVerdict] = useState<Verdict | null>(null);
@@ -46,12 +49,15 @@ export function LessonPlayer({ lesson, onDone }: LessonPlayerProps): ReactElemen
   };
 
   const intro = (
-    <Column gap="xs" aria-live="polite">
-      <AppText role="heading" aria-level={2} variant="heading">
-        {page.title}
-      </AppText>
-      <AppText>{page.text}</AppText>
-    </Column>
+    <Inline gap="md">
+      <Column gap="xs" aria-live="polite" style={styles.words}>
+        <AppText role="heading" aria-level={2} variant="heading">
+          {page.title}
+        </AppText>
+        <AppText>{page.text}</AppText>
+      </Column>
+      {figure?.(index)}
+    </Inline>
   );
   const narration = `${page.title}. ${page.text}`;
   const isExercise = page.kind !== 'look' && page.kind !== 'watch';
@@ -104,3 +110,7 @@ export function LessonPlayer({ lesson, onDone }: LessonPlayerProps): ReactElemen
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  words: { flex: 1 },
+});
