@@ -5,7 +5,7 @@ import { expect, test } from '../support/test';
 test('a 22 s solver is pointed to full PLL, and can drill it at once', async ({ page }) => {
   const solves = [0, 1, 2, 3, 4].map((index) => sampleSolve(index, { timeMs: 22_000 }));
   await openSeeded(page, '/learn', { profile: { level: 'can' }, solves });
-  await expect(page.getByTestId('rung-full-pll')).toContainText('Next');
+  await expect(page.getByTestId('rung-full-pll')).toContainText('Now');
   await page.getByTestId('rung-full-pll').click();
   await expect(page.getByTestId('rung-progress')).toHaveText('0 of 15 cases known');
   await page.getByRole('button', { name: 'Drill 4 cases' }).click();
@@ -24,5 +24,5 @@ test('finishing a lesson finishes its rung, and the next is suggested', async ({
   await expect(page.getByTestId('rung-lesson')).toContainText('Done');
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await expect(page.getByTestId('rung-four-stages')).toContainText('Done');
-  await expect(page.getByTestId('rung-bottom-cross')).toContainText('Next');
+  await expect(page.getByTestId('rung-bottom-cross')).toContainText('Now');
 });

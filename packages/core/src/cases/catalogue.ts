@@ -1,4 +1,4 @@
-import content from '../content/cases/cases.json';
+import content from '../content/cases/cases.json' with { type: 'json' };
 import { YELLOW_ON_TOP, paintFacelets } from '../cube';
 import type { CaseSet } from './patterns';
 

@@ -1,4 +1,4 @@
-import content from '../content/cases/setups.json';
+import content from '../content/cases/setups.json' with { type: 'json' };
 import {
   SOLVED_FACELETS,
   YELLOW_ON_TOP,

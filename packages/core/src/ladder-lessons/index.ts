@@ -1,15 +1,15 @@
 // Apart from `ladder`, so that the routine can read the rungs without loading their lessons.
 import { findCase, viewerGroups, type CaseSet } from '../cases';
-import bottomCross from '../content/ladder/bottom-cross.json';
-import f2l from '../content/ladder/f2l.json';
-import fingerTricks from '../content/ladder/finger-tricks.json';
-import fourStages from '../content/ladder/four-stages.json';
-import fullOll from '../content/ladder/full-oll.json';
-import fullPll from '../content/ladder/full-pll.json';
-import lookAhead from '../content/ladder/look-ahead.json';
-import planCross from '../content/ladder/plan-cross.json';
-import twoLookOll from '../content/ladder/two-look-oll.json';
-import twoLookPll from '../content/ladder/two-look-pll.json';
+import bottomCross from '../content/ladder/bottom-cross.json' with { type: 'json' };
+import f2l from '../content/ladder/f2l.json' with { type: 'json' };
+import fingerTricks from '../content/ladder/finger-tricks.json' with { type: 'json' };
+import fourStages from '../content/ladder/four-stages.json' with { type: 'json' };
+import fullOll from '../content/ladder/full-oll.json' with { type: 'json' };
+import fullPll from '../content/ladder/full-pll.json' with { type: 'json' };
+import lookAhead from '../content/ladder/look-ahead.json' with { type: 'json' };
+import planCross from '../content/ladder/plan-cross.json' with { type: 'json' };
+import twoLookOll from '../content/ladder/two-look-oll.json' with { type: 'json' };
+import twoLookPll from '../content/ladder/two-look-pll.json' with { type: 'json' };
 import { formatMoves, invertMoves, parseMoves } from '../cube';
 import type { Rung } from '../ladder';
 import type { Claim, Lesson, LessonCube, LessonPage, WatchPage } from '../lessons';
@@ -23,6 +23,7 @@ interface CasePage {
   /** What each group of moves is for, in place of the triggers' names. */
   names?: readonly string[];
   edgesOnly?: boolean;
+  view?: LessonCube['view'];
 }
 
 type RungPages = readonly (LessonPage | CasePage)[];
@@ -49,7 +50,7 @@ const STAGING: Record<CaseSet, Pick<LessonCube, 'focus' | 'starts'> & { ends: Cl
 
 const YELLOW_EDGES = ['Y', 'YG', 'YO', 'YB', 'YR'];
 
-function demonstrate({ caseId, title, text, names, edgesOnly }: CasePage): WatchPage {
+function demonstrate({ caseId, title, text, names, edgesOnly, view }: CasePage): WatchPage {
   const algCase = findCase(caseId);
   if (!algCase) throw new RangeError(`There is no case ${caseId}.`);
   const { focus, starts, ends } = STAGING[algCase.set];
@@ -58,7 +59,7 @@ function demonstrate({ caseId, title, text, names, edgesOnly }: CasePage): Watch
     kind: 'watch',
     title,
     text,
-    cube: { setup, starts, focus: edgesOnly ? YELLOW_EDGES : focus },
+    cube: { setup, starts, view, focus: edgesOnly ? YELLOW_EDGES : focus },
     moves: viewerGroups(algCase.groupedAlg, names),
     ends,
   };

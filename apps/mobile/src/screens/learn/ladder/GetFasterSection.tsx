@@ -21,7 +21,7 @@ export function GetFasterSection(): ReactElement {
             {done} of {total}
           </AppText>
         )}
-        {rung === suggested && <Chip label="Next" inverted />}
+        {rung === suggested && <Chip label="Now" inverted />}
       </>
     );
   };

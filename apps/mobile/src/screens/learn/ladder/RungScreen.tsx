@@ -82,7 +82,7 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
                 Rung {place + 1} of {rungCount} · {rungTimes(rung)}
                 {averageMs !== null && ` · You average ${formatTime(averageMs)}`}
               </AppText>
-              {rung === suggested && !finished && <Chip label="Next" inverted />}
+              {rung === suggested && !finished && <Chip label="Now" inverted />}
             </Inline>
             <AppText variant="heading">{rung.summary}</AppText>
             {rung.caseIds.length > 0 && (

@@ -48,7 +48,7 @@ describe('Case Detail', () => {
     await screen.findByRole('button', { name: 'Use my own algorithm' });
     fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
     await screen.findByText('Drills and the cube below use yours.');
-    await records.flushed();
+    await waitFor(() => records.flushed());
   });
 
   it('shows the drill history, whose best time ignores a miss', async () => {
