@@ -116,14 +116,17 @@ export function CheckColours({
       )}
     </>
   );
+  const picker = (
+    <FacePicker
+      stickers={stickers}
+      view={view}
+      markOf={(at) => markOf(SCAN_VIEWS[at].squares)}
+      onPick={(at) => setSelected(firstNeedy(SCAN_VIEWS[at].squares))}
+    />
+  );
   const face = (
     <Column gap="sm">
-      <FacePicker
-        stickers={stickers}
-        view={view}
-        markOf={(at) => markOf(SCAN_VIEWS[at].squares)}
-        onPick={(at) => setSelected(firstNeedy(SCAN_VIEWS[at].squares))}
-      />
+      {!wide && picker}
       <AppText testID="scan-hold" aria-live="polite" variant="label" centred>
         {viewHold(SCAN_VIEWS[view], 'you')}
       </AppText>
@@ -162,6 +165,7 @@ export function CheckColours({
         <Inline gap="xxl" style={styles.panes}>
           <View style={styles.pane}>{face}</View>
           <Column style={styles.pane}>
+            {picker}
             {keys}
             {status}
             {tablet && (

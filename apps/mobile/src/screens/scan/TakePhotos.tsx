@@ -100,7 +100,7 @@ export function TakePhotos({
         {viewHold(shown, 'the camera')}
       </AppText>
       <AppText variant={turnBesideWords ? 'caption' : 'label'} tone="muted">
-        {turning ? 'Turn the whole cube.' : 'Fill the grid with it.'}
+        {turning ? 'Turn the whole cube.' : 'Fill the grid with that face.'}
       </AppText>
     </Column>
   );
