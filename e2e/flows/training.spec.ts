@@ -113,7 +113,7 @@ test('the OLL 27 drill has yellow on top, and the algorithm shown solves its set
 
 test('the touch that stops a timed case presses nothing beneath it', async ({ page }) => {
   await openSeeded(page, '/drill?caseIds=PLL-T', { device: { 'drill-timing': 'tap' } });
-  await button(page, 'Start').tap();
+  await button(page, /^Start/).tap();
   await expect(button(page, 'Stop')).toBeVisible();
   const { x, y } = await button(page, 'Missed').boundingBox();
   await page.touchscreen.tap(x + 20, y + 20);
@@ -136,7 +136,7 @@ test('a drill runs hands-free, and by touch once the voice is lost', async ({ pa
     ['done', 'got it in'],
     ['cancel', 'missed'],
   ]) {
-    await expect(button(page, 'Say "Go"')).toBeVisible();
+    await expect(button(page, /Say "Go"/)).toBeVisible();
     const shown = await page.getByTestId('drill-case').innerText();
     await say(page, 'go');
     await expect(page.getByTestId('drill-clock')).toBeVisible();
@@ -149,7 +149,7 @@ test('a drill runs hands-free, and by touch once the voice is lost', async ({ pa
   await expect(page.getByText('Tap anywhere to stop')).toBeVisible();
   await button(page, 'Stop').click();
   await button(page, 'Got it').click();
-  await expect(button(page, 'Arm')).toBeVisible();
+  await expect(button(page, /^Arm/)).toBeVisible();
 });
 
 test('a solve’s best white cross starts by turning the cube over', async ({ page }) => {

@@ -13,7 +13,7 @@ export function CrossSolution({
   cross: WhiteCross;
 }): ReactElement {
   const groups = [
-    { name: 'White to the bottom', moves: rotation },
+    { name: 'White down', moves: rotation },
     { name: 'Cross', moves: solution },
   ].filter(({ moves }) => moves !== '');
   return (

@@ -46,8 +46,6 @@ export function ClockPad({ controls, onArm }: ClockPadProps): ReactElement {
     const live = microphone === 'listening';
     return (
       <Touchable
-        aria-label={action}
-        accessibilityHint={hint}
         onPress={onArm ?? ((event) => tap(controls, event))}
         style={[styles.slab, live && styles.live]}
       >
@@ -95,6 +93,7 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
     borderWidth: 1,
     borderColor: palette.outline,
     borderRadius: RADII.card,

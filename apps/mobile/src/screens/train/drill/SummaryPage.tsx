@@ -32,7 +32,7 @@ function CaseResult({ caseId, ...tally }: DrillTally & { caseId: string }): Reac
   const { status, nextDueAt } = useCaseProgress()(caseId);
   const facts = [
     `${tally.correct} of ${tally.attempts}`,
-    tally.meanMs !== null && formatTime(tally.meanMs),
+    tally.meanMs !== null && `mean ${formatTime(tally.meanMs)}`,
     nextDueAt !== null && dueWords(nextDueAt),
   ];
   return (
