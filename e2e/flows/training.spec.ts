@@ -1,7 +1,8 @@
+import AxeBuilder from '@axe-core/playwright';
 import { SOLVED_FACELETS, applyMoves } from '@cube-timer/core/cube';
 import { sampleSolve } from '@cube-timer/core/testing';
 import { VOICE_READY, failRecogniser, installFakeSpeech, say } from '../support/fake-speech';
-import { openSeeded } from '../support/seed';
+import { openSeeded, seedRecords } from '../support/seed';
 import { expect, onboard, openTab, test } from '../support/test';
 import { chooseMode, tapSolve } from '../support/timer';
 
@@ -157,4 +158,19 @@ test('a solve’s best white cross starts by turning the cube over', async ({ pa
   await openSeeded(page, `/solve/${solve.id}`, { solves: [solve] });
   await button(page, /white cross/i).click();
   await expect(page.getByTestId('move')).toHaveText(['z2', "F'", "L'"]);
+});
+
+test('axe finds nothing serious on Train and its screens', async ({ page }) => {
+  await seedRecords(page, { solves: slowF2lSolves(20), device: { 'drill-timing': 'tap' } });
+  for (const [path, ready] of [
+    ['/train', 'Start'],
+    ['/drill?caseIds=F2L-5&target=6', 'Got it'],
+    ['/pick-cases', 'Drill'],
+    ['/cross', 'Show solution'],
+  ]) {
+    await page.goto(path);
+    await expect(button(page, ready)).toBeVisible();
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+  }
 });

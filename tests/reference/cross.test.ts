@@ -1,5 +1,4 @@
-import { applyMoves } from '@cube-timer/core';
-import { solveCross } from '@cube-timer/core/cross';
+import { applyMoves, solveCross } from '@cube-timer/core';
 import { EDGE_SLOTS, SOLVED_FACELETS, parseMoves, stickersAt } from '@cube-timer/core/cube';
 import { expect, it } from 'vitest';
 import { referenceJson } from './data';

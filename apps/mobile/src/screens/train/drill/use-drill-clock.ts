@@ -1,4 +1,3 @@
-import type { HeardKeyword } from '@cube-timer/core/interfaces';
 import { IDLE_DISARM_MS, NO_MARKS, type VoiceEvent } from '@cube-timer/core/timing';
 import { readDrillClock, reduceDrillClock, type DrillClock } from '@cube-timer/core/training';
 import { useIsFocused } from '@react-navigation/native';
@@ -7,7 +6,7 @@ import { useKeywordListener } from '../../../flows/voice/keyword-listener';
 import { deviceClock } from '../../../lib/device/clock';
 import { logFault } from '../../../lib/device/faults';
 import { useScreenAwake } from '../../../lib/device/keep-awake';
-import { solveClock } from '../../../lib/device/solve-clock';
+import { onSolveClock } from '../../../lib/device/solve-clock';
 import { listenToTimerKeys } from '../../../lib/device/timer-keys';
 import { useRunningClock } from '../../../store/quiet';
 import type { DrillTiming } from '../../../store/training';
@@ -24,11 +23,6 @@ export interface DrillClockControls {
   /** Clears the time, ready for the next case. */
   reset(): void;
 }
-
-const onSolveClock = (heard: HeardKeyword): HeardKeyword => ({
-  ...heard,
-  atMs: solveClock.fromMonotonic(heard.atMs),
-});
 
 /** Times one case after another, by touch, space bar or voice. A spoken end is also the answer. */
 export function useDrillClock(
