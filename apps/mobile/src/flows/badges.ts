@@ -7,6 +7,7 @@ import { activeDays } from '../store/active-days';
 import { caseLedger } from '../store/case-progress';
 import { records, sessionSolves } from '../store/records';
 import { solveStats } from '../store/solve-stats';
+import { useSyncStatus } from '../store/sync-status';
 import { showToast } from '../ui/toasts';
 import { betweenSolves } from './between-solves';
 
@@ -48,6 +49,8 @@ export function followBadges(): () => void {
   const judgeSoon = (): void => {
     cancel();
     cancel = deviceClock.after(JUDGE_AFTER_MS, () => {
+      // A badge may be on its way from the server, with the date on which it was first earned.
+      if (useSyncStatus.getState().progress) return judgeSoon();
       judge(revoke).catch(logFault);
       revoke = false;
     });

@@ -1,5 +1,5 @@
 import { SESSION_NAME_MAX_CHARS } from '@cube-timer/shared/limits';
-import { commitInBatches, type RecordStore, type SessionSolves } from '../storage';
+import type { RecordStore, SessionSolves } from '../storage';
 
 /** Why a name can't be used, if it can't. */
 export function sessionNameFault(typed: string): string | undefined {
@@ -18,8 +18,7 @@ export async function deleteSessionRecords(
   pause: (share: number) => Promise<void> = async () => {},
 ): Promise<void> {
   await records.loadHistory(() => pause(0));
-  await commitInBatches(
-    records,
+  await records.commitInBatches(
     [...sessionSolves.of(sessionId).solves],
     (solves) => solves.map((solve) => records.edited('solve', { ...solve, deleted: true })),
     pause,

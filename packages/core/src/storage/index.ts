@@ -3,4 +3,3 @@ export * from './record-store';
 export * from './rows';
 export * from './session-solves';
 export { NewerFormatError, STORAGE_FORMAT_VERSION, type Repair } from './shelf';
-export * from './commit-in-batches';

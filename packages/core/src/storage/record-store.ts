@@ -12,6 +12,8 @@ import {
 } from './rows';
 import { Shelf, type ChunkRows, type Repair, type ShelfOptions } from './shelf';
 
+const ROWS_A_BATCH = 5000;
+
 export interface RecordStoreOptions extends Pick<
   ShelfOptions,
   'primary' | 'spare' | 'newId' | 'onFault'
@@ -149,6 +151,20 @@ export class RecordStore {
         'wrote',
         chunks.map(({ chunk }) => chunk.key),
       );
+    });
+  }
+
+  /** The same for many records: a few thousand at a time, with a `pause` that is told the share done. */
+  commitInBatches<Item>(
+    items: readonly Item[],
+    rowsFor: (batch: Item[]) => Row[],
+    pause: (share: number) => Promise<void>,
+  ): Promise<void> {
+    return this.shelf.copyingAfter(async () => {
+      for (let start = 0; start < items.length; start += ROWS_A_BATCH) {
+        if (start > 0) await pause(start / items.length);
+        await this.commit(() => rowsFor(items.slice(start, start + ROWS_A_BATCH)));
+      }
     });
   }
 

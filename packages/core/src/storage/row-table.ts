@@ -38,7 +38,7 @@ export class RowTable {
     const planned = new Map<string, ChunkRows>();
     const filling = new Map<string, ChunkRows>();
     const plan = (home: ChunkRows): ChunkRows => {
-      const draft = planned.get(home.chunk.key) ?? { chunk: home.chunk, rows: [...home.rows] };
+      const draft = planned.get(home.chunk.key) ?? { ...home, rows: [...home.rows] };
       planned.set(home.chunk.key, draft);
       return draft;
     };
@@ -48,7 +48,7 @@ export class RowTable {
       const draft =
         known && known.rows.length < CHUNK_MAX_ROWS
           ? plan(known)
-          : plan({ chunk: newChunkKey(bucket, row.type, newId()), rows: [] });
+          : plan({ chunk: newChunkKey(bucket, row.type, newId()), rows: [], isNew: true });
       filling.set(bucket, draft);
       return draft;
     };

@@ -35,6 +35,8 @@ export interface ShelfOptions {
 export interface ChunkRows {
   chunk: ChunkKey;
   rows: Row[];
+  /** Its key has just been made up, so nothing is stored under it. */
+  isNew?: boolean;
 }
 
 type UnsoundChunk = ChunkRows & { missing: boolean };
@@ -53,6 +55,7 @@ function newestRows(rows: readonly Row[]): Row[] {
 export class Shelf {
   private copying: Promise<void> = Promise.resolve();
   private uncopiedKeys: string[] = [];
+  private copyHolds = 0;
 
   constructor(private readonly options: ShelfOptions) {}
 
@@ -71,7 +74,7 @@ export class Shelf {
     return this.uncopiedKeys.concat(spareKeys);
   }
 
-  /** Fills any gaps that `open` found in the second copy. */
+  /** Fills the gaps in the second copy. */
   completeSpare(): void {
     this.copy(this.uncopiedKeys.splice(0));
   }
@@ -97,14 +100,14 @@ export class Shelf {
   async write(chunks: readonly ChunkRows[]): Promise<ChunkRows[]> {
     const keys = chunks.map(({ chunk }) => chunk.key);
     let written: ChunkRows[] = [];
-    await this.options.primary.update([...keys, FORMAT_KEY], (texts) => {
-      const format = texts[keys.length];
+    const storedKeys = chunks.filter(({ isNew }) => !isNew).map(({ chunk }) => chunk.key);
+    await this.options.primary.update([FORMAT_KEY, ...storedKeys], ([format, ...texts]) => {
       if (Number(format) > STORAGE_FORMAT_VERSION) throw new NewerFormatError();
       const first: KeyedText[] =
         format === null ? [[FORMAT_KEY, String(STORAGE_FORMAT_VERSION)]] : [];
       if (format === null) keys.push(FORMAT_KEY);
-      written = chunks.map(({ chunk, rows }, index) => {
-        const text = texts[index];
+      written = chunks.map(({ chunk, rows, isNew }) => {
+        const text = isNew ? null : (texts.shift() ?? null);
         if (text === null) return { chunk, rows: newestRows(rows) };
         const stored = readChunk(chunk.type, text);
         if (stored.damaged) first.push([`damaged.${chunk.key}.${this.options.newId()}`, text]);
@@ -114,6 +117,17 @@ export class Shelf {
     });
     this.copy(keys);
     return written;
+  }
+
+  /** Copies what `work` writes only when it has ended, so that the two don't compete for the disk. */
+  async copyingAfter(work: () => Promise<void>): Promise<void> {
+    this.copyHolds++;
+    try {
+      await work();
+    } finally {
+      this.copyHolds--;
+      this.completeSpare();
+    }
   }
 
   /** Resolves when the second copy has caught up. */
@@ -150,6 +164,10 @@ export class Shelf {
   /** Copies in the background, and reads afresh so that the latest text wins whichever tab wrote it. */
   private copy(keys: string[]): void {
     const { primary, spare, onFault } = this.options;
+    if (this.copyHolds > 0) {
+      this.uncopiedKeys = this.uncopiedKeys.concat(keys);
+      return;
+    }
     for (let start = 0; start < keys.length; start += COPY_BATCH_CHUNKS) {
       const batch = keys.slice(start, start + COPY_BATCH_CHUNKS);
       this.copying = this.copying

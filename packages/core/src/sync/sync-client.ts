@@ -1,5 +1,5 @@
 import { SYNCED_TYPES, type SyncReply } from '@cube-timer/shared/contract';
-import { FIRST_SESSION_ID, PROFILE_ID, commitInBatches, type Row } from '../storage';
+import { FIRST_SESSION_ID, PROFILE_ID, type Row } from '../storage';
 import { Unreachable, isRefusal } from './backend';
 import { Outbox, type Outgoing } from './outbox';
 import type { SyncParts } from './parts';
@@ -167,7 +167,7 @@ class SyncPass {
         const record = this.signature.bookmark && records.find(type, id);
         return record ? ({ type, record, unsent: true } as Row) : [];
       };
-      await commitInBatches(records, sent, (batch) => batch.flatMap(flagged), pause);
+      await records.commitInBatches(sent, (batch) => batch.flatMap(flagged), pause);
     }
     await this.signature.moveBookmark(() => ({ resend: false }));
     this.countUnsent();

@@ -28,5 +28,5 @@ export function formatResult(solve: TimedSolve): string {
 
 /** "1 solve", "1,000 solves". */
 export function formatCount(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`;
+  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;
 }

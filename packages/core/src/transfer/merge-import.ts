@@ -1,5 +1,5 @@
 import type { Solve } from '@cube-timer/shared/records';
-import { commitInBatches, isSyncedType, type RecordStore, type Row } from '../storage';
+import { isSyncedType, type RecordStore, type Row } from '../storage';
 import type { ImportFile } from './import-file';
 
 type Pause = (share: number) => Promise<void>;
@@ -95,8 +95,7 @@ export async function mergeImport(
     ...sessions.map((record): Row => ({ type: 'session', record, unsent: true })),
     ...file.otherRows,
   ];
-  await commitInBatches(
-    records,
+  await records.commitInBatches(
     others,
     (batch) => {
       const rows = batch.filter((row) => improvesOn(row, records.find(row.type, row.record.id)));
@@ -105,8 +104,7 @@ export async function mergeImport(
     },
     () => pause(0),
   );
-  await commitInBatches(
-    records,
+  await records.commitInBatches(
     solves,
     (batch) => {
       const taken = batch.filter(takeSolve);
@@ -125,8 +123,7 @@ export function bringBackSolves(
   ids: readonly string[],
   pause = noPause,
 ): Promise<void> {
-  return commitInBatches(
-    records,
+  return records.commitInBatches(
     ids,
     (batch) => {
       const solves = batch
