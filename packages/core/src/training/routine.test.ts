@@ -94,7 +94,7 @@ describe('the day’s plan', () => {
     expect([later.reason.weakest, (await openTrain()).unsaved]).toEqual(['cross', false]);
     clock.advance(DAY_MS);
     expect(outline(await openTrain())).toEqual(['warmUp 3', 'cross 10', 'solves 7']);
-    expect(outline(await openTrain({ minutes: 40 }))).toContain('cross 20');
+    expect(outline(await openTrain({ minutes: 30 }))).toContain('cross 15');
   });
 
   it('keeps a slow solver to two-look OLL, and opens the rest under 20 s', async () => {

@@ -6,7 +6,7 @@ import type { Stage } from '../times';
 import { caseBlocks, routineBlock, type CasePool } from './case-blocks';
 import type { ProgressOf } from './spacing';
 
-export const ROUTINE_MINUTES = [10, 20, 30, 40, 60] as const;
+export const ROUTINE_MINUTES = [10, 20, 30, 60] as const;
 export const DEFAULT_ROUTINE_MINUTES = 20;
 
 const MIN_BLOCKS = 3;

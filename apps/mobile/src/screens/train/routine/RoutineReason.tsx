@@ -71,8 +71,8 @@ function SolvesSoFar({ count }: { count: number }): ReactElement {
       <AppText variant="label">{words}</AppText>
       <ProgressBar label={words} done={count} total={WEAKEST_STAGE_MIN_SOLVES} />
       <AppText variant="label" tone="muted">
-        Say "Check" after each stage of a voice solve. After ten, the routine turns to the stage
-        that costs you most.
+        Say &quot;Check&quot; after each stage of a voice solve. After ten, the routine turns to the
+        stage that costs you most.
       </AppText>
     </RowGroup>
   );
