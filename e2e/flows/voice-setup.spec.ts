@@ -4,6 +4,7 @@ import { openSeeded } from '../support/seed';
 import { expect, test } from '../support/test';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
+const notice = (page, hasText) => page.getByRole('status').filter({ hasText });
 const runIsLocal = (page) => page.evaluate(() => window.fakeSpeech.run?.processLocally === true);
 
 test('the first Arm offers the keyword test, which passes all five words', async ({ page }) => {
@@ -60,7 +61,7 @@ test('a busy microphone is explained, and works once it is free', async ({ page 
   await openSeeded(page, '/keyword-test', { device: VOICE_READY });
   await failRecogniser(page, 'audio-capture');
   await button(page, 'Start test').click();
-  await expect(page.getByText(/microphone is busy/)).toBeVisible();
+  await expect(notice(page, /microphone is busy/)).toBeVisible();
   await failRecogniser(page, null);
   await button(page, 'Start test').click();
   await expect(page.getByText('Say “Go”')).toBeVisible();
@@ -71,7 +72,7 @@ test('a browser with no recogniser says so', async ({ page }) => {
     'delete window.SpeechRecognition; delete window.webkitSpeechRecognition',
   );
   await openSeeded(page, '/keyword-test');
-  await expect(page.getByText(/no speech recogniser/)).toBeVisible();
+  await expect(notice(page, /no speech recogniser/)).toBeVisible();
   await expect(button(page, 'Start test')).toBeDisabled();
 });
 

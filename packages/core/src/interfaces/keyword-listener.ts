@@ -28,8 +28,8 @@ export interface WordReport {
   text: string;
   heard: HeardKeyword | null;
   refusal: Refusal | null;
-  /** False when the recogniser gave no score, so that the confidence is the listener's own. */
-  scored: boolean;
+  /** The recogniser's own. Without one, a keyword's confidence is the listener's estimate. */
+  score: number | null;
   /** From the word being said to its first being reported, where that could be measured. */
   delayMs: number | null;
   settled: boolean;

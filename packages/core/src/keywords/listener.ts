@@ -33,6 +33,8 @@ interface Hearing {
 const RETIME_AFTER_MS = 350;
 const FORCE_FINAL_AFTER_MS = 500;
 const SETTLE_WITHIN_MS = 1500;
+/** iOS 17 never closes a transcript by itself, and each result costs more as talk lengthens it. */
+const LONGEST_UTTERANCE_WORDS = 100;
 const LEVEL_EVERY_MS = 80;
 const METER_FLOOR_DB = -60;
 const METER_RANGE_DB = 50;
@@ -92,6 +94,8 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
           this.cancelRetime();
           this.cancelRetime = clock.after(RETIME_AFTER_MS, () => spotter.retime());
           spotter.hear(transcription, forced);
+          const isLong = spotter.openWords > LONGEST_UTTERANCE_WORDS;
+          if (isLong && this.settling.length === 0) void this.settle();
         },
         runEnded: (trouble) => {
           spotter.endRun();
@@ -120,7 +124,7 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
 
   settle(): Promise<void> {
     const { hearing, clock } = this;
-    if (!hearing?.spotter.isOpen) return Promise.resolve();
+    if (!hearing || hearing.spotter.openWords === 0) return Promise.resolve();
     return new Promise((resolve) => {
       const waits = [
         clock.after(FORCE_FINAL_AFTER_MS, () => hearing.keeper.forceFinal()),

@@ -30,8 +30,8 @@ export class KeywordSpotter {
 
   constructor(private readonly parts: SpotterParts) {}
 
-  get isOpen(): boolean {
-    return this.open.length > 0;
+  get openWords(): number {
+    return this.open.length;
   }
 
   /** `forced` says that the recogniser has been asked for its final. */
@@ -46,7 +46,7 @@ export class KeywordSpotter {
       return;
     }
     this.lastResultMs = nowMs;
-    if (final && !this.isOpen && repeatsClosed(this.lastUtterance, tokens, context)) return;
+    if (final && this.openWords === 0 && repeatsClosed(this.lastUtterance, tokens, context)) return;
     if (beginsAfresh(this.open, tokens, context)) this.read('unchanged');
     this.open = followWords(this.open, tokens, { nowMs, final }, this.newWord);
     this.read(final ? 'final' : 'open');
@@ -83,7 +83,7 @@ export class KeywordSpotter {
     const accepted: TimedWord[] = [];
     const reports = words.map((word, index): WordReport => {
       const { id, text, keyword, score } = word;
-      const facts = { id, text, settled, scored: settled && score !== null };
+      const facts = { id, text, settled, score: settled ? score : null };
       const time = times[candidates.indexOf(word)];
       if (!time || !keyword)
         return { ...facts, heard: null, refusal: refusals[index], delayMs: null };

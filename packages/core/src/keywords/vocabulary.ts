@@ -37,6 +37,11 @@ export function voiceLocaleName(locale: string): string {
   return VOICE_LOCALES.find((known) => known.locale === locale)?.name ?? locale;
 }
 
+/** The first of `candidates` that is a voice locale with the same words as `locale`. */
+export function siblingLocale(locale: string, candidates: readonly string[]): string | undefined {
+  return candidates.find((candidate) => candidate in languageOf(locale).locales);
+}
+
 /** The five words as they are shown. The English ones work in every language. */
 export function keywordNames(locale = 'en'): Record<Keyword, string> {
   return languageOf(locale).words;

@@ -7,8 +7,8 @@ import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
-import { DownloadLanguage } from './DownloadLanguage';
 import { KeywordList } from './KeywordList';
+import { OnDeviceOffer } from './OnDeviceOffer';
 
 export type IntroAnswer = 'listen' | 'test' | 'refuse' | 'close';
 
@@ -48,7 +48,7 @@ export function VoiceIntroSheet({
         />
       ) : (
         <Banner tone="warning" text={NETWORK_WARNING}>
-          {access?.place === 'downloadable' && <DownloadLanguage locale={voiceLocale} />}
+          <OnDeviceOffer />
         </Banner>
       )}
       {access?.permission !== 'granted' && (

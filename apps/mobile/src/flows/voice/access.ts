@@ -9,7 +9,12 @@ import { useVoiceStatus, type VoiceStatus } from '../../store/voice-status';
 
 export type VoiceBlock = 'missing' | 'insecure' | 'permission' | 'consent';
 
-const UNREADABLE: VoiceAccess = { recogniser: 'missing', permission: 'unasked', place: 'network' };
+const UNREADABLE: VoiceAccess = {
+  recogniser: 'missing',
+  permission: 'unasked',
+  place: 'network',
+  localLocales: [],
+};
 
 export async function refreshVoiceAccess(): Promise<VoiceAccess> {
   const locale = userProfile().voiceLocale;

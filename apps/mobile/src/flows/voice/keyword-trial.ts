@@ -2,6 +2,7 @@ import type { Keyword } from '@cube-timer/core/interfaces';
 import { NEW_TRIAL, trialDelayMs, withWord, type Trial } from '@cube-timer/core/keywords';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { deviceClock } from '../../lib/device/clock';
 import { useScreenAwake } from '../../lib/device/keep-awake';
 import { recogniserDelayMs } from '../../store/voice-setup';
 import { reportingFailure } from '../report-failure';
@@ -17,6 +18,8 @@ export interface KeywordTrial {
   skip(keyword: Keyword): void;
 }
 
+const PAUSE_BEFORE_FINAL_MS = 600;
+
 /** Runs the keyword test. What it hears lives in memory, and only the delay is kept. */
 export function useKeywordTrial(): KeywordTrial {
   const gate = useVoiceGate({ offerTest: false });
@@ -29,12 +32,14 @@ export function useKeywordTrial(): KeywordTrial {
     active,
     expecting: 'go',
     onLost: () => setOn(false),
-    onWord(report) {
-      setTrial((before) => withWord(before, report));
-      // Some recognisers give scores and word times only when asked for a final.
-      if (!report.settled) void settle();
-    },
+    onWord: (report) => setTrial((before) => withWord(before, report)),
   });
+
+  // Some recognisers give scores and word times only when asked for a final.
+  useEffect(() => {
+    if (trial.words.every(({ settled }) => settled)) return;
+    return deviceClock.after(PAUSE_BEFORE_FINAL_MS, () => void settle());
+  }, [trial, settle]);
 
   const delayMs = trialDelayMs(trial);
   useEffect(() => {

@@ -6,6 +6,8 @@ export interface VoiceAccess {
   recogniser: 'present' | 'missing' | 'insecure';
   permission: 'granted' | 'unasked' | 'denied';
   place: RecognitionPlace;
+  /** The locales known to be recognised on the device. */
+  localLocales: string[];
 }
 
 /** `later` means that the system has taken the download over. */

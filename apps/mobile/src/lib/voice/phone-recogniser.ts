@@ -25,6 +25,7 @@ export interface PhoneParts {
 const SHORTEST_IOS_WORD_MS = 60;
 /** iOS sends no `end` after one kind of error. */
 const END_WITHIN_MS = 600;
+const START_WITHIN_MS = 3000;
 
 function optionsFor(
   { locale, hints }: RunRequest,
@@ -85,9 +86,11 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
     let audioStartMs: number | null = null;
     let trouble: LostReason | null = null;
     let cancelEnd: (() => void) | null = null;
+    let cancelAbort: (() => void) | null = null;
 
     const end = (): void => {
       cancelEnd?.();
+      cancelAbort?.();
       for (const subscription of subscriptions) subscription.remove();
       isBusy = false;
       if (!isAborted) events.ended(trouble);
@@ -98,6 +101,11 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
     const expectEnd = (): void => {
       cancelEnd ??= clock.after(END_WITHIN_MS, end);
     };
+    const abortNow = (): void => {
+      cancelAbort?.();
+      expectEnd();
+      speech.abort();
+    };
     const subscriptions = [
       speech.addListener('audiostart', ({ timestamp }) => {
         isLive = true;
@@ -105,7 +113,8 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
       }),
       speech.addListener('start', () => {
         isLive = true;
-        events.started();
+        if (!isAborted) events.started();
+        else if (!cancelEnd) abortNow();
       }),
       speech.addListener('result', (result) => {
         if (isLive) events.heard(transcriptionOf(result, audioStartMs, isIos));
@@ -128,8 +137,9 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
     speech.start(optionsFor(request, staysOnDevice(request.locale)));
     return () => {
       isAborted = true;
-      expectEnd();
-      speech.abort();
+      // On iOS an abort can overtake a start that is under way, and leave the microphone open.
+      if (isLive) abortNow();
+      else cancelAbort = clock.after(START_WITHIN_MS, abortNow);
     };
   }
 

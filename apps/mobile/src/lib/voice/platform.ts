@@ -10,38 +10,44 @@ import { phoneRecogniser } from './phone-recogniser';
 const ANDROID_13 = 33;
 const isIos = Platform.OS === 'ios';
 
-async function placeOf(locale: string): Promise<RecognitionPlace> {
-  if (!speech.supportsOnDeviceRecognition()) return 'network';
+interface OfflineLocales {
+  installedLocales: string[];
+  /** Those that can be downloaded. */
+  locales: string[];
+}
+
+async function offlineLocales(): Promise<OfflineLocales> {
+  const none = { installedLocales: [], locales: [] };
+  if (!speech.supportsOnDeviceRecognition()) return none;
   // That check is of the device's own locale. For any other, iOS may silently use the network.
   if (isIos) {
     const [{ languageCode, regionCode, languageTag }] = getLocales();
-    return locale === languageTag && locale === `${languageCode}-${regionCode}`
-      ? 'device'
-      : 'network';
+    const isPlain = languageTag === `${languageCode}-${regionCode}`;
+    return isPlain ? { ...none, installedLocales: [languageTag] } : none;
   }
   // Before Android 13, asking to stay on the device is only a hint.
-  if (Number(Platform.Version) < ANDROID_13) return 'network';
-  try {
-    const { locales, installedLocales } = await speech.getSupportedLocales({});
-    if (installedLocales.includes(locale)) return 'device';
-    return locales.includes(locale) ? 'downloadable' : 'network';
-  } catch (error) {
-    logFault(error);
-    return 'network';
-  }
+  if (Number(Platform.Version) < ANDROID_13) return none;
+  return (await speech.getSupportedLocales({}).catch(logFault)) ?? none;
+}
+
+function placeOf(locale: string, { installedLocales, locales }: OfflineLocales): RecognitionPlace {
+  if (installedLocales.includes(locale)) return 'device';
+  return locales.includes(locale) ? 'downloadable' : 'network';
 }
 
 export async function readVoiceAccess(locale: string): Promise<VoiceAccess> {
-  const [{ granted, canAskAgain }, place] = await Promise.all([
+  const [{ granted, canAskAgain }, offline] = await Promise.all([
     speech.getPermissionsAsync(),
-    placeOf(locale),
+    offlineLocales(),
   ]);
+  const place = placeOf(locale, offline);
   // On iOS the check also fails while offline, which passes, so a run is left to find out.
   const present = isIos || place !== 'network' || speech.isRecognitionAvailable();
   return {
     recogniser: present ? 'present' : 'missing',
     permission: granted ? 'granted' : canAskAgain ? 'unasked' : 'denied',
     place,
+    localLocales: offline.installedLocales,
   };
 }
 

@@ -37,7 +37,12 @@ async function permissionState(): Promise<VoiceAccess['permission']> {
 export async function readVoiceAccess(locale: string): Promise<VoiceAccess> {
   const [permission, place] = await Promise.all([permissionState(), placeOf(locale)]);
   const recogniser = recognitionClass() ? 'present' : 'missing';
-  return { recogniser: window.isSecureContext ? recogniser : 'insecure', permission, place };
+  return {
+    recogniser: window.isSecureContext ? recogniser : 'insecure',
+    permission,
+    place,
+    localLocales: [],
+  };
 }
 
 export async function askForMicrophone(): Promise<boolean> {

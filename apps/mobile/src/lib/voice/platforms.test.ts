@@ -38,7 +38,7 @@ function listenTo(recogniser, clock) {
 function phone({ isIos, onDevice = true }) {
   const clock = new FakeClock();
   const events = new TypedEmitter();
-  const native = { starts: [], stops: 0, refusal: null, onStop: () => end() };
+  const native = { starts: [], stops: 0, aborts: 0, refusal: null, onStop: () => end() };
   const end = (error?) => {
     if (error) events.emit('error', { error });
     events.emit('end', null);
@@ -58,6 +58,7 @@ function phone({ isIos, onDevice = true }) {
       clock.after(200, () => native.onStop());
     },
     abort() {
+      native.aborts++;
       events.emit('error', { error: 'aborted' });
       clock.after(50, end);
     },
@@ -233,6 +234,22 @@ describe('iOS 17', () => {
     ios.at(8000);
     expect(ios.accepted()).toMatchObject([{ word: 'stop', atMs: 5000, settled: true }]);
     expect(ios.native.starts).toHaveLength(2);
+  });
+
+  it('closes a run that is stopped before it has started, and lets the next one wait its turn', () => {
+    const ios = phone({ isIos: true });
+    ios.listener.start('en-GB');
+    expect([ios.native.aborts, ios.native.starts.length]).toEqual([0, 1]);
+    ios.interim(1700, 'Go');
+    expect([ios.native.aborts, ios.native.starts.at(-1).lang]).toEqual([1, 'en-GB']);
+    expect(ios.log).toEqual(['listening', 'go']);
+  });
+
+  it('asks for a final when talk has made the transcript long', () => {
+    const ios = phone({ isIos: true });
+    ios.interim(40_000, 'talk '.repeat(101));
+    ios.at(41_000);
+    expect([ios.native.stops, ios.native.starts.length]).toEqual([1, 2]);
   });
 
   it('is lost to a phone call, with its words settled first', () => {

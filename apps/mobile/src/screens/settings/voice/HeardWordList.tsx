@@ -32,11 +32,8 @@ interface HeardWordProps {
   names: Record<Keyword, string>;
 }
 
-function HeardWord({
-  word: { text, heard, scored },
-  verdict,
-  names,
-}: HeardWordProps): ReactElement {
+function HeardWord({ word: { text, heard, score }, verdict, names }: HeardWordProps): ReactElement {
+  const confidence = heard?.confidence ?? score;
   const accepted = verdict === 'accepted';
   const refusedIcon = verdict === 'pending' ? 'ellipsis-horizontal' : 'close-circle-outline';
   return (
@@ -51,14 +48,14 @@ function HeardWord({
           {accepted ? `Accepted as ${heard && names[heard.word]}` : REASONS[verdict]}
         </AppText>
       </View>
-      {heard && (
+      {confidence !== null && (
         <View style={styles.score}>
           <AppText variant="label" tabular>
             {/* Cut and not rounded, so that 0.599 doesn't read as a pass. */}
-            {heard.confidence.toFixed(4).slice(0, 4)}
+            {confidence.toFixed(4).slice(0, 4)}
           </AppText>
           <AppText variant="caption" tone="muted">
-            {scored ? 'confidence' : 'estimated'}
+            {score === null ? 'estimated' : 'confidence'}
           </AppText>
         </View>
       )}

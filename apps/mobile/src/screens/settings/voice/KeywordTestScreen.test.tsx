@@ -122,6 +122,16 @@ it('never listens off the device without consent', async () => {
   await waitFor(() => expect(recogniser.running).toBe(false));
 });
 
+it('offers the variant of the language that is on the device, in place of consent', async () => {
+  await startApp({ path: 'keyword-test', profile: { voiceLocale: 'en-GB' } });
+  await press('Start test');
+  await press('Use English (United States), on this device');
+  await press('Start listening');
+  await screen.findByText('Say “Go”');
+  expect(lastOptions()).toMatchObject({ lang: 'en-US', requiresOnDeviceRecognition: true });
+  expect(networkConsent.get()).toBe(false);
+});
+
 it('says that a call took the microphone, starts again, and stops in the background', async () => {
   await startTest();
   await act(async () => recogniser.fail('interrupted'));

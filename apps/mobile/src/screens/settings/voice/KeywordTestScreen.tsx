@@ -77,7 +77,7 @@ export function KeywordTestScreen(): ReactElement {
                 />
               </Banner>
             )}
-            <DelayCard finished={asked === null} />
+            {(phase === 'off' || asked === null) && <DelayCard finished={asked === null} />}
           </>
         }
         second={

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';
 import { useVoiceAccess } from '../../../flows/voice/access';
-import { DownloadLanguage } from '../../../flows/voice/DownloadLanguage';
+import { OnDeviceOffer } from '../../../flows/voice/OnDeviceOffer';
 import { NETWORK_WARNING } from '../../../flows/voice/VoiceIntroSheet';
 import { useUserProfile } from '../../../store/user-profile';
 import { editVoiceOptions, useVoiceOptions, type VoiceOptions } from '../../../store/voice-options';
@@ -34,7 +34,7 @@ export function VoiceSettingsGroup(): ReactElement {
         help={voiceLocaleName(voiceLocale) + (place === 'device' ? ', on this device' : '')}
         onPress={() => setChoosing(true)}
       />
-      {place === 'downloadable' && <DownloadLanguage key={voiceLocale} locale={voiceLocale} />}
+      <OnDeviceOffer />
       <LinkRow
         label="Keyword test"
         help={
