@@ -87,6 +87,7 @@ it('measures the delay from word times, and keeps it', async () => {
     });
     clock.mockRestore();
   });
+  await press('End test');
   expect(await screen.findByText('Delay: 540 ms')).toBeOnTheScreen();
   expect(recogniserDelayMs.get()).toBe(540);
 });
