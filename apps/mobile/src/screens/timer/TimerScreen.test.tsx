@@ -201,6 +201,7 @@ describe('Voice mode', () => {
     expect(recogniser.running).toBe(false);
     expect(deactivateKeepAwake).toHaveBeenLastCalledWith(tag);
     setAppState('active');
+    await wait(0);
   });
 
   it('is silent by default, and can tick, hide the time and read the result', async () => {
