@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { openSeeded } from '../support/seed';
 import { expect, onboard, openTab, test } from '../support/test';
 
@@ -32,7 +33,7 @@ test('acceptance 7: Learn lists 57 OLL, 41 F2L and 21 PLL cases, each with its d
 test('a status set in Case Detail shows in the list and its filter', async ({ page }) => {
   await openSeeded(page, '/library?set=OLL');
   await page.getByLabel('Search').pressSequentially('t perm');
-  await page.getByRole('button', { name: 'T perm, New' }).click();
+  await page.getByRole('button', { name: /^T perm New/ }).click();
   await page.getByRole('radio', { name: 'Setup' }).click();
   await expect(page.getByTestId('move').first()).toHaveText(
     (await page.getByTestId('case-setup').innerText()).split(' ')[0],
@@ -44,7 +45,9 @@ test('a status set in Case Detail shows in the list and its filter', async ({ pa
   await page.getByRole('radio', { name: 'PLL' }).click();
   await page.getByRole('radio', { name: 'Learning' }).click();
   await expect(page.getByTestId('case-row')).toHaveCount(1);
-  await expect(page.getByRole('button', { name: 'T perm, Learning' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^T perm Learning/ })).toBeVisible();
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations.filter(({ impact }) => impact === 'serious')).toEqual([]);
 });
 
 test('the user’s own algorithm is checked, kept and used by drills', async ({ page }) => {

@@ -1,5 +1,5 @@
 // Apart from `ladder`, so that the routine can read the rungs without loading their lessons.
-import { findCase, viewerGroups, type CaseSet } from '../cases';
+import { findCase, viewerGroups, type AlgCase, type CaseSet } from '../cases';
 import bottomCross from '../content/ladder/bottom-cross.json' with { type: 'json' };
 import f2l from '../content/ladder/f2l.json' with { type: 'json' };
 import fingerTricks from '../content/ladder/finger-tricks.json' with { type: 'json' };
@@ -68,4 +68,15 @@ function demonstrate({ caseId, title, text, names, edgesOnly, view }: CasePage):
 export function rungLesson({ id, lessonId, title, summary }: Rung): Lesson {
   const pages = PAGES[id].map((page) => (page.kind === 'case' ? demonstrate(page) : page));
   return { id: lessonId, title, summary, pages };
+}
+
+/** The library case that a page of the rung's lesson teaches, if it teaches one. */
+export function caseOnPage(
+  { id }: Rung,
+  pageIndex: number,
+): { algCase: AlgCase; byEdges: boolean } | undefined {
+  const page = PAGES[id][pageIndex];
+  if (page.kind !== 'case') return undefined;
+  const algCase = findCase(page.caseId);
+  return algCase && { algCase, byEdges: page.edgesOnly ?? false };
 }

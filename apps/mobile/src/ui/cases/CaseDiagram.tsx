@@ -1,4 +1,10 @@
-import { caseStickers, caseTitle, diagramShapes, type AlgCase } from '@cube-timer/core/cases';
+import {
+  caseStickers,
+  caseTitle,
+  diagramShapes,
+  edgesOnly,
+  type AlgCase,
+} from '@cube-timer/core/cases';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Painting } from '../painting/Painting';
@@ -9,6 +15,8 @@ interface CaseDiagramProps {
   size: number;
   /** The case at another angle, such as a setup's. A PLL then has no arrows. */
   stickers?: string;
+  /** Blanks the corners, as the first look of two-look OLL does. */
+  byEdges?: boolean;
   /** Beside words that already name the case. */
   decorative?: boolean;
 }
@@ -17,9 +25,11 @@ export const CaseDiagram = memo(function CaseDiagram({
   algCase,
   size,
   stickers,
+  byEdges,
   decorative,
 }: CaseDiagramProps): ReactElement {
-  const shown = stickers ?? caseStickers(algCase);
+  const whole = stickers ?? caseStickers(algCase);
+  const shown = byEdges ? edgesOnly(whole) : whole;
   const shapes = diagramShapes(algCase.set, shown, stickers ? undefined : algCase.stickerPattern);
   const words = decorative
     ? { 'aria-hidden': true }

@@ -1,21 +1,28 @@
 import { findRung } from '@cube-timer/core/ladder';
-import { rungLesson } from '@cube-timer/core/ladder-lessons';
+import { caseOnPage, rungLesson } from '@cube-timer/core/ladder-lessons';
 import { useMemo, type ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { completeLesson } from '../../../store/lesson-progress';
 import type { ScreenProps } from '../../../types/routes';
+import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
 import { LessonPlayer } from '../lessons/LessonPlayer';
 import { UnknownRung } from './UnknownRung';
 
+const DIAGRAM_SIZE = 76;
+
 export function RungLessonScreen({ route, navigation }: ScreenProps<'RungLesson'>): ReactElement {
   const { rungId } = route.params;
-  const lesson = useMemo(() => {
-    const rung = findRung(rungId);
-    return rung && rungLesson(rung);
-  }, [rungId]);
-  if (!lesson) return <UnknownRung />;
+  const rung = findRung(rungId);
+  const lesson = useMemo(() => rung && rungLesson(rung), [rung]);
+  if (!rung || !lesson) return <UnknownRung />;
+  const figure = (pageIndex: number): ReactElement | undefined => {
+    const taught = caseOnPage(rung, pageIndex);
+    return taught && <CaseDiagram decorative size={DIAGRAM_SIZE} {...taught} />;
+  };
   const finish = async (): Promise<void> => {
     if (await reportingFailure(completeLesson(lesson.id))) navigation.popTo('Rung', { rungId });
   };
-  return <LessonPlayer key={lesson.id} lesson={lesson} onDone={() => void finish()} />;
+  return (
+    <LessonPlayer key={lesson.id} lesson={lesson} figure={figure} onDone={() => void finish()} />
+  );
 }

@@ -1,11 +1,4 @@
-import {
-  algorithmFor,
-  caseNickname,
-  caseStickers,
-  caseTitle,
-  edgesOnly,
-  type AlgCase,
-} from '@cube-timer/core/cases';
+import { algorithmFor, caseNickname, caseTitle, type AlgCase } from '@cube-timer/core/cases';
 import { EDGE_SHAPES } from '@cube-timer/core/ladder';
 import type { CaseStatus } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
@@ -16,7 +9,7 @@ import { useCaseProgress } from '../../../store/case-progress';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
-import { STATUS_LABELS, StatusChip } from '../../../ui/cases/StatusChip';
+import { StatusChip } from '../../../ui/cases/StatusChip';
 import { Column, Inline, useIsTablet } from '../../../ui/layout';
 import { themedStyles } from '../../../ui/palette';
 import { Touchable } from '../../../ui/Touchable';
@@ -43,33 +36,26 @@ const CaseRow = memo(function CaseRow({
 }: CaseRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const title = caseTitle(algCase);
   const nickname = (byEdges ? EDGE_SHAPES[algCase.id]?.name : null) ?? caseNickname(algCase);
   return (
     <Touchable
       testID="case-row"
-      aria-label={[title, nickname, STATUS_LABELS[status]].filter(Boolean).join(', ')}
       accessibilityHint={algCase.recognition}
       onPress={() => navigation.navigate('CaseDetail', { caseId: algCase.id })}
       style={[styles.row, useIsTablet() && styles.half]}
     >
-      <CaseDiagram
-        decorative
-        algCase={algCase}
-        size={DIAGRAM_SIZE}
-        stickers={byEdges ? edgesOnly(caseStickers(algCase)) : undefined}
-      />
+      <CaseDiagram decorative algCase={algCase} size={DIAGRAM_SIZE} byEdges={byEdges} />
       <Column gap="xs" style={styles.fill}>
-        <Inline>
-          <Inline wrap style={styles.names}>
-            <AppText bold>{title}</AppText>
-            {nickname !== null && (
-              <AppText variant="label" tone="muted" style={styles.shrink}>
-                {nickname}
-              </AppText>
-            )}
-          </Inline>
-          <StatusChip status={status} />
+        <Inline wrap style={styles.names}>
+          <AppText bold>{caseTitle(algCase)}</AppText>
+          {nickname !== null && (
+            <AppText variant="label" tone="muted" style={styles.shrink}>
+              {nickname}
+            </AppText>
+          )}
+          <View style={styles.status}>
+            <StatusChip status={status} />
+          </View>
         </Inline>
         <AppText variant="label">{unbroken(algorithmFor(algCase, userAlg))}</AppText>
       </Column>
@@ -133,7 +119,8 @@ const useStyles = themedStyles((palette) => ({
     borderTopColor: palette.border,
   },
   half: { width: '48%' },
-  names: { flex: 1, rowGap: 0 },
+  names: { rowGap: 0 },
+  status: { marginLeft: 'auto' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
 }));

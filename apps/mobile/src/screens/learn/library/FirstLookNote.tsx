@@ -1,4 +1,4 @@
-import { caseStickers, edgesOnly, type AlgCase } from '@cube-timer/core/cases';
+import type { AlgCase } from '@cube-timer/core/cases';
 import { EDGE_SHAPES } from '@cube-timer/core/ladder';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -13,11 +13,10 @@ const DIAGRAM_SIZE = 56;
 export function FirstLookNote({ algCase }: { algCase: AlgCase }): ReactElement | null {
   const shape = EDGE_SHAPES[algCase.id];
   if (!shape) return null;
-  const stickers = edgesOnly(caseStickers(algCase));
   return (
     <Card>
       <Inline gap="md">
-        <CaseDiagram decorative algCase={algCase} size={DIAGRAM_SIZE} stickers={stickers} />
+        <CaseDiagram decorative algCase={algCase} size={DIAGRAM_SIZE} byEdges />
         <AppText variant="label" style={styles.words}>
           In two-look OLL this makes the cross, so ignore the corners. {shape.hold}
         </AppText>

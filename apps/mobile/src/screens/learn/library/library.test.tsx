@@ -18,12 +18,12 @@ describe('the library', () => {
     press('radio', 'Known');
     expect(screen.getByText('No PLL cases are known')).toBeOnTheScreen();
     await act(() => setCaseStatus('PLL-T', 'known'));
-    expect(await screen.findByRole('button', { name: 'T perm, Known' })).toBeOnTheScreen();
+    expect(await screen.findByTestId('case-row')).toHaveTextContent(/^T perm\s*Known/);
 
     press('radio', 'All');
     fireEvent.changeText(screen.getByLabelText('Search'), 'antisune');
     expect(screen.getByTestId('case-count')).toHaveTextContent('1 case outside PLL');
-    press('button', 'OLL 26, Anti-Sune, New');
+    fireEvent.press(screen.getByTestId('case-row'));
     expect(await screen.findByRole('heading', { name: 'OLL 26' })).toBeOnTheScreen();
   });
 });
