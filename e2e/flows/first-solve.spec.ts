@@ -139,7 +139,7 @@ test('a step plays the chosen case, and its check leads to the next step', async
   await button(page, /White faces right/).click();
   await expect(page.getByTestId('move')).toHaveText(['R', 'U', "R'", "U'"]);
   await button(page, 'Play').click();
-  await expect(page.getByTestId('current-move')).toHaveCount(0);
+  await expect(page.getByTestId('move-words')).toContainText('The corner is home');
   await page.goBack();
   await button(page, 'I think it’s done').click();
   await button(page, 'My cube matches').click();

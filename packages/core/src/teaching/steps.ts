@@ -1,10 +1,10 @@
-import daisy from '../content/first-solve/1-daisy.json';
-import whiteCross from '../content/first-solve/2-white-cross.json';
-import whiteCorners from '../content/first-solve/3-white-corners.json';
-import middleEdges from '../content/first-solve/4-middle-edges.json';
-import yellowCross from '../content/first-solve/5-yellow-cross.json';
-import placeCorners from '../content/first-solve/6-place-corners.json';
-import twistCorners from '../content/first-solve/7-twist-corners.json';
+import daisy from '../content/first-solve/1-daisy.json' with { type: 'json' };
+import whiteCross from '../content/first-solve/2-white-cross.json' with { type: 'json' };
+import whiteCorners from '../content/first-solve/3-white-corners.json' with { type: 'json' };
+import middleEdges from '../content/first-solve/4-middle-edges.json' with { type: 'json' };
+import yellowCross from '../content/first-solve/5-yellow-cross.json' with { type: 'json' };
+import placeCorners from '../content/first-solve/6-place-corners.json' with { type: 'json' };
+import twistCorners from '../content/first-solve/7-twist-corners.json' with { type: 'json' };
 import type { Claim, LessonCube, MoveGroup } from '../lessons';
 import type { StepNumber } from './find-step';
 import { doSequence, groupsOfActions, type SequenceName } from './sequences';

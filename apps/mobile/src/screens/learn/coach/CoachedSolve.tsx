@@ -65,7 +65,6 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
       footer={
         <OnwardFooter
           played={place.move === movesOf(page.groups).length}
-          outcome={page.outcome}
           onNext={next}
           other={{ label: 'Mine looks different', onPress: () => navigation.navigate('Scan') }}
         />
@@ -76,6 +75,7 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
         stickers={page.shown}
         moves={page.groups}
         view={page.view}
+        outcome={page.outcome}
         startAt={place.move}
         intro={<PieceBrief page={page} news={newsAt(pages, index)} />}
         narration={`${page.title}. ${page.hold.words} ${page.why} ${page.recipe.replace(/× (\d)/, '$1 times')}.`}

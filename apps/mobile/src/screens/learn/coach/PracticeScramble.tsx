@@ -10,7 +10,6 @@ import { OnwardFooter } from './OnwardFooter';
 
 const DIRECTIONS =
   'Start with a solved cube. Hold white on top and green in front, and make these moves.';
-const OUTCOME = 'Your cube should look just like the picture.';
 
 interface PracticeScrambleProps {
   typed: string;
@@ -36,7 +35,6 @@ export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): Rea
       footer={
         <OnwardFooter
           played={made === movesOf(cube.scramble).length}
-          outcome={OUTCOME}
           onNext={begin}
           other={another}
         />
@@ -50,7 +48,7 @@ export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): Rea
         onPosition={setMade}
         onPastEnd={begin}
       >
-        <Afterwards stickers={cube.scrambled} text={OUTCOME} />
+        <Afterwards stickers={cube.scrambled} text="Your cube should look like this." />
       </MoveViewer>
     </Page>
   );

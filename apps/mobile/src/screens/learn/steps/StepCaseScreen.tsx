@@ -1,11 +1,10 @@
 import { applyMoves } from '@cube-timer/core/cube';
 import { movesOf, startingStickers } from '@cube-timer/core/lessons';
 import { casesOfStep, demonstrationOf, stepNumbered } from '@cube-timer/core/teaching';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { MoveViewer } from '../../../flows/viewer/MoveViewer';
 import type { ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
-import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Page } from '../../../ui/Page';
 import { Afterwards, NoSuchStep } from './parts';
@@ -14,7 +13,6 @@ export function StepCaseScreen({
   route: { params },
   navigation,
 }: ScreenProps<'StepCase'>): ReactElement {
-  const [made, setMade] = useState(0);
   const step = stepNumbered(params.step);
   const stepCase = step && casesOfStep(step).find(({ id }) => id === params.caseId);
   if (!stepCase) return <NoSuchStep />;
@@ -26,14 +24,11 @@ export function StepCaseScreen({
     <Page
       title={title}
       footer={
-        <>
-          {made === movesOf(moves).length && <Banner tone="success" text={after} />}
-          <Button
-            kind="primary"
-            label="Done. Look at my cube again"
-            onPress={() => navigation.popTo('Step', { step: params.step, part: 'cases' })}
-          />
-        </>
+        <Button
+          kind="primary"
+          label="Done. Look at my cube again"
+          onPress={() => navigation.popTo('Step', { step: params.step, part: 'cases' })}
+        />
       }
     >
       <MoveViewer
@@ -42,7 +37,7 @@ export function StepCaseScreen({
         view={cube.view}
         caption={step.hold}
         intro={<AppText>{text}</AppText>}
-        onPosition={setMade}
+        outcome={after}
         narration={`${step.hold} ${text}`}
       >
         <Afterwards stickers={applyMoves(stickers, movesOf(moves))} view={cube.view} text={after} />
