@@ -1,3 +1,4 @@
+import { BADGE_RULES } from '@cube-timer/core/achievements';
 import { firstRows, type Row } from '@cube-timer/core/storage';
 import { openedDevice } from '@cube-timer/core/testing';
 import type { Profile, Solve } from '@cube-timer/shared/records';
@@ -7,6 +8,8 @@ export interface Seed {
   profile?: Partial<Profile>;
   solves?: Solve[];
   rows?: Row[];
+  /** Holds every badge already, so that no toast announces one. */
+  badges?: boolean;
   /** Device values by id. */
   device?: Record<string, unknown>;
 }
@@ -14,13 +17,14 @@ export interface Seed {
 /** Stores records as the app would have, in a browser that is then past onboarding. */
 export async function seedRecords(
   page: Page,
-  { profile = {}, solves = [], rows = [], device = {} }: Seed = {},
+  { profile = {}, solves = [], rows = [], badges, device = {} }: Seed = {},
 ): Promise<void> {
   const { records, primary } = await openedDevice();
   await records.commit(() => [
     ...firstRows(profile, Date.now()),
     ...solves.map((record): Row => ({ type: 'solve', record, unsent: true })),
     ...Object.entries(device).map(([id, value]) => records.edited('device', { id, value })),
+    ...(badges ? BADGE_RULES.map(({ id }) => records.edited('badge', { id, earnedAt: 1 })) : []),
     ...rows,
   ]);
   await page.goto('/metadata.json');
