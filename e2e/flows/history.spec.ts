@@ -77,7 +77,7 @@ test('a time reads the same in Stats, the list and its detail, also after a rest
   await expect(page.getByTestId('best-single')).toHaveText('16.08');
   await button(page, 'All solves').click();
   await expect(page.getByRole('heading', { name: 'Main' })).toBeVisible();
-  await button(page, 'Solve 2: 59.99').click();
+  await button(page, /^Solve 2: 59.99/).click();
   await expect(
     page.getByText('59.99', { exact: true }).filter({ visible: true }).first(),
   ).toBeVisible();

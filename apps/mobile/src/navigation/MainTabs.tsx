@@ -80,7 +80,7 @@ function useBarOptions(wide: boolean, hidden: boolean): BottomTabNavigationOptio
     tabBarActiveTintColor: palette.onPrimary,
     tabBarActiveBackgroundColor: palette.primary,
     tabBarInactiveTintColor: palette.muted,
-    tabBarLabelStyle: { ...TYPE_SCALE[wide ? 'label' : 'caption'], fontFamily: 'System' },
+    tabBarLabelStyle: { ...TYPE_SCALE[wide ? 'body' : 'caption'], fontFamily: 'System' },
     // Five labels can't grow and still fit across a phone.
     tabBarAllowFontScaling: wide || fontScale <= 1.2,
     tabBarItemStyle: {

@@ -12,15 +12,19 @@ export function useRunningClock(running: boolean): void {
   }, [running]);
 }
 
+export function isAnyClockRunning(): boolean {
+  return useClocks.getState().running > 0;
+}
+
 export function useAnyClockRunning(): boolean {
-  return useClocks(({ running }) => running > 0);
+  return useClocks(isAnyClockRunning);
 }
 
 /** Resolves at once, or when the solve in progress ends. */
 export function whenNoClockRuns(): Promise<void> {
   return new Promise((resolve) => {
     const check = (): void => {
-      if (useClocks.getState().running > 0) return;
+      if (isAnyClockRunning()) return;
       unsubscribe();
       resolve();
     };

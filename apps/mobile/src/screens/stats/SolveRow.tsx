@@ -27,9 +27,10 @@ export const SolveRow = memo(function SolveRow({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const result = formatResult(solve);
+  const detail = solve.note || solve.day;
   return (
     <Touchable
-      aria-label={`Solve ${number}: ${result}${solve.penalty === 'plus2' ? ', with +2' : ''}`}
+      aria-label={`Solve ${number}: ${result}${solve.penalty === 'plus2' ? ' +2' : ''}, ${detail}`}
       onPress={() => navigation.navigate('SolveDetail', { solveId: solve.id })}
       style={[styles.row, { height: useSolveRowHeight() }]}
     >
@@ -41,7 +42,7 @@ export const SolveRow = memo(function SolveRow({
       </AppText>
       {solve.penalty === 'plus2' && <Chip label="+2" tone="warning" />}
       <AppText variant="caption" tone="muted" numberOfLines={1} style={styles.detail}>
-        {solve.note || solve.day}
+        {detail}
       </AppText>
       <Icon name="chevron-forward" size={18} tone="muted" />
     </Touchable>
