@@ -1,4 +1,5 @@
-import { deviceClock, yieldToScreen } from '../lib/device/clock';
+import { deviceClock } from '../lib/device/clock';
+import { yieldToScreen } from '../lib/device/yield';
 import { isAnyClockRunning, whenNoClockRuns } from '../store/quiet';
 
 /** Long enough for a solve that has just stopped to be saved and shown. */

@@ -1,5 +1,6 @@
 import { deleteSessionRecords } from '@cube-timer/core/sessions';
-import { deviceClock, yieldToScreen } from '../lib/device/clock';
+import { deviceClock } from '../lib/device/clock';
+import { yieldToScreen } from '../lib/device/yield';
 import { records, sessionSolves } from '../store/records';
 import { sessionIdForNewSolve } from './active-session';
 

@@ -107,8 +107,8 @@ export class Shelf {
         format === null ? [[FORMAT_KEY, String(STORAGE_FORMAT_VERSION)]] : [];
       if (format === null) keys.push(FORMAT_KEY);
       written = chunks.map(({ chunk, rows, isNew }) => {
-        const text = isNew ? null : (texts.shift() ?? null);
-        if (text === null) return { chunk, rows: newestRows(rows) };
+        if (isNew) return { chunk, rows };
+        const text = texts.shift() ?? writeChunk([]);
         const stored = readChunk(chunk.type, text);
         if (stored.damaged) first.push([`damaged.${chunk.key}.${this.options.newId()}`, text]);
         return { chunk, rows: newestRows(stored.rows.concat(rows)) };

@@ -41,7 +41,7 @@ export class ForeignFile {
 
   /** Returns a function that adds the session's solves in order. With none, there is no session. */
   session(name: string): (solve: ForeignSolve) => void {
-    const id = this.freshId(`${this.contents.source} session ${name}`);
+    const id = this.unusedId(contentId(`${this.contents.source} session ${name}`));
     let order = -1;
     return (solve) => {
       const { timeMs, penalty, splitsMs, scramble, createdAt } = solve;
@@ -60,7 +60,7 @@ export class ForeignFile {
       order = Math.max(createdAt, order + 1);
       if (solve.note.length > NOTE_MAX_CHARS) this.contents.cutNotes++;
       this.contents.solves.push({
-        id: this.freshId(`${createdAt} ${timeMs} ${scramble}`),
+        id: this.unusedId(contentId(scramble, createdAt, timeMs)),
         updatedAt,
         deleted: false,
         sessionId: id,
@@ -81,13 +81,12 @@ export class ForeignFile {
   }
 
   /** Two entries that are alike in every way are still two solves. */
-  private freshId(text: string): string {
-    const id = contentId(text);
+  private unusedId(id: string): string {
     const known = this.ids.size;
     if (this.ids.add(id).size > known) return id;
     const repeat = (this.repeats.get(id) ?? 0) + 1;
     this.repeats.set(id, repeat);
-    return contentId(`${id} ${repeat}`);
+    return contentId(id, repeat);
   }
 
   private dayOf(unixMs: number): string {

@@ -174,11 +174,15 @@ describe('a csTimer export', () => {
   });
 
   it('makes ids that never change and don’t collide', () => {
-    expect(contentId('1700000000000 9000 R U')).toMatchInlineSnapshot(
-      `"32c8cc5d-a94c-8613-a6e2-0501e9253eaa"`,
+    expect(contentId('R U', 1_700_000_000_000, 9000)).toMatchInlineSnapshot(
+      `"f3693401-8636-84c2-affe-acfcdbdf22f3"`,
     );
     expect(
-      new Set(Array.from({ length: 200_000 }, (_, i) => contentId(`${i} 9000`).slice(0, 18))).size,
+      new Set(
+        Array.from({ length: 200_000 }, (_, i) =>
+          contentId('R', i * 1000, 9000 + (i % 7)).slice(0, 18),
+        ),
+      ).size,
     ).toBe(200_000);
   });
 });

@@ -8,8 +8,3 @@ export const deviceClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
-
-/** Lets the screen draw and take input between two slices of long work. */
-export function yieldToScreen(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}

@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@cube-timer/core/interfaces';
-import { openDB, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { openDB, unwrap, type IDBPDatabase, type IDBPObjectStore } from 'idb';
 
 const TEXTS = 'texts';
 
@@ -29,8 +29,12 @@ function browserDisk(name: string, durability: IDBTransactionDurability): KeyVal
     // One transaction holds the read and the write, so another tab can't come between them.
     async update(keys, change) {
       const { store, done } = (await database()).transaction(TEXTS, 'readwrite', { durability });
-      const write = async (): Promise<unknown> =>
-        Promise.all(change(await readAll(store, keys)).map(([key, text]) => store.put(text, key)));
+      const write = async (): Promise<void> => {
+        // Unwrapped, since the transaction speaks for every put, and a promise each slows an import.
+        const plain: IDBObjectStore = unwrap(store);
+        for (const [key, text] of change(await readAll(store, keys))) plain.put(text, key);
+        plain.transaction.commit();
+      };
       await Promise.all([write(), done]);
     },
     clear: async () => (await database()).clear(TEXTS),

@@ -1,5 +1,5 @@
 import { SPACE } from '@cube-timer/shared/tokens';
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { drawScramble, useTimerState } from '../../store/timer-state';
 import { AppText } from '../../ui/AppText';
@@ -23,7 +23,8 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
   const scramble = useTimerState((state) => state.scramble);
   const { fontSize, netWidth } = LOOKS[useTimerFit()];
   const followsResult = useShownSolve() !== null;
-  const stickers = scrambledStickers(scramble);
+  // Its 54 squares follow a frame later, so that a stop shows its time first.
+  const stickers = scrambledStickers(useDeferredValue(scramble));
   return (
     <Inline gap="md" style={styles.block}>
       <View style={styles.words}>

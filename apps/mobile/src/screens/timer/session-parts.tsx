@@ -1,11 +1,12 @@
 import { currentAverage, type AverageSize } from '@cube-timer/core/stats';
-import { formatTime } from '@cube-timer/core/times';
+import { formatTime, type TimedSolve } from '@cube-timer/core/times';
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { useCurrentSession } from '../../store/current-session';
-import { useSessionSolves } from '../../store/records';
+import { useLastSolve } from '../../store/last-solve';
+import { records, useSessionSolves } from '../../store/records';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
@@ -37,8 +38,20 @@ export const TimerTitle = memo(function TimerTitle(): ReactElement {
   );
 });
 
+/** A solve that is on its way to the disk counts already, so the averages come with the stop. */
+function useLatestSolves(): readonly TimedSolve[] {
+  const sessionId = useCurrentSession()?.id ?? '';
+  const { solves } = useSessionSolves(sessionId);
+  const { unsaved, failure } = useLastSolve();
+  const saving = failure === null ? unsaved : [];
+  return [
+    ...solves.slice(-Math.max(...SHOWN_AVERAGES)),
+    ...saving.filter((solve) => solve.sessionId === sessionId && !records.find('solve', solve.id)),
+  ];
+}
+
 export const CurrentAverages = memo(function CurrentAverages(): ReactElement {
-  const { solves } = useSessionSolves(useCurrentSession()?.id ?? '');
+  const solves = useLatestSolves();
   const variant = useTimerFit() === 'roomy' ? 'title' : 'body';
   return (
     <Inline wrap gap="xxl" style={styles.averages}>

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, PixelRatio, View } from 'react-native';
-import { yieldToScreen } from '../../lib/device/clock';
+import { yieldToScreen } from '../../lib/device/yield';
 import { logFault } from '../../lib/device/faults';
 import { loadSkia } from '../../lib/device/skia';
 import { paintPicture } from './paint-picture';
