@@ -5,3 +5,21 @@ configure({ asyncUtilTimeout: 60_000 });
 
 // The toast library uses React Native's deprecated SafeAreaView, which would warn in every test.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
+
+// Skia's own Jest set-up replaces the whole package, and would hide a part that can't load on a
+// phone. Here only its native module is replaced, by CanvasKit.
+jest.mock('@shopify/react-native-skia/lib/module/specs/NativeSkiaModule', () => ({
+  install() {
+    const { JsiSkApi } = require('@shopify/react-native-skia/lib/module/skia/web');
+    global.SkiaApi = JsiSkApi(global.CanvasKit);
+    return true;
+  },
+}));
+
+// Expo's stand-in for the older file API doesn't see the files of its stand-in for the newer one.
+jest.mock('expo-file-system/legacy', () => ({
+  async readDirectoryAsync(uri) {
+    const { Directory } = require('expo-file-system');
+    return new Directory(uri).list().map(({ name }) => name);
+  },
+}));

@@ -1,12 +1,13 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { File, Paths } from 'expo-file-system';
+import { loadSkia } from '../../src/lib/device/skia';
 
 export const SaveFormat = { PNG: 'png' };
 
 /** Every file that has been saved, for a test to look for afterwards. */
 export const savedFiles = [];
 
-function encoded({ size, pixels }) {
+async function encoded({ size, pixels }) {
+  const { AlphaType, ColorType, Skia } = await loadSkia();
   const info = {
     width: size,
     height: size,
@@ -26,7 +27,7 @@ export const ImageManipulator = {
         2 * originX + cropped.width === width && 2 * originY + cropped.height === height;
       const usable = centred && edits.size.width === picture?.size;
       const file = new File(Paths.cache, `photo-${savedFiles.length}.png`);
-      file.write(usable ? encoded(picture) : new Uint8Array(8));
+      file.write(usable ? await encoded(picture) : new Uint8Array(8));
       savedFiles.push(file);
       return { uri: file.uri };
     };

@@ -1,8 +1,8 @@
-import type * as SkiaPackage from '@shopify/react-native-skia';
+import type { SkiaModule } from './skia';
 
 /** Skia's module reads CanvasKit as it loads, so the 8 MB wasm, which we serve, must come first. */
-export async function loadSkia(): Promise<typeof SkiaPackage> {
+export async function loadSkia(): Promise<SkiaModule> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
   await LoadSkiaWeb({ locateFile: (file: string) => `/${file}` });
-  return import('@shopify/react-native-skia');
+  return import('@shopify/react-native-skia/lib/module/skia');
 }
