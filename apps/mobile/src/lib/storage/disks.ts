@@ -1,6 +1,7 @@
 import type { KeyValueStore } from '@cube-timer/core/interfaces';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 // The record store runs one write at a time, and a phone runs one copy of the app, so nothing can
@@ -28,11 +29,9 @@ function spareFolder(): Directory {
 }
 
 export const spareDisk: KeyValueStore = {
+  // `Directory.list` would hold up the start: it blocks, and makes a native object for each file.
   keys: async () =>
-    spareFolder()
-      .list()
-      .map(({ name }) => name)
-      .filter((name) => name !== DRAFT_NAME),
+    (await readDirectoryAsync(spareFolder().uri)).filter((name) => name !== DRAFT_NAME),
   async read(keys) {
     const folder = spareFolder();
     const files = keys.map((key) => new File(folder, key));
