@@ -3,35 +3,48 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { expo } from './expo';
+import { loadEveryModule } from './phone-runtime';
 
 const output = mkdtempSync(join(tmpdir(), 'cube-timer-export-'));
 // Hermes's compiler, which also proves that it accepts our syntax, has no build for Linux on Arm.
 const hasHermesCompiler = process.platform !== 'linux' || process.arch === 'x64';
 
+function exportBundles(folder, options) {
+  const platforms = ['--platform', 'ios', '--platform', 'android'];
+  expo(['export', ...platforms, '--output-dir', join(output, folder), ...options]);
+}
+
+function filesOf(folder, platform, ending) {
+  const path = join(output, folder, '_expo/static/js', platform);
+  return readdirSync(path)
+    .filter((name) => name.endsWith(ending))
+    .map((name) => join(path, name));
+}
+
 beforeAll(() => {
-  expo([
-    'export',
-    '--platform',
-    'ios',
-    '--platform',
-    'android',
-    '--source-maps',
-    '--output-dir',
-    output,
-    ...(hasHermesCompiler ? [] : ['--no-bytecode']),
-  ]);
+  exportBundles('text', ['--no-bytecode', '--source-maps']);
+  if (hasHermesCompiler) exportBundles('bytecode', []);
 });
 
 afterAll(() => rmSync(output, { recursive: true, force: true }));
 
 describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   function modulesMatching(pattern) {
-    const folder = join(output, '_expo/static/js', platform);
-    return readdirSync(folder)
-      .filter((name) => name.endsWith('.map'))
-      .flatMap((name) => JSON.parse(readFileSync(join(folder, name), 'utf8')).sources)
+    return filesOf('text', platform, '.map')
+      .flatMap((map) => JSON.parse(readFileSync(map, 'utf8')).sources)
       .filter((path) => pattern.test(path));
   }
+
+  it.runIf(hasHermesCompiler)('compiles for Hermes', () => {
+    expect(filesOf('bytecode', platform, '.hbc')).toHaveLength(1);
+  });
+
+  it('starts, and loads each of its modules, with only a phone’s globals', () => {
+    const [bundle] = filesOf('text', platform, '.js');
+    const { modules, faults } = loadEveryModule(readFileSync(bundle, 'utf8'));
+    expect(faults).toEqual([]);
+    expect(modules).toBeGreaterThan(1000);
+  });
 
   it('has three.js as a module, and not the build that crashes on load', () => {
     expect(modulesMatching(/three\/build\/three\.module\.js$/)).toHaveLength(1);
