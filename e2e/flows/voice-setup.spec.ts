@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from '../support/access';
 import { VOICE_READY, failRecogniser, installFakeSpeech, say } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, test } from '../support/test';
@@ -22,10 +22,7 @@ test('the first Arm offers the keyword test, which passes all five words', async
     await say(page, word);
   }
   await expect(page.getByText('All five heard')).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
+  await expectAccessible(page);
 
   await button(page, 'Back').click();
   await expect.poll(() => page.evaluate(() => window.fakeSpeech.run)).toBeNull();
@@ -54,6 +51,25 @@ test('consent that is withdrawn in Settings is asked for again', async ({ page }
   await button(page, 'Not now').click();
   await expect(button(page, 'Start test')).toBeDisabled();
   expect(await page.evaluate(() => window.fakeSpeech.run)).toBeNull();
+});
+
+test('the Timer asks for the words of the voice language', async ({ page }) => {
+  await installFakeSpeech(page);
+  await openSeeded(page, '/timer', { device: VOICE_READY, profile: { voiceLocale: 'de-DE' } });
+  await button(page, 'Arm').click();
+  await expect(page.getByText('Listening')).toBeVisible();
+  await say(page, 'los');
+  await expect(page.getByText('Say "Weiter"')).toBeVisible();
+});
+
+test('a solve that arrives all at once, with nothing to date it, is no best', async ({ page }) => {
+  await installFakeSpeech(page);
+  await openSeeded(page, '/timer', { device: VOICE_READY });
+  await button(page, 'Arm').click();
+  await expect(page.getByText('Listening')).toBeVisible();
+  await say(page, 'go check check check done');
+  await expect(page.getByText(/Go was heard too late to time/)).toBeVisible();
+  await expect(page.getByTestId('result-time')).toContainText('DNF');
 });
 
 test('a busy microphone is explained, and works once it is free', async ({ page }) => {

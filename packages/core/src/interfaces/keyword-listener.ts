@@ -12,6 +12,8 @@ export interface HeardKeyword {
   source: TimeSource;
   /** False while the recogniser can still revise or withdraw it. */
   settled: boolean;
+  /** It came together with a later keyword, and nothing tells how long before that it was said. */
+  undated?: boolean;
 }
 
 export type LostReason = 'permission' | 'busy' | 'interrupted' | 'language' | 'network' | 'failed';
@@ -75,6 +77,8 @@ export interface TranscribedWord {
 export interface Transcription {
   words: TranscribedWord[];
   final: boolean;
+  /** The recogniser has taken the whole utterance back. Other empty results deny nothing. */
+  retracts?: boolean;
 }
 
 export interface LevelReading {

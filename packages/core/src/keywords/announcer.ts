@@ -7,6 +7,7 @@ function sameKeyword(a: HeardKeyword | null, b: HeardKeyword | null): boolean {
     a?.atMs === b?.atMs &&
     a?.source === b?.source &&
     a?.confidence === b?.confidence &&
+    a?.undated === b?.undated &&
     a?.settled === b?.settled
   );
 }
@@ -18,6 +19,8 @@ export class Announcer {
   private standing = new Map<number, HeardKeyword>();
   private lastKeywordId = 0;
   private queue: (() => void)[] = [];
+  /** A Go stands once a later keyword is accepted, so that keyword must be announced first. */
+  private withdrawnGos: number[] = [];
 
   constructor(private readonly events: TypedEmitter<KeywordEvents>) {}
 
@@ -28,6 +31,7 @@ export class Announcer {
       if (!current.has(old.id)) this.compare({ ...old, refusal: 'rewritten', settled: true });
     }
     for (const report of reports) this.compare(report);
+    for (const id of this.withdrawnGos.splice(0)) this.send('withdrawn', { id });
     // A handler can stop or settle the listener, and what that announces must wait its turn.
     if (!idle) return;
     try {
@@ -43,7 +47,9 @@ export class Announcer {
     let standing = this.standing.get(id);
 
     if (standing && (refusal !== null || heard?.word !== standing.word)) {
-      this.send('withdrawn', { id: standing.id });
+      const isReplaced = heard !== null && refusal === null;
+      if (standing.word === 'go' && !isReplaced) this.withdrawnGos.push(standing.id);
+      else this.send('withdrawn', { id: standing.id });
       this.standing.delete(id);
       standing = undefined;
     } else if (heard && refusal === 'low-score' && !old) {

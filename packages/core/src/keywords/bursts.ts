@@ -56,6 +56,12 @@ const WORD_MS = 250;
 /** Judged close by, because a solve's clatter follows the quiet of inspection. */
 const BACKGROUND_WITHIN_MS = 1800;
 
+/** Clatter never stays this far above its own background. */
+const PLAINLY_SPEECH_DB = 8;
+
+export const isPlainlySpeech = (burst: Burst | null): boolean =>
+  burst !== null && burst.marginDb >= PLAINLY_SPEECH_DB;
+
 /** The sounds that last as a vowel does. A cube's clicks are as loud, but die away. */
 export function findBursts({ kind, frames, periodMs }: LevelTrace): Burst[] {
   const rule = RULES[kind];

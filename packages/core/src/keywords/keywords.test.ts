@@ -214,6 +214,38 @@ describe('times', () => {
     expect(Math.abs(first.atMs - 4000) + Math.abs(second.atMs - 4500)).toBeLessThanOrEqual(40);
   });
 
+  it('finds a word that is two seconds late, and expects the next to be late too', () => {
+    const app = listening();
+    app.levels(6000, [[4000, 4200, -20, -50]]);
+    app.hear(6000, 'done', FINAL);
+    app.at(20_000);
+    app.hear(20_000, 'done', FINAL);
+    const [first, second] = app.accepted();
+    expect(Math.abs(first.atMs - 4000)).toBeLessThanOrEqual(20);
+    expect(second.atMs).toBeLessThan(18_800);
+  });
+
+  it('finds a Go that was held back until the first Check, and not the talk before it', () => {
+    const app = listening();
+    app.levels(14_700, [
+      [2000, 2300, -15, -50],
+      [5000, 5200, -25, -50],
+      [14_000, 14_200, -20, -50],
+    ]);
+    app.hear(14_700, 'go check');
+    const [go] = app.accepted();
+    expect(go.undated).toBe(false);
+    expect(Math.abs(go.atMs - 5000)).toBeLessThanOrEqual(20);
+  });
+
+  it('says that a held-back Go is undated when there are no levels', () => {
+    const [held, repeated] = [listening(), listening()];
+    held.hear(9000, 'go check');
+    repeated.hear(9000, 'go go');
+    expect(held.accepted().map(({ undated }) => undated)).toEqual([true, false]);
+    expect(repeated.accepted()[0].undated).toBe(false);
+  });
+
   it('uses the measured delay when there are only clicks', () => {
     const app = listening({ tuning: { delayMs: 450 } });
     app.levels(5000);
@@ -250,6 +282,16 @@ describe('the listener', () => {
       { word: 'done', settled: true },
     ]);
     expect(app.platform.runs).toHaveLength(1);
+  });
+
+  it('announces a Check before withdrawing the Go that the same result rewrites', () => {
+    const app = listening();
+    const log = [];
+    app.hear(2000, 'go');
+    app.listener.on('keyword', ({ word }) => log.push(word));
+    app.listener.on('withdrawn', () => log.push('withdrawn'));
+    app.hear(4000, 'so check');
+    expect(log).toEqual(['check', 'withdrawn']);
   });
 
   it('is lost when the recogniser never starts', () => {

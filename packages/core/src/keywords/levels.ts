@@ -12,7 +12,9 @@ export interface LevelTrace {
 }
 
 const FINE_FRAME_MS = 10;
-const KEPT_MS = 6000;
+const RECENT_MS = 7000;
+/** Long enough for a Go that the recogniser held back through a slow cross. */
+export const KEPT_MS = 20_000;
 
 /** The value that `share` of the others lie under. */
 export function quantile(values: readonly number[], share: number): number {
@@ -20,7 +22,7 @@ export function quantile(values: readonly number[], share: number): number {
   return sorted[Math.min(sorted.length - 1, Math.floor(share * sorted.length))];
 }
 
-/** The last few seconds of a meter's readings. They are loudness alone, and never audio. */
+/** The last 20 seconds of a meter's readings. They are loudness alone, and never audio. */
 export class LevelHistory {
   private readings: { reading: LevelReading; arrivedMs: number }[] = [];
 
@@ -34,12 +36,14 @@ export class LevelHistory {
   }
 
   /** Readings are taken evenly but arrive in fits, so a punctual one dates all those before it. */
-  trace(): LevelTrace {
+  trace(spanMs = RECENT_MS): LevelTrace {
     const periodMs = this.periodMs();
     const frames: LevelFrame[] = [];
+    const fromMs = this.readings[this.readings.length - 1]?.arrivedMs - spanMs;
     let atMs = Infinity;
     for (let index = this.readings.length - 1; index >= 0; index--) {
       const { reading, arrivedMs } = this.readings[index];
+      if (arrivedMs < fromMs) break;
       atMs = Math.min(atMs, arrivedMs) - periodMs;
       frames.push({ ...reading, atMs });
     }

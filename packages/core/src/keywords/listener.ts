@@ -73,7 +73,8 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
       newId: () => ++this.lastWordId,
       report: (words) => {
         this.announcer.announce(words);
-        if (words[0].settled) for (const finish of this.settling.splice(0)) finish();
+        if (words.every(({ settled }) => settled))
+          for (const finish of this.settling.splice(0)) finish();
       },
     });
 

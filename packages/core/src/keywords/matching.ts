@@ -45,3 +45,22 @@ export function matchBursts(
   }
   return bestOf(fits)?.matched ?? [];
 }
+
+/** Gives each word the latest burst that it can have, or gives up if one would go without. */
+export function latestBursts(
+  windows: readonly Omit<SearchWindow, 'expectedMs'>[],
+  bursts: readonly Burst[],
+  afterMs: number,
+): Burst[] | null {
+  const matched: Burst[] = [];
+  for (const { fromMs, toMs } of [...windows].reverse()) {
+    const earliestMs = Math.max(fromMs, afterMs + CLOSEST_VOWELS_MS);
+    const latestMs = Math.min(toMs, (matched[0]?.vowelMs ?? Infinity) - CLOSEST_VOWELS_MS);
+    const burst = bursts
+      .filter(({ vowelMs }) => vowelMs >= earliestMs && vowelMs <= latestMs)
+      .pop();
+    if (!burst) return null;
+    matched.unshift(burst);
+  }
+  return matched;
+}

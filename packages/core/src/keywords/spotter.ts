@@ -3,7 +3,7 @@ import { MIN_CONFIDENCE } from './accepted';
 import { confidenceOf, type Standing } from './confidence';
 import type { OwnSpeech } from './own-speech';
 import { beginsAfresh, repeatsClosed, tokensOf, withoutClosed, type Token } from './transcript';
-import { followWords, refusalOf, type SpokenWord } from './utterance';
+import { cameWithLater, followWords, refusalOf, type SpokenWord } from './utterance';
 import type { Vocabulary } from './vocabulary';
 import { claimedStartMs, measuredDelayMs, type TimedWord, type WordTimer } from './word-timer';
 
@@ -35,8 +35,12 @@ export class KeywordSpotter {
   }
 
   /** `forced` says that the recogniser has been asked for its final. */
-  hear({ words, final }: Transcription, forced: boolean): void {
-    const { clock, traits, vocabulary } = this.parts;
+  hear({ words, final, retracts }: Transcription, forced: boolean): void {
+    const { clock, traits, vocabulary, report } = this.parts;
+    if (retracts) {
+      this.open = [];
+      return report([]);
+    }
     const nowMs = clock.monotonicMs();
     const context = { pauseMs: nowMs - this.lastResultMs, final, forced, traits };
     const tokens = withoutClosed(this.timedInRun, tokensOf(words, vocabulary));
@@ -89,9 +93,11 @@ export class KeywordSpotter {
         return { ...facts, heard: null, refusal: refusals[index], delayMs: null };
       const confidence = confidenceOf(score, standing, time.sound);
       if (confidence >= MIN_CONFIDENCE) accepted.push({ word, time });
+      const { atMs, source } = time;
+      const undated = source === 'delay' && cameWithLater(word, candidates);
       return {
         ...facts,
-        heard: { id, word: keyword, confidence, atMs: time.atMs, source: time.source, settled },
+        heard: { id, word: keyword, confidence, atMs, source, settled, undated },
         refusal: confidence >= MIN_CONFIDENCE ? null : 'low-score',
         delayMs: measuredDelayMs(word, time),
       };

@@ -48,6 +48,12 @@ export function followWords(
   return words.reverse();
 }
 
+/** Whether it was first reported together with a later mark, for which it may have waited. */
+export function cameWithLater(word: SpokenWord, keywords: readonly SpokenWord[]): boolean {
+  const later = keywords.slice(keywords.indexOf(word) + 1);
+  return later.some(({ keyword, seenMs }) => keyword !== 'go' && seenMs === word.seenMs);
+}
+
 function gapMs(earlier: SpokenWord, later: SpokenWord): number {
   return earlier.startMs !== null && later.startMs !== null
     ? later.startMs - earlier.startMs

@@ -1,11 +1,11 @@
 import type { TimeSource } from '@cube-timer/shared/records';
 import { MIN_GAP_MS } from './accepted';
-import { findBursts } from './bursts';
+import { findBursts, isPlainlySpeech } from './bursts';
 import type { SoundEvidence } from './confidence';
-import type { LevelHistory } from './levels';
-import { matchBursts } from './matching';
+import { KEPT_MS, type LevelHistory } from './levels';
+import { latestBursts, matchBursts } from './matching';
 import { wordStartMs } from './onset';
-import type { SpokenWord } from './utterance';
+import { cameWithLater, type SpokenWord } from './utterance';
 
 export interface WordTime {
   atMs: number;
@@ -21,6 +21,8 @@ export interface TimedWord {
 export const USUAL_DELAY_MS = 700;
 const SHORTEST_DELAY_MS = 50;
 const LONGEST_DELAY_MS = 1400;
+/** A recogniser that sends only finals must first wait for the pause after the word. */
+const LONGEST_SLOW_DELAY_MS = 2500;
 const LONGEST_CLAIMED_DELAY_MS = 3500;
 const WORD_PACE_MS = 400;
 const LONGEST_PAUSE_IN_RESULT_MS = 2000;
@@ -28,6 +30,8 @@ const LONGEST_PAUSE_IN_RESULT_MS = 2000;
 const OPEN_TO_CHANGE_MS = 2500;
 /** How far each timed word moves the delay towards its own. */
 const LEARNING_RATE = 0.04;
+/** For a word so late that the delay in use must be far too short. */
+const SURPRISE_RATE = 0.5;
 
 /** The recogniser's own time for the word, unless it can't be true. */
 export function claimedStartMs({ startMs, seenMs, followers }: SpokenWord): number | null {
@@ -92,8 +96,14 @@ export class WordTimer {
       this.lastClosed = time;
       this.meterHasMatched ||= time.sound === 'burst';
       const delayMs = measuredDelayMs(word, time);
-      if (delayMs !== null) this.delayMs += (delayMs - this.delayMs) * LEARNING_RATE;
+      if (delayMs === null) continue;
+      const surprising = time.source === 'burst' && delayMs > this.longestDelayMs;
+      this.delayMs += (delayMs - this.delayMs) * (surprising ? SURPRISE_RATE : LEARNING_RATE);
     }
+  }
+
+  private get longestDelayMs(): number {
+    return Math.max(LONGEST_DELAY_MS, this.delayMs * 1.75);
   }
 
   private byDelay(word: SpokenWord, sound: SoundEvidence): WordTime {
@@ -109,13 +119,14 @@ export class WordTimer {
     const bursts = findBursts(trace);
     const windows = words.map((word) => ({
       expectedMs: this.byDelay(word, 'unknown').atMs,
-      fromMs:
-        word.seenMs -
-        Math.max(LONGEST_DELAY_MS, this.delayMs * 1.75) -
-        word.followers * LONGEST_PAUSE_IN_RESULT_MS,
+      fromMs: word.seenMs - this.longestDelayMs - word.followers * LONGEST_PAUSE_IN_RESULT_MS,
       toMs: word.seenMs - SHORTEST_DELAY_MS,
     }));
     const matched = matchBursts(windows, bursts, afterMs);
+    const isAmiss = words.some((word, index) =>
+      cameWithLater(word, words) ? !isPlainlySpeech(matched[index]) : !matched[index],
+    );
+    if (isAmiss && this.estimateLate(words, afterMs)) return;
     const silent = this.meterHasMatched && trace.kind === 'fine' && bursts.length === 0;
     words.forEach((word, index) => {
       const burst = matched[index];
@@ -125,5 +136,22 @@ export class WordTimer {
         burst ? towards(guess, wordStartMs(word.text, burst, bursts, trace), burst.trust) : guess,
       );
     });
+  }
+
+  /** Looks further back, for words that were very late or were held until the next was said. */
+  private estimateLate(words: readonly SpokenWord[], afterMs: number): boolean {
+    const trace = this.levels.trace(KEPT_MS);
+    const bursts = findBursts(trace);
+    const windows = words.map((word) => ({
+      fromMs: word.seenMs - (cameWithLater(word, words) ? KEPT_MS : LONGEST_SLOW_DELAY_MS),
+      toMs: word.seenMs - SHORTEST_DELAY_MS,
+    }));
+    const matched = latestBursts(windows, bursts.filter(isPlainlySpeech), afterMs);
+    matched?.forEach((burst, index) => {
+      const { id, text } = words[index];
+      const atMs = wordStartMs(text, burst, bursts, trace);
+      this.estimates.set(id, { atMs, source: 'burst', sound: 'burst' });
+    });
+    return matched !== null;
   }
 }

@@ -47,6 +47,7 @@ interface Mark {
   source: TimeSource;
   id?: number;
   word?: Keyword;
+  undated?: boolean;
 }
 
 const isStop = ({ word }: Mark): boolean => word === 'stop' || word === 'done';
@@ -74,7 +75,8 @@ function timingOf(start: Mark, checks: readonly Mark[], end: Mark): SolveTiming 
   return {
     ...plainTiming(start.atMs, end.atMs),
     // A solve cancelled before PLL was probably unfinished, and must not become a false best.
-    penalty: end.word === 'cancel' && !complete ? 'dnf' : 'none',
+    // Nor may one whose start is unknown.
+    penalty: (end.word === 'cancel' && !complete) || start.undated ? 'dnf' : 'none',
     splitsMs: complete && !voiceLost ? (splitsOf(start, [...checks, end]) as Splits) : null,
     voiceLost,
     markSources: [start, ...checks, end].map(({ source }) => source),

@@ -37,6 +37,11 @@ describe('a voice solve', () => {
     });
   });
 
+  it('is a DNF if nothing tells when its Go was said', () => {
+    const go = said('go', 1000, { source: 'delay', undated: true });
+    expect(after(go, said('done', 1400)).timing).toMatchObject({ timeMs: 400, penalty: 'dnf' });
+  });
+
   it('waits through every word but Go, and ignores a second Go', () => {
     const chatter = [said('check', 0), said('done', 300), said('cancel', 600)];
     expect(after(...chatter).phase).toBe('waiting');

@@ -45,7 +45,8 @@ function closeSolve(draft: FinishedSolve): void {
     showToast('Solve cancelled', { label: 'Undo', onPress: () => void saveSolve(settled) });
   } else {
     void saveSolve(settled, solve.earlier);
-    if (voiceOptions().readResult) void speak(formatSpokenTime(settled.timeMs));
+    if (settled.penalty === 'dnf') showToast('Go was heard too late to time. Saved as DNF.');
+    else if (voiceOptions().readResult) void speak(formatSpokenTime(settled.timeMs));
   }
   drawScramble();
   sendVoice({ type: 'closed' });

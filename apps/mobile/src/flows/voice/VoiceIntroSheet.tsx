@@ -23,6 +23,8 @@ export interface VoiceIntro {
 interface VoiceIntroSheetProps {
   intro?: VoiceIntro;
   offerTest: boolean;
+  /** False when the user is only reviewing a refusal. */
+  listensNext: boolean;
   /** `consents` is true if the answer was given under the network warning. */
   onAnswer: (answer: IntroAnswer, consents: boolean) => void;
 }
@@ -31,6 +33,7 @@ interface VoiceIntroSheetProps {
 export function VoiceIntroSheet({
   intro,
   offerTest,
+  listensNext,
   onAnswer,
 }: VoiceIntroSheetProps): ReactElement {
   const { voiceLocale } = useUserProfile();
@@ -38,6 +41,9 @@ export function VoiceIntroSheet({
   const onDevice = access?.place === 'device';
   const asking = !networkConsent.useValue() && !onDevice;
   const answer = (chosen: IntroAnswer) => () => onAnswer(chosen, asking);
+  const [allow, proceed] = listensNext
+    ? ['Allow and listen', 'Start listening']
+    : ['Allow', 'Continue'];
   return (
     <BottomSheet title={intro?.title ?? 'Time by voice'} onClose={answer('close')}>
       {intro?.words ?? <KeywordList locale={voiceLocale} />}
@@ -57,11 +63,7 @@ export function VoiceIntroSheet({
         </AppText>
       )}
       <Column gap="sm">
-        <Button
-          kind="primary"
-          label={asking ? 'Allow and listen' : 'Start listening'}
-          onPress={answer('listen')}
-        />
+        <Button kind="primary" label={asking ? allow : proceed} onPress={answer('listen')} />
         {offerTest && (
           <Button
             label={asking ? 'Allow and test the words' : 'Test the words first'}

@@ -31,6 +31,7 @@ export function useVoiceGate({ offerTest = true, intro }: GateOptions = {}): Voi
   const block = blockOf(status, networkConsent.useValue());
   const introduced = intro ? handsFreeIntroduced : voiceIntroduced;
   const [reply, setReply] = useState<Reply | null>(null);
+  const [listensNext, setListensNext] = useState(true);
 
   async function introduce(): Promise<boolean> {
     const [answer, consents] = await new Promise<Parameters<Reply>>((resolve) =>
@@ -49,7 +50,8 @@ export function useVoiceGate({ offerTest = true, intro }: GateOptions = {}): Voi
     return answer === 'listen';
   }
 
-  async function request(): Promise<boolean> {
+  async function request(toListen: boolean): Promise<boolean> {
+    setListensNext(toListen);
     useVoiceStatus.setState({ trouble: null });
     const access = await refreshVoiceAccess();
     if (access.recogniser !== 'present' || access.permission === 'denied') return false;
@@ -61,8 +63,15 @@ export function useVoiceGate({ offerTest = true, intro }: GateOptions = {}): Voi
   const matter = block ?? status.trouble;
   return {
     blocked: block !== null,
-    request,
-    notice: matter && <VoiceNotice matter={matter} onReview={() => void request()} />,
-    sheet: reply && <VoiceIntroSheet intro={intro} offerTest={offerTest} onAnswer={reply} />,
+    request: () => request(true),
+    notice: matter && <VoiceNotice matter={matter} onReview={() => void request(false)} />,
+    sheet: reply && (
+      <VoiceIntroSheet
+        intro={intro}
+        offerTest={offerTest}
+        listensNext={listensNext}
+        onAnswer={reply}
+      />
+    ),
   };
 }

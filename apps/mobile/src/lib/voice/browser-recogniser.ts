@@ -28,6 +28,8 @@ export interface BrowserParts extends Pick<Recogniser, 'openMeter'> {
   staysOnDevice(locale: string): boolean;
 }
 
+const RETRACTION: Transcription = { words: [], final: false, retracts: true };
+
 function transcriptionOf(results: readonly BrowserResult[], final: boolean): Transcription {
   const words = results.map(({ 0: { transcript, confidence } }) => ({
     text: transcript,
@@ -44,7 +46,7 @@ export function browserRecogniser(parts: BrowserParts): Recogniser {
     traits: {
       meter: 'fine',
       meterCanStarve: /Android|iPhone|iPad/.test(parts.userAgent),
-      startsAfresh: false,
+      startsAfresh: isAndroid,
       repeatsFinals: isAndroid,
     },
     openMeter: parts.openMeter,
@@ -53,6 +55,7 @@ export function browserRecogniser(parts: BrowserParts): Recogniser {
       const recognition = parts.newRecognition();
       let trouble: LostReason | null = null;
       let finalsRead = 0;
+      let hadInterims = false;
 
       recognition.lang = locale;
       recognition.continuous = true;
@@ -74,6 +77,8 @@ export function browserRecogniser(parts: BrowserParts): Recogniser {
         }
         const interims = unread.filter(({ isFinal }) => !isFinal);
         if (interims.length > 0) events.heard(transcriptionOf(interims, false));
+        else if (hadInterims && unread.length === 0) events.heard(RETRACTION);
+        hadInterims = interims.length > 0;
       };
       recognition.start();
       return { finish: () => recognition.stop(), abort: () => recognition.abort() };

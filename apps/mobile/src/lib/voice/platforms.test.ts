@@ -471,6 +471,26 @@ describe('Chrome', () => {
     expect(web.marks()).toEqual(['check 1000', 'check 7000', 'done 7600']);
   });
 
+  it('keeps each word when Android scores none of its finals', () => {
+    const web = chrome({ userAgent: 'Android Chrome' });
+    const list = [];
+    const add = (ms, text) => web.results(ms, (list.push([text, 0]), list));
+    add(1700, 'go');
+    add(2100, 'go');
+    add(4200, 'check');
+    add(8700, 'check');
+    expect(web.marks()).toEqual(['go 1000', 'check 3500', 'check 8000']);
+  });
+
+  it('withdraws an interim that is taken off the list', () => {
+    const web = chrome();
+    web.results(1700, [['go', 0.9]]);
+    web.results(4700, [['go', 0.9], ' stop']);
+    web.results(4900, [['go', 0.9]]);
+    web.end('no-speech');
+    expect(web.marks()).toEqual(['go 1000']);
+  });
+
   it('gives up the meter on a phone whose recogniser hears nothing beside it', () => {
     const web = chrome({ userAgent: 'Android Chrome' });
     for (let ms = 10; ms < 5000; ms += 10) {

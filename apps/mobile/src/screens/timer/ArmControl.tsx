@@ -1,9 +1,11 @@
+import { keywordNames } from '@cube-timer/core/keywords';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { arm, disarm } from '../../flows/timer/timer-input';
 import { LevelMeter } from '../../flows/voice/LevelMeter';
 import { isTiming, useTimerState } from '../../store/timer-state';
+import { useUserProfile } from '../../store/user-profile';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
@@ -22,9 +24,10 @@ export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
   const styles = useStyles();
   const armed = useTimerState((state) => state.armed);
   const covered = useTimerState(isTiming);
+  const { voiceLocale } = useUserProfile();
   const sideways = useTimerFit() === 'sideways';
   // A result takes the place of the hint under the clock, so the slab gives it.
-  const live = useShownSolve() ? 'Say "Go"' : 'Listening';
+  const live = useShownSolve() ? `Say "${keywordNames(voiceLocale).go}"` : 'Listening';
   const status = listening ? live : 'Starting';
   const tone = armed ? 'onPrimary' : 'text';
   const armIfAllowed = async (): Promise<void> => {

@@ -1,3 +1,4 @@
+import { keywordNames } from '@cube-timer/core/keywords';
 import { STAGES, formatTime } from '@cube-timer/core/times';
 import {
   CHECKS_A_SOLVE,
@@ -10,6 +11,7 @@ import { useRef, type ReactElement } from 'react';
 import { stopByHold } from '../../flows/timer/timer-input';
 import { touchTimeMs } from '../../lib/device/solve-clock';
 import { useTimerState } from '../../store/timer-state';
+import { useUserProfile } from '../../store/user-profile';
 import { useVoiceOptions } from '../../store/voice-options';
 import { AppText } from '../../ui/AppText';
 import { themedStyles } from '../../ui/palette';
@@ -22,10 +24,11 @@ import { useClockSize } from './timer-fit';
 
 type Solving = Extract<VoiceSolve, { phase: 'solving' }>;
 
-function hintFor({ lost, missedStop, splitsMs }: Solving): string {
+function hintFor({ lost, missedStop, splitsMs }: Solving, locale: string): string {
+  const { check, done } = keywordNames(locale);
   if (lost) return 'Voice lost.\nTap to stop.';
-  if (missedStop) return 'Say "Done" again';
-  return splitsMs.length < CHECKS_A_SOLVE ? 'Say "Check"' : 'Say "Done"';
+  if (missedStop) return `Say "${done}" again`;
+  return `Say "${splitsMs.length < CHECKS_A_SOLVE ? check : done}"`;
 }
 
 function HoldToStop(): ReactElement {
@@ -51,6 +54,7 @@ function HoldToStop(): ReactElement {
 export function VoiceRun(): ReactElement | null {
   const solve = readVoiceSolve(useTimerState(({ voice }) => voice));
   const { hideTime } = useVoiceOptions();
+  const { voiceLocale } = useUserProfile();
   const size = useClockSize('voice', 'running');
   if (solve.phase === 'waiting') return null;
   if (solve.phase !== 'solving') {
@@ -72,7 +76,7 @@ export function VoiceRun(): ReactElement | null {
           <RunningClock startedAtMs={startedAtMs} size={size} />
         )
       }
-      hint={hintFor(solve)}
+      hint={hintFor(solve, voiceLocale)}
       below={!lost && <HoldToStop />}
     />
   );

@@ -114,7 +114,7 @@ it('never listens off the device without consent', async () => {
   expect(ExpoSpeechRecognitionModule.start).not.toHaveBeenCalled();
 
   await press('Review');
-  await press('Allow and listen');
+  await press('Allow');
   await press('Start test');
   await screen.findByText('Say “Go”');
   expect(lastOptions()).toMatchObject({ requiresOnDeviceRecognition: false });
