@@ -1,4 +1,5 @@
 import { permutationOfMove, parseMoves, permute, type Face, type Permutation } from '../cube';
+import { endingsFor, type Ending } from './half-done';
 import {
   BOTTOM_CORNERS,
   BOTTOM_EDGES,
@@ -34,6 +35,7 @@ export type Standing =
   | { kind: 'solved' }
   | { kind: 'ready'; step: StepNumber }
   | { kind: 'layer-turned'; step: StepNumber; turn: string }
+  | { kind: 'half-done'; step: StepNumber; ending: Ending }
   | { kind: 'paused'; step: StepNumber; pause: Pause };
 
 /** Six Rightys, of four moves each, leave a cube as it was. */
@@ -100,6 +102,17 @@ function stepLeft(progress: BeginnerProgress): StepNumber {
   return progress === 'solved' ? 7 : progress;
 }
 
+/** Several endings can fit one cube. The one that was being made leaves it furthest on. */
+function findHalfDone(cube: string, white: string): Standing | undefined {
+  return endingsFor(cube, white)
+    .map((ending) => ({
+      kind: 'half-done' as const,
+      step: stepLeft(stepByGoals(ending.after)),
+      ending,
+    }))
+    .sort((one, other) => other.step - one.step)[0];
+}
+
 /** Where a cube stands, however it is held. `white` is the letter that stands for white. */
 export function standingOf(cube: string, white: string): Standing {
   const held = turned(cube, holdsWith(cube, white, 'D')[0]);
@@ -107,6 +120,10 @@ export function standingOf(cube: string, white: string): Standing {
   const progress = stepByGoals(turned(held, turn));
   const step = stepLeft(progress);
   const pause = step < 5 ? findPause(cube, white) : undefined;
+  // One turn away from two layers is also how Sune begins and ends.
+  const inDoubt = pause ? isStrayStart(pause) && pause.then !== 'solved' : step < 5;
+  const halfDone = inDoubt ? findHalfDone(cube, white) : undefined;
+  if (halfDone) return halfDone;
   if (pause)
     return { kind: 'paused', step: isStrayStart(pause) ? step : stepLeft(pause.then), pause };
   if (turn !== '') return { kind: 'layer-turned', step, turn };

@@ -26,12 +26,15 @@ export const CENTRES = FACES.map(centreIndex);
 
 const tables = new Map<string, Permutation>();
 
-/** `applyMoves` for the few short sequences that the coach tries over and over. */
-export function turned(cube: string, moves: string): string {
-  if (moves === '') return cube;
+export function tableOf(moves: string): Permutation {
   const table = tables.get(moves) ?? permutationOf(moves);
   tables.set(moves, table);
-  return permute(cube, table);
+  return table;
+}
+
+/** `applyMoves` for the few short sequences that the coach tries over and over. */
+export function turned(cube: string, moves: string): string {
+  return moves === '' ? cube : permute(cube, tableOf(moves));
 }
 
 /** The four ways to leave a layer, or the whole cube, with the least effort first. */

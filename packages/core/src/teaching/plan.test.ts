@@ -89,6 +89,31 @@ describe('finding the step', () => {
     expect(second.step).toBe(5);
   });
 
+  it('never sends back someone who stopped within a sequence of step 5 or 6', () => {
+    fc.assert(
+      fc.property(scrambles, holds, (scramble, hold) => {
+        const pages = coachPages(after(scramble)).filter(({ step }) => step === 5 || step === 6);
+        for (const { before, groups, step } of pages) {
+          let cube = before;
+          for (const move of groups.flatMap(({ moves }) => parseMoves(moves))) {
+            cube = applyMoves(cube, [move]);
+            const putDown = applyMoves(cube, hold);
+            const plan = planForStickers(putDown);
+            // One turn from solved is read as a stray turn, with nothing after it to go back over.
+            if (plan.length > 1) expect(plan[0].step).toBeGreaterThanOrEqual(step);
+            expect(isSolved(applyMoves(putDown, movesOf(plan)))).toBe(true);
+          }
+        }
+      }),
+      { numRuns: 30 },
+    );
+  });
+
+  it('asks for the rest of a Sune that was broken off', () => {
+    const [first] = planForStickers(after("R U2 R' U' R U' R' R U R' U"));
+    expect(first).toMatchObject({ title: 'Finish your sequence', moves: "R U2 R'" });
+  });
+
   it('undoes a stray turn of a solved cube', () => {
     expect(planForStickers(after('z2 R'))).toMatchObject([{ step: 1, moves: "R'" }]);
   });

@@ -18,7 +18,7 @@ import { bringLayersBack, canKeepGoing, lastTurn, twistTasks } from './twist-cor
 import { whiteCornerTasks } from './white-corners';
 import { daisyTasks, whiteCrossTasks } from './white-edges';
 import { holdWords, type ColourNames } from './wording';
-import { placeCornerTasks, yellowCrossTasks } from './yellow-layer';
+import { finishHalfDone, placeCornerTasks, yellowCrossTasks } from './yellow-layer';
 
 export interface CoachInstruction extends Omit<Task, 'detour'> {
   step: StepNumber;
@@ -97,6 +97,9 @@ function nextStint(
 ): Stint {
   if (standing.kind === 'layer-turned') {
     return { rotation: holdsWith(cube, white, 'D')[0], tasks: [lineUpWhiteLayer(standing.turn)] };
+  }
+  if (standing.kind === 'half-done') {
+    return { rotation: standing.ending.rotation, tasks: [finishHalfDone(standing.ending)] };
   }
   if (standing.kind === 'paused') {
     const { pause } = standing;

@@ -1,3 +1,4 @@
+import type { Ending } from './half-done';
 import {
   TOP_CORNERS,
   TOP_EDGES,
@@ -47,7 +48,7 @@ const SHAPES = [
   },
 ];
 
-export function lineUpYellowEdges(cube: string): Action[] {
+function lineUpYellowEdges(cube: string): Action[] {
   return doTurn(
     'Match',
     turnUntil(cube, 'U', (tried) => areSolved(tried, TOP_EDGES)),
@@ -92,6 +93,17 @@ function matchCross(cube: string): Task[] {
       outcome: 'The yellow cross is back, with its edges in a better order.',
     },
   ];
+}
+
+export function finishHalfDone({ moves, after }: Ending): Task {
+  return {
+    caseId: 'half-done',
+    title: 'Finish your sequence',
+    why: 'Nothing is lost. You stopped part of the way through, and that hides your first two layers.',
+    focus: Array.from(after, (_, index) => index),
+    actions: doTurn('The rest of it', moves, 'Make the moves that are left.'),
+    outcome: 'The white layer and the middle layer are whole again.',
+  };
 }
 
 export const yellowCrossTasks: TaskFinder = (cube) =>
