@@ -104,7 +104,7 @@ export interface Lesson {
   pages: readonly LessonPage[];
 }
 
-export function groupsOf(sequence: Sequence): readonly MoveGroup[] {
+function groupsOf(sequence: Sequence): readonly MoveGroup[] {
   return typeof sequence === 'string' ? [{ moves: sequence }] : sequence;
 }
 

@@ -37,6 +37,7 @@ const WORDINGS: Record<Layer, Wording> = {
 export function describeMove({ layer, turns }: Move): string {
   const [part, plain, prime] = WORDINGS[layer];
   const twice = Math.abs(turns) === 2 ? ', twice' : '';
+  if (layer === 'z' && twice) return 'Turn the whole cube upside down, with the same side in front';
   return `Turn the ${part} ${turns > 0 ? plain : prime}${twice}`;
 }
 

@@ -32,7 +32,7 @@ function coloursAt(stickers: string, place: string): string {
 }
 
 /** Each way in which the cube differs from what is claimed of it. */
-export function claimFaults(dimmed: string, claim: Claim): string[] {
+function claimFaults(dimmed: string, claim: Claim): string[] {
   const stickers = dimmed.toUpperCase();
   const comparisons = Object.entries(claim.shows ?? {}).map(([place, colours]) => [
     place,

@@ -148,7 +148,7 @@ describe('repairing', () => {
   it('says where the twisted corner’s sticker goes', () => {
     const { steps } = planRepair(forced(SOLVED_STICKERS, CORNER_SLOTS[0]), 'twisted-corner');
     expect(steps[0]).toBe('Find the yellow, green and orange corner.');
-    expect(steps[1]).toMatch(/its (\w+) sticker is on the side with the \1 centre/);
+    expect(steps[1]).toMatch(/its (\w+) square is on the side with the \1 centre/);
   });
 
   it('leaves two finished layers alone when two corners are swapped', () => {

@@ -76,21 +76,21 @@ function stepsFor(fault: PhysicalFault, stickers: string, [ring]: Change): strin
     case 'twisted-corner':
       return [
         `Find the ${piece(ring[0])}.`,
-        `Pinch it and twist it where it is, until its ${sticker} sticker is on ${side}.`,
+        `Pinch it and twist it where it is, until its ${sticker} square is on ${side}.`,
         'If it is stiff, don’t force it. Take out an edge beside it first, and put that edge back the same way.',
       ];
     case 'flipped-edge':
       return [
         `Find the ${piece(ring[0])}.`,
         EASE_OUT,
-        `Press it back in the other way round, and turn the layer back. Its ${sticker} sticker is now on ${side}.`,
+        `Press it back in the other way round, and turn the layer back. Its ${sticker} square is now on ${side}.`,
       ];
     case 'swapped-pair':
       return [
         `Find the ${piece(ring[0])}.`,
         `${EASE_OUT} Turn the layer back.`,
         `Take out the ${piece(ring[1])} in the same way.`,
-        `Press each into the other’s gap. The first one’s ${sticker} sticker goes on ${side}. The second one’s ${nameAt(stickers, ring[1])} sticker goes on the side with the ${nameAt(stickers, CENTRES[photoOf(ring[0])])} centre.`,
+        `Press each into the other’s gap. The first one’s ${sticker} square goes on ${side}. The second one’s ${nameAt(stickers, ring[1])} square goes on the side with the ${nameAt(stickers, CENTRES[photoOf(ring[0])])} centre.`,
       ];
   }
 }

@@ -3,7 +3,7 @@ import type { MoveGroup, Viewpoint } from '../lessons';
 import type { StepNumber } from './find-step';
 import { centreOf, holdsWith, turned } from './held-cube';
 import { planForStickers, type CoachInstruction } from './plan';
-import { groupsOfActions, movesOfActions } from './sequences';
+import { groupsOfActions, movesOfActions, type Action } from './sequences';
 import { beginnerSteps } from './steps';
 import { listed } from './wording';
 
@@ -14,7 +14,7 @@ export interface CoachPage {
   title: string;
   hold: { top: Colour; front: Colour; words: string };
   why: string;
-  /** The actions in a line: "Line up, Righty × 3". */
+  /** The actions in a line: "Moves: Line up, Righty × 3." */
   recipe: string;
   doing: string[];
   outcome: string;
@@ -46,6 +46,12 @@ function holdOf(stickers: string, words: string): CoachPage['hold'] {
   };
 }
 
+function recipeOf(actions: readonly Action[]): string {
+  if (actions.length === 1) return actions[0].words;
+  const names = actions.map(({ label, times }) => (times > 1 ? `${label} × ${times}` : label));
+  return `Moves: ${names.join(', ')}.`;
+}
+
 function piecePage(instruction: CoachInstruction): CoachPage {
   const { step, caseId, title, why, outcome, actions, held, focus } = instruction;
   const hold = holdOf(held, instruction.hold);
@@ -55,9 +61,7 @@ function piecePage(instruction: CoachInstruction): CoachPage {
     title,
     hold,
     why,
-    recipe: actions
-      .map(({ label, times }) => (times > 1 ? `${label} × ${times}` : label))
-      .join(', '),
+    recipe: recipeOf(actions),
     doing: actions.map(({ words }) => words),
     outcome,
     before: held,
@@ -76,7 +80,7 @@ function warningPage({ held, hold }: CoachInstruction): CoachPage {
     title: 'Before the last step',
     hold: holdOf(upright, hold.replace('white', 'yellow')),
     why: beginnerSteps[6].warning ?? '',
-    recipe: 'Turn it over',
+    recipe: 'Turn it over. That move is called z2.',
     doing: ['Turn the whole cube upside down, keeping the same side in front.'],
     outcome: 'White is on top, and yellow is underneath.',
     before: upright,
@@ -106,7 +110,7 @@ export function coachPages(stickers: string): CoachPage[] {
 
 /** What to say on opening a page that begins a step, so that a skipped step isn't a puzzle. */
 export function newsAt(pages: readonly CoachPage[], index: number): string | undefined {
-  if (index === 0) return 'For the hold, look only at the centres.';
+  if (index === 0) return 'The centres tell you how to hold it.';
   const finished = beginnerSteps.slice(pages[index - 1].step - 1, pages[index].step - 1);
   if (finished.length === 0) return undefined;
   const [{ number }, ...skipped] = finished;

@@ -45,7 +45,7 @@ const LEFT_UP: Lift = {
 const FRONT = { knocksOut: UF, side: 'front' };
 const TO_THE_RIGHT = {
   ...FRONT,
-  label: 'To the right',
+  label: 'Edge to the side',
   words: 'Turn the front to bring the edge to the right.',
 };
 const FACES_YOU = 'Its white square faces you, and needs to face up.';
