@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import {
   COLOUR_NAMES,
   ORIENTATIONS,
@@ -9,6 +8,7 @@ import {
   namedByCentres,
   paintFacelets,
 } from '@cube-timer/core/cube';
+import { expectAccessible } from '../support/access';
 import { installCamera, scanCube } from '../support/fake-camera';
 import { VOICE_READY, installFakeSpeech, say } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
@@ -153,7 +153,6 @@ test('the steps and the coach have no serious accessibility fault', async ({ pag
   for (const path of [...paths, `/coach?stickers=${cubeAfter(SCRAMBLE)}`]) {
     await page.goto(path);
     await expect(page.getByRole('heading').first()).toBeVisible();
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+    await expectAccessible(page);
   }
 });

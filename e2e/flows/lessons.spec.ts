@@ -1,5 +1,5 @@
 import { basicsLessons, startingStickers } from '@cube-timer/core/lessons';
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from '../support/access';
 import { VOICE_READY, installFakeSpeech, say } from '../support/fake-speech';
 import { framesDrawn, liveContexts, watchGraphics } from '../support/graphics';
 import { openSeeded } from '../support/seed';
@@ -176,18 +176,35 @@ test('hands-free, Check and Cancel step, Go plays, and Check turns the page', as
   await expect(page.getByText('Listening')).toBeVisible();
 });
 
+test('hands-free stays on through an exercise, where Check turns the page', async ({ page }) => {
+  await installFakeSpeech(page);
+  await openPage(page, 'Meet Righty', VOICE_READY);
+  await page.getByRole('switch', { name: 'Hands-free' }).click();
+  await expect(page.getByText('Listening')).toBeVisible();
+  await button(page, 'Next').click();
+  await expect(page.getByRole('heading', { name: 'Make a Righty' })).toBeVisible();
+  await say(page, 'check');
+  await expect(page.getByRole('heading', { name: 'What Righty does' })).toBeVisible();
+  await say(page, 'check');
+  await expect(currentMove(page)).toHaveText('U');
+});
+
+test('a phone on its side shows the cube, the move and Play together', async ({ page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await openPage(page, 'Meet Righty');
+  for (const part of [cube(page), page.getByTestId('move-words'), button(page, 'Play')]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('Learn and each kind of lesson page have no serious accessibility fault', async ({ page }) => {
-  const faults = async () =>
-    (await new AxeBuilder({ page }).analyze()).violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
   await openPage(page, 'Meet Righty');
   await expect(currentMove(page)).toBeVisible();
-  expect(await faults()).toEqual([]);
+  await expectAccessible(page);
   await button(page, 'Next').click();
   await expect(button(page, 'Hint')).toBeVisible();
-  expect(await faults()).toEqual([]);
+  await expectAccessible(page);
   await page.goto('/learn');
   await expect(page.getByTestId('next-up')).toBeVisible();
-  expect(await faults()).toEqual([]);
+  await expectAccessible(page);
 });

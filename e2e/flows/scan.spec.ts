@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import {
   COLOUR_NAMES,
   SOLVED_FACELETS,
@@ -6,6 +5,7 @@ import {
   applyMoves,
   paintFacelets,
 } from '@cube-timer/core/cube';
+import { expectAccessible } from '../support/access';
 import {
   faceAskedFor,
   installCamera,
@@ -26,12 +26,6 @@ const press = (page, name) => page.getByRole('button', { name }).click();
 async function openScan(page, access?) {
   await installCamera(page, access);
   await openSeeded(page, '/scan');
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }
 
 test('acceptance 9: a scan of a cube with two layers solved gives step 5 and an instruction', async ({

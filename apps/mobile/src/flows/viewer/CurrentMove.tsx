@@ -9,25 +9,28 @@ import { Inline } from '../../ui/layout';
 interface CurrentMoveProps {
   /** Undefined once every move has been made. */
   listed: ListedMove | undefined;
+  total: number;
   /** Off while playing, when a screen reader could not keep up. */
   announce: boolean;
   listening: boolean;
   outcome: string;
 }
 
-function placeOf({ groupName, offset, groupSize }: ListedMove): string {
-  const count = groupSize > 1 && `Move ${offset + 1} of ${groupSize}`;
-  return [groupName, count].filter(Boolean).join(' · ');
+/** A named group is counted by itself. Any other move is counted within the whole sequence. */
+function placeOf({ groupName, offset, groupSize, position }: ListedMove, total: number): string {
+  const [made, length] = groupName ? [offset, groupSize] : [position, total];
+  return [groupName, length > 1 && `Move ${made + 1} of ${length}`].filter(Boolean).join(' · ');
 }
 
 export function CurrentMove({
   listed,
+  total,
   announce,
   listening,
   outcome,
 }: CurrentMoveProps): ReactElement {
   const move = listed?.move;
-  const place = listed ? placeOf(listed) : '';
+  const place = listed ? placeOf(listed, total) : '';
   return (
     <Inline accessible aria-live={announce ? 'polite' : 'off'} style={styles.row}>
       <View style={styles.mark}>

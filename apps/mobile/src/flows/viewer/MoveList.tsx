@@ -52,7 +52,13 @@ export function MoveList({ groups, current, onJump }: MoveListProps): ReactEleme
 }
 
 const useStyles = themedStyles((palette) => ({
-  list: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: SPACE.sm },
+  list: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    rowGap: SPACE.sm,
+    columnGap: SPACE.lg,
+  },
   group: { maxWidth: '100%', gap: 2 },
   moves: {
     alignSelf: 'flex-start',

@@ -1,12 +1,22 @@
 import { formatMove } from '@cube-timer/core/cube';
+import type { Keyword } from '@cube-timer/core/interfaces';
 import { describeMove, listMoves, type Sequence } from '@cube-timer/core/lessons';
-import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { viewerSpeed } from '../../store/viewer-options';
 import { Cube3D, type Cube3DProps } from '../../ui/cube/Cube3D';
 import { usePlayback } from '../../ui/cube/use-playback';
 import { reportingFailure } from '../report-failure';
 import { CurrentMove } from './CurrentMove';
-import { useHandsFree } from './hands-free';
+import { useHandsFree, type HandsFree } from './hands-free';
 import { MoveList } from './MoveList';
 import { useNarration } from './narration';
 import { SpeedSlider } from './SpeedSlider';
@@ -37,8 +47,26 @@ interface MoveViewerProps extends Pick<
   children?: ReactNode;
 }
 
+export interface ViewerCommands {
+  obey: (word: Keyword) => void;
+}
+
+interface CommandedViewerProps extends MoveViewerProps {
+  handsFree: HandsFree;
+  commands: Ref<ViewerCommands>;
+}
+
 /** Plays moves on the 3D cube. It opens paused, and rewinds when the cube or the moves change. */
-export function MoveViewer({
+export function MoveViewer(props: MoveViewerProps): ReactElement {
+  const commands = useRef<ViewerCommands>(null);
+  const handsFree = useHandsFree((word) => commands.current?.obey(word));
+  return <CommandedViewer {...props} handsFree={handsFree} commands={commands} />;
+}
+
+/** The viewer for a screen that does its own listening, so that hands-free outlasts the viewer. */
+export function CommandedViewer({
+  handsFree,
+  commands,
   stickers,
   moves: sequence,
   intro,
@@ -51,7 +79,7 @@ export function MoveViewer({
   onBeforeStart,
   children,
   ...look
-}: MoveViewerProps): ReactElement {
+}: CommandedViewerProps): ReactElement {
   const speed = viewerSpeed.useValue();
   const [speaking, setSpeaking] = useState(false);
   const playback = usePlayback(stickers, sequence, { speed, startAt, waiting: speaking });
@@ -80,14 +108,15 @@ export function MoveViewer({
       return `${opening}${name} ${describeMove(move)}.`;
     },
   });
-  const handsFree = useHandsFree((word) => {
+  const obey = (word: Keyword): void => {
     if (word === 'go') send({ type: 'play' });
     else if (word === 'stop') send({ type: 'pause' });
     else if (word === 'check' && finished) onPastEnd?.();
     else if (word === 'check') send({ type: 'forward' });
     else if (word === 'cancel' && position === 0 && turning === null) onBeforeStart?.();
     else if (word === 'cancel') send({ type: 'back' });
-  });
+  };
+  useImperativeHandle(commands, () => ({ obey }));
 
   return (
     <ViewerPanes
@@ -98,14 +127,15 @@ export function MoveViewer({
           {hasMoves && (
             <CurrentMove
               listed={listed.at(current)}
+              total={moves.length}
               announce={!playing}
               outcome={outcome}
               listening={handsFree.listening}
             />
           )}
-          {hasMoves && <Transport playback={playback} />}
         </>
       }
+      controls={hasMoves && <Transport playback={playback} />}
     >
       {hasMoves && (
         <>

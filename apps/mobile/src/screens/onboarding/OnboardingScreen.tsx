@@ -31,14 +31,24 @@ export function OnboardingScreen(): ReactElement {
   };
 
   return (
-    <Page>
-      <Column gap="xxl" style={styles.sheet}>
+    <Page
+      footer={
+        <Button
+          kind="primary"
+          label="Continue"
+          disabled={level === null}
+          onPress={finish}
+          style={styles.measure}
+        />
+      }
+    >
+      <Column gap="xxl" style={[styles.measure, styles.sheet]}>
         <Column gap="sm">
-          <AppText role="heading" variant="hint">
+          <AppText role="heading" variant="hint" maxFontSizeMultiplier={1.3}>
             Voice Cube Timer
           </AppText>
           <AppText tone="muted">
-            Say Go, Check after each stage, then Done. Get split times with any cube, offline.
+            Learn to solve the cube, then time yourself by voice. Any cube works, even offline.
           </AppText>
         </Column>
         <Column gap="sm" role="radiogroup" aria-label="Where are you now?">
@@ -76,21 +86,14 @@ export function OnboardingScreen(): ReactElement {
             error={goalError}
           />
         )}
-        <Button kind="primary" label="Continue" disabled={level === null} onPress={finish} />
       </Column>
     </Page>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  sheet: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.sheet,
-    paddingVertical: SPACE.lg,
-  },
+  measure: { alignSelf: 'center', width: '100%', maxWidth: SIZES.sheet },
+  sheet: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.lg },
   option: {
     padding: SPACE.md,
     borderWidth: 1,

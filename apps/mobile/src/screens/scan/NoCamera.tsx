@@ -4,10 +4,10 @@ import { reportingFailure } from '../../flows/report-failure';
 import type { CameraAccess } from '../../lib/camera/camera-access';
 import { openSystemSettings } from '../../lib/device/system-settings';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { Page } from '../../ui/Page';
 import { Waiting } from '../../ui/Waiting';
+import { ButtonStack } from './ButtonStack';
 import { BY_HAND, SCAN_TITLE } from './scan-words';
 
 const NOTICES = {
@@ -56,16 +56,18 @@ export function NoCamera({ access, onAsk, onByHand }: NoCameraProps): ReactEleme
           {access === 'denied' && settingsOpened === false && (
             <Banner text="Press the icon beside the address bar, allow the camera, then try again." />
           )}
-          {access === 'denied' && <Button label="Open settings" onPress={openSettings} />}
-          {access === 'unasked' ? (
-            <Button kind="primary" icon="camera" label="Allow camera" onPress={onAsk} />
-          ) : (
-            <Button label="Try again" onPress={onAsk} />
-          )}
-          <Button
-            kind={access === 'unasked' ? 'outline' : 'primary'}
-            label={BY_HAND}
-            onPress={onByHand}
+          <ButtonStack
+            choices={[
+              access === 'denied' && { label: 'Open settings', onPress: openSettings },
+              access === 'unasked'
+                ? { kind: 'primary', icon: 'camera', label: 'Allow camera', onPress: onAsk }
+                : { label: 'Try again', onPress: onAsk },
+              {
+                kind: access === 'unasked' ? 'outline' : 'primary',
+                label: BY_HAND,
+                onPress: onByHand,
+              },
+            ]}
           />
         </>
       }

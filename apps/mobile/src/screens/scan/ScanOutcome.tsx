@@ -1,11 +1,12 @@
 import { beginnerSteps, planForStickers, type CoachInstruction } from '@cube-timer/core/teaching';
 import { useMemo, type ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
+import { ViewerPanes } from '../../flows/viewer/ViewerPanes';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Cube3D } from '../../ui/cube/Cube3D';
-import { Column, TwoPanes } from '../../ui/layout';
+import { Column } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { BarButton } from './BarButton';
@@ -40,23 +41,26 @@ export function ScanOutcome({
     ? { label: 'Show me, on my cube', onPress: () => navigation.popTo('Coach', { stickers }) }
     : { label: 'Time a solve', onPress: () => openTab(navigation, 'Timer', { mode: 'beginner' }) };
   const total = beginnerSteps.length;
-  const cube = <Cube3D stickers={next?.held ?? stickers} />;
+  const standing = (
+    <Column gap="xs">
+      <AppText role="heading" variant="title">
+        {next ? `You are on step ${next.step}` : 'Your cube is solved'}
+      </AppText>
+      <AppText tone="muted">
+        {next ? beginnerSteps[next.step - 1].title : 'Mix it up and solve it again.'}
+      </AppText>
+      <ProgressBar label="Steps done" done={next ? next.step - 1 : total} total={total} />
+    </Column>
+  );
   return (
     <Page
       title="Your cube"
       actions={<BarButton label="Edit colours" onPress={onEdit} />}
       footer={<Button kind="primary" {...onward} />}
     >
-      <Column gap="xs">
-        <AppText role="heading" variant="title">
-          {next ? `You are on step ${next.step}` : 'Your cube is solved'}
-        </AppText>
-        <AppText tone="muted">
-          {next ? beginnerSteps[next.step - 1].title : 'Mix it up and solve it again.'}
-        </AppText>
-        <ProgressBar label="Steps done" done={next ? next.step - 1 : total} total={total} />
-      </Column>
-      {next ? <TwoPanes first={cube} second={<NextInstruction next={next} />} /> : cube}
+      <ViewerPanes intro={standing} stage={<Cube3D stickers={next?.held ?? stickers} />}>
+        {next && <NextInstruction next={next} />}
+      </ViewerPanes>
     </Page>
   );
 }

@@ -58,7 +58,8 @@ export function TakePhotos({
   const { preview, take } = useLiveCamera(onCameraFailure);
   const [shutter, setShutter] = useState<Shutter>({ state: 'ready' });
   const focused = useIsFocused();
-  const { panes, viewfinderSize, turnHeight, turnBesideWords } = useCaptureLayout();
+  const { panes, viewfinderSize, turnHeight, turnBesideWords, viewfinderFirst } =
+    useCaptureLayout();
   useScreenAwake(focused);
 
   const accept = (colours: Rgb[]): void => {
@@ -161,8 +162,9 @@ export function TakePhotos({
         </Inline>
       ) : (
         <>
-          {guidance}
+          {!viewfinderFirst && guidance}
           {viewfinder}
+          {viewfinderFirst && guidance}
           {!refusal && picker}
         </>
       )}

@@ -1,16 +1,20 @@
 import { planRepair, type PhysicalFault } from '@cube-timer/core/scan';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ViewerPanes } from '../../flows/viewer/ViewerPanes';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CubePicture } from '../../ui/cube/CubePicture';
+import { useWindowShape } from '../../ui/cube/stage-room';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { Icon } from '../../ui/Icon';
-import { Column, Inline, TwoPanes } from '../../ui/layout';
+import { Column, Inline } from '../../ui/layout';
+import { NumberedList } from '../../ui/NumberedList';
 import { Page } from '../../ui/Page';
+import { ButtonStack } from './ButtonStack';
 
-const PICTURE_SIZE = 132;
+const PICTURE_SIZE = { upright: 132, tablet: 132, sideways: 112 };
 
 const WORDS: Record<PhysicalFault, { looks: string; cause: string; fix: string }> = {
   'twisted-corner': {
@@ -49,15 +53,17 @@ export function RescanOffer({
     <Page
       title="This cube can’t be solved"
       footer={
-        <>
-          {onRescan && <Button kind="primary" label="Scan again" onPress={onRescan} />}
-          <Button
-            kind={onRescan ? 'outline' : 'primary'}
-            label="Check the colours"
-            onPress={onCheck}
-          />
-          <Button label="The colours are right" onPress={onRepair} />
-        </>
+        <ButtonStack
+          choices={[
+            onRescan !== undefined && { kind: 'primary', label: 'Scan again', onPress: onRescan },
+            {
+              kind: onRescan ? 'outline' : 'primary',
+              label: 'Check the colours',
+              onPress: onCheck,
+            },
+            { label: 'The colours are right', onPress: onRepair },
+          ]}
+        />
       }
     >
       <EmptyNotice
@@ -76,9 +82,10 @@ interface RepairGuideProps {
 
 export function RepairGuide({ fault, stickers, onRepaired }: RepairGuideProps): ReactElement {
   const repair = useMemo(() => planRepair(stickers, fault), [stickers, fault]);
+  const size = PICTURE_SIZE[useWindowShape()];
   const picture = (label: string, cube: string): ReactElement => (
     <Column gap="xs">
-      <CubePicture stickers={cube} size={PICTURE_SIZE} />
+      <CubePicture stickers={cube} size={size} />
       <AppText variant="caption" tone="muted" centred>
         {label}
       </AppText>
@@ -95,34 +102,24 @@ export function RepairGuide({ fault, stickers, onRepaired }: RepairGuideProps): 
         />
       }
     >
-      <TwoPanes
-        first={
-          <>
-            <AppText>{WORDS[fault].cause} Your solving did not go wrong.</AppText>
-            <Card>
-              <Inline gap="xs" style={styles.pictures}>
-                {picture('Now', repair.pictures.before)}
-                <Icon name="arrow-forward" tone="muted" />
-                {picture('Fixed', repair.pictures.after)}
-              </Inline>
-            </Card>
-          </>
+      <ViewerPanes
+        intro={<AppText>{WORDS[fault].cause} Your solving did not go wrong.</AppText>}
+        stage={
+          <Card>
+            <Inline gap="xs" style={styles.pictures}>
+              {picture('Now', repair.pictures.before)}
+              <Icon name="arrow-forward" tone="muted" />
+              {picture('Fixed', repair.pictures.after)}
+            </Inline>
+          </Card>
         }
-        second={repair.steps.map((step, at) => (
-          <Inline key={step} style={styles.step}>
-            <AppText bold tabular>
-              {at + 1}.
-            </AppText>
-            <AppText style={styles.fill}>{step}</AppText>
-          </Inline>
-        ))}
-      />
+      >
+        <NumberedList items={repair.steps} />
+      </ViewerPanes>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   pictures: { justifyContent: 'space-evenly' },
-  step: { alignItems: 'flex-start' },
-  fill: { flex: 1 },
 });

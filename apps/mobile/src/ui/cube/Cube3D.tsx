@@ -4,12 +4,11 @@ import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { View, useWindowDimensions } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { logFault } from '../../lib/device/faults';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { useIsTablet } from '../layout';
 import { lazyPart } from '../lazy-part';
 import { themedStyles, usePalette } from '../palette';
 import { Touchable } from '../Touchable';
@@ -18,6 +17,7 @@ import { CubeNet } from './CubeNet';
 import { CubePicture } from './CubePicture';
 import { FaceLabels } from './FaceLabels';
 import type { CubeSceneProps } from './scene/CubeScene';
+import { useStageHeight } from './stage-room';
 import { FACE_NAMES, describeStickers } from './sticker-look';
 import { useOrbit } from './use-orbit';
 import { VIEWPOINTS, stickerUnder } from './viewpoints';
@@ -30,18 +30,9 @@ const LABELS = {
   frontOnly: [['F', FACE_NAMES.F]] as [Face, string][],
 };
 
-const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, largeShare: 0.4, tabletShare: 0.5 };
 /** How much of the stage's height the cube spans. */
 const CUBE_SHARE = 0.86;
 const NET_MOST_WIDTH = 280;
-
-function useFittingHeight(large: boolean): number {
-  const { width, height } = useWindowDimensions();
-  const fitting = useIsTablet()
-    ? Math.min(height, width * 0.9) * HEIGHT.tabletShare
-    : height * (large ? HEIGHT.largeShare : HEIGHT.phoneShare);
-  return Math.round(Math.max(HEIGHT.least, Math.min(HEIGHT.most, fitting)));
-}
 
 export interface Cube3DProps extends Pick<CubeSceneProps, 'stickers' | 'arrow' | 'turn'> {
   view?: Viewpoint;
@@ -73,7 +64,7 @@ export function Cube3D({
 }: Cube3DProps): ReactElement {
   const styles = useStyles();
   const { surface } = usePalette();
-  const fittingHeight = useFittingHeight(large);
+  const fittingHeight = useStageHeight(large);
   const height = fixedHeight ?? fittingHeight;
   const cubeSize = height * CUBE_SHARE;
   const { orbit, gesture, isHome, reset, showOtherSide } = useOrbit(VIEWPOINTS[view], subject);
@@ -128,6 +119,11 @@ export function Cube3D({
           </AppText>
         </Touchable>
       )}
+      {hasGl && isHome && view === 'bottom' && (
+        <AppText variant="caption" tone="muted" maxFontSizeMultiplier={1.3} style={styles.angle}>
+          From below
+        </AppText>
+      )}
       {caption !== undefined && (
         <AppText variant="caption" centred style={styles.caption}>
           {caption}
@@ -152,5 +148,6 @@ const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     padding: SPACE.sm,
   },
+  angle: { position: 'absolute', top: SPACE.sm, left: SPACE.sm },
   caption: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 }));

@@ -17,10 +17,11 @@ import { coachPlace } from '../../../store/coach-place';
 import { completeLesson, useCompletedLessons } from '../../../store/lesson-progress';
 import { IconButton } from '../../../ui/Button';
 import { Column } from '../../../ui/layout';
+import { NumberedList } from '../../../ui/NumberedList';
 import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { LinkRow } from '../../../ui/rows';
-import { Afterwards, NumberedList, SubHeading } from '../steps/parts';
+import { Afterwards, SubHeading } from '../steps/parts';
 import { OnwardFooter } from './OnwardFooter';
 import { PieceBrief } from './PieceBrief';
 
@@ -78,13 +79,17 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
         outcome={page.outcome}
         startAt={place.move}
         intro={<PieceBrief page={page} news={newsAt(pages, index)} />}
-        narration={`${page.title}. ${page.hold.words} ${page.why} ${page.recipe.replace(/× (\d)/, '$1 times')}.`}
+        narration={`${page.title}. ${page.hold.words} ${page.why} ${page.recipe.replace(/× (\d)/, '$1 times')}`}
         onPosition={(move) => move !== place.move && onPlace({ ...place, move })}
         onPastEnd={next}
         onBeforeStart={previous}
       >
-        <SubHeading>What to do</SubHeading>
-        <NumberedList items={page.doing} />
+        {page.doing.length > 1 && (
+          <>
+            <SubHeading>What to do</SubHeading>
+            <NumberedList items={page.doing} />
+          </>
+        )}
         <Afterwards stickers={page.after} view={page.view} text={page.outcome} />
         <Column gap="xs">
           <LinkRow

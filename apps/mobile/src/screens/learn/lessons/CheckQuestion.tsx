@@ -11,7 +11,12 @@ import type { ExerciseProps } from './exercise-props';
 const READING_TIME_MS = 1500;
 const SPEED = 0.7;
 
-export function CheckQuestion({ page, intro, onVerdict }: ExerciseProps<CheckPage>): ReactElement {
+export function CheckQuestion({
+  page,
+  intro,
+  onVerdict,
+  children,
+}: ExerciseProps<CheckPage>): ReactElement {
   const [chosen, setChosen] = useState<string>();
   const { cube, moves, send } = usePlayback(startingStickers(page.cube), page.moves ?? '', {
     speed: SPEED,
@@ -48,6 +53,7 @@ export function CheckQuestion({ page, intro, onVerdict }: ExerciseProps<CheckPag
           onPress={() => send({ type: 'play' })}
         />
       )}
+      {children}
     </ViewerPanes>
   );
 }

@@ -12,7 +12,12 @@ import { Button } from '../../../ui/Button';
 import { Cube3D } from '../../../ui/cube/Cube3D';
 import type { ExerciseProps } from './exercise-props';
 
-export function FindExercise({ page, intro, onVerdict }: ExerciseProps<FindPage>): ReactElement {
+export function FindExercise({
+  page,
+  intro,
+  onVerdict,
+  children,
+}: ExerciseProps<FindPage>): ReactElement {
   const stickers = startingStickers(page.cube);
   const targets = focusedFacelets(stickers.toUpperCase(), page.target);
   const [found, setFound] = useState<readonly number[]>();
@@ -41,6 +46,7 @@ export function FindExercise({ page, intro, onVerdict }: ExerciseProps<FindPage>
       }
     >
       <Button label="Show me" icon="bulb-outline" kind="quiet" onPress={reveal} />
+      {children}
     </ViewerPanes>
   );
 }

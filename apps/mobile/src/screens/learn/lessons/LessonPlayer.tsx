@@ -1,13 +1,16 @@
 import { startingStickers, type Lesson } from '@cube-timer/core/lessons';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { reportingFailure } from '../../../flows/report-failure';
-import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { useHandsFree } from '../../../flows/viewer/hands-free';
+import { CommandedViewer, type ViewerCommands } from '../../../flows/viewer/MoveViewer';
 import { useNarration } from '../../../flows/viewer/narration';
+import { VoiceOptions } from '../../../flows/viewer/VoiceOptions';
 import { lessonPlaces } from '../../../store/lesson-place';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
+import { useWindowShape } from '../../../ui/cube/stage-room';
 import { Column, Inline } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
@@ -48,6 +51,14 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
     onDone();
   };
 
+  const viewer = useRef<ViewerCommands>(null);
+  const handsFree = useHandsFree((word) => {
+    if (viewer.current) viewer.current.obey(word);
+    else if (word === 'check') next();
+    else if (word === 'cancel') previous();
+  });
+  const sideways = useWindowShape() === 'sideways';
+
   const intro = (
     <Inline gap="md">
       <Column gap="xs" aria-live="polite" style={styles.words}>
@@ -64,6 +75,14 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
   const exerciseWords = verdict?.text ?? narration;
   useNarration({ cue: isExercise ? exerciseWords : null, words: () => exerciseWords });
   const unanswered = isExercise && !verdict?.right;
+  const exercise = {
+    intro,
+    onVerdict: setVerdict,
+    children: <VoiceOptions handsFree={handsFree} offerHandsFree={false} />,
+  };
+  const banner = verdict && (
+    <Banner text={verdict.text} tone={verdict.right ? 'success' : 'warning'} />
+  );
   return (
     <Page
       title={title}
@@ -75,8 +94,9 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
       }
       footer={
         <>
-          {verdict && <Banner text={verdict.text} tone={verdict.right ? 'success' : 'warning'} />}
+          {!sideways && banner}
           <Inline>
+            {sideways && banner && <View style={styles.verdict}>{banner}</View>}
             {index > 0 && <Button label="Previous" onPress={previous} />}
             <Button
               label={unanswered ? 'Skip' : isLast ? 'Finish' : 'Next'}
@@ -90,13 +110,15 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
     >
       <ProgressBar label="Lesson" done={index + 1} total={pages.length} />
       {page.kind === 'try' ? (
-        <TryExercise key={index} page={page} intro={intro} onVerdict={setVerdict} />
+        <TryExercise key={index} page={page} {...exercise} />
       ) : page.kind === 'find' ? (
-        <FindExercise key={index} page={page} intro={intro} onVerdict={setVerdict} />
+        <FindExercise key={index} page={page} {...exercise} />
       ) : page.kind === 'check' ? (
-        <CheckQuestion key={index} page={page} intro={intro} onVerdict={setVerdict} />
+        <CheckQuestion key={index} page={page} {...exercise} />
       ) : (
-        <MoveViewer
+        <CommandedViewer
+          handsFree={handsFree}
+          commands={viewer}
           stickers={startingStickers(page.cube)}
           moves={page.kind === 'watch' ? page.moves : ''}
           view={page.cube.view}
@@ -113,4 +135,5 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
+  verdict: { flex: 4 },
 });

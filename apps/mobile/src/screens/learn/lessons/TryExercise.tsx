@@ -21,7 +21,12 @@ function verdictOn(page: TryPage, pressed: readonly string[]): Verdict | null {
   return { right: false, text: 'Not that way. Tap Undo and try again.' };
 }
 
-export function TryExercise({ page, intro, onVerdict }: ExerciseProps<TryPage>): ReactElement {
+export function TryExercise({
+  page,
+  intro,
+  onVerdict,
+  children,
+}: ExerciseProps<TryPage>): ReactElement {
   const start = startingStickers(page.cube);
   const [pressed, setPressed] = useState<readonly string[]>([]);
   const [latest, setLatest] = useState({ from: start, moves: '' });
@@ -89,6 +94,7 @@ export function TryExercise({ page, intro, onVerdict }: ExerciseProps<TryPage>):
           onPress={undo}
         />
       </Inline>
+      {children}
     </ViewerPanes>
   );
 }

@@ -9,5 +9,7 @@ export interface Verdict {
 export interface ExerciseProps<Page> {
   page: Page;
   intro: ReactNode;
+  /** Goes below the exercise's own controls. */
+  children: ReactNode;
   onVerdict: (verdict: Verdict | null) => void;
 }

@@ -7,7 +7,8 @@ import { Banner } from '../../../ui/Banner';
 import { Card } from '../../../ui/Card';
 import { Cube3D } from '../../../ui/cube/Cube3D';
 import { Inline } from '../../../ui/layout';
-import { NumberedList, SubHeading } from './parts';
+import { NumberedList } from '../../../ui/NumberedList';
+import { SubHeading } from './parts';
 
 export function StepGoal({ step }: { step: BeginnerStep }): ReactElement {
   const { goal, hold, warning, method, sequences } = step;

@@ -21,23 +21,6 @@ export function SubHeading({ children }: { children: string }): ReactElement {
   );
 }
 
-export function NumberedList({ items }: { items: readonly string[] }): ReactElement {
-  return (
-    <Column role="list" gap="sm">
-      {items.map((item, index) => (
-        <Inline key={index} role="listitem" style={styles.item}>
-          {items.length > 1 && (
-            <AppText bold tabular tone="muted" style={styles.number}>
-              {index + 1}
-            </AppText>
-          )}
-          <AppText style={styles.fill}>{item}</AppText>
-        </Inline>
-      ))}
-    </Column>
-  );
-}
-
 /** A flat cube seen from below is easily taken for one seen from above, so it says which it is. */
 export function StillCube(props: ComponentProps<typeof CubePicture>): ReactElement {
   return (
@@ -104,8 +87,6 @@ export function NoSuchStep(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  item: { alignItems: 'flex-start' },
-  number: { minWidth: SPACE.lg },
   fill: { flex: 1 },
   ways: { alignItems: 'stretch' },
   way: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACE.sm },

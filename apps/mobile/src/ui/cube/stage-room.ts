@@ -1,0 +1,34 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsTablet } from '../layout';
+
+/** `sideways` is a phone on its side: room for two panes, but little height. */
+type WindowShape = 'upright' | 'sideways' | 'tablet';
+
+const SIDEWAYS_UNDER_HEIGHT = 500;
+const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, largeShare: 0.4, tabletShare: 0.5 };
+/** What a sideways window spends on the page's bars, and on the line under the cube. */
+const SIDEWAYS = { least: 130, bars: 150, line: 64 };
+
+export function useWindowShape(): WindowShape {
+  const { width, height } = useWindowDimensions();
+  const tablet = useIsTablet();
+  if (width > height && height < SIDEWAYS_UNDER_HEIGHT) return 'sideways';
+  return tablet ? 'tablet' : 'upright';
+}
+
+/** The height for a 3D cube that leaves its words and controls in sight. */
+export function useStageHeight(large: boolean): number {
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  const shape = useWindowShape();
+  if (shape === 'sideways') {
+    const free = height - top - bottom - SIDEWAYS.bars - (large ? 0 : SIDEWAYS.line);
+    return Math.round(Math.max(SIDEWAYS.least, free));
+  }
+  const fitting =
+    shape === 'tablet'
+      ? Math.min(height, width * 0.9) * HEIGHT.tabletShare
+      : height * (large ? HEIGHT.largeShare : HEIGHT.phoneShare);
+  return Math.round(Math.max(HEIGHT.least, Math.min(HEIGHT.most, fitting)));
+}
