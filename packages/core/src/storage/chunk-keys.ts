@@ -1,8 +1,8 @@
 import { RECORD_TYPES, type RecordType, type Row } from './rows';
 
-// A chunk's key is `type.bucket.name`. Solves and drill attempts are bucketed by day, so that the
+// A chunk's key is `type.bucket.name`. Solves and drill attempts are bucketed by week, so that the
 // newest can be loaded first with no index to keep in step. Other types are few, and use bucket 0.
-const BUCKET_MS = 86_400_000;
+const BUCKET_MS = 7 * 86_400_000;
 
 export const CHUNK_MAX_ROWS = 200;
 
@@ -21,14 +21,14 @@ export interface ChunkKey {
   key: string;
   type: RecordType;
   bucket: string;
-  day: number;
+  week: number;
 }
 
 /** Null for a key that isn't a chunk's. */
 export function parseChunkKey(key: string): ChunkKey | null {
-  const [prefix, day] = key.split('.');
+  const [prefix, week] = key.split('.');
   const type = RECORD_TYPES.find((known) => known === prefix);
-  return type ? { key, type, bucket: `${type}.${day}`, day: Number(day) } : null;
+  return type ? { key, type, bucket: `${type}.${week}`, week: Number(week) } : null;
 }
 
 const FIRST_SLICE_CHUNKS = 3;
@@ -36,12 +36,12 @@ const SLICE_CHUNKS = 40;
 
 /**
  * The order of loading. The first slice holds the small types and the newest solves. A slice never
- * ends inside a day, so what has been loaded is always the whole of the recent history.
+ * ends inside a week, so what has been loaded is always the whole of the recent history.
  */
 export function loadingSlices(keys: readonly string[]): ChunkKey[][] {
   const chunks = keys.map(parseChunkKey).filter((chunk) => chunk !== null);
   const newestFirst = (type: RecordType): ChunkKey[] =>
-    chunks.filter((chunk) => chunk.type === type).sort((a, b) => b.day - a.day);
+    chunks.filter((chunk) => chunk.type === type).sort((a, b) => b.week - a.week);
   const slices = [chunks.filter(({ type }) => !isHistoryType(type))];
   let room = FIRST_SLICE_CHUNKS;
   let bucket = '';

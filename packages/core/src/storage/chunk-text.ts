@@ -6,7 +6,7 @@ import type { RecordType, Row } from './rows';
 type PackedSolve = [
   unsent: number,
   id: string,
-  updatedAt: number,
+  updatedAfterCreatedMs: number,
   deleted: number,
   sessionId: string,
   mode: Solve['mode'],
@@ -31,7 +31,7 @@ function packRow(row: Row): PackedSolve | [number, RecordBase] {
   return [
     +row.unsent,
     solve.id,
-    solve.updatedAt,
+    solve.updatedAt - solve.createdAt,
     +solve.deleted,
     solve.sessionId,
     solve.mode,
@@ -53,7 +53,7 @@ function packRow(row: Row): PackedSolve | [number, RecordBase] {
 function unpackSolve(packed: PackedSolve): Solve {
   return {
     id: packed[1],
-    updatedAt: packed[2],
+    updatedAt: packed[12] + packed[2],
     deleted: packed[3] === 1,
     sessionId: packed[4],
     mode: packed[5],

@@ -83,5 +83,5 @@ export class RowTable {
 }
 
 function newChunkKey(bucket: string, type: RecordType, name: string): ChunkKey {
-  return { key: `${bucket}.${name}`, type, bucket, day: Number(bucket.slice(type.length + 1)) };
+  return { key: `${bucket}.${name}`, type, bucket, week: Number(bucket.slice(type.length + 1)) };
 }

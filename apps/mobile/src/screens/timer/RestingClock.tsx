@@ -9,7 +9,7 @@ import { ClockDigits } from '../../ui/timer/ClockDigits';
 import { ClockSlot } from './ClockSlot';
 import { ResultCard } from './ResultCard';
 import { useShownSolve } from './shown-solve';
-import { useClockSize, useTimerFit } from './timer-fit';
+import { LARGE_TEXT_MAX_SCALE, useClockSize, useTimerFit } from './timer-fit';
 
 interface VoiceStatus {
   listening: boolean;
@@ -20,7 +20,7 @@ function Hint({ large, small }: { large?: string; small: string }): ReactElement
   return (
     <>
       {large !== undefined && (
-        <AppText variant="hint" centred>
+        <AppText variant="hint" centred maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
           {large}
         </AppText>
       )}

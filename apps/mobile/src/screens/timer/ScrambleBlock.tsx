@@ -1,14 +1,14 @@
 import { SPACE } from '@cube-timer/shared/tokens';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { drawScramble, useTimerState } from '../../store/timer-state';
+import { drawScramble, modeOf, useTimerState } from '../../store/timer-state';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { CubeNet } from '../../ui/cube/CubeNet';
 import { Inline } from '../../ui/layout';
 import { SCRAMBLE_HOLD, scrambledStickers } from './scramble-picture';
 import { useShownSolve } from './shown-solve';
-import { useTimerFit } from './timer-fit';
+import { LARGE_TEXT_MAX_SCALE, useTimerFit } from './timer-fit';
 
 const LINE_EMS = 1.3;
 
@@ -23,6 +23,8 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
   const scramble = useTimerState((state) => state.scramble);
   const { fontSize, netWidth } = LOOKS[useTimerFit()];
   const followsResult = useShownSolve() !== null;
+  const forBeginner = useTimerState(modeOf) === 'beginner';
+  const lead = followsResult ? 'Next. ' : forBeginner ? 'Mix up your cube. ' : '';
   // Its 54 squares follow a frame later, so that a stop shows its time first.
   const stickers = scrambledStickers(useDeferredValue(scramble));
   return (
@@ -30,13 +32,14 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
       <View style={styles.words}>
         <AppText
           testID="scramble"
+          maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
           style={[styles.moves, { fontSize, lineHeight: fontSize * LINE_EMS }]}
         >
           {scramble}
         </AppText>
         <Inline gap="xs" style={styles.hold}>
           <AppText variant="caption" tone="muted" style={styles.caption}>
-            {followsResult ? `Next. ${SCRAMBLE_HOLD}` : SCRAMBLE_HOLD}
+            {lead + SCRAMBLE_HOLD}
           </AppText>
           <IconButton label="New scramble" icon="refresh" onPress={drawScramble} />
         </Inline>

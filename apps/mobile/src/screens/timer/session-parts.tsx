@@ -7,11 +7,12 @@ import { useAppNavigation } from '../../flows/app-navigation';
 import { useCurrentSession } from '../../store/current-session';
 import { useLastSolve } from '../../store/last-solve';
 import { records, useSessionSolves } from '../../store/records';
+import { modeOf, useTimerState } from '../../store/timer-state';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
 import { Touchable } from '../../ui/Touchable';
-import { useTimerFit } from './timer-fit';
+import { LARGE_TEXT_MAX_SCALE, useTimerFit } from './timer-fit';
 
 const SHOWN_AVERAGES: readonly AverageSize[] = [5, 12];
 
@@ -21,7 +22,7 @@ export const TimerTitle = memo(function TimerTitle(): ReactElement {
   const sideways = useTimerFit() === 'sideways';
   return (
     <Inline spread gap="lg" style={!sideways && styles.bar}>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
         Timer
       </AppText>
       <Touchable
@@ -53,9 +54,12 @@ function useLatestSolves(): readonly TimedSolve[] {
 export const CurrentAverages = memo(function CurrentAverages(): ReactElement {
   const solves = useLatestSolves();
   const variant = useTimerFit() === 'roomy' ? 'title' : 'body';
+  // A first-timer has met no averages, so each appears once it has a value.
+  const forBeginner = useTimerState(modeOf) === 'beginner';
+  const sizes = SHOWN_AVERAGES.filter((size) => !forBeginner || solves.length >= size);
   return (
     <Inline wrap gap="xxl" style={styles.averages}>
-      {SHOWN_AVERAGES.map((size) => (
+      {sizes.map((size) => (
         <AppText key={size} variant={variant} tone="muted">
           Ao{size}{' '}
           <AppText testID={`timer-ao${size}`} variant={variant} bold tabular>

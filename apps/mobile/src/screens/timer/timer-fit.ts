@@ -11,12 +11,15 @@ const COMPACT_UNDER = 750;
 const ROOMY_FROM = { width: 600, height: 700 };
 
 export function useTimerFit(): TimerFit {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   if (height < SIDEWAYS_UNDER && width > height) return 'sideways';
   if (width >= ROOMY_FROM.width && height >= ROOMY_FROM.height) return 'roomy';
-  return height - top - bottom < COMPACT_UNDER ? 'compact' : 'regular';
+  return (height - top - bottom) / Math.max(1, fontScale) < COMPACT_UNDER ? 'compact' : 'regular';
 }
+
+/** For text that is large already. Grown further, it would push the clock off a small screen. */
+export const LARGE_TEXT_MAX_SCALE = 1.3;
 
 /** The gap between the Timer's blocks. */
 export const FIT_GAPS = { sideways: 'xs', compact: 'xs', regular: 'sm', roomy: 'md' } as const;
