@@ -20,6 +20,8 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   icon?: IconName;
   /** Shares a row equally with its neighbours. */
   grow?: boolean;
+  /** Cuts a long label short, for one that the user wrote. */
+  oneLine?: boolean;
 }
 
 export function Button({
@@ -27,6 +29,7 @@ export function Button({
   kind = 'outline',
   icon,
   grow,
+  oneLine,
   style,
   ...rest
 }: ButtonProps): ReactElement {
@@ -38,7 +41,13 @@ export function Button({
       style={[styles.base, styles[kind], grow && styles.grow, style]}
     >
       {icon && <Icon name={icon} size={18} tone={TONES[kind]} />}
-      <AppText variant="label" tone={TONES[kind]} centred style={styles.label}>
+      <AppText
+        variant="label"
+        tone={TONES[kind]}
+        centred
+        numberOfLines={oneLine ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -81,7 +90,7 @@ const useStyles = themedStyles((palette) => ({
   outline: { borderColor: palette.outline },
   quiet: { borderColor: 'transparent' },
   danger: { borderColor: palette.danger },
-  grow: { flex: 1 },
+  grow: { flex: 1, alignSelf: 'stretch' },
   square: { paddingHorizontal: 0, paddingVertical: 0 },
   label: { flexShrink: 1 },
 }));

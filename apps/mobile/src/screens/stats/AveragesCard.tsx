@@ -1,13 +1,17 @@
 import { AVERAGE_SIZES, currentAverage, type SessionTally } from '@cube-timer/core/stats';
 import { countedMs, formatTime } from '@cube-timer/core/times';
 import type { Solve } from '@cube-timer/shared/records';
+import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../ui/AppText';
+import { View } from 'react-native';
+import { AppText, type AppTextProps } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Inline } from '../../ui/layout';
+import { themedStyles } from '../../ui/palette';
 
 const PENDING = '…';
+/** Any larger, and a time of over a minute would break in two in its third of a small phone. */
+const CELL_MAX_SCALE = 1.6;
 
 function Figure({
   label,
@@ -19,7 +23,7 @@ function Figure({
   testID?: string;
 }): ReactElement {
   return (
-    <View style={styles.figure}>
+    <View style={useStyles().figure}>
       <AppText variant="title" tabular testID={testID}>
         {value}
       </AppText>
@@ -30,6 +34,10 @@ function Figure({
   );
 }
 
+function Cell(props: AppTextProps): ReactElement {
+  return <AppText maxFontSizeMultiplier={CELL_MAX_SCALE} style={useStyles().cell} {...props} />;
+}
+
 export function AveragesCard({
   solves,
   tally,
@@ -37,6 +45,7 @@ export function AveragesCard({
   solves: readonly Solve[];
   tally: SessionTally | null;
 }): ReactElement {
+  const styles = useStyles();
   const settled = (read: (from: SessionTally) => number | null): string =>
     tally ? formatTime(read(tally)) : PENDING;
   const rows = [
@@ -53,7 +62,7 @@ export function AveragesCard({
   ];
   return (
     <Card>
-      <Inline wrap>
+      <Inline wrap style={styles.figures}>
         <Figure
           label={solves.length === 1 ? 'Solve' : 'Solves'}
           value={tally ? String(solves.length) : PENDING}
@@ -64,9 +73,9 @@ export function AveragesCard({
       </Inline>
       <Inline aria-hidden>
         {['', 'Current', 'Best'].map((heading) => (
-          <AppText key={heading} variant="caption" tone="muted" bold style={styles.cell}>
+          <Cell key={heading} variant="caption" tone="muted" bold>
             {heading}
-          </AppText>
+          </Cell>
         ))}
       </Inline>
       {rows.map(({ name, current, best }) => (
@@ -76,22 +85,21 @@ export function AveragesCard({
           role="group"
           aria-label={`${name}: current ${current}, best ${best}`}
         >
-          <AppText tone="muted" style={styles.cell}>
-            {name}
-          </AppText>
-          <AppText tabular style={styles.cell} testID={`current-${name.toLowerCase()}`}>
+          <Cell tone="muted">{name}</Cell>
+          <Cell tabular testID={`current-${name.toLowerCase()}`}>
             {current}
-          </AppText>
-          <AppText tabular bold style={styles.cell} testID={`best-${name.toLowerCase()}`}>
+          </Cell>
+          <Cell tabular bold testID={`best-${name.toLowerCase()}`}>
             {best}
-          </AppText>
+          </Cell>
         </Inline>
       ))}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: '30%' },
-  cell: { flex: 1 },
-});
+const useStyles = themedStyles((palette) => ({
+  figures: { paddingBottom: SPACE.sm, borderBottomWidth: 1, borderBottomColor: palette.border },
+  figure: { minWidth: '31%' },
+  cell: { width: '31%' },
+}));

@@ -14,7 +14,7 @@ export function PersonalBestsCard(): ReactElement {
   ];
   return (
     <Card title="Personal bests" detail="From all your sessions">
-      <Inline wrap>
+      <Inline wrap gap="lg">
         {bests.map(({ name, ms }) => (
           <View key={name} accessible style={styles.best}>
             <AppText variant="heading" tabular>
@@ -30,4 +30,4 @@ export function PersonalBestsCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ best: { minWidth: '30%' } });
+const styles = StyleSheet.create({ best: { minWidth: '27%' } });

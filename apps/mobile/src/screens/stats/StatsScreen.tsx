@@ -2,17 +2,17 @@ import type { Session } from '@cube-timer/shared/records';
 import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openTab, useAppNavigation } from '../../flows/app-navigation';
+import { useAppNavigation } from '../../flows/app-navigation';
 import { useCurrentSession } from '../../store/current-session';
-import { useHistoryLoaded, useSessionSolves } from '../../store/records';
+import { useSessionSolves } from '../../store/records';
 import { solveStats } from '../../store/solve-stats';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { EmptyNotice } from '../../ui/EmptyNotice';
 import { TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { AveragesCard } from './AveragesCard';
 import { BadgesCard } from './BadgesCard';
+import { EmptySession } from './EmptySession';
 import { PersonalBestsCard } from './PersonalBestsCard';
 import { SolveRow } from './SolveRow';
 import { SplitsCard } from './SplitsCard';
@@ -25,16 +25,8 @@ const LATEST_SOLVES = 5;
 function SessionStats({ sessionId }: { sessionId: Session['id'] }): ReactElement {
   const navigation = useAppNavigation();
   const { solves } = useSessionSolves(sessionId);
-  const loaded = useHistoryLoaded();
   const ready = useStatsReady();
-  if (solves.length === 0) {
-    const action = { label: 'Open the timer', onPress: () => openTab(navigation, 'Timer') };
-    return loaded ? (
-      <EmptyNotice title="No solves yet — start timing." action={action} />
-    ) : (
-      <EmptyNotice title="Loading your solves…" />
-    );
-  }
+  if (solves.length === 0) return <EmptySession ready={ready} />;
   const tally = ready ? solveStats.tally(sessionId) : null;
   return (
     <TwoPanes
@@ -83,6 +75,7 @@ export function StatsScreen(): ReactElement {
       title="Stats"
       actions={
         <Button
+          oneLine
           icon="albums-outline"
           label={name}
           aria-label={`Session: ${name}`}
@@ -96,4 +89,4 @@ export function StatsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ picker: { maxWidth: '65%' } });
+const styles = StyleSheet.create({ picker: { maxWidth: '55%' } });

@@ -16,7 +16,9 @@ const RANGES = [
 
 export function TimesCard({ tally }: { tally: SessionTally }): ReactElement {
   const palette = usePalette();
-  const [range, setRange] = useState(RANGES[0].value);
+  const [chosen, setRange] = useState(RANGES[0].value);
+  const ranges = RANGES.filter(({ value }) => value < tally.timesMs.length || value === Infinity);
+  const range = ranges.some(({ value }) => value === chosen) ? chosen : Infinity;
   const { points, averageSize, solvesAPoint } = trendOf(tally, range);
   const timesMs = points.flatMap(({ timeMs }) => timeMs ?? []);
   const averagesMs = points.flatMap(({ averageMs }) => averageMs ?? []);
@@ -48,8 +50,8 @@ export function TimesCard({ tally }: { tally: SessionTally }): ReactElement {
 
   return (
     <Card title="Times" detail={timesMs.length === 0 ? 'No finished solves to show.' : undefined}>
-      {tally.timesMs.length > RANGES[0].value && (
-        <Selector label="Solves to chart" choices={RANGES} value={range} onChange={setRange} />
+      {ranges.length > 1 && (
+        <Selector label="Solves to chart" choices={ranges} value={range} onChange={setRange} />
       )}
       {timesMs.length > 0 && (
         <Chart

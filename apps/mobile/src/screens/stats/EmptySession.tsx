@@ -1,0 +1,54 @@
+import { formatCount } from '@cube-timer/core/times';
+import type { ReactElement } from 'react';
+import { openTab, useAppNavigation } from '../../flows/app-navigation';
+import { sessionSolves, useFromRecords, useHistoryLoaded } from '../../store/records';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyNotice } from '../../ui/EmptyNotice';
+import { TwoPanes } from '../../ui/layout';
+import { BadgesCard } from './BadgesCard';
+import { PersonalBestsCard } from './PersonalBestsCard';
+
+function countEverySolve(): number {
+  return sessionSolves
+    .sessionIds()
+    .reduce((sum, id) => sum + sessionSolves.of(id).solves.length, 0);
+}
+
+/** After an import or a restore the current session is often the only empty one, so it points to the rest. */
+export function EmptySession({ ready }: { ready: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const loaded = useHistoryLoaded();
+  const elsewhere = useFromRecords(countEverySolve);
+  if (!loaded) return <EmptyNotice title="Loading your solves…" />;
+  const notice = (
+    <EmptyNotice
+      title="No solves yet — start timing."
+      action={{ label: 'Open the timer', onPress: () => openTab(navigation, 'Timer') }}
+    />
+  );
+  if (elsewhere === 0) return notice;
+  return (
+    <TwoPanes
+      first={
+        <>
+          <Card
+            title={`${formatCount(elsewhere, 'solve')} in other sessions`}
+            detail="Averages and charts are for one session, and this one is empty."
+          >
+            <Button label="Choose a session" onPress={() => navigation.navigate('Sessions')} />
+          </Card>
+          {notice}
+        </>
+      }
+      second={
+        ready && (
+          <>
+            <PersonalBestsCard />
+            <BadgesCard />
+          </>
+        )
+      }
+    />
+  );
+}
