@@ -120,6 +120,35 @@ test('sessions are created, renamed, switched and deleted with their solves', as
   await expect(button(page, /^Main Current · 0 solves/)).toBeVisible();
 });
 
+test('an empty session points to the solves in the others, and keeps the bests in view', async ({
+  page,
+}) => {
+  await openSeeded(page, '/stats', { solves: solvesOf(10, 11), badges: true });
+  await button(page, 'Session: Main').click();
+  await button(page, 'New session').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Fresh');
+  await button(page, 'Save').click();
+  await button(page, /^Fresh Current/).click();
+  await expect(page.getByText('No solves yet — start timing.')).toBeVisible();
+  await expect(page.getByText('2 solves in other sessions')).toBeVisible();
+  await expect(page.getByText('10.00')).toBeVisible();
+  await button(page, 'Choose a session').click();
+  await button(page, /^Main 2 solves/).click();
+  await expect(page.getByTestId('solve-count')).toHaveText('2');
+});
+
+test('the browser’s back button closes a sheet with the screen that opened it', async ({
+  page,
+}) => {
+  await openSeeded(page, '/stats', { solves: solvesOf(10) });
+  await openTab(page, 'Settings');
+  await button(page, 'Erase all data').click();
+  await page.getByRole('dialog').waitFor();
+  await page.goBack();
+  await expect(page.getByTestId('solve-count')).toHaveText('1');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('solves whose session is gone show under Recovered, and can be kept', async ({ page }) => {
   await openSeeded(page, '/sessions', {
     solves: [sampleSolve(0, { sessionId: FIRST_SESSION_ID.replace(/1$/, '2') })],

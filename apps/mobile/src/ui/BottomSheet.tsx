@@ -1,5 +1,6 @@
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
@@ -18,6 +19,9 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsTablet();
+  const screen = useContext(NavigationContext);
+  // The browser's back button changes the screen under a sheet, which would stay over the new one.
+  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose]);
   return (
     <Modal
       transparent
