@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { SOLVED_FACELETS, applyMoves } from '@cube-timer/core/cube';
 import { sampleSolve } from '@cube-timer/core/testing';
+import { expectAccessible } from '../support/access';
 import { VOICE_READY, failRecogniser, installFakeSpeech, say } from '../support/fake-speech';
 import { openSeeded, seedRecords } from '../support/seed';
 import { expect, onboard, openTab, test } from '../support/test';
@@ -160,6 +160,26 @@ test('a solve’s best white cross starts by turning the cube over', async ({ pa
   await expect(page.getByTestId('move')).toHaveText(['z2', "F'", "L'"]);
 });
 
+test('a timed drill keeps its case, setup and answers in sight on a phone held sideways', async ({
+  page,
+}) => {
+  await openSeeded(page, '/drill?caseIds=OLL-27', { device: { 'drill-timing': 'tap' } });
+  await button(page, 'Got it').click();
+  await button(page, 'Undo').waitFor();
+  for (const viewport of [
+    { width: 640, height: 360 },
+    { width: 844, height: 390 },
+  ]) {
+    await page.setViewportSize(viewport);
+    for (const part of [
+      page.getByTestId('case-diagram'),
+      page.getByTestId('drill-setup'),
+      button(page, 'Got it'),
+    ])
+      await expect(part).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('axe finds nothing serious on Train and its screens', async ({ page }) => {
   await seedRecords(page, { solves: slowF2lSolves(20), device: { 'drill-timing': 'tap' } });
   for (const [path, ready] of [
@@ -170,7 +190,6 @@ test('axe finds nothing serious on Train and its screens', async ({ page }) => {
   ]) {
     await page.goto(path);
     await expect(button(page, ready)).toBeVisible();
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(violations.filter(({ impact }) => /serious|critical/.test(impact))).toEqual([]);
+    await expectAccessible(page);
   }
 });

@@ -32,6 +32,8 @@ interface PageProps {
   actions?: ReactNode;
   /** The main action, which stays in view below the content. */
   footer?: ReactNode;
+  /** Puts the footer to the right of the content, where a tall one would leave no room above it. */
+  footerBeside?: boolean;
   /** Off for a page that fills the screen, or has a list of its own. */
   scroll?: boolean;
   /** The page scrolls back to its top whenever this changes. */
@@ -43,6 +45,7 @@ export function Page({
   title,
   actions,
   footer,
+  footerBeside,
   scroll = true,
   scrollKey,
   children,
@@ -54,7 +57,7 @@ export function Page({
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
   return (
-    <SafeAreaView edges={edges} style={styles.page}>
+    <SafeAreaView role="main" edges={edges} style={styles.page}>
       {title !== undefined && (
         <Inline gap="xs" style={[styles.measure, styles.bar, goBack && styles.barWithBack]}>
           {goBack && <IconButton label="Back" icon="chevron-back" onPress={goBack} />}
@@ -64,7 +67,7 @@ export function Page({
           {actions}
         </Inline>
       )}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, footerBeside && styles.row]}>
         {scroll ? (
           <ScrollView
             ref={scroller}
@@ -78,7 +81,7 @@ export function Page({
           <View style={[styles.measure, styles.content, styles.fill]}>{children}</View>
         )}
         {footer ? (
-          <Column gap="sm" style={[styles.measure, styles.footer]}>
+          <Column gap="sm" style={[styles.measure, styles.footer, footerBeside && styles.beside]}>
             {footer}
           </Column>
         ) : null}
@@ -90,6 +93,7 @@ export function Page({
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   measure: {
     width: '100%',
     maxWidth: SIZES.content,
@@ -100,4 +104,5 @@ const useStyles = themedStyles((palette) => ({
   barWithBack: { paddingLeft: SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
   footer: { paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  beside: { width: '42%', alignSelf: 'flex-end', paddingLeft: 0 },
 }));

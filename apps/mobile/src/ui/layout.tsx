@@ -6,6 +6,14 @@ export function useIsTablet(): boolean {
   return useWindowDimensions().width >= SIZES.tabletFrom;
 }
 
+const SIDEWAYS_UNDER_HEIGHT = 520;
+
+/** A phone on its side, which may be as wide as a tablet but has little height. */
+export function useIsSideways(): boolean {
+  const { width, height } = useWindowDimensions();
+  return height < SIDEWAYS_UNDER_HEIGHT && width > height;
+}
+
 interface StackProps extends ViewProps {
   gap?: keyof typeof SPACE;
 }
@@ -35,9 +43,16 @@ export function Inline({
   );
 }
 
+interface TwoPanesProps {
+  first: ReactNode;
+  second: ReactNode;
+  /** One above the other at any width. */
+  stacked?: boolean;
+}
+
 /** Side by side on a tablet, and one above the other on a phone. */
-export function TwoPanes({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
-  const wide = useIsTablet();
+export function TwoPanes({ first, second, stacked }: TwoPanesProps): ReactElement {
+  const wide = useIsTablet() && !stacked;
   return (
     <Column gap={wide ? 'xxl' : 'md'} style={wide && styles.panes}>
       <Column style={wide && styles.pane}>{first}</Column>

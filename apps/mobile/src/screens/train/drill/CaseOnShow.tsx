@@ -9,7 +9,7 @@ import { Button } from '../../../ui/Button';
 import { AlgorithmText } from '../../../ui/cases/AlgorithmText';
 import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
 import { StatusChip } from '../../../ui/cases/StatusChip';
-import { Column, Inline, TwoPanes, useIsTablet } from '../../../ui/layout';
+import { Column, Inline, TwoPanes, useIsSideways, useIsTablet } from '../../../ui/layout';
 import type { Showing } from './use-drill';
 
 const DIAGRAM_SIZES = { short: 112, phone: 168, tablet: 300 };
@@ -46,10 +46,12 @@ export function CaseOnShow({ showing, asked, children }: CaseOnShowProps): React
   const { status, run } = useCaseProgress()(algCase.id);
   const [revealed, setRevealed] = useState<Showing | null>(null);
   const phone = useWindowDimensions().height < SHORT_BELOW_HEIGHT ? 'short' : 'phone';
-  const wide = useIsTablet();
+  const sideways = useIsSideways();
+  const wide = useIsTablet() && !sideways;
   const nickname = caseNickname(algCase);
   return (
     <TwoPanes
+      stacked={sideways}
       first={
         <Inline gap="lg" wrap style={wide && styles.stacked}>
           <CaseDiagram

@@ -6,7 +6,7 @@ import { useVoiceGate } from '../../../flows/voice/gate';
 import { drillTiming, type DrillTiming } from '../../../store/training';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
-import { Column, Inline } from '../../../ui/layout';
+import { Column, Inline, useIsSideways } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
 import { Selector } from '../../../ui/Selector';
 import { TargetProgress } from '../TargetProgress';
@@ -35,6 +35,7 @@ interface AnsweringProps extends Omit<DrillRunProps, 'caseIds'> {
 function Answering({ drill, title, target, onFinish }: AnsweringProps): ReactElement {
   const { showing } = drill;
   const answered = showing.drill.answers.length;
+  const sideways = useIsSideways();
   const timing = drillTiming.useValue();
   const gate = useVoiceGate({ intro: VOICE_INTRO, offerTest: false });
   const controls = useDrillClock(timing, drill.answer);
@@ -55,6 +56,7 @@ function Answering({ drill, title, target, onFinish }: AnsweringProps): ReactEle
       <Page
         title={title}
         actions={answered > 0 && <Button kind="quiet" label="Finish" onPress={onFinish} />}
+        footerBeside={sideways}
         footer={
           <>
             <LastAnswer showing={showing} onUndo={undo} />
