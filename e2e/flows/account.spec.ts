@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import AxeBuilder from '@axe-core/playwright';
 import { sampleHistory } from '@cube-timer/core/testing';
 import type { Page } from '@playwright/test';
+import { expectAccessible } from '../support/access';
 import { openSeeded } from '../support/seed';
 import { startServer } from '../support/server';
 import { expect, onboard, openTab, test as base } from '../support/test';
@@ -39,11 +39,6 @@ async function expectSolves(page: Page, count: string) {
   if (page.url().includes('/account')) await button(page, 'Back').click();
   await openTab(page, 'Stats');
   await expect(page.getByTestId('solve-count')).toHaveText(new RegExp(`^${count}\\b`));
-}
-
-async function expectAccessible(page: Page) {
-  const axe = new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa', 'wcag22aa']);
-  expect((await axe.analyze()).violations).toEqual([]);
 }
 
 async function openTapTimer(page: Page) {

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectAccessible } from '../support/access';
 import { openSeeded } from '../support/seed';
 import { expect, onboard, openTab, test } from '../support/test';
 
@@ -46,8 +46,7 @@ test('a status set in Case Detail shows in the list and its filter', async ({ pa
   await page.getByRole('radio', { name: 'Learning' }).click();
   await expect(page.getByTestId('case-row')).toHaveCount(1);
   await expect(page.getByRole('button', { name: /^T perm Learning/ })).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious')).toEqual([]);
+  await expectAccessible(page);
 });
 
 test('the user’s own algorithm is checked, kept and used by drills', async ({ page }) => {

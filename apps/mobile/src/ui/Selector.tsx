@@ -2,7 +2,7 @@ import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
-import { FEEDBACK, themedStyles } from './palette';
+import { themedStyles } from './palette';
 import { Touchable } from './Touchable';
 
 export interface Choice<T> {
@@ -36,7 +36,7 @@ export function Selector<T>({ label, choices, value, onChange }: SelectorProps<T
             style={[
               styles.option,
               chosen && styles.chosen,
-              choice.greyed && chosen && FEEDBACK.pressed,
+              choice.greyed && chosen && styles.chosenGreyed,
             ]}
           >
             <AppText
@@ -70,4 +70,5 @@ const useStyles = themedStyles((palette) => ({
     paddingHorizontal: SPACE.sm,
   },
   chosen: { backgroundColor: palette.primary },
+  chosenGreyed: { backgroundColor: palette.muted },
 }));

@@ -2,7 +2,7 @@ import type { RoutineBlock } from '@cube-timer/shared/records';
 import { KNOWN_AFTER_RUN, isDue, type CaseProgress } from './spacing';
 
 /** Setting a case up, recognising it and solving it takes about 30 s. */
-export const ATTEMPTS_A_MINUTE = 2;
+const ATTEMPTS_A_MINUTE = 2;
 /** A case that is being learnt gets at most six attempts while there are others to go over. */
 const MINUTES_A_LEARNT_CASE = 3;
 const LEARNING_AT_ONCE = 3;

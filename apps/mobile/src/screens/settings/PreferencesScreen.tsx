@@ -42,6 +42,7 @@ export function PreferencesScreen(): ReactElement {
               />
             </RowGroup>
             <RowGroup label="Solving">
+              <AppText variant="label">Level</AppText>
               <Selector
                 label="Level"
                 choices={LEVELS}

@@ -34,7 +34,7 @@ describe('Train', () => {
     const rows = solveRows(12, [4000, 26_000, 4000, 6000]);
     await startApp({ path: 'train', profile: { goalMs: 45_000 }, rows });
     await sees('F2L is your weakest stage');
-    await sees('It takes you 26.0 s. Its share of 45 s is 20.3 s.');
+    await sees('It takes you 26.0 s. To solve in 45 s, aim for 20.3 s.');
     expect(screen.getByTestId('standing-f2l')).toHaveTextContent(/26.0 s.*5.7 s over.*20.3 s/);
     await press('Aim for 30 s');
     expect(screen.getByTestId('standing-f2l')).toHaveTextContent(/12.5 s over/);

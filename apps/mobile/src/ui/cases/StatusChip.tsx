@@ -4,7 +4,7 @@ import type { Tone } from '../AppText';
 import { Chip } from '../Chip';
 import type { Choice } from '../Selector';
 
-export const STATUS_LABELS: Record<CaseStatus, string> = {
+const STATUS_LABELS: Record<CaseStatus, string> = {
   new: 'New',
   learning: 'Learning',
   known: 'Known',

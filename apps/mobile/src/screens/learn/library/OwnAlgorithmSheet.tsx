@@ -55,6 +55,10 @@ export function OwnAlgorithmSheet({
         help="Type or paste it, for any angle. Brackets and wide turns are fine; spaces are optional."
         autoFocus
         multiline
+        // react-native-web reads only this older prop, and phones still honour it.
+        blurOnSubmit
+        enterKeyHint="done"
+        onSubmitEditing={() => void save()}
         // Case matters: r is not R.
         autoCapitalize="none"
         autoCorrect={false}

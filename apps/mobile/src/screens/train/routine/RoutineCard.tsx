@@ -27,7 +27,7 @@ function reasonInBrief({ plan, reason }: TrainingDay): string | null {
   const weak = reason.stages.find(({ stage }) => stage === plan.weakestStage);
   if (!weak || reason.weakest === 'none') return null;
   const [mean, target] = [weak.meanMs, weak.targetMs].map((ms) => seconds(tenths(ms)));
-  return `It takes you ${mean}. Its share of ${goalSeconds(plan.goalMs)} is ${target}.`;
+  return `It takes you ${mean}. To solve in ${goalSeconds(plan.goalMs)}, aim for ${target}.`;
 }
 
 function BlockRow({ day, index }: { day: TrainingDay; index: number }): ReactElement {
