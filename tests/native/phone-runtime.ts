@@ -77,7 +77,7 @@ export function loadEveryModule(code) {
     define(factory, id, dependencies);
   };
   const faults = new Set();
-  phone.ErrorUtils.setGlobalHandler(({ message }) => faults.add(message));
+  phone.ErrorUtils.reportFatalError = ({ message }) => faults.add(message);
   runInContext(code.slice(firstModuleAt), phone);
   // This polyfill can only be loaded through its global.
   runInContext('structuredClone', phone);
