@@ -53,8 +53,12 @@ export function TimerScreen(): ReactElement {
     <>
       <GestureDetector gesture={thumbHold}>
         <View collapsable={false} style={styles.fill}>
-          {/* It stays mounted, because a thumb that is resting on it must still report its lift. */}
-          <View aria-hidden={timing} style={[styles.fill, timing && styles.covered]}>
+          {/* It stays mounted and in place, because a thumb that is resting on it must still report its lift. */}
+          <View
+            collapsable={false}
+            aria-hidden={timing}
+            style={[styles.fill, timing && styles.covered]}
+          >
             <RestingTimer
               voiceBlocked={gate.blocked}
               listening={listening}
