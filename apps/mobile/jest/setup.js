@@ -3,6 +3,9 @@ import { configure } from '@testing-library/react-native';
 // Screens load lazily, and Babel compiles each one on its first use.
 configure({ asyncUtilTimeout: 60_000 });
 
+// Node has these, and Hermes can't be counted on for them.
+for (const name of ['toSorted', 'toReversed', 'toSpliced', 'with']) delete Array.prototype[name];
+
 // The toast library uses React Native's deprecated SafeAreaView, which would warn in every test.
 jest.mock('react-native/Libraries/Utilities/warnOnce');
 

@@ -1,6 +1,6 @@
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast, ToastProvider } from 'react-native-toast-notifications';
 import type { ToastProps } from 'react-native-toast-notifications/lib/typescript/toast';
@@ -26,6 +26,8 @@ export function showToast(text: string, action?: ToastAction): void {
       used = true;
     },
   };
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   // Without `onPress` the library marks everything inside the toast as disabled.
   Toast.show(text, { data: once, onPress: Toast.hide });
 }
