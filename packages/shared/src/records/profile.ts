@@ -22,4 +22,3 @@ export const badgeSchema = recordBaseSchema.extend({ earnedAt: datetimeSchema })
 export type Profile = z.infer<typeof profileSchema>;
 export type SolverLevel = Profile['level'];
 export type LessonProgress = z.infer<typeof lessonProgressSchema>;
-export type Badge = z.infer<typeof badgeSchema>;
