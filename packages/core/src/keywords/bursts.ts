@@ -28,11 +28,11 @@ interface BurstRule {
 const RULES: Record<MeterKind, BurstRule> = {
   fine: {
     stayMs: 120,
-    quietestWeight: 0.5,
+    quietestWeight: 0.8,
     backgroundShare: 0.5,
-    clearDb: 5,
+    clearDb: 4,
     sureDb: 2,
-    vowelWithinDb: 9,
+    vowelWithinDb: 6,
   },
   coarse: {
     stayMs: 200,
