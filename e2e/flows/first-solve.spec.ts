@@ -146,6 +146,15 @@ test('a step plays the chosen case, and its check leads to the next step', async
   await expect(heading(page, 'Step 4 of 7: Middle edges')).toBeVisible();
 });
 
+test('a lone move says how many follow it, and a sequence is counted by itself', async ({
+  page,
+}) => {
+  await openSeeded(page, '/step/4/middle-goes-right');
+  await expect(page.getByText('Top away · 9 more after this')).toBeVisible();
+  await button(page, 'Step forward').click();
+  await expect(page.getByText('Righty · Move 1 of 4')).toBeVisible();
+});
+
 test('the steps and the coach have no serious accessibility fault', async ({ page }) => {
   test.slow();
   await openSeeded(page, '/coach');

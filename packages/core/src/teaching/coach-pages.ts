@@ -80,13 +80,13 @@ function warningPage({ held, hold }: CoachInstruction): CoachPage {
     title: 'Before the last step',
     hold: holdOf(upright, hold.replace('white', 'yellow')),
     why: beginnerSteps[6].warning ?? '',
-    recipe: 'Turn it over. That move is called z2.',
+    recipe: 'Turn it over.',
     doing: ['Turn the whole cube upside down, keeping the same side in front.'],
     outcome: 'White is on top, and yellow is underneath.',
     before: upright,
     after: held,
     shown: upright,
-    groups: [{ name: 'Turn it over', moves: 'z2' }],
+    groups: [{ name: 'A new move, called z2', moves: 'z2' }],
     view: 'top',
   };
 }

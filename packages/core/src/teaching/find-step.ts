@@ -104,13 +104,12 @@ function stepLeft(progress: BeginnerProgress): StepNumber {
 
 /** Several endings can fit one cube. The one that was being made leaves it furthest on. */
 function findHalfDone(cube: string, white: string): Standing | undefined {
-  return endingsFor(cube, white)
-    .map((ending) => ({
-      kind: 'half-done' as const,
-      step: stepLeft(stepByGoals(ending.after)),
-      ending,
-    }))
-    .sort((one, other) => other.step - one.step)[0];
+  const fitting = endingsFor(cube, white)
+    .map((ending) => ({ ending, reaches: stepLeft(stepByGoals(ending.after)) }))
+    .sort((one, other) => other.reaches - one.reaches);
+  if (fitting.length === 0) return undefined;
+  const inCornerCycle = fitting.some(({ ending, reaches }) => ending.step === 6 && reaches >= 6);
+  return { kind: 'half-done', step: inCornerCycle ? 6 : 5, ending: fitting[0].ending };
 }
 
 /** Where a cube stands, however it is held. `white` is the letter that stands for white. */

@@ -14,21 +14,25 @@ export interface Ending {
   /** Brings yellow to the top, and the side that was in front to the front. */
   rotation: string;
   moves: string;
+  /** The step that teaches the sequence. */
+  step: 5 | 6;
   /** The cube after those moves. */
   after: string;
 }
 
 const LOWER_TWO_LAYERS = [...BOTTOM_CORNERS, ...MIDDLE_EDGES, ...BOTTOM_EDGES].flat();
 
-const LAST_MOVES = [
-  `F ${NAMED_SEQUENCES.Righty} F'`,
-  NAMED_SEQUENCES.Sune,
-  NAMED_SEQUENCES['Corner cycle'],
-].flatMap((sequence) =>
+const SEQUENCES = [
+  [5, `F ${NAMED_SEQUENCES.Righty} F'`],
+  [5, NAMED_SEQUENCES.Sune],
+  [6, NAMED_SEQUENCES['Corner cycle']],
+] as const;
+
+const LAST_MOVES = SEQUENCES.flatMap(([step, sequence]) =>
   sequence
     .split(' ')
     .slice(1)
-    .map((_, made, moves) => moves.slice(made).join(' ')),
+    .map((_, made, moves) => ({ step, moves: moves.slice(made).join(' ') })),
 );
 
 /** Every ending that brings the first two layers back, the shortest first. */
@@ -36,10 +40,10 @@ export function endingsFor(cube: string, white: string): Ending[] {
   return holdsWith(cube, white, 'D')
     .flatMap((rotation) => {
       const held = turned(cube, rotation);
-      return LAST_MOVES.filter((moves) => {
+      return LAST_MOVES.filter(({ moves }) => {
         const table = tableOf(moves);
         return LOWER_TWO_LAYERS.every((index) => held[table[index]] === held[centreBeside(index)]);
-      }).map((moves) => ({ rotation, moves, after: turned(held, moves) }));
+      }).map((last) => ({ ...last, rotation, after: turned(held, last.moves) }));
     })
     .sort((one, other) => one.moves.length - other.moves.length);
 }

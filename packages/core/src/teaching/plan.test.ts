@@ -111,7 +111,7 @@ describe('finding the step', () => {
 
   it('asks for the rest of a Sune that was broken off', () => {
     const [first] = planForStickers(after("R U2 R' U' R U' R' R U R' U"));
-    expect(first).toMatchObject({ title: 'Finish your sequence', moves: "R U2 R'" });
+    expect(first).toMatchObject({ step: 5, title: 'Finish your sequence', moves: "R U2 R'" });
   });
 
   it('undoes a stray turn of a solved cube', () => {

@@ -19,7 +19,11 @@ interface CurrentMoveProps {
 /** A named group is counted by itself. Any other move is counted within the whole sequence. */
 function placeOf({ groupName, offset, groupSize, position }: ListedMove, total: number): string {
   const [made, length] = groupName ? [offset, groupSize] : [position, total];
-  return [groupName, length > 1 && `Move ${made + 1} of ${length}`].filter(Boolean).join(' · ');
+  const left = total - position - 1;
+  // The move list may be out of sight, and a lone move would otherwise look like all there is.
+  const count =
+    length > 1 ? `Move ${made + 1} of ${length}` : left > 0 && `${left} more after this`;
+  return [groupName, count].filter(Boolean).join(' · ');
 }
 
 export function CurrentMove({

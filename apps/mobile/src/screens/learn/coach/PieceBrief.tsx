@@ -30,7 +30,7 @@ export function PieceBrief({ page, news }: { page: CoachPage; news?: string }): 
         </AppText>
       </Inline>
       {kind === 'warning' ? <Banner tone="warning" text={why} /> : <AppText>{why}</AppText>}
-      <AppText bold>{recipe}</AppText>
+      {kind === 'piece' && <AppText bold>{recipe}</AppText>}
     </Column>
   );
 }
