@@ -25,6 +25,9 @@ export const PagePlaceContext = createContext<PagePlace>({
   edges: ['top', 'right', 'bottom', 'left'],
 });
 
+/** The bar never scrolls away, so a larger title would take the content's room. */
+const TITLE_MAX_SCALE = 1.3;
+
 interface PageProps {
   /** Leave it out for a page with no top bar. */
   title?: string;
@@ -61,7 +64,12 @@ export function Page({
       {title !== undefined && (
         <Inline gap="xs" style={[styles.measure, styles.bar, goBack && styles.barWithBack]}>
           {goBack && <IconButton label="Back" icon="chevron-back" onPress={goBack} />}
-          <AppText role="heading" variant={goBack ? 'heading' : 'title'} style={styles.fill}>
+          <AppText
+            role="heading"
+            variant={goBack ? 'heading' : 'title'}
+            maxFontSizeMultiplier={TITLE_MAX_SCALE}
+            style={styles.fill}
+          >
             {title}
           </AppText>
           {actions}
