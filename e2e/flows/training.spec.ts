@@ -153,6 +153,12 @@ test('a drill runs hands-free, and by touch once the voice is lost', async ({ pa
   await expect(button(page, /^Arm/)).toBeVisible();
 });
 
+test('a drill names its keywords in the voice language', async ({ page }) => {
+  const seed = { profile: { voiceLocale: 'de-DE' }, device: { 'drill-timing': 'voice' } };
+  await openSeeded(page, '/drill?caseIds=OLL-27', seed);
+  await expect(button(page, /^Arm Los starts. Fertig is Got it/)).toBeVisible();
+});
+
 test('a solve’s best white cross starts by turning the cube over', async ({ page }) => {
   const solve = sampleSolve(1, { scramble: 'R F' });
   await openSeeded(page, `/solve/${solve.id}`, { solves: [solve] });

@@ -10,15 +10,9 @@ import { ClockDigits } from '../../../ui/timer/ClockDigits';
 import { RunningClock } from '../../../ui/timer/RunningClock';
 import { Touchable } from '../../../ui/Touchable';
 import type { DrillClockControls } from './use-drill-clock';
+import { useVoiceWords, type VoiceWords } from './voice-words';
 
 const DIGITS_SIZE = TYPE_SCALE.stage.fontSize;
-
-const WAITING_WORDS = {
-  off: { action: 'Start', hint: 'Then tap anywhere to stop' },
-  starting: { action: 'Start', hint: 'Starting the microphone' },
-  listening: { action: 'Say "Go"', hint: 'or tap to start' },
-  unarmed: { action: 'Arm', hint: 'Go starts. Done is Got it. Cancel is Missed.' },
-};
 
 function tap({ handDown, handUp }: DrillClockControls, event: GestureResponderEvent): void {
   const atMs = touchTimeMs(event);
@@ -26,10 +20,10 @@ function tap({ handDown, handUp }: DrillClockControls, event: GestureResponderEv
   handUp(atMs);
 }
 
-function hintFor({ clock, microphone }: DrillClockControls): string {
+function hintFor({ clock, microphone }: DrillClockControls, words: VoiceWords): string {
   if (clock.phase === 'said') return clock.correct ? 'Got it' : 'Missed';
   if (clock.phase === 'touched') return 'Did you get it?';
-  return microphone === 'listening' ? 'Say "Done" or "Cancel"' : 'Tap anywhere to stop';
+  return microphone === 'listening' ? words.finish : 'Tap anywhere to stop';
 }
 
 interface ClockPadProps {
@@ -40,9 +34,15 @@ interface ClockPadProps {
 
 export function ClockPad({ controls, onArm }: ClockPadProps): ReactElement {
   const styles = useStyles();
+  const words = useVoiceWords();
   const { clock, microphone } = controls;
   if (clock.phase === 'waiting') {
-    const { action, hint } = WAITING_WORDS[onArm ? 'unarmed' : microphone];
+    const { action, hint } = {
+      off: { action: 'Start', hint: 'Then tap anywhere to stop' },
+      starting: { action: 'Start', hint: 'Starting the microphone' },
+      listening: { action: words.start, hint: 'or tap to start' },
+      unarmed: { action: 'Arm', hint: words.inBrief },
+    }[onArm ? 'unarmed' : microphone];
     const live = microphone === 'listening';
     return (
       <Touchable
@@ -67,7 +67,7 @@ export function ClockPad({ controls, onArm }: ClockPadProps): ReactElement {
         <ClockDigits testID="drill-clock" text={formatTime(clock.timeMs)} size={DIGITS_SIZE} />
       )}
       <AppText variant="label" aria-live="polite" centred>
-        {hintFor(controls)}
+        {hintFor(controls, words)}
       </AppText>
     </View>
   );

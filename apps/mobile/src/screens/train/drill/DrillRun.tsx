@@ -16,10 +16,7 @@ import { LastAnswer } from './LastAnswer';
 import { SummaryPage } from './SummaryPage';
 import { useDrill, type DrillControls } from './use-drill';
 import { useDrillClock } from './use-drill-clock';
-
-const VOICE_WORDS =
-  '"Go" starts the clock. Then "Done" is Got it, "Cancel" is Missed, and "Check" shows the algorithm.';
-const VOICE_INTRO = { title: 'Drill by voice', words: <AppText>{VOICE_WORDS}</AppText> };
+import { useVoiceWords } from './voice-words';
 
 interface DrillRunProps {
   caseIds: readonly string[];
@@ -37,7 +34,9 @@ function Answering({ drill, title, target, onFinish }: AnsweringProps): ReactEle
   const answered = showing.drill.answers.length;
   const sideways = useIsSideways();
   const timing = drillTiming.useValue();
-  const gate = useVoiceGate({ intro: VOICE_INTRO, offerTest: false });
+  const { inFull } = useVoiceWords();
+  const intro = { title: 'Drill by voice', words: <AppText>{inFull}</AppText> };
+  const gate = useVoiceGate({ intro, offerTest: false });
   const controls = useDrillClock(timing, drill.answer);
   const { clock, microphone } = controls;
 
@@ -103,7 +102,7 @@ function Answering({ drill, title, target, onFinish }: AnsweringProps): ReactEle
             />
             {timing === 'voice' && (
               <AppText variant="caption" tone="muted">
-                {VOICE_WORDS}
+                {inFull}
               </AppText>
             )}
           </Column>

@@ -1,0 +1,15 @@
+import { keywordNames } from '@cube-timer/core/keywords';
+import { useUserProfile } from '../../../store/user-profile';
+
+export type VoiceWords = Record<'start' | 'finish' | 'inBrief' | 'inFull', string>;
+
+/** What a drill tells its user to say, in their voice language. */
+export function useVoiceWords(): VoiceWords {
+  const { go, done, cancel, check } = keywordNames(useUserProfile().voiceLocale);
+  return {
+    start: `Say "${go}"`,
+    finish: `Say "${done}" or "${cancel}"`,
+    inBrief: `${go} starts. ${done} is Got it. ${cancel} is Missed.`,
+    inFull: `"${go}" starts the clock. Then "${done}" is Got it, "${cancel}" is Missed, and "${check}" shows the algorithm.`,
+  };
+}
