@@ -14,7 +14,10 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 const solves = sampleHistory(70);
 const rows = solves.map((record) => ({ type: 'solve', record, unsent: true }));
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const press = async (name) => {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+};
 
 it('shares an export that imports on an erased phone', async () => {
   const picked = new File(Paths.cache, 'picked.json');
