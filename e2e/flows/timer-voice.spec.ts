@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { sampleSolve } from '@cube-timer/core/testing';
+import { expectAccessible } from '../support/access';
 import {
   VOICE_READY,
   failRecogniser,
@@ -151,20 +151,16 @@ test('the result marks the stage that cost most against the solver’s average',
 });
 
 test('axe finds nothing serious in a solve, its result or its detail', async ({ page }) => {
-  const serious = async () =>
-    (await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) =>
-      ['serious', 'critical'].includes(impact),
-    );
   await arm(page);
   await solveUpTo(page, 'PLL');
-  expect(await serious()).toEqual([]);
+  await expectAccessible(page);
   await say(page, 'done');
   await page.getByText('New badges').waitFor();
   await page.getByText('New badges').waitFor({ state: 'hidden' });
-  expect(await serious()).toEqual([]);
+  await expectAccessible(page);
   await page.getByRole('button', { name: 'Details' }).click();
   await expect(page.getByTestId('detail-time')).toBeVisible();
-  expect(await serious()).toEqual([]);
+  await expectAccessible(page);
 });
 
 test('while the clock runs, only the clock renders', async ({ page }) => {

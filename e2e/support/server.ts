@@ -12,7 +12,10 @@ export interface RunningServer {
 }
 
 /** The real server, on a free loopback port and a data folder of its own. */
-export async function startServer(env: Record<string, string> = {}, nodeArgs = ['--import', 'tsx', 'apps/server/src/main.ts']): Promise<RunningServer> {
+export async function startServer(
+  env: Record<string, string> = {},
+  nodeArgs = ['--import', 'tsx', 'apps/server/src/main.ts'],
+): Promise<RunningServer> {
   const dataDir = mkdtempSync(join(tmpdir(), 'cube-timer-'));
   const child = spawn(process.execPath, nodeArgs, {
     cwd: fileURLToPath(new URL('../..', import.meta.url)),

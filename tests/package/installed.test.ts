@@ -7,7 +7,8 @@ import { startServer } from '../../e2e/support/server';
 
 const folder = mkdtempSync(join(tmpdir(), 'cube-timer-package-'));
 const command = join(folder, 'node_modules/.bin/voice-cube-timer');
-const npm = (args, cwd) => execFileSync('npm', args, { cwd, stdio: 'pipe', env: { ...process.env, NODE_ENV: undefined } });
+const npm = (args, cwd) =>
+  execFileSync('npm', args, { cwd, stdio: 'pipe', env: { ...process.env, NODE_ENV: undefined } });
 
 beforeAll(() => {
   npm(['pack', '--pack-destination', folder], join(import.meta.dirname, '../..'));
@@ -28,7 +29,8 @@ it('serves the whole app and its API from outside the checkout', async () => {
   const worker = await (await fetch(`${url}/sw.js`)).text();
   const files = Array.from(worker.matchAll(/url:"([^"]+)"/g), ([, path]) => path);
   expect(files.filter((path) => /\.(ttf|wasm|html)$/.test(path))).toHaveLength(3);
-  for (const path of files) expect((await fetch(`${url}/${path}`, { method: 'HEAD' })).status, path).toBe(200);
+  for (const path of files)
+    expect((await fetch(`${url}/${path}`, { method: 'HEAD' })).status, path).toBe(200);
 
   const signUp = await fetch(`${url}/auth/signup`, {
     method: 'POST',

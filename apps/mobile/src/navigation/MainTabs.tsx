@@ -48,6 +48,8 @@ const TABS: { name: keyof TabParams; icon: IconName; component: ComponentType }[
 ];
 
 const BAR_HEIGHT = 60;
+/** With the tab's own padding, this makes a full touch target. */
+const RAIL_ICON_HEIGHT = 34;
 const TAB_PLACE: PagePlace = { edges: ['top', 'left', 'right'] };
 
 function TabFrame({
@@ -80,7 +82,8 @@ function useBarOptions(wide: boolean, hidden: boolean): BottomTabNavigationOptio
     tabBarActiveTintColor: palette.onPrimary,
     tabBarActiveBackgroundColor: palette.primary,
     tabBarInactiveTintColor: palette.muted,
-    tabBarLabelStyle: { ...TYPE_SCALE[wide ? 'body' : 'caption'], fontFamily: 'System' },
+    tabBarLabelStyle: { ...TYPE_SCALE[wide ? 'label' : 'caption'], fontFamily: 'System' },
+    tabBarIconStyle: wide && { minHeight: RAIL_ICON_HEIGHT },
     // Five labels can't grow and still fit across a phone.
     tabBarAllowFontScaling: wide || fontScale <= 1.2,
     tabBarItemStyle: {

@@ -1,7 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { logFault } from '../../lib/device/faults';
 import { useScreenAwake } from '../../lib/device/keep-awake';
+import { loadSkia } from '../../lib/device/skia';
 import { useRunningClock } from '../../store/quiet';
 import { useHistoryLoaded } from '../../store/records';
 import { solveStats } from '../../store/solve-stats';
@@ -40,6 +42,11 @@ export function useTimerLifecycle(): void {
   useEffect(() => {
     if (historyLoaded) void prepareComparisons();
   }, [historyLoaded]);
+
+  // So that the first split bar doesn't wait for a download.
+  useEffect(() => {
+    if (armed) betweenSolves().then(loadSkia).catch(logFault);
+  }, [armed]);
 
   useEffect(() => {
     if (!timing || Platform.OS !== 'android') return;

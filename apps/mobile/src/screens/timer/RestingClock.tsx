@@ -1,9 +1,11 @@
+import { keywordNames } from '@cube-timer/core/keywords';
 import { formatResult, formatTime } from '@cube-timer/core/times';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KEYBOARD_AT_HAND } from '../../lib/device/timer-keys';
 import { useLastSolve } from '../../store/last-solve';
 import { isPoised, isTiming, modeOf, useTimerState } from '../../store/timer-state';
+import { useUserProfile } from '../../store/user-profile';
 import { AppText } from '../../ui/AppText';
 import { ClockDigits } from '../../ui/timer/ClockDigits';
 import { ClockSlot } from './ClockSlot';
@@ -34,6 +36,7 @@ function Hint({ large, small }: { large?: string; small: string }): ReactElement
 function StartHint({ listening, voiceBlocked }: VoiceStatus): ReactElement | null {
   const mode = useTimerState(modeOf);
   const poised = useTimerState(isPoised);
+  const { go } = keywordNames(useUserProfile().voiceLocale);
   const orSpace = KEYBOARD_AT_HAND ? ', or the space bar' : '';
   if (mode === 'tournament') {
     return <Hint small={poised ? 'Keep holding' : `Hold with both thumbs${orSpace}`} />;
@@ -42,8 +45,8 @@ function StartHint({ listening, voiceBlocked }: VoiceStatus): ReactElement | nul
     const start = KEYBOARD_AT_HAND ? 'Tap, or press space, to start' : 'Tap anywhere to start';
     return <Hint small={poised ? 'Let go to start' : start} />;
   }
-  if (listening) return <Hint large={'Say "Go"'} small="or tap to start" />;
-  return voiceBlocked ? null : <Hint small={'Arm, then say "Go"'} />;
+  if (listening) return <Hint large={`Say "${go}"`} small="or tap to start" />;
+  return voiceBlocked ? null : <Hint small={`Arm, then say "${go}"`} />;
 }
 
 /** The clock between solves: zero and how to start, or the last result with its card. */

@@ -2,18 +2,18 @@ import type { SolveMode } from '@cube-timer/shared/records';
 import { TYPE_SCALE } from '@cube-timer/shared/tokens';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsSideways } from '../../ui/layout';
 
 /** `sideways` is a phone on its side, and `compact` one too short for the full layout. */
 export type TimerFit = 'sideways' | 'compact' | 'regular' | 'roomy';
 
-const SIDEWAYS_UNDER = 520;
 const COMPACT_UNDER = 750;
 const ROOMY_FROM = { width: 600, height: 700 };
 
 export function useTimerFit(): TimerFit {
   const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
-  if (height < SIDEWAYS_UNDER && width > height) return 'sideways';
+  if (useIsSideways()) return 'sideways';
   if (width >= ROOMY_FROM.width && height >= ROOMY_FROM.height) return 'roomy';
   return (height - top - bottom) / Math.max(1, fontScale) < COMPACT_UNDER ? 'compact' : 'regular';
 }
