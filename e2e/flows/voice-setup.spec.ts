@@ -1,5 +1,11 @@
 import { expectAccessible } from '../support/access';
-import { VOICE_READY, failRecogniser, installFakeSpeech, say } from '../support/fake-speech';
+import {
+  VOICE_READY,
+  failRecogniser,
+  installFakeSpeech,
+  say,
+  setMicrophonePermission,
+} from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, test } from '../support/test';
 
@@ -70,6 +76,15 @@ test('a solve that arrives all at once, with nothing to date it, is no best', as
   await say(page, 'go check check check done');
   await expect(page.getByText(/Go was heard too late to time/)).toBeVisible();
   await expect(page.getByTestId('result-time')).toContainText('DNF');
+});
+
+test('Voice comes back when the user returns having allowed the microphone', async ({ page }) => {
+  await installFakeSpeech(page, { permission: 'denied' });
+  await openSeeded(page, '/timer', { device: VOICE_READY });
+  await expect(button(page, 'Arm')).toBeDisabled();
+  await setMicrophonePermission(page, 'granted');
+  await button(page, 'Arm').click();
+  await expect(page.getByText('Listening')).toBeVisible();
 });
 
 test('a busy microphone is explained, and works once it is free', async ({ page }) => {

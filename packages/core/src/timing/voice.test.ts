@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { NO_MARKS, readVoiceSolve, reduceVoice } from '.';
+import { FakeClock, ScriptedListener } from '../testing';
 
 /** A word's id is the time at which it was first heard. */
 const heard = (word, atMs, fields = {}) => ({
@@ -35,6 +36,24 @@ describe('a voice solve', () => {
         markSources: ['word', 'word', 'word', 'word', 'burst'],
       },
     });
+  });
+
+  it('follows a scripted listener, until that is stopped', () => {
+    const clock = new FakeClock();
+    const listener = new ScriptedListener(clock, [
+      { word: 'go', afterMs: 1000 },
+      { word: 'check', afterMs: 3000 },
+      { word: 'check', afterMs: 5000, confidence: 0.5 },
+      { word: 'check', afterMs: 9000 },
+      { word: 'done', afterMs: 12_000 },
+    ]);
+    const events = [];
+    listener.on('keyword', (heard) => events.push({ type: 'keyword', heard }));
+    listener.start('en-US');
+    clock.advance(10_000);
+    listener.stop();
+    clock.advance(10_000);
+    expect(after(...events)).toMatchObject({ phase: 'solving', splitsMs: [2000, 6000] });
   });
 
   it('is a DNF if nothing tells when its Go was said', () => {
