@@ -25,6 +25,9 @@ type Transfer =
   | { phase: 'imported'; report: ImportReport }
   | { phase: 'failed'; title: string; message: string };
 
+/** Drawing the bar more often than this only slows the work. */
+const PROGRESS_EVERY_MS = 200;
+
 export const useTransfer = create<Transfer>(() => ({ phase: 'idle' }));
 
 const show = (transfer: Transfer): void => useTransfer.setState(transfer, true);
@@ -33,8 +36,12 @@ export const closeTransfer = (): void => show({ phase: 'idle' });
 
 /** A pause that shows the progress of a task that fills the bar from `from` to `to`. */
 function showing(task: string, from = 0, to = 1): (share?: number) => Promise<void> {
+  let shownAtMs = -Infinity;
   return (share = 0) => {
-    show({ phase: 'working', task, share: from + share * (to - from) });
+    if (deviceClock.monotonicMs() - shownAtMs >= PROGRESS_EVERY_MS) {
+      shownAtMs = deviceClock.monotonicMs();
+      show({ phase: 'working', task, share: from + share * (to - from) });
+    }
     return betweenSolves();
   };
 }

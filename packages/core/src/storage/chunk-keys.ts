@@ -10,11 +10,10 @@ export function isHistoryType(type: RecordType): boolean {
   return type === 'solve' || type === 'drillAttempt';
 }
 
-/** The start of the key of any chunk that can hold this row. */
-export function bucketOf(row: Row): string {
+export function weekOf(row: Row): number {
   const atMs =
     row.type === 'solve' ? row.record.order : row.type === 'drillAttempt' ? row.record.at : 0;
-  return `${row.type}.${Math.floor(atMs / BUCKET_MS)}`;
+  return Math.floor(atMs / BUCKET_MS);
 }
 
 export interface ChunkKey {
@@ -24,11 +23,15 @@ export interface ChunkKey {
   week: number;
 }
 
+export function chunkKey(type: RecordType, week: number, name: string): ChunkKey {
+  return { key: `${type}.${week}.${name}`, type, bucket: `${type}.${week}`, week };
+}
+
 /** Null for a key that isn't a chunk's. */
 export function parseChunkKey(key: string): ChunkKey | null {
-  const [prefix, week] = key.split('.');
+  const [prefix, week, ...name] = key.split('.');
   const type = RECORD_TYPES.find((known) => known === prefix);
-  return type ? { key, type, bucket: `${type}.${week}`, week: Number(week) } : null;
+  return type ? chunkKey(type, Number(week), name.join('.')) : null;
 }
 
 const FIRST_SLICE_CHUNKS = 3;

@@ -1,4 +1,4 @@
-import { CHUNK_MAX_ROWS, bucketOf, type ChunkKey } from './chunk-keys';
+import { CHUNK_MAX_ROWS, chunkKey, weekOf } from './chunk-keys';
 import { RECORD_TYPES, type RecordChange, type RecordType, type Row } from './rows';
 import type { ChunkRows } from './shelf';
 
@@ -6,6 +6,8 @@ interface HeldRow {
   row: Row;
   home: ChunkRows;
 }
+
+const hasRoom = ({ rows }: ChunkRows): boolean => rows.length < CHUNK_MAX_ROWS;
 
 /** The rows in memory, and which chunk each lives in. */
 export class RowTable {
@@ -42,15 +44,16 @@ export class RowTable {
       planned.set(home.chunk.key, draft);
       return draft;
     };
+    let latest: ChunkRows | undefined;
     const chunkWithRoom = (row: Row): ChunkRows => {
-      const bucket = bucketOf(row);
-      const known = filling.get(bucket) ?? this.roomyByBucket.get(bucket);
-      const draft =
-        known && known.rows.length < CHUNK_MAX_ROWS
-          ? plan(known)
-          : plan({ chunk: newChunkKey(bucket, row.type, newId()), rows: [], isNew: true });
-      filling.set(bucket, draft);
-      return draft;
+      const week = weekOf(row);
+      if (latest?.chunk.week === week && latest.chunk.type === row.type && hasRoom(latest))
+        return latest;
+      const fresh = chunkKey(row.type, week, newId());
+      const known = filling.get(fresh.bucket) ?? this.roomyByBucket.get(fresh.bucket);
+      latest = plan(known && hasRoom(known) ? known : { chunk: fresh, rows: [], isNew: true });
+      filling.set(fresh.bucket, latest);
+      return latest;
     };
     for (const row of rows) {
       const home = this.held[row.type].get(row.record.id)?.home;
@@ -66,7 +69,7 @@ export class RowTable {
       const home = this.chunks.get(chunk.key) ?? { chunk, rows };
       this.chunks.set(chunk.key, home);
       home.rows = rows;
-      if (rows.length < CHUNK_MAX_ROWS) this.roomyByBucket.set(chunk.bucket, home);
+      if (hasRoom(home)) this.roomyByBucket.set(chunk.bucket, home);
       if (rows.some((row) => row.unsent)) this.withUnsent.add(home);
       else this.withUnsent.delete(home);
       const byId = this.held[chunk.type];
@@ -80,8 +83,4 @@ export class RowTable {
     }
     return changes;
   }
-}
-
-function newChunkKey(bucket: string, type: RecordType, name: string): ChunkKey {
-  return { key: `${bucket}.${name}`, type, bucket, week: Number(bucket.slice(type.length + 1)) };
 }

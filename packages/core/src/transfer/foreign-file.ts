@@ -4,6 +4,8 @@ import {
   SESSION_NAME_MAX_CHARS,
 } from '@cube-timer/shared/limits';
 import type { Session, Solve } from '@cube-timer/shared/records';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { localDayOf } from '../times';
 import { contentId } from './content-id';
 import type { ImportFile, LeftOutSession } from './import-file';
@@ -15,8 +17,6 @@ export type ForeignSolve = Pick<
 
 /** The year 3000. A later date is a number in the wrong unit. */
 export const FOREIGN_DATE_MAX_MS = 32_503_680_000_000;
-// Every time zone's days begin on a quarter of an hour.
-const DAY_GRAIN_MS = 900_000;
 
 /** Never ends on half of an emoji. */
 function cutTo(text: string, maxChars: number): string {
@@ -28,8 +28,7 @@ export class ForeignFile {
   readonly contents: ImportFile;
   private readonly ids = new Set<string>();
   private readonly repeats = new Map<string, number>();
-  private dayGrain = -1;
-  private day = '';
+  private latestDay = { name: '', fromMs: 0, toMs: -1 };
 
   constructor(source: ImportFile['source']) {
     this.contents = { source, sessions: [], solves: [], otherRows: [], leftOut: [], cutNotes: 0 };
@@ -90,9 +89,13 @@ export class ForeignFile {
   }
 
   private dayOf(unixMs: number): string {
-    const grain = Math.floor(unixMs / DAY_GRAIN_MS);
-    if (grain !== this.dayGrain) this.day = localDayOf(unixMs);
-    this.dayGrain = grain;
-    return this.day;
+    if (unixMs < this.latestDay.fromMs || unixMs > this.latestDay.toMs) {
+      this.latestDay = {
+        name: localDayOf(unixMs),
+        fromMs: +startOfDay(unixMs),
+        toMs: +endOfDay(unixMs),
+      };
+    }
+    return this.latestDay.name;
   }
 }
