@@ -8,6 +8,6 @@ export interface KeyValueStore {
    * Reads `keys`, then stores what `change` makes of them, with no other writer in between.
    * Each key is written whole or not at all; several keys need not be written together.
    */
-  update(keys: string[], change: (texts: (string | null)[]) => KeyedText[]): Promise<void>;
+  update(keys: string[], change: (texts: (string | null)[]) => Iterable<KeyedText>): Promise<void>;
   clear(): Promise<void>;
 }

@@ -99,21 +99,27 @@ export class Shelf {
    */
   async write(chunks: readonly ChunkRows[]): Promise<ChunkRows[]> {
     const keys = chunks.map(({ chunk }) => chunk.key);
-    let written: ChunkRows[] = [];
     const storedKeys = chunks.filter(({ isNew }) => !isNew).map(({ chunk }) => chunk.key);
-    await this.options.primary.update([FORMAT_KEY, ...storedKeys], ([format, ...texts]) => {
+    const written: ChunkRows[] = [];
+    const { primary, newId } = this.options;
+    // One text at a time, so that a disk can be storing one while the next is packed.
+    await primary.update([FORMAT_KEY, ...storedKeys], function* ([format, ...texts]) {
       if (Number(format) > STORAGE_FORMAT_VERSION) throw new NewerFormatError();
-      const first: KeyedText[] =
-        format === null ? [[FORMAT_KEY, String(STORAGE_FORMAT_VERSION)]] : [];
-      if (format === null) keys.push(FORMAT_KEY);
-      written = chunks.map(({ chunk, rows, isNew }) => {
-        if (isNew) return { chunk, rows };
-        const text = texts.shift() ?? writeChunk([]);
-        const stored = readChunk(chunk.type, text);
-        if (stored.damaged) first.push([`damaged.${chunk.key}.${this.options.newId()}`, text]);
-        return { chunk, rows: newestRows(stored.rows.concat(rows)) };
-      });
-      return first.concat(written.map(({ chunk, rows }) => [chunk.key, writeChunk(rows)]));
+      if (format === null) {
+        keys.push(FORMAT_KEY);
+        yield [FORMAT_KEY, String(STORAGE_FORMAT_VERSION)];
+      }
+      for (const { chunk, rows, isNew } of chunks) {
+        let merged = rows;
+        if (!isNew) {
+          const text = texts.shift() ?? writeChunk([]);
+          const stored = readChunk(chunk.type, text);
+          if (stored.damaged) yield [`damaged.${chunk.key}.${newId()}`, text];
+          merged = newestRows(stored.rows.concat(rows));
+        }
+        written.push({ chunk, rows: merged });
+        yield [chunk.key, writeChunk(merged)];
+      }
     });
     this.copy(keys);
     return written;

@@ -14,7 +14,10 @@ export class MemoryKeyValueStore implements KeyValueStore {
     return keys.map((key) => this.texts.get(key) ?? null);
   }
 
-  async update(keys: string[], change: (texts: (string | null)[]) => KeyedText[]): Promise<void> {
+  async update(
+    keys: string[],
+    change: (texts: (string | null)[]) => Iterable<KeyedText>,
+  ): Promise<void> {
     for (const [key, text] of change(keys.map((name) => this.texts.get(name) ?? null))) {
       if (this.writesLeft-- <= 0) throw new Error('The disk is full.');
       this.texts.set(key, text);

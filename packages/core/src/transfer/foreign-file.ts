@@ -28,6 +28,8 @@ export class ForeignFile {
   readonly contents: ImportFile;
   private readonly ids = new Set<string>();
   private readonly repeats = new Map<string, number>();
+  private newestMs = -1;
+  private solvesInIds = 0;
   private latestDay = { name: '', fromMs: 0, toMs: -1 };
 
   constructor(source: ImportFile['source']) {
@@ -59,7 +61,7 @@ export class ForeignFile {
       order = Math.max(createdAt, order + 1);
       if (solve.note.length > NOTE_MAX_CHARS) this.contents.cutNotes++;
       this.contents.solves.push({
-        id: this.unusedId(contentId(scramble, createdAt, timeMs)),
+        id: this.solveId(solve),
         updatedAt,
         deleted: false,
         sessionId: id,
@@ -77,6 +79,19 @@ export class ForeignFile {
         markSources: null,
       });
     };
+  }
+
+  /** A solve that is newer than all before it can repeat none, so a file in date order needs no check. */
+  private solveId({ scramble, createdAt, timeMs }: ForeignSolve): string {
+    const id = contentId(scramble, createdAt, timeMs);
+    if (createdAt > this.newestMs) {
+      this.newestMs = createdAt;
+      return id;
+    }
+    const { solves } = this.contents;
+    while (this.solvesInIds < solves.length) this.ids.add(solves[this.solvesInIds++].id);
+    this.solvesInIds++;
+    return this.unusedId(id);
   }
 
   /** Two entries that are alike in every way are still two solves. */

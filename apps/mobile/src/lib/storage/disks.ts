@@ -13,7 +13,7 @@ export const primaryDisk: KeyValueStore = {
     return keys.map((key) => found.get(key) ?? null);
   },
   async update(keys, change) {
-    await AsyncStorage.multiSet(change(await primaryDisk.read(keys)));
+    await AsyncStorage.multiSet([...change(await primaryDisk.read(keys))]);
   },
   clear: async () => AsyncStorage.multiRemove(await AsyncStorage.getAllKeys()),
 };
