@@ -43,7 +43,11 @@ const PAGES = {
 } as Record<string, RungPages>;
 
 const STAGING: Record<CaseSet, Pick<LessonCube, 'focus' | 'starts'> & { ends: Claim }> = {
-  F2L: { focus: ['WGO', 'GO', 'G', 'O'], starts: { solvedTo: 'cross' }, ends: { solvedTo: 'cube' } },
+  F2L: {
+    focus: ['WGO', 'GO', 'G', 'O'],
+    starts: { solvedTo: 'cross' },
+    ends: { solvedTo: 'cube' },
+  },
   OLL: { focus: ['stickers Y'], starts: { solvedTo: 'f2l' }, ends: { solvedTo: 'cube' } },
   PLL: { focus: ['layer U', 'centres'], starts: { solvedTo: 'oll' }, ends: { solvedTo: 'cube' } },
 };
