@@ -134,9 +134,9 @@ describe('two devices', () => {
 
 it('shows the stored counts, and writes nothing, until older attempts have loaded', async () => {
   const before = await learner();
-  for (let day = 0; day < 8; day++) {
+  for (let week = 0; week < 8; week++) {
     await before.answer('y');
-    before.clock.advance(DAY_MS);
+    before.clock.advance(7 * DAY_MS);
   }
   const { records, sune } = await learner(before);
   await records.flushed();
