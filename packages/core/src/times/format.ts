@@ -26,7 +26,12 @@ export function formatResult(solve: TimedSolve): string {
     : formatTime(effectiveMs(solve));
 }
 
+/** "1,000". */
+export function formatWhole(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 /** "1 solve", "1,000 solves". */
 export function formatCount(count: number, one: string, many = `${one}s`): string {
-  return `${String(count).replace(/\B(?=(\d{3})+$)/g, ',')} ${count === 1 ? one : many}`;
+  return `${formatWhole(count)} ${count === 1 ? one : many}`;
 }

@@ -1,5 +1,6 @@
 import { PAGE_MAX_RECORDS } from '@cube-timer/shared/contract';
 import type { SyncProgress } from '@cube-timer/core/sync';
+import { formatCount, formatWhole } from '@cube-timer/core/times';
 import { useState, type ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { forgetAccount } from '../../../flows/sync/forget-account';
@@ -15,14 +16,13 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 import { lastSyncText } from './last-sync';
 
-const figure = (count: number): string => count.toLocaleString('en-GB');
-const recordCount = (count: number): string => `${figure(count)} record${count === 1 ? '' : 's'}`;
+const recordCount = (count: number): string => formatCount(count, 'record');
 
 function ProgressLines({ sent, toSend, received }: SyncProgress): ReactElement {
   if (toSend > PAGE_MAX_RECORDS && sent < toSend) {
     return (
       <>
-        <AppText tabular>{`Sent ${figure(sent)} of ${recordCount(toSend)}…`}</AppText>
+        <AppText tabular>{`Sent ${formatWhole(sent)} of ${recordCount(toSend)}…`}</AppText>
         <ProgressBar label="Records sent" done={sent} total={toSend} />
       </>
     );
