@@ -3,7 +3,9 @@ import { expectAccessible } from '../support/access';
 import { VOICE_READY, installFakeSpeech, say } from '../support/fake-speech';
 import { framesDrawn, liveContexts, watchGraphics } from '../support/graphics';
 import { openSeeded } from '../support/seed';
+import { slowDisk } from '../support/slow-disk';
 import { expect, onboard, test } from '../support/test';
+import { storedText } from '../support/timer';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const cube = (page) => page.getByTestId('cube-3d').filter({ visible: true });
@@ -43,11 +45,13 @@ test('a first-timer does a lesson, and Continue moves on, also after a restart',
 }) => {
   await onboard(page, 'Never solved');
   await button(page, 'Continue: Meet the pieces').click();
-  for (const step of basicsLessons[0].pages) {
+  const [{ id, pages }] = basicsLessons;
+  for (const [index, step] of pages.entries()) {
     await expect(page.getByRole('heading', { name: step.title })).toBeVisible();
     if (step.kind === 'find') await button(page, 'Show me').click();
     if (step.kind === 'check') await page.getByRole('radio', { name: step.answer }).click();
     if (step.kind === 'try') {
+      await expect.poll(() => storedText(page)).toContain(`"${id}":${index}`);
       await page.reload();
       for (const label of ['Right', 'Top', 'Right']) await button(page, label).click();
       await expect(page.getByText(step.praise)).toBeVisible();
@@ -84,6 +88,15 @@ test('the viewer opens paused, steps, jumps and plays, all in view on a small ph
   await button(page, 'Play').click();
   await expect(button(page, 'Play again')).toBeVisible();
   await expect(cube(page)).toHaveAccessibleName(/Top: all yellow.*Front: all green/);
+});
+
+test('each key press on the speed counts, however slowly it is stored', async ({ page }) => {
+  await slowDisk(page.context(), 300);
+  await openPage(page, 'Undo it backwards');
+  const slider = page.getByRole('slider', { name: 'Speed' });
+  for (const key of ['Right', 'Right', 'Right', 'Right', 'Left']) await slider.press(`Arrow${key}`);
+  await expect.poll(() => storedText(page)).toContain('"value":1.75');
+  await expect(slider).toHaveAttribute('aria-valuenow', '1.75');
 });
 
 test('a finger on the cube turns it, one beside it scrolls, and at rest nothing is drawn', async ({

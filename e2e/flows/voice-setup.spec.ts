@@ -7,6 +7,7 @@ import {
   setMicrophonePermission,
 } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
+import { slowDisk } from '../support/slow-disk';
 import { expect, test } from '../support/test';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -57,6 +58,16 @@ test('consent that is withdrawn in Settings is asked for again', async ({ page }
   await button(page, 'Not now').click();
   await expect(button(page, 'Start test')).toBeDisabled();
   expect(await page.evaluate(() => window.fakeSpeech.run)).toBeNull();
+});
+
+test('options switched on in quick succession all stay on', async ({ page }) => {
+  await slowDisk(page.context(), 500);
+  await openSeeded(page, '/settings');
+  const options = page.getByRole('switch', { name: /^(Tick on|Read the result|Hide the running)/ });
+  await expect(options).toHaveCount(3);
+  for (const option of await options.all()) await option.click();
+  await expect(options.last()).toBeChecked();
+  for (const option of await options.all()) await expect(option).toBeChecked();
 });
 
 test('the Timer asks for the words of the voice language', async ({ page }) => {

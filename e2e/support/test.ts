@@ -1,5 +1,6 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { startServer, type RunningServer } from './server';
+import { slowDisk } from './slow-disk';
 
 export { expect };
 
@@ -15,6 +16,7 @@ export const test = base.extend<object, { server: RunningServer }>({
   ],
   baseURL: ({ server }, provide) => provide(server.url),
   page: async ({ page }, provide) => {
+    if (process.env.SLOW_DISK_MS) await slowDisk(page.context(), Number(process.env.SLOW_DISK_MS));
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
     await provide(page);

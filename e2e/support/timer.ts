@@ -28,12 +28,13 @@ export function chooseMode(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
 }
 
-/** One solve in Tap or Beginner mode, as short as the browser can make it. */
+/** One saved solve in Tap or Beginner mode, as short as the browser can make it. */
 export async function tapSolve(page: Page): Promise<void> {
   await page.getByTestId('clock').tap();
   await expect(page.getByText('Tap to stop')).toBeVisible();
   await page.getByTestId('clock').tap();
   await expect(page.getByText('Tap to stop')).toBeHidden();
+  await expect(page.getByTestId('result-time')).toBeVisible();
 }
 
 /** Everything that is on disk, whatever the screen says. */

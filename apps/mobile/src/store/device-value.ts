@@ -3,6 +3,8 @@ import { records, useFromRecords } from './records';
 export interface DeviceValueHandle<T> {
   get(): T;
   set(value: T): Promise<void>;
+  /** For a value made from the last one. `get` is behind while an earlier write is under way. */
+  update(change: (current: T) => T): Promise<void>;
   useValue(): T;
 }
 
@@ -15,6 +17,11 @@ export function deviceValue<T>(id: string, initial: T): DeviceValueHandle<T> {
   return {
     get,
     set: (value) => records.save('device', { id, value }),
+    update: (change) =>
+      records.commit(() => {
+        const value = change(get());
+        return value === get() ? [] : [records.edited('device', { id, value })];
+      }),
     useValue: () => useFromRecords(get),
   };
 }

@@ -36,10 +36,8 @@ export const useLastSolve = create<LastSolveState>(() => ({
 
 records.on('erased', () => useLastSolve.setState(useLastSolve.getInitialState()));
 
-export const UNSETTLED_SOLVE_ID = 'unsettledSolve';
-
 /**
  * A voice solve whose last word may yet be withdrawn. It is kept apart from the solves, where it
  * would count towards bests and badges, and becomes one if the app is killed first.
  */
-export const unsettledSolve = deviceValue<FinishedSolve | null>(UNSETTLED_SOLVE_ID, null);
+export const unsettledSolve = deviceValue<FinishedSolve | null>('unsettledSolve', null);

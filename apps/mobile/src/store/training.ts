@@ -24,5 +24,5 @@ export function crossesToday(): number {
 }
 
 export function countCross(): Promise<void> {
-  return crossTally.set({ day: currentDay(), count: crossesToday() + 1 });
+  return crossTally.update(() => ({ day: currentDay(), count: crossesToday() + 1 }));
 }

@@ -16,5 +16,5 @@ export const voiceOptions = stored.get;
 export const useVoiceOptions = stored.useValue;
 
 export function editVoiceOptions(fields: Partial<VoiceOptions>): Promise<void> {
-  return stored.set({ ...stored.get(), ...fields });
+  return stored.update((options) => ({ ...options, ...fields }));
 }

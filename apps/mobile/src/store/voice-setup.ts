@@ -22,7 +22,8 @@ export const adoptedWords = deviceValue<Record<string, AdoptedWords | undefined>
 
 /** Makes `text` count as `keyword` in this locale, or with null stops it counting. */
 export function adoptWord(locale: string, text: string, keyword: Keyword | null): Promise<void> {
-  const all = adoptedWords.get();
-  const { [text]: _replaced, ...others } = all[locale] ?? {};
-  return adoptedWords.set({ ...all, [locale]: keyword ? { ...others, [text]: keyword } : others });
+  return adoptedWords.update((all) => {
+    const { [text]: _replaced, ...others } = all[locale] ?? {};
+    return { ...all, [locale]: keyword ? { ...others, [text]: keyword } : others };
+  });
 }

@@ -4,12 +4,7 @@ import { deviceClock } from '../../lib/device/clock';
 import { causeOf, logFault } from '../../lib/device/faults';
 import { newId } from '../../lib/device/ids';
 import { currentSession } from '../../store/current-session';
-import {
-  UNSETTLED_SOLVE_ID,
-  unsettledSolve,
-  useLastSolve,
-  type FinishedSolve,
-} from '../../store/last-solve';
+import { unsettledSolve, useLastSolve, type FinishedSolve } from '../../store/last-solve';
 import { records, sessionSolves } from '../../store/records';
 import { solveStats } from '../../store/solve-stats';
 import { drawScramble, modeOf, useTimerState } from '../../store/timer-state';
@@ -80,13 +75,7 @@ export function keepUnsettledSolve(solve: FinishedSolve): void {
 }
 
 export function forgetUnsettledSolve(id: string): void {
-  records
-    .commit(() =>
-      unsettledSolve.get()?.id === id
-        ? [records.edited('device', { id: UNSETTLED_SOLVE_ID, value: null })]
-        : [],
-    )
-    .catch(logFault);
+  unsettledSolve.update((solve) => (solve?.id === id ? null : solve)).catch(logFault);
 }
 
 /** Saves a voice solve that had stopped when the app was killed. */

@@ -14,7 +14,6 @@ import {
 import { viewerSpeed } from '../../store/viewer-options';
 import { Cube3D, type Cube3DProps } from '../../ui/cube/Cube3D';
 import { usePlayback } from '../../ui/cube/use-playback';
-import { reportingFailure } from '../report-failure';
 import { CurrentMove } from './CurrentMove';
 import { useHandsFree, type HandsFree } from './hands-free';
 import { MoveList } from './MoveList';
@@ -146,10 +145,7 @@ export function CommandedViewer({
               onJump={(to) => send({ type: 'jump', position: to })}
             />
           )}
-          <SpeedSlider
-            speed={speed}
-            onChange={(chosen) => void reportingFailure(viewerSpeed.set(chosen))}
-          />
+          <SpeedSlider />
         </>
       )}
       <VoiceOptions handsFree={handsFree} offerHandsFree={hasMoves} />

@@ -2,26 +2,28 @@ import { SIZES } from '@cube-timer/shared/tokens';
 import Slider from '@react-native-community/slider';
 import { type KeyboardEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
+import { viewerSpeed } from '../../store/viewer-options';
 import { AppText } from '../../ui/AppText';
 import { Inline } from '../../ui/layout';
 import { usePalette } from '../../ui/palette';
+import { reportingFailure } from '../report-failure';
 
 const SLOWEST = 0.25;
 const FASTEST = 2;
 const STEP = 0.25;
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -STEP, ArrowRight: STEP };
 
-interface SpeedSliderProps {
-  speed: number;
-  onChange: (speed: number) => void;
+function changeSpeed(change: (speed: number) => number): void {
+  void reportingFailure(
+    viewerSpeed.update((speed) => Math.max(SLOWEST, Math.min(FASTEST, change(speed)))),
+  );
 }
 
-export function SpeedSlider({ speed, onChange }: SpeedSliderProps): ReactElement {
+const choose = (speed: number): void => changeSpeed(() => speed);
+
+export function SpeedSlider(): ReactElement {
   const { primary, outline } = usePalette();
-  const choose = (value: number): void => {
-    const chosen = Math.max(SLOWEST, Math.min(FASTEST, value));
-    if (chosen !== speed) onChange(chosen);
-  };
+  const speed = viewerSpeed.useValue();
   // The library's browser slider has neither keys nor a value for screen readers. A phone's has both.
   const inBrowser = Platform.OS === 'web' && {
     tabIndex: 0 as const,
@@ -29,7 +31,7 @@ export function SpeedSlider({ speed, onChange }: SpeedSliderProps): ReactElement
     'aria-valuemax': FASTEST,
     'aria-valuenow': speed,
     onKeyDown: ({ key }: KeyboardEvent) => {
-      if (key in KEY_STEPS) choose(speed + KEY_STEPS[key]);
+      if (key in KEY_STEPS) changeSpeed((last) => last + KEY_STEPS[key]);
     },
   };
   return (

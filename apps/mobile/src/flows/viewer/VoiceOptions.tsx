@@ -38,7 +38,7 @@ export function VoiceOptions({ handsFree, offerHandsFree }: VoiceOptionsProps): 
           label="Read aloud"
           icon={reading ? 'volume-high' : 'volume-medium-outline'}
           kind={reading ? 'primary' : 'outline'}
-          onPress={() => void reportingFailure(readAloud.set(!reading))}
+          onPress={() => void reportingFailure(readAloud.update((was) => !was))}
           style={styles.option}
         />
       </Inline>

@@ -28,7 +28,7 @@ interface LessonPlayerProps {
 }
 
 function keepPlace(lessonId: string, index: number): void {
-  void reportingFailure(lessonPlaces.set({ ...lessonPlaces.get(), [lessonId]: index }));
+  void reportingFailure(lessonPlaces.update((places) => ({ ...places, [lessonId]: index })));
 }
 
 /** A whole screen that takes the learner through a lesson, from the page where they left it. */
