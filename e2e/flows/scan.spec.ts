@@ -15,7 +15,7 @@ import {
   scanCube,
 } from '../support/fake-camera';
 import { openSeeded } from '../support/seed';
-import { expect, test } from '../support/test';
+import { asksBeforeClosing, expect, test } from '../support/test';
 
 const SOLVED = paintFacelets(SOLVED_FACELETS, YELLOW_ON_TOP);
 const TWO_LAYERS = applyMoves(SOLVED, "F R U R' U' F' U R U R' U R U2 R'");
@@ -86,6 +86,7 @@ test('with the camera denied there is a way to settings, and a cube takes 48 tap
   await press(page, 'Enter by hand');
   for (let left = 48; left > 0; left -= 8) {
     await expect(page.getByText(`${left} to go`)).toBeVisible();
+    await expect.poll(() => asksBeforeClosing(page)).toBe(left < 48);
     for (const colour of [...(await faceAskedFor(page, TWO_LAYERS))].toSpliced(4, 1)) {
       await press(page, COLOUR_NAMES[colour]);
     }

@@ -1,6 +1,6 @@
 import { sampleSolve } from '@cube-timer/core/testing';
 import { openSeeded } from '../support/seed';
-import { expect, onboard, openTab, test } from '../support/test';
+import { asksBeforeClosing, expect, onboard, openTab, test } from '../support/test';
 import { chooseMode, fingersOn, storedText, tapSolve } from '../support/timer';
 
 const THUMBS = [
@@ -196,10 +196,12 @@ test('a solve whose write fails stays on screen until Retry stores it', async ({
   await solveTaking(page, 8005);
   await expect(page.getByText('Not saved: 8.00. The device’s storage is full.')).toBeVisible();
   await expect(page.getByTestId('result-time')).toBeHidden();
+  expect(await asksBeforeClosing(page)).toBe(true);
 
   await page.evaluate('void (IDBObjectStore.prototype.put = window.put)');
   await page.getByRole('button', { name: 'Retry' }).click();
   await expect(page.getByTestId('result-time')).toHaveText('8.00');
+  expect(await asksBeforeClosing(page)).toBe(false);
   await page.goto('/stats');
   await expect(page.getByTestId('solve-count')).toHaveText('1');
 });

@@ -31,6 +31,11 @@ export async function onboard(page: Page, level = 'Can solve'): Promise<void> {
   await expect(page.getByRole('tab', { name: 'Timer' })).toBeVisible();
 }
 
+/** Whether the page would have the browser ask before its tab is closed. */
+export function asksBeforeClosing(page: Page): Promise<boolean> {
+  return page.evaluate(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+}
+
 export function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole('tab', { name }).click();
 }

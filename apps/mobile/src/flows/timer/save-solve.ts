@@ -1,6 +1,8 @@
 import { localDayOf } from '@cube-timer/core/times';
 import type { SolveTiming } from '@cube-timer/core/timing';
+import { AppState } from 'react-native';
 import { deviceClock } from '../../lib/device/clock';
+import { askBeforeClosing } from '../../lib/device/closing';
 import { causeOf, logFault } from '../../lib/device/faults';
 import { newId } from '../../lib/device/ids';
 import { currentSession } from '../../store/current-session';
@@ -52,6 +54,22 @@ export function writeUnsavedSolves(): Promise<void> {
     }
   });
   return writing;
+}
+
+/**
+ * While a solve is unsaved, tries again whenever the user leaves the app or returns, perhaps from
+ * freeing some space, and asks before a tab closes. Returns a function that stops both.
+ */
+export function guardUnsavedSolves(): () => void {
+  const anyUnsaved = (): boolean => useLastSolve.getState().unsaved.length > 0;
+  const stopAsking = askBeforeClosing(anyUnsaved);
+  const switching = AppState.addEventListener('change', () => {
+    if (anyUnsaved()) void writeUnsavedSolves();
+  });
+  return () => {
+    stopAsking();
+    switching.remove();
+  };
 }
 
 export function saveSolve(solve: FinishedSolve, earlier: SolveTiming | null = null): Promise<void> {

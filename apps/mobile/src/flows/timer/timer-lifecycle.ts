@@ -9,7 +9,7 @@ import { useHistoryLoaded } from '../../store/records';
 import { solveStats } from '../../store/solve-stats';
 import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
 import { betweenSolves } from '../between-solves';
-import { recoverUnsettledSolve } from './save-solve';
+import { guardUnsavedSolves, recoverUnsettledSolve } from './save-solve';
 import { sendTournament, standDown } from './timer-input';
 
 /** Each of these reads the whole history once, which must not fall between a stop and its result. */
@@ -32,6 +32,7 @@ export function useTimerLifecycle(): void {
   useEffect(() => {
     useTimerState.setState((state) => ({ mode: modeOf(state) }));
     recoverUnsettledSolve();
+    return guardUnsavedSolves();
   }, []);
 
   // Arming waits on the user's answers, so it can land after they have left.

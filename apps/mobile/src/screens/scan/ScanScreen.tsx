@@ -7,8 +7,9 @@ import {
   wasPhotographed,
 } from '@cube-timer/core/scan';
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useReducer, useState, type ReactElement } from 'react';
+import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { useCameraGate } from '../../lib/camera/camera-access';
+import { askBeforeClosing } from '../../lib/device/closing';
 import type { ScreenProps } from '../../types/routes';
 import { ConfirmSheet } from '../../ui/BottomSheet';
 import { CheckColours } from './CheckColours';
@@ -25,6 +26,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
   usePreventRemove(goesBack || holdsWork(stage), ({ data }) =>
     goesBack ? send({ type: 'back' }) : setLeaving(data.action),
   );
+  useEffect(() => askBeforeClosing(() => holdsWork(stage)), [stage]);
   const rescan = (): void => send({ type: 'rescan' });
   const byHand = (): void => send({ type: 'by-hand' });
 

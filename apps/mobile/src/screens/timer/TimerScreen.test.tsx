@@ -248,7 +248,10 @@ describe('Tap mode', () => {
     expect(textOf('result-time')).toBe('12.00');
   });
 
-  it('keeps solves whose writes failed on screen, until Retry stores them', async () => {
+  it.each([
+    ['Retry', () => press('Retry')],
+    ['leaving the app', () => setAppState('background')],
+  ])('keeps solves whose writes failed on screen, until %s stores them', async (_, retry) => {
     await open('tap');
     const write = AsyncStorage.multiSet.getMockImplementation();
     AsyncStorage.multiSet.mockRejectedValue(new Error('The disk is full.'));
@@ -260,7 +263,7 @@ describe('Tap mode', () => {
     AsyncStorage.multiSet.mockImplementation(write);
     expect(screen.getByText('Not saved: 2.00, 3.00. The disk is full.')).toBeOnTheScreen();
     expect(screen.queryByTestId('result-time')).toBeNull();
-    press('Retry');
+    retry();
     await wait(0);
     expect(solves()).toMatchObject([{ timeMs: 2000 }, { timeMs: 3000 }]);
     expect(screen.queryByText(/Not saved/)).toBeNull();
