@@ -1,9 +1,17 @@
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
+import { Banner } from './Banner';
 import { Button, IconButton } from './Button';
 import { Inline, useIsTablet } from './layout';
 import { themedStyles } from './palette';
@@ -11,17 +19,22 @@ import { themedStyles } from './palette';
 interface BottomSheetProps {
   title: string;
   onClose: () => void;
+  /** It holds typing that closing would lose, so it asks first. */
+  unsaved?: boolean;
   children: ReactNode;
 }
 
 /** Open for as long as it is rendered: at the bottom of a phone, and centred on a tablet. */
-export function BottomSheet({ title, onClose, children }: BottomSheetProps): ReactElement {
+export function BottomSheet({ title, onClose, unsaved, children }: BottomSheetProps): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useIsTablet();
   const screen = useContext(NavigationContext);
+  const [asking, setAsking] = useState(false);
+  const dismiss = (): void => (unsaved ? setAsking(true) : onClose());
   // The browser's back button changes the screen under a sheet, which would stay over the new one.
-  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose]);
+  const onBlur = useEffectEvent(dismiss);
+  useEffect(() => screen?.addListener('blur', () => onBlur()), [screen]);
   return (
     <Modal
       transparent
@@ -29,21 +42,29 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
+      onRequestClose={dismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, wide && styles.centred, { paddingTop: top + SPACE.lg }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
         <View style={[styles.panel, wide ? styles.floating : { paddingBottom: bottom }]}>
           <Inline style={styles.head}>
             <AppText role="heading" variant="heading" style={styles.title}>
               {title}
             </AppText>
-            <IconButton label="Close" icon="close" onPress={onClose} />
+            <IconButton label="Close" icon="close" onPress={dismiss} />
           </Inline>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {asking && unsaved && (
+              <Banner tone="warning" text="This is not saved. Discard it?">
+                <Inline>
+                  <Button grow label="Keep editing" onPress={() => setAsking(false)} />
+                  <Button grow kind="danger" label="Discard" onPress={onClose} />
+                </Inline>
+              </Banner>
+            )}
             {children}
           </ScrollView>
         </View>
@@ -52,7 +73,7 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
   );
 }
 
-interface ConfirmSheetProps extends Omit<BottomSheetProps, 'children'> {
+interface ConfirmSheetProps extends Pick<BottomSheetProps, 'title' | 'onClose'> {
   detail: string;
   confirmLabel: string;
   onConfirm: () => void;

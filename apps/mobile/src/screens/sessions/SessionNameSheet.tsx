@@ -34,7 +34,7 @@ export function SessionNameSheet({
   };
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet title={title} unsaved={name !== initialName} onClose={onClose}>
       <TextField
         label="Name"
         autoFocus

@@ -1,13 +1,11 @@
 import { checkOwnAlgorithm, type AlgCase } from '@cube-timer/core/cases';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { causeOf } from '../../../lib/device/faults';
 import { setUserAlg } from '../../../store/case-progress';
-import { Banner } from '../../../ui/Banner';
 import { BottomSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';
 import { FormField } from '../../../ui/FormField';
-import { Inline } from '../../../ui/layout';
 import { showToast } from '../../../ui/toasts';
 
 interface OwnAlgorithmSheetProps {
@@ -29,11 +27,9 @@ export function OwnAlgorithmSheet({
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { moves: saved },
   });
-  const [leaving, setLeaving] = useState(false);
   const { isDirty, isSubmitting } = formState;
 
   const save = handleSubmit(async ({ moves }) => {
-    setLeaving(false);
     const own = checkOwnAlgorithm(algCase, moves);
     if (!own.ok) return setError('moves', { message: own.reason });
     try {
@@ -47,7 +43,7 @@ export function OwnAlgorithmSheet({
   });
 
   return (
-    <BottomSheet title="Your algorithm" onClose={isDirty ? () => setLeaving(true) : onClose}>
+    <BottomSheet title="Your algorithm" unsaved={isDirty} onClose={onClose}>
       <FormField
         control={control}
         name="moves"
@@ -64,14 +60,6 @@ export function OwnAlgorithmSheet({
         autoCorrect={false}
         spellCheck={false}
       />
-      {leaving && (
-        <Banner tone="warning" text="This is not saved. Discard it?">
-          <Inline>
-            <Button grow label="Keep editing" onPress={() => setLeaving(false)} />
-            <Button grow kind="danger" label="Discard" onPress={onClose} />
-          </Inline>
-        </Banner>
-      )}
       <Button
         kind="primary"
         label="Check and save"

@@ -14,7 +14,7 @@ import { LinkRow, RowGroup } from '../../../ui/rows';
 const formSchema = z.object({ address: serverAddressSchema });
 
 function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { address: useServerUrl() },
   });
@@ -25,7 +25,7 @@ function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
       .then(onClose, (error) => setError('address', { message: `Not saved. ${causeOf(error)}` }));
   const save = handleSubmit(({ address }) => choose(address));
   return (
-    <BottomSheet title="Server" onClose={onClose}>
+    <BottomSheet title="Server" unsaved={formState.isDirty} onClose={onClose}>
       <FormField
         control={control}
         name="address"
