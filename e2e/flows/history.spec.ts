@@ -120,6 +120,41 @@ test('sessions are created, renamed, switched and deleted with their solves', as
   await expect(button(page, /^Main Current · 0 solves/)).toBeVisible();
 });
 
+test('a toast leaves the top bar’s Back and Delete free, on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openSeeded(page, '/stats', { solves: solvesOf(10, 11), badges: true });
+  await button(page, /^Solve 2:/).click();
+  await button(page, /^Delete/).click();
+  await button(page, 'Undo').waitFor();
+  await button(page, /^Solve 1:/).click();
+  // Asked only once, since a click would wait for the toast to leave.
+  const isOnTop = (control) => {
+    const { x, y, width, height } = control.getBoundingClientRect();
+    return control.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+  };
+  for (const name of ['Back', /^Delete/]) {
+    expect(await button(page, name).evaluate(isOnTop)).toBe(true);
+  }
+});
+
+test('closing a sheet asks before it drops what was typed', async ({ page }) => {
+  await openSeeded(page, '/sessions');
+  const name = page.getByRole('textbox', { name: 'Name' });
+  await button(page, 'New session').click();
+  await button(page, 'Close').click();
+  await expect(name).toBeHidden();
+
+  await button(page, 'New session').click();
+  await name.fill('One-handed');
+  await button(page, 'Close').click();
+  await button(page, 'Keep editing').click();
+  await expect(name).toHaveValue('One-handed');
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+  await expect(name).toBeHidden();
+  await expect(button(page, /^One-handed/)).toBeHidden();
+});
+
 test('an empty session points to the solves in the others, and keeps the bests in view', async ({
   page,
 }) => {

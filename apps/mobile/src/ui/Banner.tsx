@@ -1,5 +1,6 @@
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement, ReactNode } from 'react';
+import { useAnnounced } from './announce';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Inline } from './layout';
@@ -25,6 +26,7 @@ export function Banner({
   children?: ReactNode;
 }): ReactElement {
   const styles = useStyles();
+  useAnnounced(text);
   return (
     <Column gap="sm" style={styles.box}>
       <Inline role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">

@@ -1,6 +1,7 @@
 import { RADII, SIZES, SPACE, TYPE_SCALE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { useAnnounced } from './announce';
 import { AppText } from './AppText';
 import { Column } from './layout';
 import { themedStyles, usePalette } from './palette';
@@ -13,6 +14,7 @@ export interface TextFieldProps extends TextInputProps {
 
 export function TextField({ label, help, error, style, ...rest }: TextFieldProps): ReactElement {
   const styles = useStyles();
+  useAnnounced(error);
   return (
     <Column gap="xs">
       <AppText variant="label">{label}</AppText>

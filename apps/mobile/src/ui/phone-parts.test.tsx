@@ -1,7 +1,10 @@
 import { graphics } from '@react-three/fiber';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { startApp } from '../../jest/start-app';
+import { Banner } from './Banner';
+import { PaletteProvider } from './palette';
+import { TextField } from './TextField';
 import { showToast } from './toasts';
 
 it('lets no touch reach the 3D canvas, which would stop the page scrolling', async () => {
@@ -10,11 +13,28 @@ it('lets no touch reach the 3D canvas, which would stop the page scrolling', asy
   expect(graphics.claimTouch).not.toHaveBeenCalled();
 });
 
-it('reads a toast out on iOS, and leaves that to the live region on Android', async () => {
-  await startApp();
-  act(() => showToast('Not saved.'));
-  await screen.findByText('Not saved.');
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
-    Platform.OS === 'ios' ? [['Not saved.']] : [],
-  );
+describe('on iOS, which has no live regions, VoiceOver is told of', () => {
+  const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
+  const expectAnnounced = (...texts) =>
+    expect(announce.mock.calls.map(([text]) => text)).toEqual(Platform.OS === 'ios' ? texts : []);
+  beforeEach(() => announce.mockClear());
+
+  it('a toast', async () => {
+    await startApp();
+    announce.mockClear();
+    act(() => showToast('Not saved.'));
+    await screen.findByText('Not saved.');
+    expectAnnounced('Not saved.');
+  });
+
+  it.each([
+    ['a banner', (text) => <Banner text={text} />],
+    ['a field’s error', (text) => <TextField label="Name" error={text} />],
+  ])('%s, once for each change', (_, part) => {
+    const themed = (text) => <PaletteProvider dark={false}>{part(text)}</PaletteProvider>;
+    render(themed('Too long.'));
+    screen.rerender(themed('Too long.'));
+    screen.rerender(themed('Too short.'));
+    expectAnnounced('Too long.', 'Too short.');
+  });
 });

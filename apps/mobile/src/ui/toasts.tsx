@@ -1,15 +1,21 @@
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
-import type { ReactElement, ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { createRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Toast, ToastProvider } from 'react-native-toast-notifications';
+import ToastContainer from 'react-native-toast-notifications';
 import type { ToastProps } from 'react-native-toast-notifications/lib/typescript/toast';
+import { announce } from './announce';
 import { AppText } from './AppText';
 import { Inline } from './layout';
 import { themedStyles } from './palette';
 import { Touchable } from './Touchable';
 
 const TOAST_MS = 5000;
+const WIDEST = 360;
+/** Room at each side for the top bar's Back, and for its action. */
+const SIDE_ROOM = SIZES.touchTarget + SPACE.lg;
+
+const container = createRef<ToastContainer>();
 
 interface ToastAction {
   label: string;
@@ -26,10 +32,9 @@ export function showToast(text: string, action?: ToastAction): void {
       used = true;
     },
   };
-  // iOS has no live regions.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
+  announce(text);
   // Without `onPress` the library marks everything inside the toast as disabled.
-  Toast.show(text, { data: once, onPress: Toast.hide });
+  container.current?.show(text, { data: once, onPress: container.current.hide });
 }
 
 function ToastBody({ message, data, onHide }: ToastProps): ReactElement {
@@ -57,33 +62,60 @@ function ToastBody({ message, data, onHide }: ToastProps): ReactElement {
   );
 }
 
-/** Toasts sit over the title, where they hide neither the tabs nor a page's main action. */
+/**
+ * Toasts sit over the title, where they hide neither the tabs nor a page's main action. The library
+ * takes every touch across the width that it is given, so it is given only the toast's own.
+ */
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
-    <ToastProvider
-      placement="top"
-      // The library keeps clear of the status bar by itself only on iOS.
-      offsetTop={Platform.OS === 'ios' ? 0 : top}
-      duration={TOAST_MS}
-      swipeEnabled={false}
-      renderToast={(toast) => <ToastBody {...toast} />}
-    >
+    <>
       {children}
-    </ToastProvider>
+      <View style={styles.overlay}>
+        <View style={styles.lane}>
+          <ToastContainer
+            ref={container}
+            placement="top"
+            // The library keeps clear of the status bar by itself only on iOS.
+            offsetTop={Platform.OS === 'ios' ? 0 : top}
+            duration={TOAST_MS}
+            swipeEnabled={false}
+            renderToast={(toast) => <ToastBody {...toast} />}
+          />
+        </View>
+      </View>
+    </>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  overlay: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    paddingHorizontal: SIDE_ROOM,
+    pointerEvents: 'box-none',
+  },
+  lane: {
+    flex: 1,
+    width: '100%',
+    maxWidth: WIDEST,
+    pointerEvents: 'box-none',
+    // In a browser the library's box is `fixed`, and keeps inside its parent only if that has a transform.
+    transform: [{ translateX: 0 }],
+  },
   toast: {
-    maxWidth: '76%',
+    width: '100%',
     minHeight: SIZES.touchTarget,
     marginTop: SPACE.xs,
     paddingHorizontal: SPACE.lg,
+    // Parts it from a chosen option beneath, which has the same colour.
+    borderWidth: 2,
+    borderColor: palette.page,
     borderRadius: RADII.control,
     backgroundColor: palette.primary,
   },
-  text: { flexShrink: 1, paddingVertical: SPACE.sm },
+  text: { flex: 1, paddingVertical: SPACE.sm },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
