@@ -101,7 +101,7 @@ test('signed out, the app asks only for its own files, and not for its network c
 }) => {
   const requests: string[] = [];
   page.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
-  await openSeeded(page, '/timer');
+  await openSeeded(page, '/timer', { badges: true });
   await chooseMode(page, 'Tap');
   await tapSolve(page);
   await page.evaluate(() => dispatchEvent(new Event('online')));
@@ -179,7 +179,7 @@ test('deleting the account signs out another device, and both keep their solves'
   otherDevice,
   username,
 }) => {
-  await openSeeded(page, '/timer', { solves: sampleHistory(5) });
+  await openSeeded(page, '/timer', { solves: sampleHistory(5), badges: true });
   await enter(page, 'Sign up', username);
   await onboard(otherDevice);
   await enter(otherDevice, 'Sign in', username);

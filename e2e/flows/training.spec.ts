@@ -187,7 +187,11 @@ test('a timed drill keeps its case, setup and answers in sight on a phone held s
 });
 
 test('axe finds nothing serious on Train and its screens', async ({ page }) => {
-  await seedRecords(page, { solves: slowF2lSolves(20), device: { 'drill-timing': 'tap' } });
+  await seedRecords(page, {
+    solves: slowF2lSolves(20),
+    badges: true,
+    device: { 'drill-timing': 'tap' },
+  });
   for (const [path, ready] of [
     ['/train', 'Start'],
     ['/drill?caseIds=F2L-5&target=6', 'Got it'],
