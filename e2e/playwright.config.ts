@@ -7,7 +7,8 @@ export default defineConfig({
   workers: 2,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  reporter: 'list',
+  retries: 1,
+  reporter: [['list'], ['./support/crash-retries.ts']],
   use: { ...PHONE, launchOptions: launchOptions(), serviceWorkers: 'block', actionTimeout: 30_000 },
   projects: [
     { name: 'flows', testDir: 'flows' },

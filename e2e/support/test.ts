@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { BROWSER_DIED } from './crash-retries';
 import { startServer, type RunningServer } from './server';
 import { slowDisk } from './slow-disk';
 
@@ -15,11 +16,12 @@ export const test = base.extend<object, { server: RunningServer }>({
     { scope: 'worker', timeout: 120_000 },
   ],
   baseURL: ({ server }, provide) => provide(server.url),
-  page: async ({ page }, provide) => {
+  page: async ({ page, browser }, provide, { annotations }) => {
     if (process.env.SLOW_DISK_MS) await slowDisk(page.context(), Number(process.env.SLOW_DISK_MS));
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
     await provide(page);
+    if (!browser.isConnected()) annotations.push({ type: BROWSER_DIED });
     expect(errors).toEqual([]);
   },
 });
