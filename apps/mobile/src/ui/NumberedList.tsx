@@ -8,7 +8,7 @@ export function NumberedList({ items }: { items: readonly string[] }): ReactElem
   return (
     <Column role="list" gap="sm">
       {items.map((item, index) => (
-        <Inline key={index} role="listitem" style={styles.item}>
+        <Inline key={index} accessible role="listitem" style={styles.item}>
           {items.length > 1 && (
             <AppText bold tabular tone="muted" style={styles.number}>
               {index + 1}

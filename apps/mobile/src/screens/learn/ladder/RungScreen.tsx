@@ -14,15 +14,16 @@ import { useLadder } from '../../../flows/ladder';
 import type { AppNavigation, ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';
 import { Column, Inline, TwoPanes } from '../../../ui/layout';
+import { NumberedList } from '../../../ui/NumberedList';
 import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { LinkRow, RowGroup } from '../../../ui/rows';
 import { CaseGroup } from '../library/CaseGroup';
 import { openDrill } from '../library/open-drill';
 import { RungLessonRow } from './RungLessonRow';
-import { RungTips } from './RungTips';
 import { UnknownRung } from './UnknownRung';
 
 function practiceOf(
@@ -100,7 +101,11 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
             <RungLessonRow rung={rung} done={taught} onPress={openLesson} />
           </>
         }
-        second={<RungTips tips={rung.tips} />}
+        second={
+          <Card title="When you practise">
+            <NumberedList items={rung.tips} />
+          </Card>
+        }
       />
       {rung.batches.map(({ title, caseIds, edgesOnly }) => (
         <CaseGroup key={title} title={title} cases={casesWithIds(caseIds)} byEdges={edgesOnly} />
