@@ -5,7 +5,7 @@ import typescript from 'typescript-eslint';
 
 const APP = './apps/mobile/src';
 // Each layer may import only those after it. `ui` stands aside: it takes props and touches no store.
-const LAYERS = ['navigation', 'screens', 'flows', 'store', 'lib'];
+const LAYERS = ['navigation', 'screens', 'components', 'flows', 'store', 'lib'];
 const FEATURES = ['onboarding', 'timer', 'stats', 'sessions', 'learn', 'scan', 'train', 'settings'];
 const TESTS = ['**/*.test.*', 'e2e/**', 'tests/**', 'apps/mobile/jest/**'];
 const inApp = (folders) => folders.map((folder) => `${APP}/${folder}`);
@@ -15,7 +15,7 @@ const zones = [
     target: `${APP}/${layer}`,
     from: inApp(LAYERS.slice(0, index + 1)),
   })),
-  { target: `${APP}/ui`, from: inApp(['navigation', 'screens', 'flows', 'store']) },
+  { target: `${APP}/ui`, from: inApp(LAYERS.slice(0, -1)) },
   { target: inApp(['store', 'lib']), from: `${APP}/ui` },
   ...FEATURES.map((feature) => ({
     target: `${APP}/screens/${feature}`,
@@ -90,7 +90,7 @@ export default defineConfig(
     ]),
   },
   {
-    files: [`apps/mobile/src/{navigation,screens,flows,store,ui}/**`],
+    files: [`apps/mobile/src/{navigation,screens,components,flows,store,ui}/**`],
     ignores: TESTS,
     rules: restrictImports([
       {

@@ -1,6 +1,6 @@
 import { averageOf, readImport } from '@cube-timer/core';
 import { AVERAGE_SIZES, SessionTally } from '@cube-timer/core/stats';
-import { formatTime } from '@cube-timer/core/times';
+import { formatTime } from '@cube-timer/core/results';
 import { expect, it } from 'vitest';
 import { referenceJson, referenceText } from './data';
 

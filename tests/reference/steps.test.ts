@@ -1,5 +1,9 @@
 import { SOLVED_FACELETS, applyMoves, namedByCentres } from '@cube-timer/core/cube';
-import { findBeginnerStep, planBeginnerSolve, stepOfStickers } from '@cube-timer/core/teaching';
+import {
+  findBeginnerStep,
+  planBeginnerSolve,
+  stepOfStickers,
+} from '@cube-timer/core/coach/beginner';
 import { expect, it } from 'vitest';
 import { referenceJson } from './data';
 

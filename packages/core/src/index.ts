@@ -5,5 +5,5 @@ export { solveCross } from './cross';
 export { applyMoves, validateCube, type Face } from './cube';
 export { readStickers } from './scan';
 export { averageOf } from './stats';
-export { findBeginnerStep, planBeginnerSolve } from './teaching';
+export { findBeginnerStep, planBeginnerSolve } from './coach/beginner';
 export { readImport } from './transfer';

@@ -1,4 +1,4 @@
-import { localDayOf } from '@cube-timer/core/times';
+import { localDayOf } from '@cube-timer/core/results';
 import {
   bringBackSolves,
   mergeImport,

@@ -1,5 +1,10 @@
-import { ladderCaseIds, ladderRungs, rungProgress, suggestRung } from '@cube-timer/core/ladder';
-import type { LadderStanding, Rung } from '@cube-timer/core/ladder';
+import {
+  ladderCaseIds,
+  ladderRungs,
+  rungProgress,
+  suggestRung,
+} from '@cube-timer/core/lessons/ladder';
+import type { LadderStanding, Rung } from '@cube-timer/core/lessons/ladder';
 import { recentAverage } from '@cube-timer/core/training';
 import { useMemo } from 'react';
 import { useCaseProgress } from '../store/case-progress';

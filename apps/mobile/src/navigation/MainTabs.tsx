@@ -7,7 +7,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SyncBanner } from '../flows/sync/SyncBanner';
+import { SyncBanner } from '../components/sync/SyncBanner';
 import { TimerScreen } from '../screens/timer/TimerScreen';
 import { useAnyClockRunning } from '../store/quiet';
 import { userProfile } from '../store/user-profile';

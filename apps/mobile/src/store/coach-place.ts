@@ -1,4 +1,4 @@
-import type { CoachPlace } from '@cube-timer/core/teaching';
+import type { CoachPlace } from '@cube-timer/core/coach/beginner';
 import { deviceValue } from './device-value';
 
 /** The unfinished coached solve. It isn't synced, because the cube is beside this device. */

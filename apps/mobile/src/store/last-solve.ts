@@ -1,4 +1,4 @@
-import type { SolveTiming } from '@cube-timer/core/timing';
+import type { SolveTiming } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import { create } from 'zustand';
 import { deviceValue } from './device-value';

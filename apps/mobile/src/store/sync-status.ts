@@ -5,7 +5,7 @@ import {
   rewindAfterRepairs,
   type Bookmark,
   type Membership,
-} from '@cube-timer/core/sync/state';
+} from '@cube-timer/core/sync/state.ts';
 import { create } from 'zustand';
 import { builtInServerUrl } from '../lib/api/built-in-server';
 import { logFault } from '../lib/device/faults';

@@ -8,7 +8,7 @@ import {
   type TapState,
   type TournamentState,
   type VoiceMarks,
-} from '@cube-timer/core/timing';
+} from '@cube-timer/core/timer';
 import type { SolveMode } from '@cube-timer/shared/records';
 import { create } from 'zustand';
 import { deviceValue } from './device-value';

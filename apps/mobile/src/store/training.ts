@@ -1,5 +1,5 @@
 import type { CrossLength } from '@cube-timer/core/cross';
-import { localDayOf } from '@cube-timer/core/times';
+import { localDayOf } from '@cube-timer/core/results';
 import { DEFAULT_ROUTINE_MINUTES } from '@cube-timer/core/training';
 import { deviceClock } from '../lib/device/clock';
 import { deviceValue } from './device-value';

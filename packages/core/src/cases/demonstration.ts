@@ -1,5 +1,5 @@
 import { SOLVED_FACELETS, YELLOW_ON_TOP, dimStickers, formatMoves, paintFacelets } from '../cube';
-import type { MoveGroup } from '../lessons';
+import type { MoveGroup } from '../playback';
 import { patternOf, type CaseSet } from './patterns';
 import { groupAlgorithm } from './triggers';
 

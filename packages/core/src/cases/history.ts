@@ -1,6 +1,6 @@
 import type { DrillAttempt } from '@cube-timer/shared/records';
 import { roundedMean } from '../stats';
-import { countedMs } from '../times';
+import { countedMs } from '../results';
 
 const RECENT_DRILL_TIMES = 5;
 

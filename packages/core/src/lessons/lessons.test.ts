@@ -8,20 +8,15 @@ import {
   parseMoves,
   permutationOfMove,
 } from '../cube';
+import { basicsLessons, judgeAttempt, lessonFaults, namePiece, pieceAt, startingStickers } from '.';
 import {
   PLAYBACK_START,
-  basicsLessons,
   describeMove,
-  judgeAttempt,
-  lessonFaults,
-  namePiece,
-  pieceAt,
   pronounceText,
-  startingStickers,
   stepPlayback,
   stickersAlong,
   turningMove,
-} from '.';
+} from '../playback';
 
 const pages = basicsLessons.flatMap((lesson) => lesson.pages);
 const pageCalled = (title) => pages.find((page) => page.title === title);

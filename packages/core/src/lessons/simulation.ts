@@ -3,13 +3,13 @@ import { judgeAttempt } from './exercise';
 import {
   PIECE_SLOTS,
   focusedFacelets,
-  movesOf,
   startingStickers,
   type Claim,
   type Lesson,
   type LessonPage,
   type TryPage,
 } from './lesson';
+import { movesOf } from '../playback';
 
 function solvedTo(stickers: string): Claim['solvedTo'] {
   const facelets = namedByCentres(stickers);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { CORNER_SLOTS, EDGE_SLOTS, applyMoves, randomScramble, validateCube } from '../cube';
-import { stepOfStickers } from '../teaching';
+import { stepOfStickers } from '../coach/beginner';
 import { seededRandom, typicalSamples } from '../testing';
 import {
   FIRST_STAGE,

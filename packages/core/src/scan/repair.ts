@@ -8,8 +8,8 @@ import {
   permutationOf,
   validateCube,
 } from '../cube';
-import { stepOfStickers } from '../teaching';
-import { pieceName } from '../teaching/wording';
+import { stepOfStickers } from '../coach/beginner';
+import { pieceName } from '../coach/beginner/wording';
 import { CENTRES } from './assignments';
 import { photoOf } from './colour-model';
 import { sumOf } from './shades';

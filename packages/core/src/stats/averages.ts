@@ -1,4 +1,4 @@
-import { countedMs, type TimedSolve } from '../times';
+import { countedMs, type TimedSolve } from '../results';
 
 export const AVERAGE_SIZES = [5, 12, 50, 100] as const;
 export type AverageSize = (typeof AVERAGE_SIZES)[number];

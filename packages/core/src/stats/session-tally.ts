@@ -1,6 +1,6 @@
 import type { Solve } from '@cube-timer/shared/records';
 import type { SolveSplice } from '../storage';
-import { countedMs } from '../times';
+import { countedMs } from '../results';
 import { AVERAGE_SIZES, roundedMean, type AverageSize } from './averages';
 import { rollingAverages } from './rolling-averages';
 import { RunningBest } from './running-best';

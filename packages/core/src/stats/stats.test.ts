@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { FIRST_SESSION_ID } from '../storage';
 import { openedDevice, sampleHistory, sampleSolve } from '../testing';
-import { countedMs, formatTime } from '../times';
+import { countedMs, formatTime } from '../results';
 import {
   AVERAGE_SIZES,
   SessionTally,

@@ -1,5 +1,5 @@
 import type { Solve, Splits } from '@cube-timer/shared/records';
-import { STAGES, type Stage } from '../times';
+import { STAGES, type Stage } from '../results';
 
 export const REFERENCE_SHARES: Record<Stage, number> = {
   cross: 0.15,

@@ -2,7 +2,7 @@ import type { Solve, Splits } from '@cube-timer/shared/records';
 import { randomScramble } from '../cube';
 import type { Random } from '../interfaces';
 import { FIRST_SESSION_ID } from '../storage';
-import { localDayOf } from '../times';
+import { localDayOf } from '../results';
 import { seededRandom } from './seeded-random';
 
 const SAMPLE_END_MS = Date.UTC(2026, 11, 20, 12);

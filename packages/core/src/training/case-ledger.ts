@@ -1,7 +1,7 @@
 import type { AlgProgress, CaseStatus, DrillAttempt } from '@cube-timer/shared/records';
 import type { Clock } from '../interfaces';
 import type { RecordChange, RecordStore, Row } from '../storage';
-import { localDayOf } from '../times';
+import { localDayOf } from '../results';
 import { deriveProgress, type CaseProgress, type ProgressOf } from './spacing';
 
 /** Older than any edit, so that a record holding only derived counts never wins a merge. */

@@ -1,4 +1,4 @@
-import { NO_MARKS, readVoiceSolve, reduceVoice, type VoiceEvent, type VoiceMarks } from '../timing';
+import { NO_MARKS, readVoiceSolve, reduceVoice, type VoiceEvent, type VoiceMarks } from '../timer';
 
 export type DrillClock =
   | { phase: 'waiting' }

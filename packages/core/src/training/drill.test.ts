@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { seededRandom } from '../testing';
-import { NO_MARKS } from '../timing';
+import { NO_MARKS } from '../timer';
 import {
   answerDrill,
   deriveProgress,

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { afterEach, expect, it, vi } from 'vitest';
-import { ladderCaseIds, ladderRungs } from '../ladder';
+import { ladderCaseIds, ladderRungs } from '../lessons/ladder';
 import { FakeClock, seededRandom } from '../testing';
 import { practisingDevice, voiceSolve } from '../testing/training';
 import { answerDrill, dueCaseIds, startDrill } from '.';

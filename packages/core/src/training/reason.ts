@@ -6,7 +6,7 @@ import {
   summariseStages,
   type SplitSolve,
 } from '../stats';
-import { STAGES, type Stage } from '../times';
+import { STAGES, type Stage } from '../results';
 
 const GOAL_STEPS_MS = [90_000, 60_000, 45_000, 30_000, 20_000, 15_000, 10_000];
 

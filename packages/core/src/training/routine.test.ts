@@ -1,7 +1,7 @@
 import { routinePlanSchema } from '@cube-timer/shared/records';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { ladderCaseIds } from '../ladder';
+import { ladderCaseIds } from '../lessons/ladder';
 import { sampleSolve } from '../testing';
 import { practisingDevice, voiceSolve } from '../testing/training';
 import { ROUTINE_MINUTES, deriveProgress, nextGoalMs, planBlocks, remainderOf } from '.';

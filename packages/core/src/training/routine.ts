@@ -1,8 +1,8 @@
 import type { RoutineBlock, SolverLevel } from '@cube-timer/shared/records';
 import { findCase } from '../cases';
 import type { CrossLength } from '../cross';
-import { ladderCaseIds, ladderRungs } from '../ladder';
-import type { Stage } from '../times';
+import { ladderCaseIds, ladderRungs } from '../lessons/ladder';
+import type { Stage } from '../results';
 import { caseBlocks, routineBlock, type CasePool } from './case-blocks';
 import type { ProgressOf } from './spacing';
 

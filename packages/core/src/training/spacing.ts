@@ -1,7 +1,7 @@
 import type { AlgProgress, CaseStatus, DrillAttempt } from '@cube-timer/shared/records';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
-import { localDayOf } from '../times';
+import { localDayOf } from '../results';
 
 export const KNOWN_AFTER_RUN = 3;
 /** By the run of correct answers. A miss is a run of none. */

@@ -1,5 +1,5 @@
 import type { Profile, RoutinePlan } from '@cube-timer/shared/records';
-import { ladderCaseIds } from '../ladder';
+import { ladderCaseIds } from '../lessons/ladder';
 import { STAGE_SAMPLE_SOLVES, summariseStages, type SolveStats } from '../stats';
 import { compareSolves, type Draft, type RecordStore, type SessionSolves } from '../storage';
 import { blocksDone, madeOn } from './block-progress';

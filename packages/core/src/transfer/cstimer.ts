@@ -1,6 +1,6 @@
 import type { Splits } from '@cube-timer/shared/records';
 import { z } from 'zod';
-import { PLUS_TWO_MS } from '../times';
+import { PLUS_TWO_MS } from '../results';
 import { checked, parseJson } from './checked';
 import { FOREIGN_DATE_MAX_MS, ForeignFile, type ForeignSolve } from './foreign-file';
 import type { ImportFile } from './import-file';

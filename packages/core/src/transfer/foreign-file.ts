@@ -6,7 +6,7 @@ import {
 import type { Session, Solve } from '@cube-timer/shared/records';
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
-import { localDayOf } from '../times';
+import { localDayOf } from '../results';
 import { contentId } from './content-id';
 import type { ImportFile, LeftOutSession } from './import-file';
 

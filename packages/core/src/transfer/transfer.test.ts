@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { FIRST_SESSION_ID, firstRows } from '../storage';
 import { openedDevice, sampleHistory, sampleSolve } from '../testing';
-import { formatResult } from '../times';
+import { formatResult } from '../results';
 import {
   IMPORT_MAX_BYTES,
   bringBackSolves,

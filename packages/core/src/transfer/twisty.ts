@@ -1,5 +1,5 @@
 import type { Penalty } from '@cube-timer/shared/records';
-import { PLUS_TWO_MS } from '../times';
+import { PLUS_TWO_MS } from '../results';
 import { FOREIGN_DATE_MAX_MS, ForeignFile, type ForeignSolve } from './foreign-file';
 import { ImportError, type ImportFile, type LeftOutSession } from './import-file';
 import { RECORDS_A_STEP, type Steps } from './steps';

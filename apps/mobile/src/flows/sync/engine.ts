@@ -5,7 +5,7 @@ import {
   type SyncOutcome,
   type SyncParts,
 } from '@cube-timer/core/sync';
-import { bookmarkIn, rewindBookmark } from '@cube-timer/core/sync/state';
+import { bookmarkIn, rewindBookmark } from '@cube-timer/core/sync/state.ts';
 import { QueryClient, QueryObserver, focusManager, queryOptions } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onReconnect } from '../../lib/api/connection';

@@ -1,4 +1,4 @@
-import { membershipIn } from '@cube-timer/core/sync/state';
+import { membershipIn } from '@cube-timer/core/sync/state.ts';
 import { records } from '../../store/records';
 import { loadSyncEngine } from './load-engine';
 

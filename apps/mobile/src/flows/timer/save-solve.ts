@@ -1,5 +1,5 @@
-import { localDayOf } from '@cube-timer/core/times';
-import type { SolveTiming } from '@cube-timer/core/timing';
+import { localDayOf } from '@cube-timer/core/results';
+import type { SolveTiming } from '@cube-timer/core/timer';
 import { AppState } from 'react-native';
 import { deviceClock } from '../../lib/device/clock';
 import { askBeforeClosing } from '../../lib/device/closing';

@@ -5,7 +5,7 @@ import {
   type PadEvent,
   type TournamentEvent,
   type VoiceEvent,
-} from '@cube-timer/core/timing';
+} from '@cube-timer/core/timer';
 import type { SolveMode } from '@cube-timer/shared/records';
 import { logFault } from '../../lib/device/faults';
 import { useLastSolve } from '../../store/last-solve';

@@ -1,4 +1,4 @@
-import { BOTH_THUMBS, THUMB_HOLD_MS } from '@cube-timer/core/timing';
+import { BOTH_THUMBS, THUMB_HOLD_MS } from '@cube-timer/core/timer';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';

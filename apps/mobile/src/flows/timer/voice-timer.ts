@@ -1,4 +1,4 @@
-import { IDLE_DISARM_MS, formatSpokenTime, readVoiceSolve } from '@cube-timer/core/timing';
+import { IDLE_DISARM_MS, formatSpokenTime, readVoiceSolve } from '@cube-timer/core/timer';
 import type { HeardKeyword } from '@cube-timer/core/interfaces';
 import { useEffect, useEffectEvent } from 'react';
 import { deviceClock } from '../../lib/device/clock';

@@ -1,5 +1,5 @@
 import type { HeardKeyword } from '@cube-timer/core/interfaces';
-import { UnbrokenClock } from '@cube-timer/core/timing';
+import { UnbrokenClock } from '@cube-timer/core/timer';
 import { AppState, type GestureResponderEvent } from 'react-native';
 import { deviceClock } from './clock';
 

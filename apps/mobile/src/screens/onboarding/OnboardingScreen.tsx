@@ -1,4 +1,4 @@
-import { parseGoal } from '@cube-timer/core/times';
+import { parseGoal } from '@cube-timer/core/results';
 import type { SolverLevel } from '@cube-timer/shared/records';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';

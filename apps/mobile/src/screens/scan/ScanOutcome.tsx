@@ -1,7 +1,11 @@
-import { beginnerSteps, planForStickers, type CoachInstruction } from '@cube-timer/core/teaching';
+import {
+  beginnerSteps,
+  planForStickers,
+  type CoachInstruction,
+} from '@cube-timer/core/coach/beginner';
 import { useMemo, type ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
-import { ViewerPanes } from '../../flows/viewer/ViewerPanes';
+import { ViewerPanes } from '../../components/viewer/ViewerPanes';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

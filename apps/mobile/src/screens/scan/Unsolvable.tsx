@@ -1,7 +1,7 @@
 import { planRepair, type PhysicalFault } from '@cube-timer/core/scan';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ViewerPanes } from '../../flows/viewer/ViewerPanes';
+import { ViewerPanes } from '../../components/viewer/ViewerPanes';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';

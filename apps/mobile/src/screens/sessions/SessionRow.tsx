@@ -1,4 +1,4 @@
-import { formatCount } from '@cube-timer/core/times';
+import { formatCount } from '@cube-timer/core/results';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { useHistoryLoaded, useSessionSolves } from '../../store/records';

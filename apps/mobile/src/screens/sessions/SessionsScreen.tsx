@@ -1,5 +1,5 @@
 import { strandedSessionIds } from '@cube-timer/core/sessions';
-import { formatCount } from '@cube-timer/core/times';
+import { formatCount } from '@cube-timer/core/results';
 import { useState, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { startSession } from '../../flows/active-session';

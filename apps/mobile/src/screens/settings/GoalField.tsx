@@ -1,4 +1,4 @@
-import { parseGoal } from '@cube-timer/core/times';
+import { parseGoal } from '@cube-timer/core/results';
 import { useState, type ReactElement } from 'react';
 import { reportingFailure } from '../../flows/report-failure';
 import { editUserProfile, useUserProfile } from '../../store/user-profile';

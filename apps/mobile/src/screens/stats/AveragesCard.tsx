@@ -1,5 +1,5 @@
 import { AVERAGE_SIZES, currentAverage, type SessionTally } from '@cube-timer/core/stats';
-import { countedMs, formatTime } from '@cube-timer/core/times';
+import { countedMs, formatTime } from '@cube-timer/core/results';
 import type { Solve } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
 import { BADGE_RULES } from '@cube-timer/core/achievements';
-import { formatCount, localDayOf } from '@cube-timer/core/times';
+import { formatCount, localDayOf } from '@cube-timer/core/results';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import { formatCount } from '@cube-timer/core/times';
+import { formatCount } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
 import { sessionSolves, useFromRecords, useHistoryLoaded } from '../../store/records';

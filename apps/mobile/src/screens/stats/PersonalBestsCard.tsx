@@ -1,5 +1,5 @@
 import { AVERAGE_SIZES } from '@cube-timer/core/stats';
-import { formatTime } from '@cube-timer/core/times';
+import { formatTime } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { solveStats } from '../../store/solve-stats';

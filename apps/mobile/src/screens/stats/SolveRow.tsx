@@ -1,4 +1,4 @@
-import { formatResult } from '@cube-timer/core/times';
+import { formatResult } from '@cube-timer/core/results';
 import type { Solve } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { memo, type ReactElement } from 'react';

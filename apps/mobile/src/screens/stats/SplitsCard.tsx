@@ -1,5 +1,5 @@
 import { STAGE_SAMPLE_SOLVES, summariseStages, type SplitSolve } from '@cube-timer/core/stats';
-import { STAGES, STAGE_NAMES, formatCount, formatTime } from '@cube-timer/core/times';
+import { STAGES, STAGE_NAMES, formatCount, formatTime } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { solveStats } from '../../store/solve-stats';
 import { Card } from '../../ui/Card';

@@ -1,5 +1,5 @@
 import { trendOf, type SessionTally, type TrendPoint } from '@cube-timer/core/stats';
-import { formatTime } from '@cube-timer/core/times';
+import { formatTime } from '@cube-timer/core/results';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../ui/Card';
 import { timeAxis } from '../../ui/charts/axis';

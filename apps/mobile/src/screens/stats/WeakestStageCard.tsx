@@ -3,7 +3,7 @@ import {
   WEAKEST_STAGE_MIN_SOLVES,
   summariseStages,
 } from '@cube-timer/core/stats';
-import { STAGE_NAMES } from '@cube-timer/core/times';
+import { STAGE_NAMES } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
 import { solveStats } from '../../store/solve-stats';

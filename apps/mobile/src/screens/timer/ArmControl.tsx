@@ -3,7 +3,7 @@ import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { arm, disarm } from '../../flows/timer/timer-input';
-import { LevelMeter } from '../../flows/voice/LevelMeter';
+import { LevelMeter } from '../../components/voice/LevelMeter';
 import { isTiming, useTimerState } from '../../store/timer-state';
 import { useUserProfile } from '../../store/user-profile';
 import { AppText } from '../../ui/AppText';

@@ -1,5 +1,5 @@
 import { keywordNames } from '@cube-timer/core/keywords';
-import { formatResult, formatTime } from '@cube-timer/core/times';
+import { formatResult, formatTime } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KEYBOARD_AT_HAND } from '../../lib/device/timer-keys';

@@ -1,5 +1,5 @@
-import { countedMs, formatResult, formatTime } from '@cube-timer/core/times';
-import type { SolveTiming } from '@cube-timer/core/timing';
+import { countedMs, formatResult, formatTime } from '@cube-timer/core/results';
+import type { SolveTiming } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';

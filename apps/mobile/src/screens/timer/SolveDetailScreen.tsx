@@ -1,4 +1,4 @@
-import { formatResult, formatTime } from '@cube-timer/core/times';
+import { formatResult, formatTime } from '@cube-timer/core/results';
 import type { Solve } from '@cube-timer/shared/records';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
-import { STAGES, STAGE_NAMES, formatTime } from '@cube-timer/core/times';
-import { shownSplitsMs, splitPercentages } from '@cube-timer/core/timing';
+import { STAGES, STAGE_NAMES, formatTime } from '@cube-timer/core/results';
+import { shownSplitsMs, splitPercentages } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

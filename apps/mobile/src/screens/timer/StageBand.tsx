@@ -1,5 +1,5 @@
-import { STAGES, STAGE_NAMES, formatTime, type Stage } from '@cube-timer/core/times';
-import { shownSplitsMs } from '@cube-timer/core/timing';
+import { STAGES, STAGE_NAMES, formatTime, type Stage } from '@cube-timer/core/results';
+import { shownSplitsMs } from '@cube-timer/core/timer';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

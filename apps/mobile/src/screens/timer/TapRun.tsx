@@ -1,4 +1,4 @@
-import { formatResult } from '@cube-timer/core/times';
+import { formatResult } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { modeOf, useTimerState } from '../../store/timer-state';
 import { ClockDigits } from '../../ui/timer/ClockDigits';

@@ -7,7 +7,7 @@ import { chooseMode } from '../../flows/timer/timer-input';
 import { useTimerLifecycle } from '../../flows/timer/timer-lifecycle';
 import { useSpaceBar, useThumbHold } from '../../flows/timer/timer-pad';
 import { useVoiceTimer } from '../../flows/timer/voice-timer';
-import { useVoiceGate } from '../../flows/voice/gate';
+import { useVoiceGate } from '../../components/voice/gate';
 import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
 import type { TabParams } from '../../types/routes';
 import { showToast } from '../../ui/toasts';

@@ -1,10 +1,10 @@
-import { formatResult, formatTime } from '@cube-timer/core/times';
+import { formatResult, formatTime } from '@cube-timer/core/results';
 import {
   INSPECTION_WARNINGS_MS,
   countdownFromMs,
   formatCountdown,
   type TournamentState,
-} from '@cube-timer/core/timing';
+} from '@cube-timer/core/timer';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sendTournament } from '../../flows/timer/timer-input';

@@ -1,4 +1,4 @@
-import { formatResult } from '@cube-timer/core/times';
+import { formatResult } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { writeUnsavedSolves } from '../../flows/timer/save-solve';
 import { useLastSolve } from '../../store/last-solve';

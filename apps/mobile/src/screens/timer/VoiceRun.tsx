@@ -1,11 +1,11 @@
 import { keywordNames } from '@cube-timer/core/keywords';
-import { STAGES, formatTime } from '@cube-timer/core/times';
+import { STAGES, formatTime } from '@cube-timer/core/results';
 import {
   CHECKS_A_SOLVE,
   HOLD_TO_STOP_MS,
   readVoiceSolve,
   type VoiceSolve,
-} from '@cube-timer/core/timing';
+} from '@cube-timer/core/timer';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useRef, type ReactElement } from 'react';
 import { stopByHold } from '../../flows/timer/timer-input';

@@ -1,5 +1,5 @@
 import { currentAverage, type AverageSize } from '@cube-timer/core/stats';
-import { formatTime, type TimedSolve } from '@cube-timer/core/times';
+import { formatTime, type TimedSolve } from '@cube-timer/core/results';
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
-import { formatTime } from '@cube-timer/core/times';
-import { CHECKS_A_SOLVE, inspectionPenalty } from '@cube-timer/core/timing';
+import { formatTime } from '@cube-timer/core/results';
+import { CHECKS_A_SOLVE, inspectionPenalty } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 
 /** Why a solve lacks its splits or came with a penalty, in a few words. */

@@ -1,6 +1,6 @@
 import { STAGE_SAMPLE_SOLVES, summariseStages } from '@cube-timer/core/stats';
-import { STAGE_NAMES, formatTime } from '@cube-timer/core/times';
-import { judgeStages, type StageVerdict } from '@cube-timer/core/timing';
+import { STAGE_NAMES, formatTime } from '@cube-timer/core/results';
+import { judgeStages, type StageVerdict } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import { solveStats } from '../../store/solve-stats';
 import type { SplitsProps } from '../../ui/timer/SplitBar';

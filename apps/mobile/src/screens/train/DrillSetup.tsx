@@ -1,6 +1,6 @@
 import { CASE_SETS, casesOfSet } from '@cube-timer/core/cases';
-import { ladderCaseIds, ladderRungs } from '@cube-timer/core/ladder';
-import { formatCount } from '@cube-timer/core/times';
+import { ladderCaseIds, ladderRungs } from '@cube-timer/core/lessons/ladder';
+import { formatCount } from '@cube-timer/core/results';
 import { dueCaseIds } from '@cube-timer/core/training';
 import type { CaseStatus } from '@cube-timer/shared/records';
 import { useState, type ReactElement } from 'react';

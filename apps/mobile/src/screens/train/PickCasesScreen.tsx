@@ -5,7 +5,7 @@ import {
   groupByShape,
   type AlgCase,
 } from '@cube-timer/core/cases';
-import { formatCount } from '@cube-timer/core/times';
+import { formatCount } from '@cube-timer/core/results';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
 import { reportingFailure } from '../../flows/report-failure';

@@ -1,7 +1,7 @@
 import { findCase } from '@cube-timer/core/cases';
 import { bestWhiteCross } from '@cube-timer/core/cross';
 import { SOLVED_FACELETS, applyMoves } from '@cube-timer/core/cube';
-import { voiceSolve } from '@cube-timer/core/testing/training';
+import { voiceSolve } from '@cube-timer/core/testing/training.ts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { recogniser } from 'expo-speech-recognition';
 import { startApp } from '../../../jest/start-app';

@@ -1,4 +1,4 @@
-import { formatTime } from '@cube-timer/core/times';
+import { formatTime } from '@cube-timer/core/results';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

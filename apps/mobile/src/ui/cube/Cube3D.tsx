@@ -1,5 +1,6 @@
 import { FACES, type Face } from '@cube-timer/core/cube';
-import type { LessonCube, Viewpoint } from '@cube-timer/core/lessons';
+import type { LessonCube } from '@cube-timer/core/lessons';
+import type { Viewpoint } from '@cube-timer/core/playback';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';

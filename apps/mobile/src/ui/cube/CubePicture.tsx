@@ -1,5 +1,5 @@
 import { FACES, STICKER_PLACES, centreIndex, type Face } from '@cube-timer/core/cube';
-import type { Viewpoint } from '@cube-timer/core/lessons';
+import type { Viewpoint } from '@cube-timer/core/playback';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { FaceTiles } from './FaceTiles';

@@ -1,4 +1,4 @@
-import type { Sequence } from '@cube-timer/core/lessons';
+import type { Sequence } from '@cube-timer/core/playback';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useReducedMotion } from '../reduced-motion';

@@ -8,7 +8,7 @@ import {
   type Playback,
   type PlaybackAction,
   type Sequence,
-} from '@cube-timer/core/lessons';
+} from '@cube-timer/core/playback';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useReducedMotion } from '../reduced-motion';

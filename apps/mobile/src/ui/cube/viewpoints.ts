@@ -1,5 +1,5 @@
 import { STICKER_PLACES, type Vector } from '@cube-timer/core/cube';
-import type { Viewpoint } from '@cube-timer/core/lessons';
+import type { Viewpoint } from '@cube-timer/core/playback';
 
 /** How the cube is turned to the eye: about its upright axis, then tipped towards the eye. */
 export interface Orbit {

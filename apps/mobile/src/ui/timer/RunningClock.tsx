@@ -1,5 +1,5 @@
-import { formatTime } from '@cube-timer/core/times';
-import { elapsedMs } from '@cube-timer/core/timing';
+import { formatTime } from '@cube-timer/core/results';
+import { elapsedMs } from '@cube-timer/core/timer';
 import { useEffect, useState, type ReactElement } from 'react';
 import { solveClock } from '../../lib/device/solve-clock';
 import { ClockDigits, type ClockLook } from './ClockDigits';

@@ -1,5 +1,5 @@
-import { STAGES, STAGE_NAMES, type Stage } from '@cube-timer/core/times';
-import { splitPercentages } from '@cube-timer/core/timing';
+import { STAGES, STAGE_NAMES, type Stage } from '@cube-timer/core/results';
+import { splitPercentages } from '@cube-timer/core/timer';
 import type { Splits } from '@cube-timer/shared/records';
 import { RADII } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';

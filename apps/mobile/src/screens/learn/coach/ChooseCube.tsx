@@ -1,5 +1,5 @@
 import { randomScramble } from '@cube-timer/core/cube';
-import { beginnerSteps, practiceCube, type CoachPlace } from '@cube-timer/core/teaching';
+import { beginnerSteps, practiceCube, type CoachPlace } from '@cube-timer/core/coach/beginner';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAppNavigation } from '../../../flows/app-navigation';

@@ -1,4 +1,4 @@
-import { movesOf } from '@cube-timer/core/lessons';
+import { movesOf } from '@cube-timer/core/playback';
 import {
   beginnerSteps,
   lessonsDoneBy,
@@ -6,12 +6,12 @@ import {
   pagesAround,
   placeAt,
   type CoachPlace,
-} from '@cube-timer/core/teaching';
+} from '@cube-timer/core/coach/beginner';
 import { useIsFocused } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';
-import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import { useScreenAwake } from '../../../lib/device/keep-awake';
 import { coachPlace } from '../../../store/coach-place';
 import { completeLesson, useCompletedLessons } from '../../../store/lesson-progress';

@@ -1,4 +1,4 @@
-import type { CoachPage } from '@cube-timer/core/teaching';
+import type { CoachPage } from '@cube-timer/core/coach/beginner';
 import { RADII, SPACE, STICKER_FILLS } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,7 +1,7 @@
-import { movesOf } from '@cube-timer/core/lessons';
-import { practiceCube } from '@cube-timer/core/teaching';
+import { movesOf } from '@cube-timer/core/playback';
+import { practiceCube } from '@cube-timer/core/coach/beginner';
 import { useState, type ReactElement } from 'react';
-import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import { AppText } from '../../../ui/AppText';
 import { EmptyNotice } from '../../../ui/EmptyNotice';
 import { Page } from '../../../ui/Page';

@@ -1,4 +1,9 @@
-import { canBeCoached, coachPages, placeAt, type CoachPlace } from '@cube-timer/core/teaching';
+import {
+  canBeCoached,
+  coachPages,
+  placeAt,
+  type CoachPlace,
+} from '@cube-timer/core/coach/beginner';
 import { useEffect, useState } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { coachPlace } from '../../../store/coach-place';

@@ -1,5 +1,6 @@
-import { basicsLessons, startingStickers, type Viewpoint } from '@cube-timer/core/lessons';
-import { beginnerSteps } from '@cube-timer/core/teaching';
+import { basicsLessons, startingStickers } from '@cube-timer/core/lessons';
+import type { Viewpoint } from '@cube-timer/core/playback';
+import { beginnerSteps } from '@cube-timer/core/coach/beginner';
 import type { AppNavigation } from '../../../types/routes';
 
 /** A lesson or a step, as the Learn page lists it. */

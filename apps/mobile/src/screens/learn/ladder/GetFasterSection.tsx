@@ -1,4 +1,4 @@
-import { ladderRungs, rungProgress, rungTimes, type Rung } from '@cube-timer/core/ladder';
+import { ladderRungs, rungProgress, rungTimes, type Rung } from '@cube-timer/core/lessons/ladder';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';

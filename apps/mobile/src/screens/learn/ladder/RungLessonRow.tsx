@@ -1,5 +1,5 @@
-import type { Rung } from '@cube-timer/core/ladder';
-import { rungLesson } from '@cube-timer/core/ladder-lessons';
+import type { Rung } from '@cube-timer/core/lessons/ladder';
+import { rungLesson } from '@cube-timer/core/lessons/ladder/rung-lessons.ts';
 import { startingStickers } from '@cube-timer/core/lessons';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';

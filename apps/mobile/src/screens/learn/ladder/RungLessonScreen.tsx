@@ -1,5 +1,5 @@
-import { findRung } from '@cube-timer/core/ladder';
-import { caseOnPage, rungLesson } from '@cube-timer/core/ladder-lessons';
+import { findRung } from '@cube-timer/core/lessons/ladder';
+import { caseOnPage, rungLesson } from '@cube-timer/core/lessons/ladder/rung-lessons.ts';
 import { useMemo, type ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { completeLesson } from '../../../store/lesson-progress';

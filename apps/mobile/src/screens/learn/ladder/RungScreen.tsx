@@ -6,8 +6,8 @@ import {
   rungProgress,
   rungTimes,
   type Rung,
-} from '@cube-timer/core/ladder';
-import { formatCount, formatTime } from '@cube-timer/core/times';
+} from '@cube-timer/core/lessons/ladder';
+import { formatCount, formatTime } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../../flows/app-navigation';
 import { useLadder } from '../../../flows/ladder';

@@ -1,7 +1,8 @@
-import { describeMove, startingStickers, type CheckPage } from '@cube-timer/core/lessons';
+import { startingStickers, type CheckPage } from '@cube-timer/core/lessons';
+import { describeMove } from '@cube-timer/core/playback';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ViewerPanes } from '../../../flows/viewer/ViewerPanes';
+import { ViewerPanes } from '../../../components/viewer/ViewerPanes';
 import { Button } from '../../../ui/Button';
 import { Cube3D } from '../../../ui/cube/Cube3D';
 import { usePlayback } from '../../../ui/cube/use-playback';

@@ -7,7 +7,7 @@ import {
   type FindPage,
 } from '@cube-timer/core/lessons';
 import { useState, type ReactElement } from 'react';
-import { ViewerPanes } from '../../../flows/viewer/ViewerPanes';
+import { ViewerPanes } from '../../../components/viewer/ViewerPanes';
 import { Button } from '../../../ui/Button';
 import { Cube3D } from '../../../ui/cube/Cube3D';
 import type { ExerciseProps } from './exercise-props';

@@ -1,5 +1,5 @@
 import { basicsLessons } from '@cube-timer/core/lessons';
-import { beginnerSteps } from '@cube-timer/core/teaching';
+import { beginnerSteps } from '@cube-timer/core/coach/beginner';
 import { useState, type ReactElement } from 'react';
 import { openTab } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';

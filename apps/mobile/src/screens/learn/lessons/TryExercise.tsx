@@ -3,7 +3,7 @@ import { judgeAttempt, startingStickers, type TryPage } from '@cube-timer/core/l
 import { SIZES } from '@cube-timer/shared/tokens';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ViewerPanes } from '../../../flows/viewer/ViewerPanes';
+import { ViewerPanes } from '../../../components/viewer/ViewerPanes';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Cube3D } from '../../../ui/cube/Cube3D';

@@ -1,5 +1,5 @@
 import { algorithmFor, caseNickname, caseTitle, type AlgCase } from '@cube-timer/core/cases';
-import { EDGE_SHAPES } from '@cube-timer/core/ladder';
+import { EDGE_SHAPES } from '@cube-timer/core/lessons/ladder';
 import type { CaseStatus } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { memo, type ReactElement } from 'react';

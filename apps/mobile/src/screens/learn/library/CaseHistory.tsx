@@ -1,5 +1,5 @@
 import { drillTimes } from '@cube-timer/core/cases';
-import { NO_TIME, formatTime, localDayOf } from '@cube-timer/core/times';
+import { NO_TIME, formatTime, localDayOf } from '@cube-timer/core/results';
 import { isDue, type CaseProgress } from '@cube-timer/core/training';
 import type { DrillAttempt } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';

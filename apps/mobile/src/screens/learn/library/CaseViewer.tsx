@@ -1,7 +1,7 @@
 import { setupsOf, solvedStickersFor, viewerGroups, type AlgCase } from '@cube-timer/core/cases';
 import { applyMoves } from '@cube-timer/core/cube';
 import { useMemo, useState, type ReactElement } from 'react';
-import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import { AppText } from '../../../ui/AppText';
 import { Column } from '../../../ui/layout';
 import { Selector } from '../../../ui/Selector';

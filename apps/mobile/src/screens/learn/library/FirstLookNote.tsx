@@ -1,5 +1,5 @@
 import type { AlgCase } from '@cube-timer/core/cases';
-import { EDGE_SHAPES } from '@cube-timer/core/ladder';
+import { EDGE_SHAPES } from '@cube-timer/core/lessons/ladder';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../ui/AppText';

@@ -1,5 +1,5 @@
 import { CASE_SETS, groupByShape, searchFromSet } from '@cube-timer/core/cases';
-import { formatCount } from '@cube-timer/core/times';
+import { formatCount } from '@cube-timer/core/results';
 import type { CaseStatus } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { useMemo, useState, type ReactElement } from 'react';

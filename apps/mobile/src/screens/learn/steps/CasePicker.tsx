@@ -1,5 +1,5 @@
 import { startingStickers } from '@cube-timer/core/lessons';
-import type { BeginnerStep } from '@cube-timer/core/teaching';
+import type { BeginnerStep } from '@cube-timer/core/coach/beginner';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { AppText } from '../../../ui/AppText';

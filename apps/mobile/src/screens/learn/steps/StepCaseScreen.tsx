@@ -1,8 +1,9 @@
 import { applyMoves } from '@cube-timer/core/cube';
-import { movesOf, startingStickers } from '@cube-timer/core/lessons';
-import { casesOfStep, demonstrationOf, stepNumbered } from '@cube-timer/core/teaching';
+import { startingStickers } from '@cube-timer/core/lessons';
+import { movesOf } from '@cube-timer/core/playback';
+import { casesOfStep, demonstrationOf, stepNumbered } from '@cube-timer/core/coach/beginner';
 import type { ReactElement } from 'react';
-import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import type { ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';

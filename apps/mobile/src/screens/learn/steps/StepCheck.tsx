@@ -1,7 +1,7 @@
 import { startingStickers } from '@cube-timer/core/lessons';
-import type { BeginnerStep } from '@cube-timer/core/teaching';
+import type { BeginnerStep } from '@cube-timer/core/coach/beginner';
 import type { ReactElement } from 'react';
-import { ViewerPanes } from '../../../flows/viewer/ViewerPanes';
+import { ViewerPanes } from '../../../components/viewer/ViewerPanes';
 import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';
 import { Cube3D } from '../../../ui/cube/Cube3D';

@@ -1,7 +1,7 @@
 import { startingStickers } from '@cube-timer/core/lessons';
-import { NAMED_SEQUENCES, type BeginnerStep } from '@cube-timer/core/teaching';
+import { NAMED_SEQUENCES, type BeginnerStep } from '@cube-timer/core/coach/beginner';
 import type { ReactElement } from 'react';
-import { ViewerPanes } from '../../../flows/viewer/ViewerPanes';
+import { ViewerPanes } from '../../../components/viewer/ViewerPanes';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
 import { Card } from '../../../ui/Card';

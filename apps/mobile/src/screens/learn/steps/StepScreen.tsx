@@ -1,4 +1,4 @@
-import { beginnerSteps, stepNumbered } from '@cube-timer/core/teaching';
+import { beginnerSteps, stepNumbered } from '@cube-timer/core/coach/beginner';
 import type { ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { completeLesson, useCompletedLessons } from '../../../store/lesson-progress';

@@ -1,4 +1,4 @@
-import type { Viewpoint } from '@cube-timer/core/lessons';
+import type { Viewpoint } from '@cube-timer/core/playback';
 import { SPACE } from '@cube-timer/shared/tokens';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,11 +1,11 @@
 import { PAGE_MAX_RECORDS } from '@cube-timer/shared/contract';
 import type { SyncProgress } from '@cube-timer/core/sync';
-import { formatCount, formatWhole } from '@cube-timer/core/times';
+import { formatCount, formatWhole } from '@cube-timer/core/results';
 import { useState, type ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { forgetAccount } from '../../../flows/sync/forget-account';
 import { loadSyncEngine } from '../../../flows/sync/load-engine';
-import { troubleText } from '../../../flows/sync/SyncBanner';
+import { troubleText } from '../../../components/sync/SyncBanner';
 import { useBookmark, useSyncStatus } from '../../../store/sync-status';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';

@@ -1,4 +1,4 @@
-import { formatCount } from '@cube-timer/core/times';
+import { formatCount } from '@cube-timer/core/results';
 import { NOTE_MAX_CHARS } from '@cube-timer/shared/limits';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';

@@ -1,7 +1,7 @@
 import { askedKeyword, keywordNames, mishearingOf } from '@cube-timer/core/keywords';
 import type { ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
-import { useKeywordTrial } from '../../../flows/voice/keyword-trial';
+import { useKeywordTrial } from '../../../components/voice/keyword-trial';
 import { useUserProfile } from '../../../store/user-profile';
 import { adoptWord, adoptedWords, recogniserDelayMs } from '../../../store/voice-setup';
 import { Banner } from '../../../ui/Banner';

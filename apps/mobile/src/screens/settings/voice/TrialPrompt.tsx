@@ -3,8 +3,8 @@ import { KEYWORDS, askedKeyword, passedKeywords, type Trial } from '@cube-timer/
 import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { KeywordTrial } from '../../../flows/voice/keyword-trial';
-import { LevelMeter } from '../../../flows/voice/LevelMeter';
+import type { KeywordTrial } from '../../../components/voice/keyword-trial';
+import { LevelMeter } from '../../../components/voice/LevelMeter';
 import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';
 import { Chip } from '../../../ui/Chip';

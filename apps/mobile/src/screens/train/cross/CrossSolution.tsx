@@ -1,7 +1,7 @@
 import type { WhiteCross } from '@cube-timer/core/cross';
-import { formatCount } from '@cube-timer/core/times';
+import { formatCount } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
-import { MoveViewer } from '../../../flows/viewer/MoveViewer';
+import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import { AppText } from '../../../ui/AppText';
 import { Column } from '../../../ui/layout';
 

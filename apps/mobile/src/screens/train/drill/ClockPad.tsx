@@ -1,8 +1,8 @@
-import { formatTime } from '@cube-timer/core/times';
+import { formatTime } from '@cube-timer/core/results';
 import { RADII, SIZES, SPACE, TYPE_SCALE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { LevelMeter } from '../../../flows/voice/LevelMeter';
+import { LevelMeter } from '../../../components/voice/LevelMeter';
 import { touchTimeMs } from '../../../lib/device/solve-clock';
 import { AppText } from '../../../ui/AppText';
 import { themedStyles } from '../../../ui/palette';

@@ -2,7 +2,7 @@ import { SIZES } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reportingFailure } from '../../../flows/report-failure';
-import { useVoiceGate } from '../../../flows/voice/gate';
+import { useVoiceGate } from '../../../components/voice/gate';
 import { drillTiming, type DrillTiming } from '../../../store/training';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';

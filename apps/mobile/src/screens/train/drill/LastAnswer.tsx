@@ -1,5 +1,5 @@
 import { caseTitle } from '@cube-timer/core/cases';
-import { formatTime } from '@cube-timer/core/times';
+import { formatTime } from '@cube-timer/core/results';
 import type { DrillAttempt } from '@cube-timer/shared/records';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,5 +1,5 @@
 import { caseTitle, findCase, type AlgCase } from '@cube-timer/core/cases';
-import { formatCount, formatTime } from '@cube-timer/core/times';
+import { formatCount, formatTime } from '@cube-timer/core/results';
 import { summariseDrill, type DrillTally } from '@cube-timer/core/training';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';

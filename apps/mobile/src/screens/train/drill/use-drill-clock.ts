@@ -1,4 +1,4 @@
-import { IDLE_DISARM_MS, NO_MARKS, type VoiceEvent } from '@cube-timer/core/timing';
+import { IDLE_DISARM_MS, NO_MARKS, type VoiceEvent } from '@cube-timer/core/timer';
 import { readDrillClock, reduceDrillClock, type DrillClock } from '@cube-timer/core/training';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';

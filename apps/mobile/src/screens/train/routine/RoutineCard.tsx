@@ -1,4 +1,4 @@
-import { STAGE_NAMES, formatCount } from '@cube-timer/core/times';
+import { STAGE_NAMES, formatCount } from '@cube-timer/core/results';
 import { ROUTINE_MINUTES, type TrainingDay } from '@cube-timer/core/training';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 import { WEAKEST_STAGE_MIN_SOLVES } from '@cube-timer/core/stats';
-import { STAGE_NAMES, formatTime } from '@cube-timer/core/times';
+import { STAGE_NAMES, formatTime } from '@cube-timer/core/results';
 import type { ReachedGoal, StageStanding, TrainingDay } from '@cube-timer/core/training';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';

@@ -1,5 +1,5 @@
 import { caseTitle, casesWithIds } from '@cube-timer/core/cases';
-import { STAGE_NAMES, formatCount } from '@cube-timer/core/times';
+import { STAGE_NAMES, formatCount } from '@cube-timer/core/results';
 import { remainderOf, timerModeFor, type TrainingDay } from '@cube-timer/core/training';
 import type { RoutineBlock } from '@cube-timer/shared/records';
 import { openTab } from '../../../flows/app-navigation';

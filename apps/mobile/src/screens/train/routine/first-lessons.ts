@@ -1,5 +1,5 @@
 import { basicsLessons } from '@cube-timer/core/lessons';
-import { beginnerSteps } from '@cube-timer/core/teaching';
+import { beginnerSteps } from '@cube-timer/core/coach/beginner';
 import type { AppNavigation } from '../../../types/routes';
 
 export interface FirstLesson {

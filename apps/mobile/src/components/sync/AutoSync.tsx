@@ -1,0 +1,37 @@
+import { membershipIn } from '@cube-timer/core/sync/state.ts';
+import { useEffect } from 'react';
+import { dropLeftoverToken } from '../../lib/api/token-vault';
+import { logFault } from '../../lib/device/faults';
+import { records } from '../../store/records';
+import { useMembership, useSyncStatus } from '../../store/sync-status';
+import { betweenSolves } from '../../flows/between-solves';
+import { loadSyncEngine } from '../../flows/sync/load-engine';
+
+async function startSyncing(): Promise<(() => void) | undefined> {
+  try {
+    await betweenSolves();
+    return (await loadSyncEngine()).keepSyncing();
+  } catch (error) {
+    logFault(error);
+    const message = 'Sync could not start. Open the app again when you are online.';
+    useSyncStatus.setState({ trouble: { kind: 'stuck', message } });
+  }
+}
+
+/** Keeps a signed-in device in step with its account. Mount it once the records are open. */
+export function AutoSync(): null {
+  const membership = useMembership();
+  const signInId = membership.phase === 'signedIn' ? membership.signInId : null;
+
+  useEffect(() => {
+    if (membershipIn(records).phase !== 'signedIn') dropLeftoverToken().catch(logFault);
+  }, []);
+
+  useEffect(() => {
+    if (signInId === null) return;
+    const started = startSyncing();
+    return () => void started.then((stop) => stop?.());
+  }, [signInId]);
+
+  return null;
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactElement } from 'react';
+import { handsFreeIntroduced, networkConsent, voiceIntroduced } from '../../store/voice-setup';
+import { useVoiceStatus } from '../../store/voice-status';
+import { useAppNavigation } from '../../flows/app-navigation';
+import { reportingFailure } from '../../flows/report-failure';
+import {
+  askPermission,
+  blockOf,
+  needsConsent,
+  refreshVoiceAccess,
+  useVoiceAccess,
+} from '../../flows/voice/access';
+import { VoiceIntroSheet, type IntroAnswer, type VoiceIntro } from './VoiceIntroSheet';
+import { VoiceNotice } from './VoiceNotice';
+
+export interface VoiceGate {
+  /** Voice can't be used until the user does what `notice` says. */
+  blocked: boolean;
+  /** Asks for whatever is still needed, and resolves with whether listening may begin. */
+  request(): Promise<boolean>;
+  notice: ReactElement | null;
+  sheet: ReactElement | null;
+}
+
+interface GateOptions {
+  offerTest?: boolean;
+  /** For a screen where the words mean something else. The Timer's sheet is then still to come. */
+  intro?: VoiceIntro;
+}
+
+type Reply = (answer: IntroAnswer, consents: boolean) => void;
+
+/** Everything that comes before listening: the first-Arm sheet, consent and permission. */
+export function useVoiceGate({ offerTest = true, intro }: GateOptions = {}): VoiceGate {
+  const navigation = useAppNavigation();
+  const status = useVoiceAccess();
+  const block = blockOf(status, networkConsent.useValue());
+  const introduced = intro ? handsFreeIntroduced : voiceIntroduced;
+  const [reply, setReply] = useState<Reply | null>(null);
+  const [listensNext, setListensNext] = useState(true);
+
+  async function introduce(): Promise<boolean> {
+    const [answer, consents] = await new Promise<Parameters<Reply>>((resolve) =>
+      setReply(
+        (): Reply =>
+          (...given) =>
+            resolve(given),
+      ),
+    );
+    setReply(null);
+    if (answer === 'refuse') useVoiceStatus.setState({ refused: 'consent' });
+    if (answer === 'refuse' || answer === 'close') return false;
+    if (consents && !(await reportingFailure(networkConsent.set(true)))) return false;
+    await reportingFailure(introduced.set(true));
+    if (answer === 'test') navigation.navigate('KeywordTest');
+    return answer === 'listen';
+  }
+
+  async function request(toListen: boolean): Promise<boolean> {
+    setListensNext(toListen);
+    useVoiceStatus.setState({ trouble: null });
+    const access = await refreshVoiceAccess();
+    if (access.recogniser !== 'present' || access.permission === 'denied') return false;
+    const isNew = !voiceIntroduced.get() && !introduced.get();
+    if ((isNew || needsConsent(access)) && !(await introduce())) return false;
+    return access.permission === 'granted' || askPermission();
+  }
+
+  const matter = block ?? status.trouble;
+  return {
+    blocked: block !== null,
+    request: () => request(true),
+    notice: matter && <VoiceNotice matter={matter} onReview={() => void request(false)} />,
+    sheet: reply && (
+      <VoiceIntroSheet
+        intro={intro}
+        offerTest={offerTest}
+        listensNext={listensNext}
+        onAnswer={reply}
+      />
+    ),
+  };
+}

@@ -1,0 +1,50 @@
+import type { MoveGroup } from '../../playback';
+
+export const NAMED_SEQUENCES = {
+  Righty: "R U R' U'",
+  Lefty: "L' U' L U",
+  Sune: "R U R' U R U2 R'",
+  'Corner cycle': "U R U' L' U R' U' L",
+} as const;
+
+export type SequenceName = keyof typeof NAMED_SEQUENCES;
+export type Hand = 'Righty' | 'Lefty';
+
+/** One thing to do: a named sequence some number of times, or a turn or two with a purpose. */
+export interface Action {
+  label: string;
+  moves: string;
+  times: number;
+  words: string;
+}
+
+const TIMES = ['once', 'twice', 'three times', 'four times', 'five times'];
+
+export function doSequence(name: SequenceName, times = 1): Action {
+  const spoken = name === 'Corner cycle' ? 'the corner cycle' : name;
+  return {
+    label: name,
+    moves: NAMED_SEQUENCES[name],
+    times,
+    words: `Do ${spoken} ${TIMES[times - 1]}.`,
+  };
+}
+
+/** Empty when there is no turn to make, so that it can be spread into a list of actions. */
+export function doTurn(label: string, moves: string | undefined, words: string): Action[] {
+  return moves ? [{ label, moves, times: 1, words }] : [];
+}
+
+export function movesOfActions(actions: readonly Pick<Action, 'moves' | 'times'>[]): string {
+  return actions.flatMap(({ moves, times }) => Array<string>(times).fill(moves)).join(' ');
+}
+
+/** For the viewer. Each repeat is a group of its own, so that the learner can keep count. */
+export function groupsOfActions(actions: readonly Omit<Action, 'words'>[]): MoveGroup[] {
+  return actions.flatMap(({ label, moves, times }) =>
+    Array.from({ length: times }, (_, done) => ({
+      name: times > 1 ? `${label} ${done + 1} of ${times}` : label,
+      moves,
+    })),
+  );
+}

@@ -1,0 +1,3 @@
+export * from './plain-words';
+export * from './playback';
+export * from './sequence';
