@@ -41,8 +41,8 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   it('starts, and loads each of its modules, with only a phone’s globals', () => {
     const [bundle] = filesOf('text', platform, '.js');
-    const { modules, faults } = loadEveryModule(readFileSync(bundle, 'utf8'));
-    expect(faults).toEqual([]);
+    const { modules, errors } = loadEveryModule(readFileSync(bundle, 'utf8'));
+    expect(errors).toEqual([]);
     expect(modules).toBeGreaterThan(1000);
   });
 

@@ -76,11 +76,11 @@ export function loadEveryModule(code) {
     ids.push(id);
     define(factory, id, dependencies);
   };
-  const faults = new Set();
-  phone.ErrorUtils.reportFatalError = ({ message }) => faults.add(message);
+  const errors = new Set();
+  phone.ErrorUtils.reportFatalError = ({ message }) => errors.add(message);
   runInContext(code.slice(firstModuleAt), phone);
   // This polyfill can only be loaded through its global.
   runInContext('structuredClone', phone);
   for (const id of ids) phone.__r(id);
-  return { modules: ids.length, faults: [...faults] };
+  return { modules: ids.length, errors: [...errors] };
 }

@@ -35,7 +35,7 @@ function refusalFor(error: FastifyError | Refusal): Refusal {
   return status < 500 ? new Refusal('malformed', error.message) : new Refusal('server_fault');
 }
 
-function answerFault(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error);
   // Only the stack: a database error's other fields can quote the row, with its hashes.
   if (refusal.status >= 500) request.log.error(error.stack);
@@ -54,9 +54,9 @@ export async function assembleApp({
     requestTimeout: SLOW_REQUEST_MS,
     trustProxy: settings.TRUST_PROXY ?? false,
     logger: { level: settings.LOG_LEVEL, stream: process.stderr },
-    frameworkErrors: answerFault,
+    frameworkErrors: answerError,
   });
-  app.setErrorHandler(answerFault);
+  app.setErrorHandler(answerError);
   app.removeContentTypeParser('text/plain');
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_POLICY },

@@ -1,5 +1,5 @@
 import { keepAvailableOffline } from '../lib/device/offline';
-import { whenNoClockRuns } from '../store/quiet';
+import { whenNoClockRuns } from '../store/running-clocks';
 import { records } from '../store/records';
 import { showToast } from '../ui/toasts';
 

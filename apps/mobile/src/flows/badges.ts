@@ -2,9 +2,9 @@ import { BADGE_RULES, badgeRows, type Achievements } from '@cube-timer/core/achi
 import { casesOfSet } from '@cube-timer/core/cases';
 import type { RecordChange, Row } from '@cube-timer/core/storage';
 import { deviceClock } from '../lib/device/clock';
-import { logFault } from '../lib/device/faults';
+import { logError } from '../lib/device/errors';
 import { activeDays } from '../store/active-days';
-import { caseLedger } from '../store/case-progress';
+import { caseProgressIndex } from '../store/case-progress';
 import { records, sessionSolves } from '../store/records';
 import { solveStats } from '../store/solve-stats';
 import { useSyncStatus } from '../store/sync-status';
@@ -16,7 +16,7 @@ const JUDGE_AFTER_MS = 400;
 
 function achievements(): Achievements {
   const allKnown = (set: 'OLL' | 'PLL'): boolean =>
-    casesOfSet(set).every(({ id }) => caseLedger.progressOf(id).status === 'known');
+    casesOfSet(set).every(({ id }) => caseProgressIndex.progressOf(id).status === 'known');
   return {
     hasSolve: sessionSolves.sessionIds().length > 0,
     bestSingleMs: solveStats.bestSingleMs(),
@@ -51,7 +51,7 @@ export function followBadges(): () => void {
     cancel = deviceClock.after(JUDGE_AFTER_MS, () => {
       // A badge may be on its way from the server, with the date on which it was first earned.
       if (useSyncStatus.getState().progress) return judgeSoon();
-      judge(revoke).catch(logFault);
+      judge(revoke).catch(logError);
       revoke = false;
     });
   };

@@ -1,6 +1,6 @@
 import { deviceClock } from '../lib/device/clock';
 import { yieldToScreen } from '../lib/device/yield';
-import { isAnyClockRunning, whenNoClockRuns } from '../store/quiet';
+import { isAnyClockRunning, whenNoClockRuns } from '../store/running-clocks';
 
 /** Long enough for a solve that has just stopped to be saved and shown. */
 const AFTER_SOLVE_MS = 300;

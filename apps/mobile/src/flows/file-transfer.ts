@@ -11,7 +11,7 @@ import {
 } from '@cube-timer/core/transfer';
 import { create } from 'zustand';
 import { deviceClock } from '../lib/device/clock';
-import { causeOf } from '../lib/device/faults';
+import { causeOf } from '../lib/device/errors';
 import { offerFile, pickFile } from '../lib/files/user-files';
 import { records } from '../store/records';
 import { betweenSolves } from './between-solves';

@@ -4,7 +4,7 @@ import {
   rungProgress,
   suggestRung,
 } from '@cube-timer/core/lessons/ladder';
-import type { LadderStanding, Rung } from '@cube-timer/core/lessons/ladder';
+import type { LadderPosition, Rung } from '@cube-timer/core/lessons/ladder';
 import { recentAverage } from '@cube-timer/core/training';
 import { useMemo } from 'react';
 import { useCaseProgress } from '../store/case-progress';
@@ -13,7 +13,7 @@ import { sessionSolves, useFromRecords } from '../store/records';
 import { useUserProfile } from '../store/user-profile';
 
 export interface LadderView {
-  standing: LadderStanding;
+  position: LadderPosition;
   suggested: Rung;
   finishedCount: number;
   rungCount: number;
@@ -26,11 +26,11 @@ export function useLadder(): LadderView {
   const averageMs = useFromRecords(() => recentAverage(sessionSolves)?.ms ?? null);
   return useMemo(() => {
     const knownCaseIds = new Set(ladderCaseIds.filter((id) => progressOf(id).status === 'known'));
-    const standing = { level, averageMs, knownCaseIds, completedLessonIds };
+    const position = { level, averageMs, knownCaseIds, completedLessonIds };
     return {
-      standing,
-      suggested: suggestRung(standing),
-      finishedCount: ladderRungs.filter((rung) => rungProgress(rung, standing).finished).length,
+      position,
+      suggested: suggestRung(position),
+      finishedCount: ladderRungs.filter((rung) => rungProgress(rung, position).finished).length,
       rungCount: ladderRungs.length,
     };
   }, [averageMs, completedLessonIds, level, progressOf]);

@@ -1,4 +1,4 @@
-import { causeOf } from '../lib/device/faults';
+import { causeOf } from '../lib/device/errors';
 import { showToast } from '../ui/toasts';
 
 /** Runs a write, and tells the user if it fails. Resolves with whether it worked. */

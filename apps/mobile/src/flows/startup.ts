@@ -1,7 +1,7 @@
-import type { Repair } from '@cube-timer/core/storage';
+import type { Recovery } from '@cube-timer/core/storage';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { causeOf } from '../lib/device/faults';
+import { causeOf } from '../lib/device/errors';
 import { records } from '../store/records';
 import { betweenSolves } from './between-solves';
 
@@ -9,14 +9,14 @@ interface Startup {
   opened: boolean;
   /** Why the records could not be read, if they couldn't. */
   failure: string | null;
-  repair: Repair | null;
+  recovery: Recovery | null;
 }
 
-const useStartupState = create<Startup>(() => ({ opened: false, failure: null, repair: null }));
+const useStartupState = create<Startup>(() => ({ opened: false, failure: null, recovery: null }));
 
-records.on('repaired', (repair) =>
+records.on('repaired', (recovery) =>
   useStartupState.setState((state) => ({
-    repair: state.repair === 'salvaged' ? 'salvaged' : repair,
+    recovery: state.recovery === 'salvaged' ? 'salvaged' : recovery,
   })),
 );
 
@@ -31,8 +31,8 @@ export async function openRecords(): Promise<void> {
   }
 }
 
-export function dismissRepair(): void {
-  useStartupState.setState({ repair: null });
+export function dismissRecovery(): void {
+  useStartupState.setState({ recovery: null });
 }
 
 export function useStartup(): Startup {

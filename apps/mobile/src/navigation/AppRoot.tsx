@@ -1,9 +1,9 @@
-import type { Repair } from '@cube-timer/core/storage';
+import type { Recovery } from '@cube-timer/core/storage';
 import type { ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { betweenSolves } from '../flows/between-solves';
-import { dismissRepair, openRecords, useStartup } from '../flows/startup';
-import { logFault } from '../lib/device/faults';
+import { dismissRecovery, openRecords, useStartup } from '../flows/startup';
+import { logError } from '../lib/device/errors';
 import { useHistoryLoaded } from '../store/records';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
@@ -18,7 +18,7 @@ const BackgroundWork = lazyPart(async () => {
   return (await import('./BackgroundWork')).BackgroundWork;
 });
 
-const REPAIR_NOTICES: Record<Repair, string> = {
+const RECOVERY_NOTICES: Record<Recovery, string> = {
   restored:
     'Some stored records were missing or damaged. They were restored from the app’s second copy.',
   salvaged:
@@ -26,7 +26,7 @@ const REPAIR_NOTICES: Record<Repair, string> = {
 };
 
 export function AppRoot(): ReactElement | null {
-  const { opened, failure, repair } = useStartup();
+  const { opened, failure, recovery } = useStartup();
   const loaded = useHistoryLoaded();
   if (failure !== null) {
     return (
@@ -44,14 +44,14 @@ export function AppRoot(): ReactElement | null {
     <>
       <MainStack />
       {loaded && (
-        <ErrorBoundary fallback={null} onError={logFault}>
+        <ErrorBoundary fallback={null} onError={logError}>
           <BackgroundWork />
         </ErrorBoundary>
       )}
-      {repair && (
-        <BottomSheet title="Storage repaired" onClose={dismissRepair}>
-          <AppText>{REPAIR_NOTICES[repair]}</AppText>
-          <Button kind="primary" label="OK" onPress={dismissRepair} />
+      {recovery && (
+        <BottomSheet title="Storage repaired" onClose={dismissRecovery}>
+          <AppText>{RECOVERY_NOTICES[recovery]}</AppText>
+          <Button kind="primary" label="OK" onPress={dismissRecovery} />
         </BottomSheet>
       )}
     </>

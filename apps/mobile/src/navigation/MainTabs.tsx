@@ -9,7 +9,7 @@ import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SyncBanner } from '../components/sync/SyncBanner';
 import { TimerScreen } from '../screens/timer/TimerScreen';
-import { useAnyClockRunning } from '../store/quiet';
+import { useAnyClockRunning } from '../store/running-clocks';
 import { userProfile } from '../store/user-profile';
 import type { TabParams } from '../types/routes';
 import { Icon, type IconName } from '../ui/Icon';

@@ -2,11 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Platform, StyleSheet, View } from 'react-native';
-import { causeOf, logFault } from '../lib/device/faults';
+import { causeOf, logError } from '../lib/device/errors';
 import { EmptyNotice } from '../ui/EmptyNotice';
 import { Page, PagePlaceContext, type PagePlace } from '../ui/Page';
 
-function ScreenFault({ error, resetErrorBoundary }: FallbackProps): ReactElement {
+function ScreenError({ error, resetErrorBoundary }: FallbackProps): ReactElement {
   return (
     <Page title="Something went wrong">
       <EmptyNotice
@@ -18,7 +18,7 @@ function ScreenFault({ error, resetErrorBoundary }: FallbackProps): ReactElement
   );
 }
 
-/** What every screen stands in: a fault or a slow load in one leaves the others working. */
+/** What every screen stands in: an error or a slow load in one leaves the others working. */
 export function ScreenFrame({
   place,
   children,
@@ -31,7 +31,7 @@ export function ScreenFrame({
   return (
     <PagePlaceContext value={place}>
       <View style={hidden ? styles.hidden : styles.fill}>
-        <ErrorBoundary FallbackComponent={ScreenFault} onError={logFault}>
+        <ErrorBoundary FallbackComponent={ScreenError} onError={logError}>
           {children}
         </ErrorBoundary>
       </View>

@@ -7,7 +7,7 @@ import {
 } from '@cube-timer/core/storage';
 import { create } from 'zustand';
 import { deviceClock } from '../lib/device/clock';
-import { logFault } from '../lib/device/faults';
+import { logError } from '../lib/device/errors';
 import { newId } from '../lib/device/ids';
 import { primaryDisk, spareDisk } from '../lib/storage/disks';
 import { attachToHost } from '../lib/storage/host';
@@ -17,7 +17,7 @@ export const records = new RecordStore({
   spare: spareDisk,
   clock: deviceClock,
   newId,
-  onFault: logFault,
+  onError: logError,
 });
 
 export const sessionSolves = new SessionSolves(records);

@@ -8,11 +8,11 @@ import {
 } from '@cube-timer/core/sync/state.ts';
 import { create } from 'zustand';
 import { builtInServerUrl } from '../lib/api/built-in-server';
-import { logFault } from '../lib/device/faults';
+import { logError } from '../lib/device/errors';
 import { deviceValue } from './device-value';
 import { records, useFromRecords } from './records';
 
-export type SyncTrouble =
+export type SyncFailure =
   /** It is tried again by itself. */
   | { kind: 'offline' }
   /** It won't pass by itself: the account is full, or the device's disk is. */
@@ -22,18 +22,18 @@ interface SyncStatus {
   /** Null unless a sync is under way. */
   progress: SyncProgress | null;
   /** Why the last sync failed. It stays until one succeeds. */
-  trouble: SyncTrouble | null;
+  failure: SyncFailure | null;
   unsendable: number;
 }
 
-export const NO_SYNC_YET: SyncStatus = { progress: null, trouble: null, unsendable: 0 };
+export const NO_SYNC_YET: SyncStatus = { progress: null, failure: null, unsendable: 0 };
 
 export const useSyncStatus = create<SyncStatus>(() => NO_SYNC_YET);
 
 /** Null for the built-in address. */
 export const chosenServerUrl = deviceValue<string | null>('serverUrl', null);
 
-rewindAfterRepairs(records, logFault);
+rewindAfterRepairs(records, logError);
 
 export function useServerUrl(): string {
   return chosenServerUrl.useValue() ?? builtInServerUrl();

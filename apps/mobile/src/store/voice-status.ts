@@ -8,13 +8,13 @@ export interface VoiceStatus {
   /** What the user last refused. The platform doesn't always remember a refused permission. */
   refused: 'permission' | 'consent' | null;
   /** Why listening last ended by itself. */
-  trouble: LostReason | null;
+  failure: LostReason | null;
 }
 
 export const useVoiceStatus = create<VoiceStatus>(() => ({
   access: null,
   refused: null,
-  trouble: null,
+  failure: null,
 }));
 
 /** From 0 to 1. It is a store of its own so that only the meter renders with it. */

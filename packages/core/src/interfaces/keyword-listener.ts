@@ -21,7 +21,7 @@ export type LostReason = 'permission' | 'busy' | 'interrupted' | 'language' | 'n
 /** Between solves a "go" counts only if it stands alone. During one it never counts. */
 export type Expecting = 'go' | 'solve';
 
-export type Refusal = 'other-word' | 'low-score' | 'in-sentence' | 'own-speech' | 'rewritten';
+export type IgnoredReason = 'other-word' | 'low-score' | 'in-sentence' | 'own-speech' | 'rewritten';
 
 /** What became of one word, keyword or not. */
 export interface WordReport {
@@ -29,7 +29,7 @@ export interface WordReport {
   id: number;
   text: string;
   heard: HeardKeyword | null;
-  refusal: Refusal | null;
+  refusal: IgnoredReason | null;
   /** The recogniser's own. Without one, a keyword's confidence is the listener's estimate. */
   score: number | null;
   /** From the word being said to its first being reported, where that could be measured. */
@@ -54,7 +54,7 @@ export interface KeywordEvents {
 }
 
 export interface KeywordListener {
-  /** Trouble with starting arrives as `lost`. */
+  /** Failure with starting arrives as `lost`. */
   start(locale: string): void;
   stop(): void;
   /** Resolves once every provisional keyword is settled or withdrawn, within 1.5 s. */
@@ -109,7 +109,7 @@ export interface RunEvents {
   started(): void;
   heard(transcription: Transcription): void;
   /** With null for an ordinary end, such as after silence. */
-  ended(trouble: LostReason | null): void;
+  ended(failure: LostReason | null): void;
 }
 
 export interface RecogniserRun {

@@ -12,7 +12,7 @@ import { Announcer } from './announcer';
 import { findBursts } from './bursts';
 import { LevelHistory } from './levels';
 import { OwnSpeech } from './own-speech';
-import { RunKeeper } from './run-keeper';
+import { RunSupervisor } from './run-supervisor';
 import { KeywordSpotter } from './spotter';
 import { plainWords, vocabularyFor, type AdoptedWords, type Vocabulary } from './vocabulary';
 import { USUAL_DELAY_MS, WordTimer } from './word-timer';
@@ -24,7 +24,7 @@ export interface ListenerTuning {
 }
 
 interface Hearing {
-  keeper: RunKeeper;
+  supervisor: RunSupervisor;
   spotter: KeywordSpotter;
   vocabulary: Vocabulary;
   closeMeter(): void;
@@ -80,7 +80,7 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
 
     let hasStarted = false;
     let hasHeard = false;
-    const keeper = new RunKeeper(
+    const supervisor = new RunSupervisor(
       recogniser,
       clock,
       { locale, hints: vocabulary.hints },
@@ -98,19 +98,19 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
           const isLong = spotter.openWords > LONGEST_UTTERANCE_WORDS;
           if (isLong && this.settling.length === 0) void this.settle();
         },
-        runEnded: (trouble) => {
+        runEnded: (failure) => {
           spotter.endRun();
           if (!traits.meterCanStarve || hasHeard) return;
-          if (trouble === 'busy' || findBursts(levels.trace()).length > 0) hearing.closeMeter();
+          if (failure === 'busy' || findBursts(levels.trace()).length > 0) hearing.closeMeter();
         },
         lost: (reason) => this.lose(reason),
         isOwnInterruption: () => ownSpeech.isRecent(),
       },
     );
     const closeMeter = recogniser.openMeter(this.meterInto(levels));
-    const hearing = { keeper, spotter, vocabulary, closeMeter };
+    const hearing = { supervisor, spotter, vocabulary, closeMeter };
     this.hearing = hearing;
-    keeper.begin();
+    supervisor.begin();
   }
 
   stop(): void {
@@ -118,7 +118,7 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
     if (!hearing) return;
     this.hearing = null;
     this.cancelRetime();
-    hearing.keeper.stop();
+    hearing.supervisor.stop();
     hearing.closeMeter();
     hearing.spotter.endRun();
   }
@@ -128,8 +128,8 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
     if (!hearing || hearing.spotter.openWords === 0) return Promise.resolve();
     return new Promise((resolve) => {
       const waits = [
-        clock.after(FORCE_FINAL_AFTER_MS, () => hearing.keeper.forceFinal()),
-        clock.after(SETTLE_WITHIN_MS, () => hearing.keeper.abandon()),
+        clock.after(FORCE_FINAL_AFTER_MS, () => hearing.supervisor.forceFinal()),
+        clock.after(SETTLE_WITHIN_MS, () => hearing.supervisor.abandon()),
       ];
       this.settling.push(() => {
         for (const cancel of waits) cancel();

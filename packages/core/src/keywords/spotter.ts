@@ -1,6 +1,6 @@
 import type { Clock, Expecting, RecogniserTraits, Transcription, WordReport } from '../interfaces';
 import { MIN_CONFIDENCE } from './accepted';
-import { confidenceOf, type Standing } from './confidence';
+import { confidenceOf, type Stability } from './confidence';
 import type { OwnSpeech } from './own-speech';
 import { beginsAfresh, repeatsClosed, tokensOf, withoutClosed, type Token } from './transcript';
 import { cameWithLater, followWords, refusalOf, type SpokenWord } from './utterance';
@@ -75,11 +75,11 @@ export class KeywordSpotter {
     return { ...word, ownSpeech: ownSpeech.covers(saidMs, seenMs) };
   };
 
-  private read(standing: Standing): void {
+  private read(stability: Stability): void {
     const { clock, timer, vocabulary, report } = this.parts;
     const words = this.open;
     if (words.length === 0) return;
-    const settled = standing !== 'open';
+    const settled = stability !== 'open';
     const refusals = words.map((_, index) => refusalOf(words, index, vocabulary));
     const candidates = words.filter((_, index) => refusals[index] === null);
     const times = timer.time(candidates, clock.monotonicMs());
@@ -91,7 +91,7 @@ export class KeywordSpotter {
       const time = times[candidates.indexOf(word)];
       if (!time || !keyword)
         return { ...facts, heard: null, refusal: refusals[index], delayMs: null };
-      const confidence = confidenceOf(score, standing, time.sound);
+      const confidence = confidenceOf(score, stability, time.sound);
       if (confidence >= MIN_CONFIDENCE) accepted.push({ word, time });
       const { atMs, source } = time;
       const undated = source === 'delay' && cameWithLater(word, candidates);

@@ -1,4 +1,4 @@
-import type { Keyword, Refusal, WordReport } from '../interfaces';
+import type { Keyword, IgnoredReason, WordReport } from '../interfaces';
 import { acceptedKeywords } from './accepted';
 import { quantile } from './levels';
 import { KEYWORDS, type AdoptedWords } from './vocabulary';
@@ -8,7 +8,7 @@ export interface TrialWord extends WordReport {
   asked: Keyword | null;
 }
 
-export type Verdict = 'accepted' | 'pending' | 'too-soon' | Refusal;
+export type Verdict = 'accepted' | 'pending' | 'too-soon' | IgnoredReason;
 
 export interface Trial {
   words: readonly TrialWord[];

@@ -1,4 +1,4 @@
-import type { Expecting, Refusal } from '../interfaces';
+import type { Expecting, IgnoredReason } from '../interfaces';
 import { alignTokens, alike, type Token } from './transcript';
 import type { Vocabulary } from './vocabulary';
 
@@ -65,7 +65,7 @@ export function refusalOf(
   words: readonly SpokenWord[],
   index: number,
   { leadIns }: Vocabulary,
-): Refusal | null {
+): IgnoredReason | null {
   const word = words[index];
   if (word.ownSpeech) return 'own-speech';
   if (!word.keyword) return 'other-word';

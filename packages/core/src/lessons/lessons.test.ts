@@ -8,7 +8,7 @@ import {
   parseMoves,
   permutationOfMove,
 } from '../cube';
-import { basicsLessons, judgeAttempt, lessonFaults, namePiece, pieceAt, startingStickers } from '.';
+import { basicsLessons, judgeAttempt, lessonErrors, namePiece, pieceAt, startingStickers } from '.';
 import {
   PLAYBACK_START,
   describeMove,
@@ -23,7 +23,7 @@ const pageCalled = (title) => pages.find((page) => page.title === title);
 
 describe('Cube Basics', () => {
   it.each(basicsLessons)('$title starts and ends each demonstration as it claims', (lesson) => {
-    expect(lessonFaults(lesson)).toEqual([]);
+    expect(lessonErrors(lesson)).toEqual([]);
   });
 
   it.each(basicsLessons)(
@@ -72,7 +72,7 @@ describe('Cube Basics', () => {
 });
 
 describe('simulating a lesson', () => {
-  const faultsOf = (page) => lessonFaults({ pages: [{ title: 'Page', ...page }] });
+  const faultsOf = (page) => lessonErrors({ pages: [{ title: 'Page', ...page }] });
   const starts = { solvedTo: 'cube' };
 
   it('reports a demonstration that ends otherwise than it claims, or claims nothing', () => {

@@ -32,7 +32,7 @@ function coloursAt(stickers: string, place: string): string {
 }
 
 /** Each way in which the cube differs from what is claimed of it. */
-function claimFaults(dimmed: string, claim: Claim): string[] {
+function claimErrors(dimmed: string, claim: Claim): string[] {
   const stickers = dimmed.toUpperCase();
   const comparisons = Object.entries(claim.shows ?? {}).map(([place, colours]) => [
     place,
@@ -52,13 +52,13 @@ function hintsFinish(page: TryPage, pressed: readonly string[] = []): boolean {
   return attempt.next !== undefined && hintsFinish(page, [...pressed, attempt.next]);
 }
 
-function pageFaults(page: LessonPage): string[] {
+function pageErrors(page: LessonPage): string[] {
   const start = startingStickers(page.cube);
-  const faults = [...(page.cube.focus ?? []), ...(page.kind === 'find' ? [page.target] : [])]
+  const errors = [...(page.cube.focus ?? []), ...(page.kind === 'find' ? [page.target] : [])]
     .filter((entry) => focusedFacelets(start.toUpperCase(), entry).length === 0)
     .map((entry) => `no piece is “${entry}”`);
   const check = (when: string, stickers: string, claim: Claim = {}): void => {
-    faults.push(...claimFaults(stickers, claim).map((fault) => `at the ${when}, ${fault}`));
+    errors.push(...claimErrors(stickers, claim).map((error) => `at the ${when}, ${error}`));
   };
   if ('moves' in page && page.moves) {
     check('start', start, page.cube.starts);
@@ -66,14 +66,14 @@ function pageFaults(page: LessonPage): string[] {
   } else if (page.cube.starts) {
     check('start', start, page.cube.starts);
   }
-  if (page.kind === 'try' && !hintsFinish(page)) faults.push('its buttons can’t make its moves');
+  if (page.kind === 'try' && !hintsFinish(page)) errors.push('its buttons can’t make its moves');
   if (page.kind === 'check' && !page.choices.some(({ label }) => label === page.answer)) {
-    faults.push('the answer is not among the choices');
+    errors.push('the answer is not among the choices');
   }
-  return faults;
+  return errors;
 }
 
-/** Simulates every page. A sound lesson has no faults; a page with moves must claim both ends. */
-export function lessonFaults({ pages }: Lesson): string[] {
-  return pages.flatMap((page) => pageFaults(page).map((fault) => `${page.title}: ${fault}`));
+/** Simulates every page. A sound lesson has no errors; a page with moves must claim both ends. */
+export function lessonErrors({ pages }: Lesson): string[] {
+  return pages.flatMap((page) => pageErrors(page).map((error) => `${page.title}: ${error}`));
 }

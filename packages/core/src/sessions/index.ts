@@ -2,7 +2,7 @@ import { SESSION_NAME_MAX_CHARS } from '@cube-timer/shared/limits';
 import type { RecordStore, SessionSolves } from '../storage';
 
 /** Why a name can't be used, if it can't. */
-export function sessionNameFault(typed: string): string | undefined {
+export function sessionNameError(typed: string): string | undefined {
   const { length } = typed.trim();
   if (length === 0) return 'Enter a name.';
   return length > SESSION_NAME_MAX_CHARS

@@ -73,11 +73,11 @@ describe('saving', () => {
     const device = await deviceWith([]);
     device.spare.writesLeft = 0;
     device.records.on('changed', () => {
-      throw new Error('badge fault');
+      throw new Error('badge error');
     });
     await device.records.save('solve', sampleSolve(0));
     await device.records.flushed();
-    expect(device.faults).toHaveLength(2);
+    expect(device.errors).toHaveLength(2);
     expect(listed(await restarted(device))).toHaveLength(1);
   });
 

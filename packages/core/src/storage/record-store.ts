@@ -10,13 +10,13 @@ import {
   type Row,
   type StoredRecords,
 } from './rows';
-import { Shelf, type ChunkRows, type Repair, type ShelfOptions } from './shelf';
+import { ChunkStore, type ChunkRows, type Recovery, type ChunkStoreOptions } from './chunk-store';
 
 const ROWS_A_BATCH = 5000;
 
 export interface RecordStoreOptions extends Pick<
-  ShelfOptions,
-  'primary' | 'spare' | 'newId' | 'onFault'
+  ChunkStoreOptions,
+  'primary' | 'spare' | 'newId' | 'onError'
 > {
   clock: Pick<Clock, 'wallMs'>;
 }
@@ -30,7 +30,7 @@ export interface RecordEvents {
   loaded: undefined;
   /** Everything was erased, `here` or in another tab. */
   erased: { here: boolean };
-  repaired: Repair;
+  repaired: Recovery;
 }
 
 /**
@@ -39,23 +39,23 @@ export interface RecordEvents {
  */
 export class RecordStore {
   private readonly events = new TypedEmitter<RecordEvents>();
-  private readonly shelf: Shelf;
+  private readonly chunks: ChunkStore;
   private table = new RowTable();
   private lists: { [T in RecordType]?: readonly StoredRecords[T][] } = {};
   private unloaded: ChunkKey[][] = [];
   private queue: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly options: RecordStoreOptions) {
-    this.shelf = new Shelf({
+    this.chunks = new ChunkStore({
       ...options,
-      onRepair: (repair) => this.events.emit('repaired', repair),
+      onRecovery: (recovery) => this.events.emit('repaired', recovery),
     });
   }
 
   /** Loads everything but the older solves and drill attempts, which `loadHistory` brings. */
   open(): Promise<void> {
     return this.inTurn(async () => {
-      this.unloaded = loadingSlices(await this.shelf.open());
+      this.unloaded = loadingSlices(await this.chunks.open());
       await this.loadSlice();
     });
   }
@@ -73,7 +73,7 @@ export class RecordStore {
     return this.unloaded.length === 0;
   }
 
-  /** A fault in `handle` is reported, and can't undo the write that caused the event. */
+  /** An error in `handle` is reported, and can't undo the write that caused the event. */
   on<E extends keyof RecordEvents>(
     event: E,
     handle: (detail: RecordEvents[E]) => void,
@@ -82,7 +82,7 @@ export class RecordStore {
       try {
         handle(detail);
       } catch (error) {
-        this.options.onFault(error);
+        this.options.onError(error);
       }
     });
   }
@@ -146,7 +146,7 @@ export class RecordStore {
     return this.inTurn(async () => {
       const chunks = this.table.place(plan(), this.options.newId);
       if (chunks.length === 0) return;
-      this.absorb(await this.shelf.write(chunks));
+      this.absorb(await this.chunks.write(chunks));
       this.events.emit(
         'wrote',
         chunks.map(({ chunk }) => chunk.key),
@@ -160,7 +160,7 @@ export class RecordStore {
     rowsFor: (batch: Item[]) => Row[],
     pause: (share: number) => Promise<void>,
   ): Promise<void> {
-    return this.shelf.copyingAfter(async () => {
+    return this.chunks.copyingAfter(async () => {
       for (let start = 0; start < items.length; start += ROWS_A_BATCH) {
         if (start > 0) await pause(start / items.length);
         await this.commit(() => rowsFor(items.slice(start, start + ROWS_A_BATCH)));
@@ -171,13 +171,13 @@ export class RecordStore {
   /** Takes in the keys that another tab has written. */
   refresh(keys: readonly string[]): Promise<void> {
     const chunks = keys.map(parseChunkKey).filter((chunk) => chunk !== null);
-    return this.inTurn(async () => this.absorb(await this.shelf.read(chunks)));
+    return this.inTurn(async () => this.absorb(await this.chunks.read(chunks)));
   }
 
   /** Removes everything from the device. With `here` false, only follows another tab that has. */
   erase(here = true): Promise<void> {
     return this.inTurn(async () => {
-      if (here) await this.shelf.clear();
+      if (here) await this.chunks.clear();
       this.table = new RowTable();
       this.lists = {};
       this.unloaded = [];
@@ -188,16 +188,16 @@ export class RecordStore {
   /** Resolves when every write so far is in both copies. */
   async flushed(): Promise<void> {
     await this.queue;
-    await this.shelf.copied();
+    await this.chunks.copied();
   }
 
   private async loadSlice(): Promise<void> {
     if (this.isLoaded) return;
-    const chunks = await this.shelf.read(this.unloaded[0]);
+    const chunks = await this.chunks.read(this.unloaded[0]);
     this.unloaded.shift();
     this.absorb(chunks);
     if (!this.isLoaded) return;
-    this.shelf.completeSpare();
+    this.chunks.completeSpare();
     this.events.emit('loaded', undefined);
   }
 

@@ -1,6 +1,6 @@
 import { CHUNK_MAX_ROWS, chunkKey, weekOf } from './chunk-keys';
 import { RECORD_TYPES, type RecordChange, type RecordType, type Row } from './rows';
-import type { ChunkRows } from './shelf';
+import type { ChunkRows } from './chunk-store';
 
 interface HeldRow {
   row: Row;

@@ -23,7 +23,7 @@ export class AccountDesk {
     address: string,
     credentials: AccountCredentials,
   ): Promise<Admission> {
-    const { records, courierTo, onFault } = this.parts;
+    const { records, courierTo, onError } = this.parts;
     const serverUrl = serverAddressSchema.parse(address);
     const backend = new Backend(courierTo(serverUrl));
     const grant = await backend.enter(entrance, credentials);
@@ -32,7 +32,7 @@ export class AccountDesk {
       username: credentials.username,
       otherOwner: owner && owner.accountId !== grant.accountId ? owner.username : null,
       accept: () => this.admit(grant, credentials.username, serverUrl),
-      decline: () => void backend.signOut(grant.token).catch(onFault),
+      decline: () => void backend.signOut(grant.token).catch(onError),
     };
   }
 
@@ -40,9 +40,9 @@ export class AccountDesk {
   async signOut(): Promise<void> {
     const signature = Signature.current(this.parts);
     if (!signature) return;
-    const token = await this.parts.vault.read().catch(this.parts.onFault);
+    const token = await this.parts.vault.read().catch(this.parts.onError);
     await signature.end(SIGNED_OUT);
-    if (token) void signature.backend.signOut(token).catch(this.parts.onFault);
+    if (token) void signature.backend.signOut(token).catch(this.parts.onError);
   }
 
   async deleteAccount(proof: PasswordProof): Promise<void> {

@@ -19,6 +19,6 @@ export interface SyncParts {
   pause: () => Promise<void>;
   /** Runs `work` when no other copy of the app on this device is syncing. */
   inTurn: <T>(work: () => Promise<T>) => Promise<T>;
-  /** Told of faults that cost the user nothing. */
-  onFault: (error: unknown) => void;
+  /** Told of errors that cost the user nothing. */
+  onError: (error: unknown) => void;
 }

@@ -53,9 +53,9 @@ export class Signature {
   }
 
   async end(next: Membership): Promise<void> {
-    const { records, vault, onFault } = this.parts;
+    const { records, vault, onError } = this.parts;
     await storeSyncValue(records, 'membership', () => (this.holds ? next : undefined));
-    if (membershipIn(records).phase !== 'signedIn') await vault.drop().catch(onFault);
+    if (membershipIn(records).phase !== 'signedIn') await vault.drop().catch(onError);
   }
 
   private get holds(): boolean {

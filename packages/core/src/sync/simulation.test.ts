@@ -4,8 +4,8 @@ import { simulateHistory, withoutMarks } from './testing';
 async function failures(count: number, tamper?) {
   const found = [];
   for (let seed = 1; seed <= count; seed++) {
-    const faults = await simulateHistory(seed, tamper);
-    if (faults.length > 0) found.push(`seed ${seed}: ${faults[0]}`);
+    const errors = await simulateHistory(seed, tamper);
+    if (errors.length > 0) found.push(`seed ${seed}: ${errors[0]}`);
   }
   return found;
 }

@@ -63,6 +63,6 @@ export function rewindBookmark(records: RecordStore): Promise<void> {
 }
 
 /** Repaired storage may lack records that are below the cursor. Call this before the store opens. */
-export function rewindAfterRepairs(records: RecordStore, onFault: (error: unknown) => void): void {
-  records.on('repaired', () => void rewindBookmark(records).catch(onFault));
+export function rewindAfterRepairs(records: RecordStore, onError: (error: unknown) => void): void {
+  records.on('repaired', () => void rewindBookmark(records).catch(onError));
 }

@@ -62,12 +62,12 @@ describe('syncing', () => {
     const { backend, wire, phone } = await twoDevices();
     await addSolves(phone, sampleHistory(39_000));
     const failing = phone.client.sync(({ sent }) => {
-      if (sent >= 20_000) backend.trouble = { kind: 'offline' };
+      if (sent >= 20_000) backend.failure = { kind: 'offline' };
     });
     await expect(failing).rejects.toThrow(Unreachable);
     expect(bookmarkIn(phone.records).lastSyncAt).toBeNull();
 
-    backend.trouble = { kind: 'none' };
+    backend.failure = { kind: 'none' };
     wire.courier = vi.fn(backend.courier);
     const onProgress = vi.fn();
     await phone.client.sync(onProgress);
@@ -151,8 +151,8 @@ describe('a sync that fails', () => {
 
   it.each<[string, (backend: MemoryBackend) => Courier]>([
     [
-      'a server fault',
-      (backend) => ((backend.trouble = { kind: 'status', status: 500 }), backend.courier),
+      'a server error',
+      (backend) => ((backend.failure = { kind: 'status', status: 500 }), backend.courier),
     ],
     ['a Wi-Fi login page', () => page(200, '<html>')],
     ['a proxy’s own 409', () => page(409, 'Conflict')],
@@ -175,11 +175,11 @@ describe('a sync that fails', () => {
     const { backend, phone } = await twoDevices();
     await addSolves(phone, [sampleSolve(1)]);
     const clock = { after: vi.fn((_ms, task) => (task(), () => {})) };
-    backend.trouble = { kind: 'delay', ms: 60_000, clock };
+    backend.failure = { kind: 'delay', ms: 60_000, clock };
     await expect(phone.client.sync()).rejects.toThrow(Unreachable);
     expect(clock.after).toHaveBeenCalledWith(15_000, expect.anything());
     expect(phone.records.unsentRows(9)).toHaveLength(3);
-    backend.trouble = { kind: 'delay', ms: 14_000, clock };
+    backend.failure = { kind: 'delay', ms: 14_000, clock };
     await phone.client.sync();
     expect(backend.recordsOf('cuber')).toHaveLength(3);
   });
@@ -187,11 +187,11 @@ describe('a sync that fails', () => {
   it('signs out of sync only on a 401, and keeps the queue for the next sign-in', async () => {
     const { backend, phone } = await twoDevices();
     await addSolves(phone, [sampleSolve(1)]);
-    backend.trouble = { kind: 'status', status: 401 };
+    backend.failure = { kind: 'status', status: 401 };
     expect(await phone.client.sync()).toEqual({ kind: 'expired' });
     expect(membershipIn(phone.records)).toEqual({ phase: 'expired', username: 'cuber' });
     expect(await phone.vault.read()).toBeNull();
-    backend.trouble = { kind: 'none' };
+    backend.failure = { kind: 'none' };
     await phone.join('signin', 'cuber');
     await phone.client.sync();
     expect(backend.recordsOf('cuber')).toHaveLength(3);
@@ -268,7 +268,7 @@ describe('accounts', () => {
 
   it('signs out while offline', async () => {
     const { backend, phone } = await twoDevices();
-    backend.trouble = { kind: 'offline' };
+    backend.failure = { kind: 'offline' };
     await phone.desk.signOut();
     expect([membershipIn(phone.records).phase, await phone.vault.read()]).toEqual([
       'signedOut',

@@ -8,7 +8,7 @@ export interface MemoryDevice {
   clock: FakeClock;
   records: RecordStore;
   sessionSolves: SessionSolves;
-  faults: unknown[];
+  errors: unknown[];
 }
 
 let idsMade = 0;
@@ -19,15 +19,15 @@ export function memoryDevice({
   spare = new MemoryKeyValueStore(),
   clock = new FakeClock(),
 }: Partial<MemoryDevice> = {}): MemoryDevice {
-  const faults: unknown[] = [];
+  const errors: unknown[] = [];
   const records = new RecordStore({
     primary,
     spare,
     clock,
     newId: () => `id${++idsMade}`,
-    onFault: (error) => faults.push(error),
+    onError: (error) => errors.push(error),
   });
-  return { primary, spare, clock, records, sessionSolves: new SessionSolves(records), faults };
+  return { primary, spare, clock, records, sessionSolves: new SessionSolves(records), errors };
 }
 
 /** The same, opened and with its whole history loaded. */

@@ -3,7 +3,12 @@ import { ladderCaseIds } from '../lessons/ladder';
 import { SolveStats } from '../stats';
 import type { Row } from '../storage';
 import { localDayOf } from '../results';
-import { CaseLedger, readTrainingDay, type TrainingDay, type TrainingSources } from '../training';
+import {
+  CaseProgressIndex,
+  readTrainingDay,
+  type TrainingDay,
+  type TrainingSources,
+} from '../training';
 import { openedDevice, type MemoryDevice } from './memory-device';
 import { sampleSolve } from './sample-solves';
 import { seededRandom } from './seeded-random';
@@ -35,7 +40,7 @@ export function sampleAttemptRows(count: number, endMs: number): Row[] {
 }
 
 export interface PractisingDevice extends MemoryDevice {
-  ledger: CaseLedger;
+  progressIndex: CaseProgressIndex;
   /** Reads the day as Train does, and stores its plan. */
   openTrain(changes?: Partial<TrainingSources>): Promise<TrainingDay>;
 }
@@ -45,19 +50,19 @@ export async function practisingDevice(
   parts?: Partial<MemoryDevice>,
 ): Promise<PractisingDevice> {
   const device = await openedDevice(parts);
-  const { records, clock, sessionSolves, faults } = device;
-  const ledger = new CaseLedger(records, clock, (error) => faults.push(error));
+  const { records, clock, sessionSolves, errors } = device;
+  const progressIndex = new CaseProgressIndex(records, clock, (error) => errors.push(error));
   const solveStats = new SolveStats(sessionSolves);
   return {
     ...device,
-    ledger,
+    progressIndex,
     async openTrain(changes) {
       const day = readTrainingDay({
         records,
         sessionSolves,
         solveStats,
         profile,
-        progressOf: ledger.progressOf,
+        progressOf: progressIndex.progressOf,
         firstLessonIds: [],
         today: localDayOf(clock.wallMs()),
         minutes: 20,

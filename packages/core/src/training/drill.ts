@@ -1,5 +1,5 @@
 import type { Random } from '../interfaces';
-import type { DrillAnswer } from './case-ledger';
+import type { DrillAnswer } from './case-progress-index';
 import type { CaseProgress, ProgressOf } from './spacing';
 
 const RECENT_ATTEMPTS = 5;

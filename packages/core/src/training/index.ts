@@ -1,5 +1,5 @@
 export { remainderOf } from './block-progress';
-export * from './case-ledger';
+export * from './case-progress-index';
 export * from './drill';
 export * from './drill-clock';
 export * from './reason';

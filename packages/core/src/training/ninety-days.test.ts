@@ -54,7 +54,7 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
   const random = seededRandom(learner.stagesMs[0]);
   const clock = new FakeClock();
   const device = await practisingDevice({ level: learner.level, goalMs: null }, { clock });
-  const { records, ledger } = device;
+  const { records, progressIndex } = device;
   const firstLessonIds = ['1', '2', '3', '4', '5', '6', '7'].map((step) => `step-${step}`);
   const stagesMs = [...learner.stagesMs];
   const started = [];
@@ -63,16 +63,17 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
   let crossesToday;
 
   async function drill(caseIds, attempts, today, paceMs) {
-    let run = startDrill(caseIds, ledger.progressOf, random);
+    let run = startDrill(caseIds, progressIndex.progressOf, random);
     while (run.answers.length < attempts) {
       const caseId = run.round[0];
       if (!started.includes(caseId)) started.push(caseId);
-      const correct = random() < Math.min(0.95, 0.4 + 0.1 * ledger.progressOf(caseId).attempts);
+      const correct =
+        random() < Math.min(0.95, 0.4 + 0.1 * progressIndex.progressOf(caseId).attempts);
       const answer = { id: `a${++made}`, caseId, correct, timeMs: Math.round(paceMs / 10) };
       clock.advance(30_000);
-      await ledger.recordAttempt(answer);
-      run = answerDrill(run, answer, ledger.progressOf, random);
-      const { nextDueAt, run: inARow } = ledger.progressOf(caseId);
+      await progressIndex.recordAttempt(answer);
+      run = answerDrill(run, answer, progressIndex.progressOf, random);
+      const { nextDueAt, run: inARow } = progressIndex.progressOf(caseId);
       const days = (Date.parse(nextDueAt) - Date.parse(today)) / 86_400_000;
       expect(days).toBe(SPACING_DAYS[Math.min(inARow, 4)]);
     }
@@ -112,7 +113,7 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
     weakestStages.push(weakestStage);
 
     const offered = [...blocks.flatMap(({ caseIds }) => caseIds), ...day.reviewCaseIds];
-    expect(offered).toEqual(expect.arrayContaining(dueCaseIds(ledger.progressOf, date)));
+    expect(offered).toEqual(expect.arrayContaining(dueCaseIds(progressIndex.progressOf, date)));
     for (const caseId of offered.filter((id) => !started.includes(id))) {
       const inSet = ladderCaseIds.filter((id) => id.startsWith(caseId.slice(0, 3)));
       const earlier = inSet.slice(0, inSet.indexOf(caseId));
@@ -136,18 +137,18 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
     if (day.reviewCaseIds.length > 0) {
       await drill(day.reviewCaseIds, day.reviewCaseIds.length, date, day.paceMs);
     }
-    expect(dueCaseIds(ledger.progressOf, date)).toEqual([]);
+    expect(dueCaseIds(progressIndex.progressOf, date)).toEqual([]);
 
     // The stage that is trained gets a little faster, and the others more slowly.
     const trained = ['cross', 'f2l', 'oll', 'pll'].indexOf(weakestStage);
     stagesMs.forEach((_, stage) => (stagesMs[stage] *= stage === trained ? 0.98 : 0.997));
   }
 
-  const known = started.filter((caseId) => ledger.progressOf(caseId).status === 'known');
+  const known = started.filter((caseId) => progressIndex.progressOf(caseId).status === 'known');
   expect(known.length).toBeGreaterThanOrEqual(10);
   expect(new Set(weakestStages).size).toBeGreaterThan(2);
   if (learner.firstWeakest) {
     expect(weakestStages.find((stage) => stage !== 'none')).toBe(learner.firstWeakest);
   }
-  expect(device.faults).toEqual([]);
+  expect(device.errors).toEqual([]);
 });

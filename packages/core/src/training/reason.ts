@@ -18,7 +18,7 @@ export function nextGoalMs(averageMs: number): number {
   );
 }
 
-export interface StageStanding {
+export interface StagePace {
   stage: Stage;
   meanMs: number;
   /** The stage's reference share of the goal time. */
@@ -32,7 +32,7 @@ export interface RoutineReason {
   weakest: Stage | 'none';
   /** The movement compares this many of the latest solves with as many before them. */
   comparedSolves: number;
-  stages: StageStanding[];
+  stages: StagePace[];
 }
 
 /** Takes up to the latest 100 voice solves with splits, oldest first. */

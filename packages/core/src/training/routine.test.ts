@@ -16,7 +16,7 @@ let made = 0;
 
 async function solver(profile = {}) {
   const device = await practisingDevice({ level: 'can', goalMs: null, ...profile });
-  const { records, clock, ledger } = device;
+  const { records, clock, progressIndex } = device;
   return {
     ...device,
     async solve(count, splitsMs) {
@@ -27,7 +27,12 @@ async function solver(profile = {}) {
     },
     async drill(caseIds, times = 1) {
       for (const caseId of caseIds.flatMap((id) => Array(times).fill(id))) {
-        await ledger.recordAttempt({ id: `a${++made}`, caseId, correct: true, timeMs: null });
+        await progressIndex.recordAttempt({
+          id: `a${++made}`,
+          caseId,
+          correct: true,
+          timeMs: null,
+        });
       }
     },
   };
@@ -136,13 +141,13 @@ describe('the day’s plan', () => {
 
 describe('ticking off', () => {
   it('needs every case of a drill, and sends the user back to the untried ones', async () => {
-    const { solve, drill, openTrain, clock, ledger } = await solver();
+    const { solve, drill, openTrain, clock, progressIndex } = await solver();
     await solve(12, WEAK.f2l);
     clock.advance(DAY_MS);
     const { plan } = await openTrain();
     await drill(['F2L-1', 'F2L-3'], 15);
     const { done } = await openTrain();
-    expect(remainderOf(plan.blocks[1], done[1], plan.date, ledger.progressOf)).toEqual({
+    expect(remainderOf(plan.blocks[1], done[1], plan.date, progressIndex.progressOf)).toEqual({
       caseIds: ['F2L-2'],
       target: 1,
     });

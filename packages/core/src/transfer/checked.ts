@@ -14,8 +14,8 @@ export function parseJson(text: string, what: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    const fault = /[}\]]$/.test(text) ? 'damaged or cut off' : 'cut off before its end';
-    throw new ImportError(`${what} is ${fault}, so it isn’t valid JSON. Export it again.`, {
+    const damage = /[}\]]$/.test(text) ? 'damaged or cut off' : 'cut off before its end';
+    throw new ImportError(`${what} is ${damage}, so it isn’t valid JSON. Export it again.`, {
       cause: error,
     });
   }

@@ -1,7 +1,7 @@
 import { membershipIn } from '@cube-timer/core/sync/state.ts';
 import { useEffect } from 'react';
 import { dropLeftoverToken } from '../../lib/api/token-vault';
-import { logFault } from '../../lib/device/faults';
+import { logError } from '../../lib/device/errors';
 import { records } from '../../store/records';
 import { useMembership, useSyncStatus } from '../../store/sync-status';
 import { betweenSolves } from '../../flows/between-solves';
@@ -12,9 +12,9 @@ async function startSyncing(): Promise<(() => void) | undefined> {
     await betweenSolves();
     return (await loadSyncEngine()).keepSyncing();
   } catch (error) {
-    logFault(error);
+    logError(error);
     const message = 'Sync could not start. Open the app again when you are online.';
-    useSyncStatus.setState({ trouble: { kind: 'stuck', message } });
+    useSyncStatus.setState({ failure: { kind: 'stuck', message } });
   }
 }
 
@@ -24,7 +24,7 @@ export function AutoSync(): null {
   const signInId = membership.phase === 'signedIn' ? membership.signInId : null;
 
   useEffect(() => {
-    if (membershipIn(records).phase !== 'signedIn') dropLeftoverToken().catch(logFault);
+    if (membershipIn(records).phase !== 'signedIn') dropLeftoverToken().catch(logError);
   }, []);
 
   useEffect(() => {

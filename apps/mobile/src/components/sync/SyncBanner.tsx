@@ -1,17 +1,17 @@
 import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
-import { useAnyClockRunning } from '../../store/quiet';
-import { useHasUnsent, useSyncStatus, type SyncTrouble } from '../../store/sync-status';
+import { useAnyClockRunning } from '../../store/running-clocks';
+import { useHasUnsent, useSyncStatus, type SyncFailure } from '../../store/sync-status';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 
-export function troubleText(trouble: SyncTrouble): string {
-  return trouble.kind === 'offline' ? 'Will sync when online' : `Not synced. ${trouble.message}`;
+export function failureText(failure: SyncFailure): string {
+  return failure.kind === 'offline' ? 'Will sync when online' : `Not synced. ${failure.message}`;
 }
 
-function QueueNotice({ trouble }: { trouble: SyncTrouble }): ReactElement | null {
+function QueueNotice({ failure }: { failure: SyncFailure }): ReactElement | null {
   const styles = useStyles();
   const queued = useHasUnsent();
   const solving = useAnyClockRunning();
@@ -20,7 +20,7 @@ function QueueNotice({ trouble }: { trouble: SyncTrouble }): ReactElement | null
     <Inline role="status" aria-live="polite" style={styles.strip}>
       <Icon name="cloud-offline-outline" size={16} />
       <AppText variant="caption" bold style={styles.text}>
-        {troubleText(trouble)}
+        {failureText(failure)}
       </AppText>
     </Inline>
   );
@@ -28,8 +28,8 @@ function QueueNotice({ trouble }: { trouble: SyncTrouble }): ReactElement | null
 
 /** A thin strip, shown while changes are waiting for a sync that has failed, but never in a solve. */
 export function SyncBanner(): ReactElement | null {
-  const trouble = useSyncStatus((status) => status.trouble);
-  return trouble && <QueueNotice trouble={trouble} />;
+  const failure = useSyncStatus((status) => status.failure);
+  return failure && <QueueNotice failure={failure} />;
 }
 
 const useStyles = themedStyles((palette) => ({

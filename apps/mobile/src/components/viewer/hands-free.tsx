@@ -41,7 +41,7 @@ export function useHandsFree(onWord: (word: Keyword) => void): HandsFree {
   return {
     on,
     listening,
-    // A lesson works without a microphone, so its troubles are shown only to those who ask for it.
+    // A lesson works without a microphone, so its failures are shown only to those who ask for it.
     notice: mode === 'off' ? gate.notice : null,
     sheet: gate.sheet,
     toggle() {

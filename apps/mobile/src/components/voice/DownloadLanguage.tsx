@@ -1,6 +1,6 @@
 import { voiceLocaleName } from '@cube-timer/core/keywords';
 import { useState, type ReactElement } from 'react';
-import { causeOf } from '../../lib/device/faults';
+import { causeOf } from '../../lib/device/errors';
 import { downloadLanguage } from '../../lib/voice/platform';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';

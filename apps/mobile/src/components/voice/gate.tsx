@@ -58,7 +58,7 @@ export function useVoiceGate({ offerTest = true, intro }: GateOptions = {}): Voi
 
   async function request(toListen: boolean): Promise<boolean> {
     setListensNext(toListen);
-    useVoiceStatus.setState({ trouble: null });
+    useVoiceStatus.setState({ failure: null });
     const access = await refreshVoiceAccess();
     if (access.recogniser !== 'present' || access.permission === 'denied') return false;
     const isNew = !voiceIntroduced.get() && !introduced.get();
@@ -66,7 +66,7 @@ export function useVoiceGate({ offerTest = true, intro }: GateOptions = {}): Voi
     return access.permission === 'granted' || askPermission();
   }
 
-  const matter = block ?? status.trouble;
+  const matter = block ?? status.failure;
   return {
     blocked: block !== null,
     request: () => request(true),

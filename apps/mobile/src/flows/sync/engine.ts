@@ -13,7 +13,7 @@ import { courierTo } from '../../lib/api/courier';
 import { inSyncTurn } from '../../lib/api/sync-lock';
 import { tokenVault } from '../../lib/api/token-vault';
 import { deviceClock } from '../../lib/device/clock';
-import { causeOf, logFault } from '../../lib/device/faults';
+import { causeOf, logError } from '../../lib/device/errors';
 import { newId } from '../../lib/device/ids';
 import { records } from '../../store/records';
 import { NO_SYNC_YET, useSyncStatus } from '../../store/sync-status';
@@ -31,7 +31,7 @@ const parts: SyncParts = {
   newId,
   pause: betweenSolves,
   inTurn: inSyncTurn,
-  onFault: logFault,
+  onError: logError,
 };
 
 export const accountDesk = new AccountDesk(parts);
@@ -49,7 +49,7 @@ async function syncOnce(): Promise<SyncOutcome> {
   } catch (error) {
     useSyncStatus.setState({
       progress: null,
-      trouble: isPassingFailure(error)
+      failure: isPassingFailure(error)
         ? { kind: 'offline' }
         : { kind: 'stuck', message: causeOf(error) },
     });

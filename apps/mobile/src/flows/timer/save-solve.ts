@@ -3,7 +3,7 @@ import type { SolveTiming } from '@cube-timer/core/timer';
 import { AppState } from 'react-native';
 import { deviceClock } from '../../lib/device/clock';
 import { askBeforeClosing } from '../../lib/device/closing';
-import { causeOf, logFault } from '../../lib/device/faults';
+import { causeOf, logError } from '../../lib/device/errors';
 import { newId } from '../../lib/device/ids';
 import { currentSession } from '../../store/current-session';
 import { unsettledSolve, useLastSolve, type FinishedSolve } from '../../store/last-solve';
@@ -89,11 +89,11 @@ export function saveAndScramble(timing: SolveTiming): void {
 
 export function keepUnsettledSolve(solve: FinishedSolve): void {
   // Only a precaution. If the disk is failing, the save that follows will say so.
-  unsettledSolve.set(solve).catch(logFault);
+  unsettledSolve.set(solve).catch(logError);
 }
 
 export function forgetUnsettledSolve(id: string): void {
-  unsettledSolve.update((solve) => (solve?.id === id ? null : solve)).catch(logFault);
+  unsettledSolve.update((solve) => (solve?.id === id ? null : solve)).catch(logError);
 }
 
 /** Saves a voice solve that had stopped when the app was killed. */

@@ -7,7 +7,7 @@ import {
   type VoiceEvent,
 } from '@cube-timer/core/timer';
 import type { SolveMode } from '@cube-timer/shared/records';
-import { logFault } from '../../lib/device/faults';
+import { logError } from '../../lib/device/errors';
 import { useLastSolve } from '../../store/last-solve';
 import { isTiming, modeOf, rememberedMode, useTimerState } from '../../store/timer-state';
 import { saveAndScramble } from './save-solve';
@@ -70,5 +70,5 @@ export function chooseMode(mode: SolveMode): void {
   setState({ mode });
   useLastSolve.setState({ shown: null });
   // The mode has changed either way, and would only be forgotten at the next start.
-  rememberedMode.set(mode).catch(logFault);
+  rememberedMode.set(mode).catch(logError);
 }

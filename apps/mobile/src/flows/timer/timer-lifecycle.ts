@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { logFault } from '../../lib/device/faults';
+import { logError } from '../../lib/device/errors';
 import { useScreenAwake } from '../../lib/device/keep-awake';
 import { loadSkia } from '../../lib/device/skia';
-import { useRunningClock } from '../../store/quiet';
+import { useRunningClock } from '../../store/running-clocks';
 import { useHistoryLoaded } from '../../store/records';
 import { solveStats } from '../../store/solve-stats';
 import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
@@ -46,7 +46,7 @@ export function useTimerLifecycle(): void {
 
   // So that the first split bar doesn't wait for a download.
   useEffect(() => {
-    if (armed) betweenSolves().then(loadSkia).catch(logFault);
+    if (armed) betweenSolves().then(loadSkia).catch(logError);
   }, [armed]);
 
   useEffect(() => {

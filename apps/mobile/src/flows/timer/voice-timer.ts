@@ -2,7 +2,7 @@ import { IDLE_DISARM_MS, formatSpokenTime, readVoiceSolve } from '@cube-timer/co
 import type { HeardKeyword } from '@cube-timer/core/interfaces';
 import { useEffect, useEffectEvent } from 'react';
 import { deviceClock } from '../../lib/device/clock';
-import { logFault } from '../../lib/device/faults';
+import { logError } from '../../lib/device/errors';
 import { onSolveClock } from '../../lib/device/solve-clock';
 import { useLastSolve, type FinishedSolve } from '../../store/last-solve';
 import { drawScramble, useTimerState, type TimerState } from '../../store/timer-state';
@@ -69,7 +69,7 @@ function awaitFinal(settle: () => Promise<void>): (() => void) | undefined {
     closeSolve(draft);
   };
   const cancelLimit = deviceClock.after(SETTLE_LIMIT_MS, close);
-  void settle().catch(logFault).then(close);
+  void settle().catch(logError).then(close);
   return () => {
     cancelLimit();
     if (waiting && currentSolve().phase !== 'stopped') forgetUnsettledSolve(draft.id);

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { logFault } from '../../lib/device/faults';
+import { logError } from '../../lib/device/errors';
 import type { VoiceAccess } from '../../lib/voice/access-types';
 import { askForMicrophone, readVoiceAccess } from '../../lib/voice/platform';
 import { useUserProfile, userProfile } from '../../store/user-profile';
@@ -19,7 +19,7 @@ const UNREADABLE: VoiceAccess = {
 export async function refreshVoiceAccess(): Promise<VoiceAccess> {
   const locale = userProfile().voiceLocale;
   const access = await readVoiceAccess(locale).catch((error) => {
-    logFault(error);
+    logError(error);
     return UNREADABLE;
   });
   if (locale !== userProfile().voiceLocale) return refreshVoiceAccess();
@@ -28,8 +28,8 @@ export async function refreshVoiceAccess(): Promise<VoiceAccess> {
 }
 
 export async function askPermission(): Promise<boolean> {
-  const granted = (await askForMicrophone().catch(logFault)) === true;
-  useVoiceStatus.setState({ refused: granted ? null : 'permission', trouble: null });
+  const granted = (await askForMicrophone().catch(logError)) === true;
+  useVoiceStatus.setState({ refused: granted ? null : 'permission', failure: null });
   await refreshVoiceAccess();
   return granted;
 }

@@ -1,7 +1,7 @@
 import type { Expecting, HeardKeyword, LostReason, WordReport } from '@cube-timer/core/interfaces';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
-import { logFault } from '../../lib/device/faults';
+import { logError } from '../../lib/device/errors';
 import { useUserProfile } from '../../store/user-profile';
 import { adoptedWords, networkConsent, recogniserDelayMs } from '../../store/voice-setup';
 import { useMicrophoneLevel, useVoiceStatus } from '../../store/voice-status';
@@ -63,9 +63,9 @@ export function useKeywordListener(handlers: KeywordHandlers): KeywordListening 
       useMicrophoneLevel.setState({ level: 0 });
       setListening(false);
     };
-    const lose = (reason: LostReason, trouble: LostReason | null = reason): void => {
+    const lose = (reason: LostReason, failure: LostReason | null = reason): void => {
       release();
-      useVoiceStatus.setState({ trouble });
+      useVoiceStatus.setState({ failure });
       if (reason === 'permission' || reason === 'language') void refreshVoiceAccess();
       latest.current.handlers.onLost?.(reason);
     };
@@ -84,13 +84,13 @@ export function useKeywordListener(handlers: KeywordHandlers): KeywordListening 
     });
 
     takeMicrophone = giveWay;
-    useVoiceStatus.setState({ trouble: null });
+    useVoiceStatus.setState({ failure: null });
     try {
       const tuning = { delayMs: recogniserDelayMs.get(), adopted: latest.current.adopted };
       if (allowed) deviceListener.start(voiceLocale, tuning);
       else lose('language');
     } catch (error) {
-      logFault(error);
+      logError(error);
       lose('failed');
     }
     return release;

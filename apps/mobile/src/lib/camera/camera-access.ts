@@ -1,7 +1,7 @@
 import { Camera, type PermissionResponse } from 'expo-camera';
 import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { logFault } from '../device/faults';
+import { logError } from '../device/errors';
 import { hasCamera } from './has-camera';
 
 export type CameraAccess = 'checking' | 'unasked' | 'granted' | 'denied' | 'absent' | 'failed';
@@ -21,7 +21,7 @@ async function accessBy(permission: () => Promise<PermissionResponse>): Promise<
     if (granted) return 'granted';
     return status === 'denied' ? 'denied' : 'unasked';
   } catch (error) {
-    logFault(error);
+    logError(error);
     return 'failed';
   }
 }

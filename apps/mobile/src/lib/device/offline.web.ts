@@ -1,5 +1,5 @@
 import { Workbox } from 'workbox-window';
-import { logFault } from './faults';
+import { logError } from './errors';
 
 /** Stores the whole app in the browser. A new version waits, so it can never replace a running one. */
 export function keepAvailableOffline(onUpdateReady: (update: () => void) => void): void {
@@ -15,5 +15,5 @@ export function keepAvailableOffline(onUpdateReady: (update: () => void) => void
       worker.messageSkipWaiting();
     });
   });
-  worker.register().catch(logFault);
+  worker.register().catch(logError);
 }

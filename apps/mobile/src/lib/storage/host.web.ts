@@ -1,5 +1,5 @@
 import type { RecordStore } from '@cube-timer/core/storage';
-import { logFault } from '../device/faults';
+import { logError } from '../device/errors';
 
 type TabNews = { wrote: string[] } | { erased: true };
 
@@ -10,11 +10,11 @@ export function attachToHost(records: RecordStore): void {
   records.on('wrote', (keys) => tell({ wrote: keys }));
   records.on('erased', ({ here }) => here && tell({ erased: true }));
   channel.onmessage = ({ data }: MessageEvent<TabNews>) => {
-    ('wrote' in data ? records.refresh(data.wrote) : records.erase(false)).catch(logFault);
+    ('wrote' in data ? records.refresh(data.wrote) : records.erase(false)).catch(logError);
   };
   const stopAsking = records.on('wrote', () => {
     stopAsking();
     // Only secure pages have a storage manager.
-    navigator.storage?.persist().catch(logFault);
+    navigator.storage?.persist().catch(logError);
   });
 }

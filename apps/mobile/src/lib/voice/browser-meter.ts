@@ -1,5 +1,5 @@
 import type { LevelReading } from '@cube-timer/core/interfaces';
-import { logFault } from '../device/faults';
+import { logError } from '../device/errors';
 
 /** Each of these would blur the start of a word. */
 const UNPROCESSED = { echoCancellation: false, noiseSuppression: false, autoGainControl: false };
@@ -31,11 +31,11 @@ export function openBrowserMeter(onReading: (reading: LevelReading) => void): ()
   }
 
   // Without a meter, words are timed by the measured delay.
-  connect().catch((error) => isClosed || logFault(error));
+  connect().catch((error) => isClosed || logError(error));
   return () => {
     if (isClosed) return;
     isClosed = true;
     if (microphone) releaseMicrophone(microphone);
-    context.close().catch(logFault);
+    context.close().catch(logError);
   };
 }

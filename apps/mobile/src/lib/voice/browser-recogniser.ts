@@ -1,6 +1,6 @@
 import type { LostReason, Recogniser, Transcription } from '@cube-timer/core/interfaces';
 import { realScore } from '@cube-timer/core/keywords';
-import { troubleOf } from './troubles';
+import { lostReasonOf } from './error-codes';
 
 interface BrowserResult {
   isFinal: boolean;
@@ -53,7 +53,7 @@ export function browserRecogniser(parts: BrowserParts): Recogniser {
 
     beginRun({ locale }, events) {
       const recognition = parts.newRecognition();
-      let trouble: LostReason | null = null;
+      let failure: LostReason | null = null;
       let finalsRead = 0;
       let hadInterims = false;
 
@@ -63,9 +63,9 @@ export function browserRecogniser(parts: BrowserParts): Recogniser {
       if (parts.staysOnDevice(locale)) recognition.processLocally = true;
       recognition.onstart = () => events.started();
       recognition.onerror = ({ error }) => {
-        trouble ??= troubleOf(error);
+        failure ??= lostReasonOf(error);
       };
-      recognition.onend = () => events.ended(trouble);
+      recognition.onend = () => events.ended(failure);
       // Each event holds the whole run: its finals, and then interims that together are one guess.
       recognition.onresult = ({ results }) => {
         const unread = Array.from(results).slice(finalsRead);

@@ -12,7 +12,7 @@ import type {
   ExpoSpeechRecognitionOptions,
   ExpoSpeechRecognitionResultEvent,
 } from 'expo-speech-recognition';
-import { troubleOf } from './troubles';
+import { lostReasonOf } from './error-codes';
 
 export interface PhoneParts {
   speech: Pick<typeof ExpoSpeechRecognitionModule, 'addListener' | 'start' | 'stop' | 'abort'>;
@@ -84,7 +84,7 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
     let isLive = false;
     let isAborted = false;
     let audioStartMs: number | null = null;
-    let trouble: LostReason | null = null;
+    let failure: LostReason | null = null;
     let cancelEnd: (() => void) | null = null;
     let cancelAbort: (() => void) | null = null;
 
@@ -93,7 +93,7 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
       cancelAbort?.();
       for (const subscription of subscriptions) subscription.remove();
       isBusy = false;
-      if (!isAborted) events.ended(trouble);
+      if (!isAborted) events.ended(failure);
       const next = waiting;
       waiting = null;
       next?.();
@@ -124,7 +124,7 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
       }),
       speech.addListener('error', ({ error }) => {
         if (error === 'aborted') return;
-        trouble ??= troubleOf(error);
+        failure ??= lostReasonOf(error);
         expectEnd();
       }),
       // Android can end one run twice, and the second `end` then comes before this one is live.

@@ -3,7 +3,7 @@ import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { deviceClock } from '../device/clock';
-import { logFault } from '../device/faults';
+import { logError } from '../device/errors';
 import type { DownloadOutcome, RecognitionPlace, VoiceAccess } from './access-types';
 import { phoneRecogniser } from './phone-recogniser';
 
@@ -27,7 +27,7 @@ async function offlineLocales(): Promise<OfflineLocales> {
   }
   // Before Android 13, asking to stay on the device is only a hint.
   if (Number(Platform.Version) < ANDROID_13) return none;
-  return (await speech.getSupportedLocales({}).catch(logFault)) ?? none;
+  return (await speech.getSupportedLocales({}).catch(logError)) ?? none;
 }
 
 function placeOf(locale: string, { installedLocales, locales }: OfflineLocales): RecognitionPlace {

@@ -1,5 +1,5 @@
 import type { Recogniser } from '@cube-timer/core/interfaces';
-import { logFault } from '../device/faults';
+import { logError } from '../device/errors';
 import type { DownloadOutcome, RecognitionPlace, VoiceAccess } from './access-types';
 import { openBrowserMeter, releaseMicrophone } from './browser-meter';
 import { browserRecogniser, type BrowserRecognition } from './browser-recogniser';
@@ -23,14 +23,14 @@ function recognitionClass(): RecognitionClass | undefined {
 async function placeOf(locale: string): Promise<RecognitionPlace> {
   const status = await recognitionClass()
     ?.available?.({ langs: [locale], processLocally: true })
-    .catch(logFault);
+    .catch(logError);
   if (status === 'available') return 'device';
   return status === 'downloadable' || status === 'downloading' ? 'downloadable' : 'network';
 }
 
 async function permissionState(): Promise<VoiceAccess['permission']> {
   // Some browsers can't be asked, and then only opening the microphone tells.
-  const status = await navigator.permissions?.query({ name: 'microphone' }).catch(logFault);
+  const status = await navigator.permissions?.query({ name: 'microphone' }).catch(logError);
   return !status || status.state === 'prompt' ? 'unasked' : status.state;
 }
 
@@ -51,7 +51,7 @@ export async function askForMicrophone(): Promise<boolean> {
     return true;
   } catch (error) {
     // A microphone that is missing or busy is reported by the recogniser when it starts.
-    logFault(error);
+    logError(error);
     return !(error instanceof DOMException && error.name === 'NotAllowedError');
   }
 }

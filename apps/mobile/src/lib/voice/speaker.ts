@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import silence from '../../../assets/silence.wav';
 import tick from '../../../assets/tick.wav';
 import { deviceClock } from '../device/clock';
-import { logFault } from '../device/faults';
+import { logError } from '../device/errors';
 
 /** A synthesiser with no voice installed never says that it has finished. */
 const LONGEST_START_MS = 3000;
@@ -36,7 +36,7 @@ function duckMusic(change: 1 | -1): void {
   voicesSpeaking += change;
   (duckingPlayer ??= openPlayer(silence, true))
     .then((player) => (voicesSpeaking > 0 ? player.play() : player.pause()))
-    .catch(logFault);
+    .catch(logError);
 }
 
 /** Resolves when the speech has ended, been stopped or failed. */
@@ -61,12 +61,12 @@ export function sayAloud(text: string, onStart: () => void): Promise<void> {
       onError: reject,
     });
   })
-    .catch(logFault)
+    .catch(logError)
     .finally(() => duckMusic(-1));
 }
 
 export function stopSpeaking(): void {
-  Speech.stop().catch(logFault);
+  Speech.stop().catch(logError);
 }
 
 export function soundTick(): void {
@@ -75,5 +75,5 @@ export function soundTick(): void {
       await player.seekTo(0);
       player.play();
     })
-    .catch(logFault);
+    .catch(logError);
 }

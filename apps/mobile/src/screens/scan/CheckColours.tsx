@@ -27,7 +27,7 @@ import { BarButton } from './BarButton';
 import { ColourKeys } from './ColourKeys';
 import { FaceGrid } from './FaceGrid';
 import { FacePicker } from './FacePicker';
-import type { MarkKind } from './Mark';
+import type { StatusKind } from './StatusIcon';
 
 const SQUARE = { least: 48, most: 96 };
 /** What the rest of the page takes from the window, above and below the grid and beside it. */
@@ -81,7 +81,7 @@ export function CheckColours({
   );
   const view = viewShowing(selected);
 
-  const markOf = (facelets: readonly number[]): MarkKind | undefined => {
+  const statusOf = (facelets: readonly number[]): StatusKind | undefined => {
     if (mistake?.cause === 'blank') return undefined;
     if (facelets.some((facelet) => mistake?.squares.includes(facelet))) return 'wrong';
     return facelets.some((facelet) => doubts.includes(facelet)) ? 'doubt' : undefined;
@@ -120,7 +120,7 @@ export function CheckColours({
     <FacePicker
       stickers={stickers}
       view={view}
-      markOf={(at) => markOf(SCAN_VIEWS[at].squares)}
+      statusOf={(at) => statusOf(SCAN_VIEWS[at].squares)}
       onPick={(at) => setSelected(firstNeedy(SCAN_VIEWS[at].squares))}
     />
   );
@@ -135,7 +135,7 @@ export function CheckColours({
         view={SCAN_VIEWS[view]}
         squareSize={squareSize}
         selected={selected}
-        markOf={(facelet) => markOf([facelet])}
+        statusOf={(facelet) => statusOf([facelet])}
         onSelect={setSelected}
       />
     </Column>

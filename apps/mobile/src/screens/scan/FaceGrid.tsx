@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Column, Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { Touchable } from '../../ui/Touchable';
-import { MARK_WORDS, Mark, type MarkKind } from './Mark';
+import { STATUS_WORDS, StatusIcon, type StatusKind } from './StatusIcon';
 import { StickerLetter } from './StickerLetter';
 
 const PLACES = ['Top', 'Middle', 'Bottom'].flatMap((row) =>
@@ -21,7 +21,7 @@ interface FaceGridProps {
   view: ScanView;
   squareSize: number;
   selected: number;
-  markOf: (facelet: number) => MarkKind | undefined;
+  statusOf: (facelet: number) => StatusKind | undefined;
   onSelect: (facelet: number) => void;
 }
 
@@ -31,7 +31,7 @@ export function FaceGrid({
   view,
   squareSize,
   selected,
-  markOf,
+  statusOf,
   onSelect,
 }: FaceGridProps): ReactElement {
   const styles = useStyles();
@@ -49,24 +49,24 @@ export function FaceGrid({
           {[0, 3, 6].map((first) => (
             <View key={first} style={styles.row}>
               {view.squares.slice(first, first + 3).map((facelet, column) => {
-                const mark = markOf(facelet);
+                const status = statusOf(facelet);
                 const colour = COLOUR_NAMES[stickers[facelet] as Colour] ?? 'empty';
                 return (
                   <Touchable
                     key={column}
                     role="radio"
-                    aria-label={`${PLACES[first + column]}: ${colour}${mark ? `, ${MARK_WORDS[mark]}` : ''}`}
+                    aria-label={`${PLACES[first + column]}: ${colour}${status ? `, ${STATUS_WORDS[status]}` : ''}`}
                     aria-checked={facelet === selected}
                     onPress={() => onSelect(facelet)}
                     style={[
                       styles.square,
                       { width: squareSize, height: squareSize },
-                      mark && styles.marked,
+                      status && styles.marked,
                       facelet === selected && styles.selected,
                     ]}
                   >
                     <StickerLetter colour={stickers[facelet]} variant="title" style={styles.fill} />
-                    {mark && <Mark kind={mark} />}
+                    {status && <StatusIcon kind={status} />}
                   </Touchable>
                 );
               })}

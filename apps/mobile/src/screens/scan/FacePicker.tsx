@@ -6,29 +6,29 @@ import { FaceTiles } from '../../ui/cube/FaceTiles';
 import { Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { Touchable } from '../../ui/Touchable';
-import { MARK_WORDS, Mark, type MarkKind } from './Mark';
+import { STATUS_WORDS, StatusIcon, type StatusKind } from './StatusIcon';
 
 const TILES_SIZE = 40;
 
 interface FacePickerProps {
   stickers: string;
   view: number;
-  markOf: (view: number) => MarkKind | undefined;
+  statusOf: (view: number) => StatusKind | undefined;
   onPick: (view: number) => void;
 }
 
 /** The six faces in scanning order, in miniature. */
-export function FacePicker({ stickers, view, markOf, onPick }: FacePickerProps): ReactElement {
+export function FacePicker({ stickers, view, statusOf, onPick }: FacePickerProps): ReactElement {
   const styles = useStyles();
   return (
     <Inline role="radiogroup" aria-label="Face" gap="xs" style={styles.row}>
       {SCAN_VIEWS.map(({ centres, squares }, at) => {
-        const mark = markOf(at);
+        const status = statusOf(at);
         return (
           <Touchable
             key={centres.F}
             role="radio"
-            aria-label={`${colourTitle(centres.F)} face${mark ? `, ${MARK_WORDS[mark]}` : ''}`}
+            aria-label={`${colourTitle(centres.F)} face${status ? `, ${STATUS_WORDS[status]}` : ''}`}
             aria-checked={at === view}
             onPress={() => onPick(at)}
             style={[styles.face, at === view && styles.chosen]}
@@ -40,7 +40,7 @@ export function FacePicker({ stickers, view, markOf, onPick }: FacePickerProps):
                 style={styles.tiles}
               />
             </View>
-            {mark && <Mark kind={mark} />}
+            {status && <StatusIcon kind={status} />}
           </Touchable>
         );
       })}

@@ -13,7 +13,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveCamera } from '../../lib/camera/live-camera';
-import { causeOf, logFault } from '../../lib/device/faults';
+import { causeOf, logError } from '../../lib/device/errors';
 import { useScreenAwake } from '../../lib/device/keep-awake';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
@@ -75,7 +75,7 @@ export function TakePhotos({
       if (text) setShutter({ state: 'refused', view, text, colours: sample.colours });
       else accept(sample.colours);
     } catch (error) {
-      logFault(error);
+      logError(error);
       setShutter({ state: 'refused', view, text: `No photo was taken. ${causeOf(error)}` });
     }
   };
@@ -125,7 +125,7 @@ export function TakePhotos({
     <FacePicker
       stickers={CENTRES_ONLY}
       view={view}
-      markOf={(at) => (at !== view && photos[at] ? 'taken' : undefined)}
+      statusOf={(at) => (at !== view && photos[at] ? 'taken' : undefined)}
       onPick={(at) => shutter.state !== 'busy' && onPickView(at)}
     />
   );

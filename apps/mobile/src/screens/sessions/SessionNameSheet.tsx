@@ -1,6 +1,6 @@
-import { sessionNameFault } from '@cube-timer/core/sessions';
+import { sessionNameError } from '@cube-timer/core/sessions';
 import { useState, type ReactElement } from 'react';
-import { causeOf } from '../../lib/device/faults';
+import { causeOf } from '../../lib/device/errors';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
@@ -23,9 +23,9 @@ export function SessionNameSheet({
   const [saving, setSaving] = useState(false);
 
   const save = (): void => {
-    const fault = sessionNameFault(name);
-    setError(fault);
-    if (fault !== undefined || saving) return;
+    const nameError = sessionNameError(name);
+    setError(nameError);
+    if (nameError !== undefined || saving) return;
     setSaving(true);
     onSave(name.trim()).then(onClose, (failure) => {
       setSaving(false);

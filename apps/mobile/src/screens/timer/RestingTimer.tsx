@@ -19,7 +19,7 @@ import { UnsavedBanner } from './UnsavedBanner';
 interface RestingTimerProps {
   voiceBlocked: boolean;
   listening: boolean;
-  /** Trouble that the mode needs to explain. */
+  /** Failure that the mode needs to explain. */
   notice: ReactNode;
   /** The mode's main control, if it has one. */
   control: ReactNode;

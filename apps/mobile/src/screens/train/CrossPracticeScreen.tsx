@@ -10,7 +10,7 @@ import { CrossSolution } from './cross/CrossSolution';
 import { parseTarget } from './target-param';
 
 /** An imported solve can hold any text as its scramble. */
-function crossOrFault(scramble: string): WhiteCross | NotationError {
+function crossOrError(scramble: string): WhiteCross | NotationError {
   try {
     return bestWhiteCross(scramble);
   } catch (error) {
@@ -21,7 +21,7 @@ function crossOrFault(scramble: string): WhiteCross | NotationError {
 
 function BestCross({ scramble }: { scramble: string }): ReactElement {
   const navigation = useAppNavigation();
-  const cross = useMemo(() => crossOrFault(scramble), [scramble]);
+  const cross = useMemo(() => crossOrError(scramble), [scramble]);
   return (
     <Page title="Best white cross">
       {cross instanceof NotationError ? (

@@ -7,7 +7,7 @@ import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { logFault } from '../../lib/device/faults';
+import { logError } from '../../lib/device/errors';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { lazyPart } from '../lazy-part';
@@ -93,7 +93,7 @@ export function Cube3D({
         <ErrorBoundary
           fallback={<CubeNet stickers={scene.stickers} width={Math.min(height, NET_MOST_WIDTH)} />}
           onError={(error) => {
-            logFault(error);
+            logError(error);
             setHasGl(false);
           }}
         >

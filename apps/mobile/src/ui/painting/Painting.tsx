@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { Image, PixelRatio, View } from 'react-native';
 import { yieldToScreen } from '../../lib/device/yield';
-import { logFault } from '../../lib/device/faults';
+import { logError } from '../../lib/device/errors';
 import { loadSkia } from '../../lib/device/skia';
 import { paintPicture } from './paint-picture';
 import type { Picture } from './shapes';
@@ -28,7 +28,7 @@ function paintInTurn(description: string, isWanted: () => boolean): Promise<void
         painted.delete(painted.keys().next().value as string);
       painted.set(description, paintPicture(skia, JSON.parse(description), PixelRatio.get()));
     })
-    .catch(logFault);
+    .catch(logError);
   return queue;
 }
 

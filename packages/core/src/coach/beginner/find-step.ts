@@ -31,7 +31,7 @@ export interface Pause {
   then: BeginnerProgress;
 }
 
-export type Standing =
+export type BeginnerState =
   | { kind: 'solved' }
   | { kind: 'ready'; step: StepNumber }
   | { kind: 'layer-turned'; step: StepNumber; turn: string }
@@ -103,7 +103,7 @@ function stepLeft(progress: BeginnerProgress): StepNumber {
 }
 
 /** Several endings can fit one cube. The one that was being made leaves it furthest on. */
-function findHalfDone(cube: string, white: string): Standing | undefined {
+function findHalfDone(cube: string, white: string): BeginnerState | undefined {
   const fitting = endingsFor(cube, white)
     .map((ending) => ({ ending, reaches: stepLeft(stepByGoals(ending.after)) }))
     .sort((one, other) => other.reaches - one.reaches);
@@ -113,7 +113,7 @@ function findHalfDone(cube: string, white: string): Standing | undefined {
 }
 
 /** Where a cube stands, however it is held. `white` is the letter that stands for white. */
-export function standingOf(cube: string, white: string): Standing {
+export function beginnerStateOf(cube: string, white: string): BeginnerState {
   const held = turned(cube, holdsWith(cube, white, 'D')[0]);
   const turn = turnUntil(held, 'D', (tried) => areSolved(tried, BOTTOM_EDGES)) ?? '';
   const progress = stepByGoals(turned(held, turn));
@@ -129,16 +129,16 @@ export function standingOf(cube: string, white: string): Standing {
   return progress === 'solved' ? { kind: 'solved' } : { kind: 'ready', step };
 }
 
-function progressOf(standing: Standing): BeginnerProgress {
-  return standing.kind === 'solved' ? 'solved' : standing.step;
+function progressOf(state: BeginnerState): BeginnerProgress {
+  return state.kind === 'solved' ? 'solved' : state.step;
 }
 
 /** The step to do next. `whiteFace` is the letter in `facelets` that stands for white. */
 export function findBeginnerStep(facelets: string, whiteFace: Face): BeginnerProgress {
-  return progressOf(standingOf(facelets, whiteFace));
+  return progressOf(beginnerStateOf(facelets, whiteFace));
 }
 
 /** The same, for a cube given as colour letters. */
 export function stepOfStickers(stickers: string): BeginnerProgress {
-  return progressOf(standingOf(stickers, 'W'));
+  return progressOf(beginnerStateOf(stickers, 'W'));
 }

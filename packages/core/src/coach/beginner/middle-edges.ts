@@ -51,11 +51,11 @@ function edgesFromAbove(cube: string, names: ColourNames): Task[] {
 function edgeStuckInMiddle(cube: string, names: ColourNames): Task[] {
   if (isSolvedAt(cube, FR) || carries(cube, FR, centreOf(cube, 'U'))) return [];
   const flipped = belongsIn(cube, FR, FR);
-  const trouble = flipped ? 'It is the wrong way round' : 'That is another edge’s home';
+  const problem = flipped ? 'It is the wrong way round' : 'That is another edge’s home';
   return [
     {
       caseId: flipped ? 'middle-flipped' : 'middle-wrong-home',
-      ...aboutPiece(cube, FR, names, `${trouble}, so push it out with an edge from the top.`),
+      ...aboutPiece(cube, FR, names, `${problem}, so push it out with an edge from the top.`),
       actions: SEND_RIGHT,
       outcome: 'It is in the top layer, ready to go in properly. The white layer is whole.',
       detour: true,

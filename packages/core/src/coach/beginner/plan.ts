@@ -6,7 +6,7 @@ import {
   validateCube,
   type Face,
 } from '../../cube';
-import { standingOf, type Standing, type StepNumber } from './find-step';
+import { beginnerStateOf, type BeginnerState, type StepNumber } from './find-step';
 import {
   BOTTOM_EDGES,
   CENTRES,
@@ -100,25 +100,25 @@ function nextStint(
   cube: string,
   white: string,
   names: ColourNames,
-  standing: Exclude<Standing, { kind: 'solved' }>,
+  state: Exclude<BeginnerState, { kind: 'solved' }>,
 ): Stint {
-  if (standing.kind === 'layer-turned') {
-    return { rotation: holdsWith(cube, white, 'D')[0], tasks: [lineUpWhiteLayer(standing.turn)] };
+  if (state.kind === 'layer-turned') {
+    return { rotation: holdsWith(cube, white, 'D')[0], tasks: [lineUpWhiteLayer(state.turn)] };
   }
-  if (standing.kind === 'half-done') {
-    return { rotation: standing.ending.rotation, tasks: [finishHalfDone(standing.ending)] };
+  if (state.kind === 'half-done') {
+    return { rotation: state.ending.rotation, tasks: [finishHalfDone(state.ending)] };
   }
-  if (standing.kind === 'paused') {
-    const { pause } = standing;
+  if (state.kind === 'paused') {
+    const { pause } = state;
     const held = turned(cube, pause.rotation);
     return {
       rotation: pause.rotation,
       tasks: canKeepGoing(pause) ? twistTasks(held, names, pause) : [bringLayersBack(held, pause)],
     };
   }
-  return standing.step === 7
+  return state.step === 7
     ? finishStepSeven(cube, white, names)
-    : easiestTask(cube, white, names, FINDERS[standing.step]);
+    : easiestTask(cube, white, names, FINDERS[state.step]);
 }
 
 function instructionFor(
@@ -149,11 +149,11 @@ function planFrom(start: string, white: string, names: ColourNames): CoachInstru
   const plan: CoachInstruction[] = [];
   let cube = start;
   for (;;) {
-    const standing = standingOf(cube, white);
-    if (standing.kind === 'solved') return plan;
-    const { rotation, tasks } = nextStint(cube, white, names, standing);
+    const state = beginnerStateOf(cube, white);
+    if (state.kind === 'solved') return plan;
+    const { rotation, tasks } = nextStint(cube, white, names, state);
     for (const [index, task] of tasks.entries()) {
-      const next = instructionFor(task, standing.step, cube, index === 0 ? rotation : '', names);
+      const next = instructionFor(task, state.step, cube, index === 0 ? rotation : '', names);
       plan.push(next);
       cube = turned(next.held, movesOfActions(task.actions));
     }

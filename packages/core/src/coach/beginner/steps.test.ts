@@ -6,7 +6,7 @@ import {
   paintFacelets,
   randomScramble,
 } from '../../cube';
-import { lessonFaults, startingStickers } from '../../lessons';
+import { lessonErrors, startingStickers } from '../../lessons';
 import { movesOf } from '../../playback';
 import { seededRandom } from '../../testing';
 import {
@@ -37,7 +37,7 @@ describe.each(beginnerSteps)('step $number, $title', (step) => {
       kind: 'watch',
       moves: demonstrationOf(stepCase),
     }));
-    expect(lessonFaults({ pages })).toEqual([]);
+    expect(lessonErrors({ pages })).toEqual([]);
   });
 
   it('spells out every named sequence that it uses', () => {

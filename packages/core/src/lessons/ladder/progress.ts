@@ -6,7 +6,7 @@ export interface LadderLearning {
   completedLessonIds: ReadonlySet<string>;
 }
 
-export interface LadderStanding extends LadderLearning {
+export interface LadderPosition extends LadderLearning {
   level: SolverLevel;
   /** A recent average, or null with too few solves. */
   averageMs: number | null;
@@ -41,9 +41,9 @@ export function rungProgress(rung: Rung, learning: LadderLearning): RungProgress
  * The lowest unfinished rung that the solver's times have not outgrown. With none, it is the highest
  * that is unfinished, and at last the top rung.
  */
-export function suggestRung(standing: LadderStanding): Rung {
-  const averageMs = standing.averageMs ?? ASSUMED_AVERAGE_MS[standing.level];
-  const open = ladderRungs.filter((rung) => !rungProgress(rung, standing).finished);
+export function suggestRung(position: LadderPosition): Rung {
+  const averageMs = position.averageMs ?? ASSUMED_AVERAGE_MS[position.level];
+  const open = ladderRungs.filter((rung) => !rungProgress(rung, position).finished);
   return (
     open.find((rung) => averageMs >= rung.outgrownBelowMs) ??
     open[open.length - 1] ??

@@ -3,12 +3,12 @@ import { rungLesson } from './rung-lessons';
 import { casesWithIds } from '../../cases';
 import { formatMoves } from '../../cube';
 import { findRung, ladderRungs } from '.';
-import { lessonFaults } from '..';
+import { lessonErrors } from '..';
 import { movesOf } from '../../playback';
 
 it.each(ladderRungs)('does on the cube what the $id lesson says', (rung) => {
   const lesson = rungLesson(rung);
-  expect(lessonFaults(lesson)).toEqual([]);
+  expect(lessonErrors(lesson)).toEqual([]);
   const kinds = lesson.pages.map(({ kind }) => kind);
   expect(kinds).toEqual(expect.arrayContaining(['watch', 'check']));
 });

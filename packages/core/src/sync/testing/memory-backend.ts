@@ -28,7 +28,7 @@ interface HeldAccount {
   latest: Map<string, WireRecord>;
 }
 
-export type BackendTrouble =
+export type BackendFailure =
   | { kind: 'none' }
   /** The request is served at once. Its reply is late, or times out. */
   | { kind: 'delay'; ms: number; clock: Pick<Clock, 'after'> }
@@ -48,21 +48,21 @@ function copyOf(accounts: Map<string, HeldAccount>): Map<string, HeldAccount> {
 
 /** The server's routes, in memory. */
 export class MemoryBackend {
-  trouble: BackendTrouble = { kind: 'none' };
+  failure: BackendFailure = { kind: 'none' };
   private accounts = new Map<string, HeldAccount>();
   private namesMade = 0;
 
   constructor(private readonly maxRecords = ACCOUNT_MAX_RECORDS) {}
 
   readonly courier: Courier = async (request) => {
-    const { trouble } = this;
-    if (trouble.kind === 'offline') throw new Error('Network Error');
+    const { failure } = this;
+    if (failure.kind === 'offline') throw new Error('Network Error');
     const reply = this.answer(request);
-    if (trouble.kind !== 'delay') return reply;
+    if (failure.kind !== 'delay') return reply;
     await new Promise<void>((resolve) =>
-      trouble.clock.after(Math.min(trouble.ms, REQUEST_TIMEOUT_MS), resolve),
+      failure.clock.after(Math.min(failure.ms, REQUEST_TIMEOUT_MS), resolve),
     );
-    if (trouble.ms >= REQUEST_TIMEOUT_MS) throw new Error('Timed out');
+    if (failure.ms >= REQUEST_TIMEOUT_MS) throw new Error('Timed out');
     return reply;
   };
 
@@ -80,8 +80,8 @@ export class MemoryBackend {
 
   private answer(request: WireRequest): WireReply {
     try {
-      if (this.trouble.kind === 'status')
-        throw new Refusal(this.trouble.status === 401 ? 'signed_out' : 'server_fault');
+      if (this.failure.kind === 'status')
+        throw new Refusal(this.failure.status === 401 ? 'signed_out' : 'server_fault');
       return { status: 200, body: throughJson(this.route(throughJson(request))) };
     } catch (error) {
       if (error instanceof Refusal) return { status: error.status, body: error.body };

@@ -38,7 +38,7 @@ class Gadget {
 }
 
 class History {
-  readonly faults: string[] = [];
+  readonly errors: string[] = [];
   private readonly backend = new MemoryBackend();
   private readonly gadgets: Gadget[] = [];
   /** By username, what some device has been told is synced. */
@@ -138,7 +138,7 @@ class History {
         error instanceof Unreachable ||
         gadget.device.primary.writesLeft < 0 ||
         this.restores > restoresBefore;
-      if (!expected) this.faults.push(String(error));
+      if (!expected) this.errors.push(String(error));
     } finally {
       gadget.activity = 'idle';
     }
@@ -161,7 +161,7 @@ class History {
     await this.signOut(gadget);
     const admission = await gadget.device.desk.enter('signin', SAMPLE_ADDRESS, credentials);
     const otherOwner = gadget.owner === username ? null : gadget.owner;
-    if (admission.otherOwner !== otherOwner) this.faults.push('asked about the wrong account');
+    if (admission.otherOwner !== otherOwner) this.errors.push('asked about the wrong account');
     if (otherOwner !== null && this.dice.chance(0.3)) return admission.decline();
     await admission.accept();
     gadget.owner = username;
@@ -213,7 +213,7 @@ class History {
   }
 
   private blame(what: string, keys: string[]): void {
-    if (keys.length > 0) this.faults.push(`${what}: ${keys[0]}`);
+    if (keys.length > 0) this.errors.push(`${what}: ${keys[0]}`);
   }
 }
 
@@ -227,7 +227,7 @@ export async function simulateHistory(
 ): Promise<string[]> {
   const history = new History(new Dice(seededRandom(seed)), tamper);
   await history.run();
-  return history.faults;
+  return history.errors;
 }
 
 /** A protocol with no marks, in which a restored backup goes unnoticed. */

@@ -34,7 +34,7 @@ export async function syncingDevice(
   earlier: Partial<SyncingDevice & Pick<SyncParts, 'pause'>> = {},
 ): Promise<SyncingDevice> {
   const device = memoryDevice(earlier);
-  const { records, clock, faults } = device;
+  const { records, clock, errors } = device;
   const parts: SyncParts = {
     records,
     clock,
@@ -43,9 +43,9 @@ export async function syncingDevice(
     newId: () => `sign-in-${++signInsMade}`,
     pause: earlier.pause ?? (async () => {}),
     inTurn: (work) => work(),
-    onFault: (error) => faults.push(error),
+    onError: (error) => errors.push(error),
   };
-  rewindAfterRepairs(records, parts.onFault);
+  rewindAfterRepairs(records, parts.onError);
   await records.open();
   await records.loadHistory();
   if (records.rows('profile').length === 0)

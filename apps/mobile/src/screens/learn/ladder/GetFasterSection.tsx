@@ -10,9 +10,9 @@ import { LinkRow } from '../../../ui/rows';
 /** The ladder's rungs, for the Learn page. None is locked. */
 export function GetFasterSection(): ReactElement {
   const navigation = useAppNavigation();
-  const { standing, suggested } = useLadder();
+  const { position, suggested } = useLadder();
   const progressOf = (rung: Rung): ReactElement => {
-    const { done, total, finished } = rungProgress(rung, standing);
+    const { done, total, finished } = rungProgress(rung, position);
     if (finished) return <Chip label="Done" tone="success" />;
     return (
       <>

@@ -49,13 +49,13 @@ function practiceOf(
 
 function RungPage({ rung }: { rung: Rung }): ReactElement {
   const navigation = useAppNavigation();
-  const { standing, suggested, rungCount } = useLadder();
-  const { done, total, finished } = rungProgress(rung, standing);
-  const taught = standing.completedLessonIds.has(rung.lessonId);
+  const { position, suggested, rungCount } = useLadder();
+  const { done, total, finished } = rungProgress(rung, position);
+  const taught = position.completedLessonIds.has(rung.lessonId);
   const place = ladderRungs.indexOf(rung);
   const following = ladderRungs.at(place + 1);
   const openLesson = (): void => navigation.navigate('RungLesson', { rungId: rung.id });
-  const { averageMs } = standing;
+  const { averageMs } = position;
   return (
     <Page
       title={rung.title}
@@ -70,7 +70,7 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
           <Button
             grow
             kind={taught ? 'primary' : 'outline'}
-            {...practiceOf(rung, standing.knownCaseIds, navigation)}
+            {...practiceOf(rung, position.knownCaseIds, navigation)}
           />
         </Inline>
       }

@@ -1,7 +1,7 @@
 import { checkOwnAlgorithm, type AlgCase } from '@cube-timer/core/cases';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { causeOf } from '../../../lib/device/faults';
+import { causeOf } from '../../../lib/device/errors';
 import { setUserAlg } from '../../../store/case-progress';
 import { BottomSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { startApp } from '../../../../jest/start-app';
-import { caseLedger, setCaseStatus } from '../../../store/case-progress';
+import { caseProgressIndex, setCaseStatus } from '../../../store/case-progress';
 import { records } from '../../../store/records';
 
 const press = (role, name) => fireEvent.press(screen.getByRole(role, { name }));
@@ -41,7 +41,7 @@ describe('Case Detail', () => {
     fireEvent.changeText(screen.getByLabelText('Your moves'), "R' U' R U' R' U2 R");
     press('button', 'Check and save');
     await screen.findByText('Drills and the cube below use yours.');
-    expect(caseLedger.progressOf('OLL-26').userAlg).toBe("U' (R' U' R U' R' U2 R)");
+    expect(caseProgressIndex.progressOf('OLL-26').userAlg).toBe("U' (R' U' R U' R' U2 R)");
     expect(within(screen.getByTestId('move-list')).getByText('Back Sune')).toBeOnTheScreen();
 
     press('button', 'Remove');

@@ -80,17 +80,17 @@ it('drops a token left by an earlier install, and asks for a safe server address
 it('queues changes offline, sends them on reconnecting, and signs out only of sync on a 401', async () => {
   await signedUp();
   expect(solvesOf('cuber')).toHaveLength(1);
-  backend.trouble = { kind: 'offline' };
+  backend.failure = { kind: 'offline' };
   setConnected(false);
   await act(() => records.save('solve', sampleSolve(2)));
   await shown('Will sync when online');
 
-  backend.trouble = { kind: 'none' };
+  backend.failure = { kind: 'none' };
   setConnected(true);
   await waitFor(() => expect(screen.queryByText('Will sync when online')).toBeNull());
   expect(solvesOf('cuber')).toHaveLength(2);
 
-  backend.trouble = { kind: 'status', status: 401 };
+  backend.failure = { kind: 'status', status: 401 };
   await press('Sync now');
   await shown('The server signed you out. Your data is still here.');
   expect(screen.getByLabelText('Username')).toHaveDisplayValue('cuber');

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { loadSyncEngine } from '../../../flows/sync/load-engine';
-import { causeOf } from '../../../lib/device/faults';
+import { causeOf } from '../../../lib/device/errors';
 import { AppText } from '../../../ui/AppText';
 import { BottomSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';

@@ -10,7 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { reportingFailure } from '../../../flows/report-failure';
 import { loadSyncEngine } from '../../../flows/sync/load-engine';
-import { causeOf } from '../../../lib/device/faults';
+import { causeOf } from '../../../lib/device/errors';
 import { useServerUrl } from '../../../store/sync-status';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';

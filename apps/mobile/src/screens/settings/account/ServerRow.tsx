@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { builtInServerUrl } from '../../../lib/api/built-in-server';
-import { causeOf } from '../../../lib/device/faults';
+import { causeOf } from '../../../lib/device/errors';
 import { chosenServerUrl, useServerUrl } from '../../../store/sync-status';
 import { BottomSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { forgetAccount } from '../../../flows/sync/forget-account';
 import { loadSyncEngine } from '../../../flows/sync/load-engine';
-import { troubleText } from '../../../components/sync/SyncBanner';
+import { failureText } from '../../../components/sync/SyncBanner';
 import { useBookmark, useSyncStatus } from '../../../store/sync-status';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
@@ -33,14 +33,14 @@ function ProgressLines({ sent, toSend, received }: SyncProgress): ReactElement {
 }
 
 function SyncCard({ username, serverUrl }: SignedInProps): ReactElement {
-  const { progress, trouble, unsendable } = useSyncStatus();
+  const { progress, failure, unsendable } = useSyncStatus();
   const { lastSyncAt, unreadable = 0 } = useBookmark() ?? {};
   const syncNow = async (): Promise<void> => (await loadSyncEngine()).syncNow();
   return (
     <Card title={`Signed in as ${username}`} detail={serverUrl}>
       {progress ? <ProgressLines {...progress} /> : <AppText>{lastSyncText(lastSyncAt)}</AppText>}
-      {trouble && (
-        <Banner tone={trouble.kind === 'offline' ? 'info' : 'danger'} text={troubleText(trouble)} />
+      {failure && (
+        <Banner tone={failure.kind === 'offline' ? 'info' : 'danger'} text={failureText(failure)} />
       )}
       {unsendable > 0 && (
         <Banner

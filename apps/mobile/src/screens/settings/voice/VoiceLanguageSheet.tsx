@@ -16,7 +16,7 @@ export function VoiceLanguageSheet({ onClose }: { onClose: () => void }): ReactE
 
   async function choose(locale: string): Promise<void> {
     if (!(await reportingFailure(editUserProfile({ voiceLocale: locale })))) return;
-    useVoiceStatus.setState({ trouble: null });
+    useVoiceStatus.setState({ failure: null });
     onClose();
   }
 

@@ -4,11 +4,11 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import { useKeywordListener } from '../../../flows/voice/keyword-listener';
 import { deviceClock } from '../../../lib/device/clock';
-import { logFault } from '../../../lib/device/faults';
+import { logError } from '../../../lib/device/errors';
 import { useScreenAwake } from '../../../lib/device/keep-awake';
 import { onSolveClock } from '../../../lib/device/solve-clock';
 import { listenToTimerKeys } from '../../../lib/device/timer-keys';
-import { useRunningClock } from '../../../store/quiet';
+import { useRunningClock } from '../../../store/running-clocks';
 import type { DrillTiming } from '../../../store/training';
 import type { DrillControls } from './use-drill';
 
@@ -55,7 +55,7 @@ export function useDrillClock(
   const [settledId, setSettledId] = useState<number | null>(null);
   const endId = clock.phase === 'said' ? clock.wordId : null;
   const settleWord = useEffectEvent((id: number) => {
-    settle().then(() => setSettledId(id), logFault);
+    settle().then(() => setSettledId(id), logError);
   });
   const giveAnswer = useEffectEvent(() => clock.phase === 'said' && void answer(clock.correct));
   useEffect(() => {

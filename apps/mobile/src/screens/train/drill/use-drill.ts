@@ -3,7 +3,7 @@ import { answerDrill, startDrill, type Drill } from '@cube-timer/core/training';
 import { useRef, useState } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { newId } from '../../../lib/device/ids';
-import { caseLedger } from '../../../store/case-progress';
+import { caseProgressIndex } from '../../../store/case-progress';
 import { records } from '../../../store/records';
 
 /** One showing of one case. */
@@ -30,7 +30,7 @@ function show(drill: Drill, previous: Showing | null): Showing {
 /** Every id must name a case. */
 export function useDrill(caseIds: readonly string[]): DrillControls {
   const [showing, setShowing] = useState(() =>
-    show(startDrill(caseIds, caseLedger.progressOf, Math.random), null),
+    show(startDrill(caseIds, caseProgressIndex.progressOf, Math.random), null),
   );
   const writing = useRef(false);
   const { drill, algCase, previous } = showing;
@@ -50,8 +50,8 @@ export function useDrill(caseIds: readonly string[]): DrillControls {
     answer(correct, timeMs) {
       const answer = { id: newId(), caseId: algCase.id, correct, timeMs };
       return moveOn(
-        () => caseLedger.recordAttempt(answer),
-        () => show(answerDrill(drill, answer, caseLedger.progressOf, Math.random), showing),
+        () => caseProgressIndex.recordAttempt(answer),
+        () => show(answerDrill(drill, answer, caseProgressIndex.progressOf, Math.random), showing),
       );
     },
     async undo() {

@@ -1,6 +1,6 @@
 import { WEAKEST_STAGE_MIN_SOLVES } from '@cube-timer/core/stats';
 import { STAGE_NAMES, formatTime } from '@cube-timer/core/results';
-import type { ReachedGoal, StageStanding, TrainingDay } from '@cube-timer/core/training';
+import type { ReachedGoal, StagePace, TrainingDay } from '@cube-timer/core/training';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
@@ -25,21 +25,21 @@ function Movement({ movedMs }: { movedMs: number }): ReactElement {
 }
 
 interface StageLineProps {
-  standing: StageStanding;
+  pace: StagePace;
   longestMs: number;
   weakest: boolean;
 }
 
 /** The bar is the stage's average, and the mark on it is the stage's share of the goal. */
-function StageLine({ standing, longestMs, weakest }: StageLineProps): ReactElement {
+function StageLine({ pace, longestMs, weakest }: StageLineProps): ReactElement {
   const styles = useStyles();
-  const { stage, meanMs, targetMs, movedMs } = standing;
+  const { stage, meanMs, targetMs, movedMs } = pace;
   const backgroundColor = usePalette().stage[stage];
   const along = (ms: number): DimensionValue => `${(100 * ms) / longestMs}%`;
   const over = tenths(meanMs) - tenths(targetMs);
   const verdict = over > 0 ? `${seconds(over)} over` : 'On target';
   return (
-    <Column gap="xs" accessible testID={`standing-${stage}`}>
+    <Column gap="xs" accessible testID={`pace-${stage}`}>
       <Inline spread wrap>
         <AppText variant="label" bold={weakest} tabular>
           {`${STAGE_NAMES[stage]}  ${seconds(tenths(meanMs))}`}
@@ -90,12 +90,12 @@ export function RoutineReason({ day: { plan, reason } }: { day: TrainingDay }): 
         {`Your last ${solveCount} voice solves, against each stage’s share of ${goal}.`}
       </AppText>
       <Column>
-        {stages.map((standing) => (
+        {stages.map((pace) => (
           <StageLine
-            key={standing.stage}
-            standing={standing}
+            key={pace.stage}
+            pace={pace}
             longestMs={longestMs}
-            weakest={standing.stage === weakest}
+            weakest={pace.stage === weakest}
           />
         ))}
       </Column>

@@ -5,7 +5,7 @@ import type { RoutineBlock } from '@cube-timer/shared/records';
 import { openTab } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';
 import { deviceClock } from '../../../lib/device/clock';
-import { caseLedger } from '../../../store/case-progress';
+import { caseProgressIndex } from '../../../store/case-progress';
 import { records } from '../../../store/records';
 import type { AppNavigation } from '../../../types/routes';
 import { announceWhenDone } from './announce-block';
@@ -60,7 +60,7 @@ function noteOpened({ plan }: TrainingDay, index: number): void {
 
 export function openBlock(navigation: AppNavigation, day: TrainingDay, index: number): void {
   const block = day.plan.blocks[index];
-  const left = remainderOf(block, day.done[index], day.plan.date, caseLedger.progressOf);
+  const left = remainderOf(block, day.done[index], day.plan.date, caseProgressIndex.progressOf);
   const target = String(left.target);
   const { title } = blockWords(block, day);
   noteOpened(day, index);

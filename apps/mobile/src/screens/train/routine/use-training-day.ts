@@ -5,7 +5,7 @@ import { useCallback, useState } from 'react';
 import { AppState } from 'react-native';
 import { reportingFailure } from '../../../flows/report-failure';
 import { deviceClock } from '../../../lib/device/clock';
-import { caseLedger } from '../../../store/case-progress';
+import { caseProgressIndex } from '../../../store/case-progress';
 import { records, sessionSolves } from '../../../store/records';
 import { solveStats } from '../../../store/solve-stats';
 import { crossesToday, currentDay, routineMinutes } from '../../../store/training';
@@ -18,7 +18,7 @@ export function readToday(): TrainingDay | null {
     records,
     sessionSolves,
     solveStats,
-    progressOf: caseLedger.progressOf,
+    progressOf: caseProgressIndex.progressOf,
     profile: userProfile(),
     firstLessonIds: FIRST_LESSONS.map(({ id }) => id),
     today: currentDay(),

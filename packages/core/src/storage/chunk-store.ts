@@ -20,16 +20,16 @@ export class NewerFormatError extends Error {
  * `restored`: missing or damaged records came back from the second copy.
  * `salvaged`: there was no sound copy, so only the readable records were kept.
  */
-export type Repair = 'restored' | 'salvaged';
+export type Recovery = 'restored' | 'salvaged';
 
-export interface ShelfOptions {
+export interface ChunkStoreOptions {
   primary: KeyValueStore;
   /** The second copy. AsyncStorage can empty itself after one failed open. */
   spare: KeyValueStore;
   newId: () => string;
-  onRepair: (repair: Repair) => void;
-  /** Told of faults that cost the user nothing, such as a failed write to the second copy. */
-  onFault: (error: unknown) => void;
+  onRecovery: (recovery: Recovery) => void;
+  /** Told of errors that cost the user nothing, such as a failed write to the second copy. */
+  onError: (error: unknown) => void;
 }
 
 export interface ChunkRows {
@@ -52,12 +52,12 @@ function newestRows(rows: readonly Row[]): Row[] {
 }
 
 /** Reads and writes whole chunks, keeps their second copy, and repairs one from the other. */
-export class Shelf {
+export class ChunkStore {
   private copying: Promise<void> = Promise.resolve();
   private uncopiedKeys: string[] = [];
   private copyHolds = 0;
 
-  constructor(private readonly options: ShelfOptions) {}
+  constructor(private readonly options: ChunkStoreOptions) {}
 
   /** Checks the format, and lists the keys that either copy has. */
   async open(): Promise<string[]> {
@@ -150,9 +150,9 @@ export class Shelf {
   }
 
   private async repair(unsound: UnsoundChunk[]): Promise<ChunkRows[]> {
-    const { spare, onRepair, onFault } = this.options;
+    const { spare, onRecovery, onError } = this.options;
     const copies = await spare.read(unsound.map(({ chunk }) => chunk.key)).catch(this.withoutSpare);
-    let outcome: Repair = 'restored';
+    let outcome: Recovery = 'restored';
     const repaired = unsound.flatMap(({ chunk, rows, missing }, index) => {
       // Gone from both copies since it was listed: another tab has erased everything.
       if (missing && !copies[index]) return [];
@@ -162,14 +162,14 @@ export class Shelf {
     });
     if (repaired.length === 0) return [];
     // With a full disk the records are still shown, and the repair is tried again at the next start.
-    await this.write(repaired).catch(onFault);
-    onRepair(outcome);
+    await this.write(repaired).catch(onError);
+    onRecovery(outcome);
     return repaired;
   }
 
   /** Copies in the background, and reads afresh so that the latest text wins whichever tab wrote it. */
   private copy(keys: string[]): void {
-    const { primary, spare, onFault } = this.options;
+    const { primary, spare, onError } = this.options;
     if (this.copyHolds > 0) {
       this.uncopiedKeys = this.uncopiedKeys.concat(keys);
       return;
@@ -184,12 +184,12 @@ export class Shelf {
           );
           await spare.update([], () => entries);
         })
-        .catch(onFault);
+        .catch(onError);
     }
   }
 
   private readonly withoutSpare = (error: unknown): never[] => {
-    this.options.onFault(error);
+    this.options.onError(error);
     return [];
   };
 }

@@ -15,7 +15,7 @@ const byMoment = (a: DrillAttempt, b: DrillAttempt): number =>
   a.at - b.at || (a.id < b.id ? -1 : 1);
 
 /** Each case's progress, following the drill attempts, with its AlgProgress record kept in step. */
-export class CaseLedger {
+export class CaseProgressIndex {
   /** Null while older attempts are still loading. */
   private histories: Map<string, readonly DrillAttempt[]> | null = null;
   private readonly derived = new Map<string, CaseProgress>();
@@ -24,7 +24,7 @@ export class CaseLedger {
   constructor(
     private readonly records: RecordStore,
     private readonly clock: Pick<Clock, 'wallMs'>,
-    private readonly onFault: (error: unknown) => void,
+    private readonly onError: (error: unknown) => void,
   ) {
     records.on('changed', (changes) => this.follow(changes));
     records.on('erased', () => this.restart());
@@ -144,7 +144,7 @@ export class CaseLedger {
     for (const caseId of caseIds) this.derived.delete(caseId);
     this.lookUp = (caseId) => this.of(caseId);
     if (!this.histories || caseIds.length === 0) return;
-    this.records.commit(() => this.rowsOutOfStep(new Set(caseIds))).catch(this.onFault);
+    this.records.commit(() => this.rowsOutOfStep(new Set(caseIds))).catch(this.onError);
   }
 
   /**

@@ -1,6 +1,6 @@
 import type { LostReason } from '@cube-timer/core/interfaces';
 
-const TROUBLES: Record<string, LostReason | null | undefined> = {
+const LOST_REASONS: Record<string, LostReason | null | undefined> = {
   'no-speech': null,
   'speech-timeout': null,
   aborted: null,
@@ -13,7 +13,7 @@ const TROUBLES: Record<string, LostReason | null | undefined> = {
 };
 
 /** What an error code means, on phones and in browsers. Null is an ordinary end. */
-export function troubleOf(code: string): LostReason | null {
-  const trouble = TROUBLES[code];
-  return trouble === undefined ? 'failed' : trouble;
+export function lostReasonOf(code: string): LostReason | null {
+  const failure = LOST_REASONS[code];
+  return failure === undefined ? 'failed' : failure;
 }

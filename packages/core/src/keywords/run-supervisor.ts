@@ -7,10 +7,10 @@ import type {
   Transcription,
 } from '../interfaces';
 
-export interface KeeperEvents {
+export interface SupervisorEvents {
   started(): void;
   heard(transcription: Transcription, forced: boolean): void;
-  runEnded(trouble: LostReason | null): void;
+  runEnded(failure: LostReason | null): void;
   lost(reason: LostReason): void;
   /** Whether an interruption now would be the app's own doing. */
   isOwnInterruption(): boolean;
@@ -31,7 +31,7 @@ const SHORTEST_QUIET_RUN_MS = 500;
 const HEALTHY_RUN_MS = 10_000;
 
 /** Keeps a recogniser running: each run that ends is followed by another, until that stops working. */
-export class RunKeeper {
+export class RunSupervisor {
   private attempt: Attempt | null = null;
   private failures: LostReason[] = [];
   private cancelWait = (): void => {};
@@ -41,7 +41,7 @@ export class RunKeeper {
     private readonly recogniser: Recogniser,
     private readonly clock: Clock,
     private readonly request: RunRequest,
-    private readonly events: KeeperEvents,
+    private readonly events: SupervisorEvents,
   ) {}
 
   begin(): void {
@@ -68,7 +68,7 @@ export class RunKeeper {
         started();
         events.heard(transcription, attempt.forced);
       },
-      ended: (trouble) => isCurrent() && this.follow(attempt, trouble),
+      ended: (failure) => isCurrent() && this.follow(attempt, failure),
     });
   }
 
@@ -80,12 +80,12 @@ export class RunKeeper {
   }
 
   /** Gives up on this run, and begins another. */
-  abandon(trouble: LostReason | null = null): void {
+  abandon(failure: LostReason | null = null): void {
     const { attempt } = this;
     if (!attempt) return;
     this.attempt = null;
     attempt.run?.abort();
-    this.follow(attempt, trouble);
+    this.follow(attempt, failure);
   }
 
   stop(): void {
@@ -96,21 +96,21 @@ export class RunKeeper {
     run?.abort();
   }
 
-  private follow(attempt: Attempt, trouble: LostReason | null): void {
+  private follow(attempt: Attempt, failure: LostReason | null): void {
     this.attempt = null;
     this.cancelWait();
-    this.events.runEnded(trouble);
+    this.events.runEnded(failure);
     if (this.stopped) return;
 
     const lastedMs = this.clock.monotonicMs() - attempt.beganMs;
-    const worked = attempt.heard || lastedMs >= (trouble ? HEALTHY_RUN_MS : SHORTEST_QUIET_RUN_MS);
-    this.failures = worked ? [] : [...this.failures, trouble ?? 'failed'];
+    const worked = attempt.heard || lastedMs >= (failure ? HEALTHY_RUN_MS : SHORTEST_QUIET_RUN_MS);
+    this.failures = worked ? [] : [...this.failures, failure ?? 'failed'];
     const hopeless =
-      trouble === 'permission' ||
-      trouble === 'language' ||
-      (trouble === 'interrupted' && !this.events.isOwnInterruption());
+      failure === 'permission' ||
+      failure === 'language' ||
+      (failure === 'interrupted' && !this.events.isOwnInterruption());
 
-    if (hopeless) this.events.lost(trouble);
+    if (hopeless) this.events.lost(failure);
     else if (this.failures.length > RETRY_AFTER_MS.length) this.events.lost(this.failures[0]);
     else if (worked) this.begin();
     else {

@@ -1,5 +1,5 @@
-/** For a fault that needs nothing from the user. It stays on the device. */
-export function logFault(error: unknown): void {
+/** For an error that needs nothing from the user. It stays on the device. */
+export function logError(error: unknown): void {
   console.warn(error);
 }
 

@@ -2,7 +2,7 @@ import { algProgressSchema } from '@cube-timer/shared/records';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { FakeClock, memoryDevice } from '../testing';
-import { CaseLedger, isDue } from '.';
+import { CaseProgressIndex, isDue } from '.';
 
 const DAY_MS = 86_400_000;
 const SUNE = 'OLL-27';
@@ -10,18 +10,25 @@ let attemptsMade = 0;
 
 async function learner(parts = { clock: new FakeClock(new Date(2027, 0, 6, 12).getTime()) }) {
   const device = memoryDevice(parts);
-  const ledger = new CaseLedger(device.records, device.clock, (error) => device.faults.push(error));
+  const progressIndex = new CaseProgressIndex(device.records, device.clock, (error) =>
+    device.errors.push(error),
+  );
   await device.records.open();
   const answer = async (answers) => {
     let id;
     for (const letter of answers) {
       id = `attempt-${++attemptsMade}`;
-      await ledger.recordAttempt({ id, caseId: SUNE, correct: letter === 'y', timeMs: null });
+      await progressIndex.recordAttempt({
+        id,
+        caseId: SUNE,
+        correct: letter === 'y',
+        timeMs: null,
+      });
     }
     await device.records.flushed();
     return id;
   };
-  return { ...device, ledger, answer, sune: () => ledger.progressOf(SUNE) };
+  return { ...device, progressIndex, answer, sune: () => progressIndex.progressOf(SUNE) };
 }
 
 /** Hands over every record, as a sync would: the newer of two versions stays. */
@@ -53,11 +60,11 @@ describe('spacing', () => {
   });
 
   it('is due from its day on, unless it is put back to new', async () => {
-    const { answer, sune, ledger } = await learner();
+    const { answer, sune, progressIndex } = await learner();
     await answer('yy');
     const dueOn = (day) => isDue(sune(), day);
     expect(['2027-01-08', '2027-01-09', '2027-02-01'].map(dueOn)).toEqual([false, true, true]);
-    await ledger.setStatus(SUNE, 'new');
+    await progressIndex.setStatus(SUNE, 'new');
     expect(dueOn('2027-02-01')).toBe(false);
   });
 
@@ -65,13 +72,13 @@ describe('spacing', () => {
     const events = fc.array(fc.constantFrom('y', 'y', 'n', 'new', 'learning', 'known'));
     await fc.assert(
       fc.asyncProperty(events, async (history) => {
-        const { answer, sune, ledger, clock, records } = await learner();
+        const { answer, sune, progressIndex, clock, records } = await learner();
         let status = 'new';
         let run = 0;
         for (const event of history) {
           clock.wallOffsetMs -= 1000;
           if (event.length > 1) {
-            await ledger.setStatus(SUNE, (status = event));
+            await progressIndex.setStatus(SUNE, (status = event));
           } else {
             await answer(event);
             run = event === 'y' ? run + 1 : 0;
@@ -86,8 +93,8 @@ describe('spacing', () => {
 });
 
 it('brings back a status set by hand when the miss that changed it is undone', async () => {
-  const { answer, sune, ledger, records } = await learner();
-  await ledger.setStatus(SUNE, 'known');
+  const { answer, sune, progressIndex, records } = await learner();
+  await progressIndex.setStatus(SUNE, 'known');
   const miss = await answer('n');
   expect(sune().status).toBe('learning');
   await records.edit('drillAttempt', miss, { deleted: true });
@@ -117,11 +124,11 @@ describe('two devices', () => {
 
   it('keeps an algorithm and a status from one while the other drills later', async () => {
     const [phone, tablet] = [await learner(), await learner()];
-    await phone.ledger.setUserAlg(SUNE, 'old');
+    await phone.progressIndex.setUserAlg(SUNE, 'old');
     await send(phone, tablet);
     phone.clock.advance(1000);
-    await phone.ledger.setUserAlg(SUNE, 'new');
-    await phone.ledger.setStatus(SUNE, 'known');
+    await phone.progressIndex.setUserAlg(SUNE, 'new');
+    await phone.progressIndex.setStatus(SUNE, 'known');
     tablet.clock.advance(DAY_MS);
     await tablet.answer('yy');
     expect(tablet.records.unsentRows(9).map(({ type }) => type)).not.toContain('algProgress');

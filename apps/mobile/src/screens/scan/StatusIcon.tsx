@@ -4,18 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../../ui/Icon';
 import { PaletteProvider } from '../../ui/palette';
 
-export type MarkKind = 'wrong' | 'doubt' | 'taken';
+export type StatusKind = 'wrong' | 'doubt' | 'taken';
 
-export const MARK_WORDS: Record<MarkKind, string> = {
+export const STATUS_WORDS: Record<StatusKind, string> = {
   wrong: 'highlighted',
   doubt: 'needs a check',
   taken: 'photo taken',
 };
 
-const ICONS: Record<MarkKind, IconName> = { wrong: 'alert', doubt: 'help', taken: 'checkmark' };
+const ICONS: Record<StatusKind, IconName> = { wrong: 'alert', doubt: 'help', taken: 'checkmark' };
 
 /** A badge on its parent's corner. It is white on black in both themes, to show on any sticker. */
-export function Mark({ kind }: { kind: MarkKind }): ReactElement {
+export function StatusIcon({ kind }: { kind: StatusKind }): ReactElement {
   return (
     <View style={styles.badge}>
       <PaletteProvider dark>
