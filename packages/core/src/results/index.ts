@@ -1,4 +1,5 @@
 export * from './days';
+export * from './doubt';
 export * from './format';
 export * from './results';
 export * from './stages';

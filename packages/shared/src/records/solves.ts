@@ -11,6 +11,8 @@ import {
 export const sessionSchema = recordBaseSchema.extend({
   name: z.string().min(1).max(SESSION_NAME_MAX_CHARS),
   createdAt: datetimeSchema,
+  /** It keeps its own figures, and gives no personal best, badge or pace. */
+  practice: z.boolean().optional(),
 });
 
 export const solveSchema = recordBaseSchema.extend({
@@ -32,6 +34,12 @@ export const solveSchema = recordBaseSchema.extend({
     .array(z.enum(['word', 'burst', 'delay', 'touch']))
     .max(5)
     .nullable(),
+  /** The time is in question until the user confirms it. */
+  doubtful: z.boolean().optional(),
+  /** The splits are in question until the user confirms or re-picks them. */
+  splitsDoubtful: z.boolean().optional(),
+  /** Its scramble had been solved before. */
+  retry: z.boolean().optional(),
 });
 
 export type Session = z.infer<typeof sessionSchema>;

@@ -1,0 +1,24 @@
+import type { Solve } from '@cube-timer/shared/records';
+
+const FASTEST_PLAUSIBLE_MS = 3000;
+const PLAUSIBLE_SHARE_OF_AVERAGE = 0.6;
+
+/** `averageMs` is the session's Ao12, or else its Ao5. A DNF average says nothing about pace. */
+export function isDoubtfulTime(timeMs: number, averageMs: number | null): boolean {
+  if (timeMs < FASTEST_PLAUSIBLE_MS) return true;
+  if (averageMs === null || averageMs === Infinity) return false;
+  return timeMs < averageMs * PLAUSIBLE_SHARE_OF_AVERAGE;
+}
+
+/** Whether it can be a best or earn a badge, if its session is counted. */
+export function canBeBest(solve: Pick<Solve, 'penalty' | 'doubtful' | 'retry'>): boolean {
+  return solve.penalty !== 'dnf' && !solve.doubtful && !solve.retry;
+}
+
+/** Whether its splits count towards the stage figures and the weakest stage. */
+export function hasTrustedSplits(
+  solve: Pick<Solve, 'penalty' | 'splitsMs' | 'doubtful' | 'splitsDoubtful'>,
+): boolean {
+  const { splitsMs, penalty, doubtful, splitsDoubtful } = solve;
+  return splitsMs !== null && penalty !== 'dnf' && !doubtful && !splitsDoubtful;
+}
