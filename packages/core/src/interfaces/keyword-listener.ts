@@ -2,6 +2,15 @@ import type { TimeSource } from '@cube-timer/shared/records';
 
 export type Keyword = 'go' | 'check' | 'stop' | 'done' | 'cancel';
 
+/** These act between solves, and only when said by themselves. */
+export type Command = 'plusTwo' | 'dnf' | 'delete' | 'newScramble' | 'inspect';
+
+export interface HeardCommand {
+  command: Command;
+  /** When it was said, on the clock's monotonic scale. */
+  atMs: number;
+}
+
 export interface HeardKeyword {
   /** Unique for the listener's life. A revision or a withdrawal carries the same id. */
   id: number;
@@ -14,11 +23,13 @@ export interface HeardKeyword {
   settled: boolean;
   /** It came together with a later keyword, and nothing tells how long before that it was said. */
   undated?: boolean;
+  /** It may have been talk, or another voice. The solve's other marks decide what comes of it. */
+  doubtful?: boolean;
 }
 
 export type LostReason = 'permission' | 'busy' | 'interrupted' | 'language' | 'network' | 'failed';
 
-/** Between solves a "go" counts only if it stands alone. During one it never counts. */
+/** Commands count only between solves, while a Go is expected. */
 export type Expecting = 'go' | 'solve';
 
 export type IgnoredReason = 'other-word' | 'low-score' | 'in-sentence' | 'own-speech' | 'rewritten';
@@ -45,6 +56,8 @@ export interface KeywordEvents {
   revised: HeardKeyword;
   /** An earlier keyword was rewritten away, or its score was too low. */
   withdrawn: { id: number };
+  /** Sent once, when it is plain that it stood alone. It is never revised or withdrawn. */
+  command: HeardCommand;
   /** For the keyword test. */
   word: WordReport;
   /** Loudness from 0 to 1, for a meter. Some platforms never send it. */

@@ -1,10 +1,12 @@
 import LANGUAGES from '../content/voice/languages.json';
-import type { Keyword } from '../interfaces';
+import type { Command, Keyword } from '../interfaces';
 
 interface Language {
   locales: Record<string, string>;
   words: Record<Keyword, string>;
   heardAs: Record<Keyword, string[]>;
+  /** Each command as it is shown, and then as recognisers also spell it. */
+  commands: Record<Command, string[]>;
   /** What people say just before a "go" that they mean. */
   leadIns: string[];
 }
@@ -19,6 +21,8 @@ export interface Vocabulary {
 }
 
 export const KEYWORDS: readonly Keyword[] = ['go', 'check', 'stop', 'done', 'cancel'];
+
+export const COMMANDS: readonly Command[] = ['plusTwo', 'dnf', 'delete', 'newScramble', 'inspect'];
 
 const ALL_LANGUAGES: Record<string, Language> = LANGUAGES;
 const ENGLISH: Language = LANGUAGES.en;
@@ -45,6 +49,11 @@ export function siblingLocale(locale: string, candidates: readonly string[]): st
 /** The five words as they are shown. The English ones work in every language. */
 export function keywordNames(locale = 'en'): Record<Keyword, string> {
   return languageOf(locale).words;
+}
+
+/** A command as it is shown. The English ones work in every language. */
+export function commandName(command: Command, locale = 'en'): string {
+  return languageOf(locale).commands[command][0];
 }
 
 /** Whole words, in lower case and without accents or punctuation. */

@@ -4,7 +4,17 @@ import { formatCount, formatTime } from '../results';
 /** All that a timer finds out about a solve. */
 export type SolveTiming = Pick<
   Solve,
-  'timeMs' | 'penalty' | 'splitsMs' | 'inspectionMs' | 'voiceLost' | 'markSources'
+  | 'timeMs'
+  | 'penalty'
+  | 'splitsMs'
+  | 'inspectionMs'
+  | 'voiceLost'
+  | 'markSources'
+  | 'marks'
+  | 'earlierMs'
+  | 'dnfReason'
+  | 'doubtful'
+  | 'splitsDoubtful'
 >;
 
 /** Whole milliseconds, and never negative. */

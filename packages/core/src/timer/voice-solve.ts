@@ -37,7 +37,10 @@ export type VoiceSolve =
       timing: SolveTiming;
       /** The solve as it would be had a missed Stop or Done counted. */
       earlier: SolveTiming | null;
+      startedAtMs: number;
       endedAtMs: number;
+      /** It carries on the solve that was closed last, and replaces it. */
+      resumed: boolean;
       /** The keyword that ended it, or null for a touch. */
       endId: number | null;
     };
@@ -112,7 +115,9 @@ export function readVoiceSolve(marks: VoiceMarks): VoiceSolve {
     phase: end.word === 'cancel' ? 'cancelled' : 'stopped',
     timing: timingOf(start, checks, end),
     earlier: missed ? timingOf(start, checks, missed) : null,
+    startedAtMs: start.atMs,
     endedAtMs,
+    resumed: false,
     endId: end.id ?? null,
   };
 }

@@ -15,6 +15,19 @@ export const sessionSchema = recordBaseSchema.extend({
   practice: z.boolean().optional(),
 });
 
+/** Past this many, a solve keeps only the marks that decide its times. */
+export const SOLVE_MAX_MARKS = 50;
+
+const timeSourceSchema = z.enum(['word', 'burst', 'delay', 'touch']);
+
+const solveMarkSchema = z.object({
+  /** A touch that starts the clock is a `go`, and one that stops it a `stop`. */
+  word: z.enum(['go', 'check', 'stop', 'done', 'cancel']),
+  /** From the start. */
+  atMs: durationSchema,
+  source: timeSourceSchema,
+});
+
 export const solveSchema = recordBaseSchema.extend({
   sessionId: recordIdSchema,
   mode: z.enum(['voice', 'tap', 'tournament', 'beginner']),
@@ -30,10 +43,13 @@ export const solveSchema = recordBaseSchema.extend({
   order: datetimeSchema,
   voiceLost: z.boolean(),
   /** Where each mark of a voice solve got its time, from the start to the stop. */
-  markSources: z
-    .array(z.enum(['word', 'burst', 'delay', 'touch']))
-    .max(5)
-    .nullable(),
+  markSources: z.array(timeSourceSchema).max(5).nullable(),
+  /** Every mark of a voice solve in order, from the start to the stop, whether or not it counted. */
+  marks: z.array(solveMarkSchema).max(SOLVE_MAX_MARKS).optional(),
+  /** The time to an earlier Stop or Done, which may have been the real end. */
+  earlierMs: durationSchema.optional(),
+  /** Why the app, and not the user, made it a DNF. */
+  dnfReason: z.enum(['undated-start', 'cancelled', 'inspection']).optional(),
   /** The time is in question until the user confirms it. */
   doubtful: z.boolean().optional(),
   /** The splits are in question until the user confirms or re-picks them. */
@@ -47,4 +63,6 @@ export type Solve = z.infer<typeof solveSchema>;
 export type SolveMode = Solve['mode'];
 export type Penalty = Solve['penalty'];
 export type Splits = NonNullable<Solve['splitsMs']>;
-export type TimeSource = NonNullable<Solve['markSources']>[number];
+export type TimeSource = z.infer<typeof timeSourceSchema>;
+export type SolveMark = z.infer<typeof solveMarkSchema>;
+export type DnfReason = NonNullable<Solve['dnfReason']>;

@@ -1,4 +1,10 @@
-import type { Expecting, HeardKeyword, LostReason, WordReport } from '@cube-timer/core/interfaces';
+import type {
+  Expecting,
+  HeardCommand,
+  HeardKeyword,
+  LostReason,
+  WordReport,
+} from '@cube-timer/core/interfaces';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { logError } from '../../lib/device/errors';
@@ -14,6 +20,7 @@ export interface KeywordHandlers {
   onKeyword?(heard: HeardKeyword): void;
   onRevised?(heard: HeardKeyword): void;
   onWithdrawn?(id: number): void;
+  onCommand?(heard: HeardCommand): void;
   onWord?(report: WordReport): void;
   /** Listening has ended. To try again, set `active` to false and then to true. */
   onLost?(reason: LostReason): void;
@@ -76,6 +83,7 @@ export function useKeywordListener(handlers: KeywordHandlers): KeywordListening 
       deviceListener.on('keyword', (heard) => latest.current.handlers.onKeyword?.(heard)),
       deviceListener.on('revised', (heard) => latest.current.handlers.onRevised?.(heard)),
       deviceListener.on('withdrawn', ({ id }) => latest.current.handlers.onWithdrawn?.(id)),
+      deviceListener.on('command', (heard) => latest.current.handlers.onCommand?.(heard)),
       deviceListener.on('word', (report) => latest.current.handlers.onWord?.(report)),
       deviceListener.on('lost', ({ reason }) => lose(reason)),
     ];
