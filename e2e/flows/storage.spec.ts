@@ -62,7 +62,7 @@ test('a deleted database comes back from the second copy', async ({ page }) => {
 
 test('data from a newer version is refused, with the reason', async ({ page }) => {
   await seedRecords(page, { solves });
-  await tamper(page, ['voice-cube-timer'], 'format', '1', '2');
+  await tamper(page, ['voice-cube-timer'], 'format', '2', '99');
   await page.goto('/');
   await expect(page.getByText(/saved by a newer version/)).toBeVisible();
 });

@@ -1,9 +1,8 @@
 import type { KeyValueStore, KeyedText } from '../interfaces';
 import type { ChunkKey } from './chunk-keys';
 import { readChunk, writeChunk } from './chunk-text';
+import { STORAGE_FORMAT_VERSION } from './migrations';
 import type { Row } from './rows';
-
-export const STORAGE_FORMAT_VERSION = 1;
 
 const FORMAT_KEY = 'format';
 const COPY_BATCH_CHUNKS = 40;
@@ -105,8 +104,8 @@ export class ChunkStore {
     // One text at a time, so that a disk can be storing one while the next is packed.
     await primary.update([FORMAT_KEY, ...storedKeys], function* ([format, ...texts]) {
       if (Number(format) > STORAGE_FORMAT_VERSION) throw new NewerFormatError();
-      if (format === null) {
-        keys.push(FORMAT_KEY);
+      if (Number(format) !== STORAGE_FORMAT_VERSION) {
+        keys.unshift(FORMAT_KEY);
         yield [FORMAT_KEY, String(STORAGE_FORMAT_VERSION)];
       }
       for (const { chunk, rows, isNew } of chunks) {

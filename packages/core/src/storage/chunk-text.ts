@@ -1,10 +1,13 @@
 import type { RecordBase, Solve } from '@cube-timer/shared/records';
+import { STORAGE_FORMAT_VERSION, migratedRows } from './migrations';
 import type { RecordType, Row } from './rows';
 
 // A chunk is a JSON array with one row a line, so that damage costs only the lines that it touches.
-// A row is `[unsent, record]`. Solves, being many, are `[unsent, ...fields]` in this order.
+// Its first line is its format, except in format 1. A row is `[unsent, record]`. Solves, being many,
+// are `[unsent, ...fields]` in this order.
+type PackedUnsent = number | Row['changed'];
 type PackedSolve = [
-  unsent: number,
+  unsent: PackedUnsent,
   id: string,
   updatedAfterCreatedMs: number,
   deleted: number,
@@ -21,15 +24,15 @@ type PackedSolve = [
   orderAfterCreatedMs: number,
   voiceLost: number,
   markSources: Solve['markSources'],
+  otherFields?: Partial<Solve>,
 ];
 
-const PACKED_SOLVE_FIELDS = 17;
+const SOLVE_COLUMNS = 17;
+const FIELDS_IN_COLUMNS = new Set(Object.keys(unpackSolve([] as never)));
 
-function packRow(row: Row): PackedSolve | [number, RecordBase] {
-  if (row.type !== 'solve') return [+row.unsent, row.record];
-  const solve = row.record;
-  return [
-    +row.unsent,
+function packSolve(unsent: PackedUnsent, solve: Solve): PackedSolve {
+  const packed: PackedSolve = [
+    unsent,
     solve.id,
     solve.updatedAt - solve.createdAt,
     +solve.deleted,
@@ -47,11 +50,22 @@ function packRow(row: Row): PackedSolve | [number, RecordBase] {
     +solve.voiceLost,
     solve.markSources,
   ];
+  const fields = Object.keys(solve) as (keyof Solve)[];
+  if (fields.length > FIELDS_IN_COLUMNS.size) {
+    const others = fields.filter((field) => !FIELDS_IN_COLUMNS.has(field));
+    packed.push(Object.fromEntries(others.map((field) => [field, solve[field]])));
+  }
+  return packed;
+}
+
+function packRow(row: Row): PackedSolve | [PackedUnsent, RecordBase] {
+  const unsent = row.unsent ? (row.changed ?? 1) : 0;
+  return row.type === 'solve' ? packSolve(unsent, row.record) : [unsent, row.record];
 }
 
 // Indexing is several times faster than destructuring on an engine with no JIT.
 function unpackSolve(packed: PackedSolve): Solve {
-  return {
+  const solve: Solve = {
     id: packed[1],
     updatedAt: packed[12] + packed[2],
     deleted: packed[3] === 1,
@@ -69,15 +83,25 @@ function unpackSolve(packed: PackedSolve): Solve {
     voiceLost: packed[15] === 1,
     markSources: packed[16],
   };
+  return packed[17] ? { ...solve, ...packed[17] } : solve;
+}
+
+function unpackRecord(type: RecordType, packed: unknown[]): Partial<RecordBase> | null {
+  if (type !== 'solve') return packed.length === 2 ? (packed[1] as RecordBase | null) : null;
+  const whole = packed.length === SOLVE_COLUMNS || packed.length === SOLVE_COLUMNS + 1;
+  return whole ? unpackSolve(packed as PackedSolve) : null;
 }
 
 function unpackRow(type: RecordType, packed: unknown): Row | null {
-  if (!Array.isArray(packed) || packed.length !== (type === 'solve' ? PACKED_SOLVE_FIELDS : 2))
-    return null;
-  const record: Partial<RecordBase> | null =
-    type === 'solve' ? unpackSolve(packed as PackedSolve) : packed[1];
+  if (!Array.isArray(packed)) return null;
+  const record = unpackRecord(type, packed);
   if (typeof record?.id !== 'string' || typeof record.updatedAt !== 'number') return null;
-  return { type, record, unsent: packed[0] === 1 } as Row;
+  const unsent: PackedUnsent = packed[0];
+  return (
+    typeof unsent === 'number'
+      ? { type, record, unsent: unsent === 1 }
+      : { type, record, unsent: true, changed: unsent }
+  ) as Row;
 }
 
 function parsedOrNull(text: string): unknown {
@@ -90,19 +114,26 @@ function parsedOrNull(text: string): unknown {
 }
 
 export function writeChunk(rows: readonly Row[]): string {
-  return `[\n${rows.map((row) => JSON.stringify(packRow(row))).join(',\n')}\n]`;
+  const lines = rows.map((row) => `,\n${JSON.stringify(packRow(row))}`);
+  return `[${STORAGE_FORMAT_VERSION}${lines.join('')}\n]`;
 }
 
 export interface ChunkContents {
+  /** In today's format. */
   rows: Row[];
   damaged: boolean;
+  /** A migration changed some of the rows, so the stored text is out of date. */
+  migrated: boolean;
 }
 
 export function readChunk(type: RecordType, text: string): ChunkContents {
+  const format = Number(/^\[(\d+)/.exec(text)?.[1] ?? 1);
   const whole = parsedOrNull(text);
   const lines: unknown[] = Array.isArray(whole)
-    ? whole
+    ? whole.slice(format > 1 ? 1 : 0)
     : text.split('\n').map((line) => parsedOrNull(line.replace(/,$/, '')));
-  const rows = lines.map((line) => unpackRow(type, line)).filter((row) => row !== null);
-  return { rows, damaged: lines !== whole || rows.length < lines.length };
+  const stored = lines.map((line) => unpackRow(type, line)).filter((row) => row !== null);
+  const rows = migratedRows(stored, format);
+  const damaged = !Array.isArray(whole) || rows.length < lines.length;
+  return { rows, damaged, migrated: rows !== stored };
 }

@@ -2,4 +2,5 @@ export * from './first-records';
 export * from './record-store';
 export * from './rows';
 export * from './session-solves';
-export { NewerFormatError, STORAGE_FORMAT_VERSION, type Recovery } from './chunk-store';
+export { STORAGE_FORMAT_VERSION } from './migrations';
+export { NewerFormatError, type Recovery } from './chunk-store';

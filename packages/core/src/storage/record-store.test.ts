@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { memoryDevice, openedDevice, sampleHistory, sampleSolve } from '../testing';
-import { FIRST_SESSION_ID, NewerFormatError, compareSolves, firstRows } from '.';
+import {
+  FIRST_SESSION_ID,
+  NewerFormatError,
+  STORAGE_FORMAT_VERSION,
+  compareSolves,
+  firstRows,
+} from '.';
 
 const rowsOf = (solves) => solves.map((record) => ({ type: 'solve', record, unsent: true }));
 const listed = ({ sessionSolves }) => sessionSolves.of(FIRST_SESSION_ID).solves;
@@ -124,7 +130,7 @@ describe('opening', () => {
 
   it('refuses a newer format and changes nothing', async () => {
     const device = await deviceWith([sampleSolve(0)]);
-    device.primary.texts.set('format', '2');
+    device.primary.texts.set('format', String(STORAGE_FORMAT_VERSION + 1));
     const before = new Map(device.primary.texts);
     await expect(restarted(device)).rejects.toThrow(NewerFormatError);
     await expect(device.records.save('solve', sampleSolve(1))).rejects.toThrow(NewerFormatError);

@@ -106,6 +106,10 @@ export class RecordStore {
     return this.lists[type] as readonly StoredRecords[T][];
   }
 
+  row(type: RecordType, id: string): Row | undefined {
+    return this.table.row(type, id);
+  }
+
   /** Every row of a type, tombstones too. */
   rows(type: RecordType): Row[] {
     return this.table.rows(type);
@@ -115,7 +119,7 @@ export class RecordStore {
     return this.table.unsent(limit);
   }
 
-  /** Creates or replaces a record, as an edit made now. */
+  /** Creates a record or writes over its fields, as an edit made now. */
   save<T extends RecordType>(type: T, draft: Draft<T> & { id: string }): Promise<void> {
     return this.commit(() => [this.edited(type, draft)]);
   }
@@ -135,7 +139,7 @@ export class RecordStore {
 
   /** The row for an edit made now, for use in a `commit` of several. */
   edited<T extends RecordType>(type: T, draft: Draft<T> & { id: string }): Row {
-    return editedRow(type, draft, this.find(type, draft.id), this.options.clock.wallMs());
+    return editedRow(type, draft, this.row(type, draft.id), this.options.clock.wallMs());
   }
 
   /**

@@ -1,3 +1,4 @@
+import { SYNCED_TYPES, USER_RECORD_TYPES } from '@cube-timer/shared/record-types';
 import type { RecordBase, UserRecords } from '@cube-timer/shared/records';
 
 /** A value that belongs to this device, and is neither synced nor exported. */
@@ -16,6 +17,8 @@ export interface RowOf<T extends RecordType> {
   record: StoredRecords[T];
   /** True until the sync server has this version. */
   unsent: boolean;
+  /** The fields that the user changed since the server last had it. Without it, all are unsent. */
+  changed?: readonly string[];
 }
 
 export type Row = { [T in RecordType]: RowOf<T> }[RecordType];
@@ -27,31 +30,37 @@ export type Draft<T extends RecordType> = Omit<StoredRecords[T], 'updatedAt' | '
   deleted?: boolean;
 };
 
-export const RECORD_TYPES: readonly RecordType[] = [
-  'device',
-  'profile',
-  'session',
-  'algProgress',
-  'lessonProgress',
-  'badge',
-  'routinePlan',
-  'drillAttempt',
-  'solve',
-];
+export const RECORD_TYPES: readonly RecordType[] = ['device', ...USER_RECORD_TYPES];
 
-/** Device values and the day's routine stay on the device. */
 export function isSyncedType(type: RecordType): boolean {
-  return type !== 'device' && type !== 'routinePlan';
+  return (SYNCED_TYPES as readonly RecordType[]).includes(type);
 }
 
-/** An edit always wins over the version that it replaces, even if the clock has run back. */
+/** Undefined when the whole record is yet to be sent. */
+function changedFields(record: RecordBase, previous: Row | undefined): string[] | undefined {
+  if (!previous || (previous.unsent && !previous.changed)) return undefined;
+  const differing = (Object.keys(record) as (keyof RecordBase)[]).filter(
+    (field) =>
+      field !== 'updatedAt' &&
+      record[field] !== previous.record[field] &&
+      JSON.stringify(record[field]) !== JSON.stringify(previous.record[field]),
+  );
+  return [...new Set([...(previous.changed ?? []), ...differing])];
+}
+
+/**
+ * An edit always wins over the version that it replaces, even if the clock has run back. Fields that
+ * the draft lacks are kept, since a newer version of the app may have added them.
+ */
 export function editedRow<T extends RecordType>(
   type: T,
   draft: Draft<T>,
-  previous: RecordBase | undefined,
+  previous: Row | undefined,
   nowMs: number,
 ): Row {
-  const updatedAt = Math.max(nowMs, (previous?.updatedAt ?? 0) + 1);
-  const record = { ...draft, deleted: draft.deleted ?? false, updatedAt };
-  return { type, record, unsent: isSyncedType(type) } as unknown as Row;
+  const updatedAt = Math.max(nowMs, (previous?.record.updatedAt ?? 0) + 1);
+  const record = { ...previous?.record, ...draft, deleted: draft.deleted ?? false, updatedAt };
+  const unsent = isSyncedType(type);
+  const changed = unsent ? changedFields(record as unknown as RecordBase, previous) : undefined;
+  return { type, record, unsent, ...(changed && { changed }) } as unknown as Row;
 }

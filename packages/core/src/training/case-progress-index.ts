@@ -77,6 +77,7 @@ export class CaseProgressIndex {
     const { run, history, ...fields } = this.of(caseId);
     const stored = this.records.find('algProgress', caseId);
     return {
+      ...stored,
       ...fields,
       id: caseId,
       setByHand: this.records.get('algProgress', caseId)?.setByHand ?? null,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { SYNCED_TYPES } from '../record-types';
 import { datetimeSchema, recordIdSchema } from '../records/fields';
 
 export const PAGE_MAX_RECORDS = 500;
@@ -11,15 +12,7 @@ const DATA_MAX_DEPTH = 8;
 const PAGE_MAX_CHARS = BODY_MAX_BYTES / 3;
 const ENVELOPE_MAX_CHARS = 200;
 
-export const SYNCED_TYPES = [
-  'profile',
-  'session',
-  'algProgress',
-  'lessonProgress',
-  'badge',
-  'drillAttempt',
-  'solve',
-] as const;
+export { SYNCED_TYPES };
 
 function nestsWithin(value: unknown, depth: number): boolean {
   if (typeof value !== 'object' || value === null) return true;

@@ -10,7 +10,15 @@ export const durationSchema = z.int().min(0);
 /** The calendar day where the user was, such as 2027-01-06. */
 export const localDaySchema = z.iso.date();
 
-export const recordBaseSchema = z.object({
+/**
+ * An object that keeps the fields that this version doesn't know, since a newer one may have added
+ * them. Its type lists only the known ones, so that a misspelt field is still an error.
+ */
+export function openObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
+  return z.looseObject(shape) as z.ZodObject<Shape>;
+}
+
+export const recordBaseSchema = openObject({
   id: recordIdSchema,
   updatedAt: datetimeSchema,
   deleted: z.boolean(),

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { UserRecordType } from '../record-types';
 import { badgeSchema, lessonProgressSchema, profileSchema } from './profile';
 import { sessionSchema, solveSchema } from './solves';
 import { algProgressSchema, drillAttemptSchema, routinePlanSchema } from './training';
@@ -17,7 +18,7 @@ export const RECORD_SCHEMAS = {
   badge: badgeSchema,
   profile: profileSchema,
   routinePlan: routinePlanSchema,
-};
+} satisfies Record<UserRecordType, z.ZodType>;
 
 export type UserRecords = {
   [T in keyof typeof RECORD_SCHEMAS]: z.infer<(typeof RECORD_SCHEMAS)[T]>;

@@ -4,6 +4,7 @@ import {
   datetimeSchema,
   durationSchema,
   localDaySchema,
+  openObject,
   recordBaseSchema,
   recordIdSchema,
 } from './fields';
@@ -18,7 +19,7 @@ export const algProgressSchema = recordBaseSchema.extend({
   caseId: recordIdSchema,
   status: caseStatusSchema,
   /** The status that the user last chose, which holds until a later attempt changes it. */
-  setByHand: z.object({ status: caseStatusSchema, at: datetimeSchema }).nullable().default(null),
+  setByHand: openObject({ status: caseStatusSchema, at: datetimeSchema }).nullable().default(null),
   userAlg: z.string().max(USER_ALG_MAX_CHARS).nullable(),
   attempts: z.int().min(0),
   successes: z.int().min(0),
@@ -34,7 +35,7 @@ export const drillAttemptSchema = recordBaseSchema.extend({
   day: localDaySchema,
 });
 
-const routineBlockSchema = z.object({
+const routineBlockSchema = openObject({
   type: z.enum(['lesson', 'learn', 'review', 'cross', 'warmUp', 'solves', 'slowSolves']),
   caseIds: z.array(recordIdSchema),
   lessonId: recordIdSchema.nullable(),
