@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 const handlers = new Map();
 const emit = (event, detail = null) => {
   for (const handle of [...(handlers.get(event) ?? [])]) handle(detail);
@@ -5,6 +7,8 @@ const emit = (event, detail = null) => {
 const WORKING = {
   /** 'granted', 'undetermined' or 'denied'. */
   permission: 'granted',
+  /** iOS's Speech Recognition, which Android lacks. */
+  speechPermission: 'granted',
   /** What the user answers when asked. */
   answer: 'granted',
   available: true,
@@ -49,32 +53,46 @@ export const recogniser = {
   },
 };
 
-const permissionResponse = () => ({
-  status: recogniser.permission,
-  granted: recogniser.permission === 'granted',
-  canAskAgain: recogniser.permission !== 'denied',
-  expires: 'never',
-});
+function permissionResponse(names) {
+  const states = names.map((name) => recogniser[name]);
+  const status = ['denied', 'undetermined', 'granted'].find((state) => states.includes(state));
+  return {
+    status,
+    granted: status === 'granted',
+    canAskAgain: status !== 'denied',
+    expires: 'never',
+  };
+}
+
+function askFor(names) {
+  for (const name of names) {
+    if (recogniser[name] === 'undetermined') recogniser[name] = recogniser.answer;
+  }
+  return permissionResponse(names);
+}
+
+const MICROPHONE = ['permission'];
+const BOTH = Platform.OS === 'ios' ? ['permission', 'speechPermission'] : MICROPHONE;
 
 export const ExpoSpeechRecognitionModule = {
   addListener(event, handle) {
     handlers.set(event, (handlers.get(event) ?? new Set()).add(handle));
     return { remove: () => handlers.get(event).delete(handle) };
   },
-  start: jest.fn(() => {
-    if (recogniser.permission !== 'granted') return endRun('not-allowed');
+  start: jest.fn(({ requiresOnDeviceRecognition }) => {
+    if (!permissionResponse(requiresOnDeviceRecognition ? MICROPHONE : BOTH).granted)
+      return endRun('not-allowed');
     if (recogniser.failure) return endRun(recogniser.failure);
     recogniser.running = true;
     emit('audiostart', { uri: null, timestamp: Date.now() });
     emit('start');
   }),
-  stop: jest.fn(() => endRun()),
+  stop: jest.fn(() => endRun(Platform.OS === 'android' ? 'client' : undefined)),
   abort: jest.fn(() => endRun('aborted')),
-  getPermissionsAsync: async () => permissionResponse(),
-  requestPermissionsAsync: jest.fn(async () => {
-    if (recogniser.permission === 'undetermined') recogniser.permission = recogniser.answer;
-    return permissionResponse();
-  }),
+  getPermissionsAsync: async () => permissionResponse(BOTH),
+  getMicrophonePermissionsAsync: async () => permissionResponse(MICROPHONE),
+  requestPermissionsAsync: jest.fn(async () => askFor(BOTH)),
+  requestMicrophonePermissionsAsync: jest.fn(async () => askFor(MICROPHONE)),
   isRecognitionAvailable: () => recogniser.available,
   supportsOnDeviceRecognition: () => recogniser.onDevice,
   getSupportedLocales: async () => ({
@@ -88,7 +106,6 @@ export const ExpoSpeechRecognitionModule = {
 };
 
 // The Android preset reports no system version, and on-device recognition needs Android 13.
-const { Platform } = require('react-native');
 if (Platform.OS === 'android') {
   Object.defineProperty(Platform, 'Version', { configurable: true, get: () => 34 });
 }

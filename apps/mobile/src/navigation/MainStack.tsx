@@ -40,7 +40,10 @@ export function MainStack(): ReactElement {
       linking={LINKS}
       documentTitle={{ formatter: () => 'Voice Cube Timer' }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+      {/* On iOS 26 a swipe anywhere would go back, and take the cube's drag. The edge still does. */}
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+      >
         {onboarded ? (
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />

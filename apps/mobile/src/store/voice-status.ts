@@ -9,12 +9,15 @@ export interface VoiceStatus {
   refused: 'permission' | 'consent' | null;
   /** Why listening last ended by itself. */
   failure: LostReason | null;
+  /** The microphone hears speech, but the platform's recogniser gives no words. */
+  unheard: boolean;
 }
 
 export const useVoiceStatus = create<VoiceStatus>(() => ({
   access: null,
   refused: null,
   failure: null,
+  unheard: false,
 }));
 
 /** From 0 to 1. It is a store of its own so that only the meter renders with it. */

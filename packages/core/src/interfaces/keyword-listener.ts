@@ -126,8 +126,8 @@ export interface RunEvents {
 }
 
 export interface RecogniserRun {
-  /** Asks for a final, after which the run ends. */
-  finish(): void;
+  /** Asks for a final, after which the run ends. Absent where asking would lose the final. */
+  finish?(): void;
   abort(): void;
 }
 

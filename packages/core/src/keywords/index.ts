@@ -3,3 +3,4 @@ export * from './listener';
 export { realScore } from './transcript';
 export * from './vocabulary';
 export * from './trial';
+export * from './unheard';

@@ -10,7 +10,7 @@ import { openTab, useAppNavigation } from '../../flows/app-navigation';
 import { reportingFailure } from '../../flows/report-failure';
 import { askPermission, type VoiceBlock } from '../../flows/voice/access';
 
-type Matter = VoiceBlock | LostReason;
+type Matter = VoiceBlock | LostReason | 'unheard';
 
 const TEXTS: Record<Matter, string> = {
   missing:
@@ -19,12 +19,13 @@ const TEXTS: Record<Matter, string> = {
       : 'This device has no speech recogniser. Install one to use Voice. Tap mode works without it.',
   insecure:
     'A browser gives the microphone only to HTTPS pages and localhost. Tap mode works here.',
-  permission: 'Voice is off: it needs the microphone and speech recognition. Tap mode still works.',
+  permission: 'Voice is off: it needs the microphone. Tap mode still works.',
   consent: 'Voice is off until you allow a recogniser that may use the network.',
   busy: 'The microphone is busy or missing. Close whatever is using it, then try again.',
   interrupted: 'A call or another app took the microphone. Try again when it is free.',
   language: 'The recogniser doesn’t have this language. Choose another, or download it.',
   network: 'The recogniser can’t reach its network service. Go online, or use Tap mode.',
+  unheard: 'The microphone hears you, but no words are coming through.',
   failed: 'The recogniser isn’t working. Check that the device’s dictation is on, then try again.',
 };
 

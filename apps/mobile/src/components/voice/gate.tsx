@@ -66,7 +66,7 @@ export function useVoiceGate({ offerTest = true, intro }: GateOptions = {}): Voi
     return access.permission === 'granted' || askPermission();
   }
 
-  const matter = block ?? status.failure;
+  const matter = block ?? status.failure ?? (status.unheard ? 'unheard' : null);
   return {
     blocked: block !== null,
     request: () => request(true),

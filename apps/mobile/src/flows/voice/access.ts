@@ -11,6 +11,7 @@ export type VoiceBlock = 'missing' | 'insecure' | 'permission' | 'consent';
 
 const UNREADABLE: VoiceAccess = {
   recogniser: 'missing',
+  microphone: 'unasked',
   permission: 'unasked',
   place: 'network',
   localLocales: [],
@@ -28,7 +29,8 @@ export async function refreshVoiceAccess(): Promise<VoiceAccess> {
 }
 
 export async function askPermission(): Promise<boolean> {
-  const granted = (await askForMicrophone().catch(logError)) === true;
+  const onDevice = useVoiceStatus.getState().access?.place === 'device';
+  const granted = (await askForMicrophone(onDevice).catch(logError)) === true;
   useVoiceStatus.setState({ refused: granted ? null : 'permission', failure: null });
   await refreshVoiceAccess();
   return granted;

@@ -1,4 +1,4 @@
-import { SpeechListener } from '@cube-timer/core/keywords';
+import { SpeechListener, watchedForDeafness } from '@cube-timer/core/keywords';
 import { deviceClock } from '../../lib/device/clock';
 import { platformRecogniser } from '../../lib/voice/platform';
 import { networkConsent } from '../../store/voice-setup';
@@ -10,7 +10,11 @@ function staysOnDevice(locale: string): boolean {
   return !networkConsent.get() || (access?.locale === locale && access.place === 'device');
 }
 
+const recogniser = watchedForDeafness(platformRecogniser(staysOnDevice), deviceClock, (unheard) =>
+  useVoiceStatus.setState({ unheard }),
+);
+
 /** There is one microphone, and so one listener. */
-export const deviceListener = new SpeechListener(platformRecogniser(staysOnDevice), deviceClock);
+export const deviceListener = new SpeechListener(recogniser, deviceClock);
 
 deviceListener.on('level', (level) => useMicrophoneLevel.setState({ level }));

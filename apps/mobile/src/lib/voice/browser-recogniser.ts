@@ -53,6 +53,7 @@ export function browserRecogniser(parts: BrowserParts): Recogniser {
 
     beginRun({ locale }, events) {
       const recognition = parts.newRecognition();
+      const onDevice = parts.staysOnDevice(locale);
       let failure: LostReason | null = null;
       let finalsRead = 0;
       let hadInterims = false;
@@ -60,10 +61,10 @@ export function browserRecogniser(parts: BrowserParts): Recogniser {
       recognition.lang = locale;
       recognition.continuous = true;
       recognition.interimResults = true;
-      if (parts.staysOnDevice(locale)) recognition.processLocally = true;
+      if (onDevice) recognition.processLocally = true;
       recognition.onstart = () => events.started();
       recognition.onerror = ({ error }) => {
-        failure ??= lostReasonOf(error);
+        failure ??= lostReasonOf(error, onDevice);
       };
       recognition.onend = () => events.ended(failure);
       // Each event holds the whole run: its finals, and then interims that together are one guess.

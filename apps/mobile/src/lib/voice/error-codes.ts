@@ -13,7 +13,8 @@ const LOST_REASONS: Record<string, LostReason | null | undefined> = {
 };
 
 /** What an error code means, on phones and in browsers. Null is an ordinary end. */
-export function lostReasonOf(code: string): LostReason | null {
+export function lostReasonOf(code: string, onDevice: boolean): LostReason | null {
   const failure = LOST_REASONS[code];
-  return failure === undefined ? 'failed' : failure;
+  // On the device, the "server" that dropped out is a process, and going online would not help.
+  return failure === undefined || (failure === 'network' && onDevice) ? 'failed' : failure;
 }

@@ -8,10 +8,12 @@ import type {
 } from '@cube-timer/core/interfaces';
 import { realScore } from '@cube-timer/core/keywords';
 import type {
+  ExpoSpeechRecognitionErrorEvent,
   ExpoSpeechRecognitionModule,
   ExpoSpeechRecognitionOptions,
   ExpoSpeechRecognitionResultEvent,
 } from 'expo-speech-recognition';
+import { AudioGaps } from './audio-gaps';
 import { lostReasonOf } from './error-codes';
 
 export interface PhoneParts {
@@ -51,9 +53,22 @@ function optionsFor(
   };
 }
 
+/** The library gives several of iOS's errors one code, and only their messages tell them apart. */
+function iosFailureOf(
+  { error, message }: ExpoSpeechRecognitionErrorEvent,
+  onDevice: boolean,
+): LostReason | null {
+  if (message === 'Recognizer is unavailable' && !onDevice) return 'network';
+  if (message === 'The audio input is busy') return 'busy';
+  // `network` is a dropped link to the system's own speech process (1101, 1107), `busy` an earlier
+  // request (1100), and `audio-capture` any error that the library doesn't know.
+  const failure = lostReasonOf(error, onDevice);
+  return failure === 'network' || failure === 'busy' ? 'failed' : failure;
+}
+
 function transcriptionOf(
   { isFinal, results: [best] }: ExpoSpeechRecognitionResultEvent,
-  audioStartMs: number | null,
+  saidMsOf: (audioMs: number) => number | null,
   isIos: boolean,
 ): Transcription {
   if (!best) return { final: isFinal, words: [] };
@@ -67,7 +82,7 @@ function transcriptionOf(
       : startTimeMillis > 0;
     return {
       text: segment,
-      startMs: isTimed && audioStartMs !== null ? audioStartMs + startTimeMillis : null,
+      startMs: isTimed ? saidMsOf(startTimeMillis) : null,
       // iOS's figure for the whole is only the mean of its words', unscored ones included.
       score: realScore(confidence) ?? (isIos ? null : score),
     };
@@ -87,7 +102,11 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
     let failure: LostReason | null = null;
     let cancelEnd: (() => void) | null = null;
     let cancelAbort: (() => void) | null = null;
+    const onDevice = staysOnDevice(request.locale);
+    const gaps = new AudioGaps();
 
+    const saidMsOf = (audioMs: number): number | null =>
+      audioStartMs === null ? null : gaps.corrected(audioStartMs + audioMs);
     const end = (): void => {
       cancelEnd?.();
       cancelAbort?.();
@@ -117,14 +136,17 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
         else if (!cancelEnd) abortNow();
       }),
       speech.addListener('result', (result) => {
-        if (isLive) events.heard(transcriptionOf(result, audioStartMs, isIos));
+        if (isLive) events.heard(transcriptionOf(result, saidMsOf, isIos));
       }),
       speech.addListener('nomatch', () => {
         if (isLive) events.heard({ final: true, words: [] });
       }),
-      speech.addListener('error', ({ error }) => {
-        if (error === 'aborted') return;
-        failure ??= lostReasonOf(error);
+      speech.addListener('volumechange', () => {
+        if (isIos) gaps.level(clock.monotonicMs());
+      }),
+      speech.addListener('error', (event) => {
+        if (event.error === 'aborted') return;
+        failure ??= isIos ? iosFailureOf(event, onDevice) : lostReasonOf(event.error, onDevice);
         expectEnd();
       }),
       // Android can end one run twice, and the second `end` then comes before this one is live.
@@ -134,7 +156,7 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
     ];
 
     isBusy = true;
-    speech.start(optionsFor(request, staysOnDevice(request.locale)));
+    speech.start(optionsFor(request, onDevice));
     return () => {
       isAborted = true;
       // On iOS an abort can overtake a start that is under way, and leave the microphone open.
@@ -160,7 +182,8 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
       };
       if (isBusy) waiting = begin;
       else begin();
-      return { finish: () => speech.stop(), abort: () => abort() };
+      // On Android, stopping a continuous run gives an error in place of the final and its word times.
+      return { finish: isIos ? () => speech.stop() : undefined, abort: () => abort() };
     },
 
     openMeter(onReading) {

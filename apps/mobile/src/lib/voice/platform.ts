@@ -1,10 +1,11 @@
 import type { Recogniser } from '@cube-timer/core/interfaces';
+import type { PermissionResponse } from 'expo';
 import { getLocales } from 'expo-localization';
 import { ExpoSpeechRecognitionModule as speech } from 'expo-speech-recognition';
 import { Platform } from 'react-native';
 import { deviceClock } from '../device/clock';
 import { logError } from '../device/errors';
-import type { DownloadOutcome, RecognitionPlace, VoiceAccess } from './access-types';
+import type { DownloadOutcome, Permission, RecognitionPlace, VoiceAccess } from './access-types';
 import { phoneRecogniser } from './phone-recogniser';
 
 const ANDROID_13 = 33;
@@ -35,8 +36,13 @@ function placeOf(locale: string, { installedLocales, locales }: OfflineLocales):
   return locales.includes(locale) ? 'downloadable' : 'network';
 }
 
+function permissionOf({ granted, canAskAgain }: PermissionResponse): Permission {
+  return granted ? 'granted' : canAskAgain ? 'unasked' : 'denied';
+}
+
 export async function readVoiceAccess(locale: string): Promise<VoiceAccess> {
-  const [{ granted, canAskAgain }, offline] = await Promise.all([
+  const [microphone, both, offline] = await Promise.all([
+    speech.getMicrophonePermissionsAsync(),
     speech.getPermissionsAsync(),
     offlineLocales(),
   ]);
@@ -45,14 +51,19 @@ export async function readVoiceAccess(locale: string): Promise<VoiceAccess> {
   const present = isIos || place !== 'network' || speech.isRecognitionAvailable();
   return {
     recogniser: present ? 'present' : 'missing',
-    permission: granted ? 'granted' : canAskAgain ? 'unasked' : 'denied',
+    microphone: permissionOf(microphone),
+    permission: permissionOf(place === 'device' ? microphone : both),
     place,
     localLocales: offline.installedLocales,
   };
 }
 
-export async function askForMicrophone(): Promise<boolean> {
-  return (await speech.requestPermissionsAsync()).granted;
+/** iOS's Speech Recognition permission is for sending audio to Apple, so it is asked only for that. */
+export async function askForMicrophone(onDevice: boolean): Promise<boolean> {
+  const asking = onDevice
+    ? speech.requestMicrophonePermissionsAsync()
+    : speech.requestPermissionsAsync();
+  return (await asking).granted;
 }
 
 export async function downloadLanguage(locale: string): Promise<DownloadOutcome> {

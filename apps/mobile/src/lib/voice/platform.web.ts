@@ -1,6 +1,6 @@
 import type { Recogniser } from '@cube-timer/core/interfaces';
 import { logError } from '../device/errors';
-import type { DownloadOutcome, RecognitionPlace, VoiceAccess } from './access-types';
+import type { DownloadOutcome, Permission, RecognitionPlace, VoiceAccess } from './access-types';
 import { openBrowserMeter, releaseMicrophone } from './browser-meter';
 import { browserRecogniser, type BrowserRecognition } from './browser-recogniser';
 
@@ -28,7 +28,7 @@ async function placeOf(locale: string): Promise<RecognitionPlace> {
   return status === 'downloadable' || status === 'downloading' ? 'downloadable' : 'network';
 }
 
-async function permissionState(): Promise<VoiceAccess['permission']> {
+async function permissionState(): Promise<Permission> {
   // Some browsers can't be asked, and then only opening the microphone tells.
   const status = await navigator.permissions?.query({ name: 'microphone' }).catch(logError);
   return !status || status.state === 'prompt' ? 'unasked' : status.state;
@@ -39,6 +39,7 @@ export async function readVoiceAccess(locale: string): Promise<VoiceAccess> {
   const recogniser = recognitionClass() ? 'present' : 'missing';
   return {
     recogniser: window.isSecureContext ? recogniser : 'insecure',
+    microphone: permission,
     permission,
     place,
     localLocales: [],

@@ -1,5 +1,5 @@
 import { TypedEmitter } from '@cube-timer/core/events';
-import { SpeechListener, acceptedKeywords } from '@cube-timer/core/keywords';
+import { SpeechListener, acceptedKeywords, watchedForDeafness } from '@cube-timer/core/keywords';
 import { FakeClock } from '@cube-timer/core/testing';
 import { describe, expect, it } from 'vitest';
 import { browserRecogniser } from './browser-recogniser';
@@ -10,9 +10,10 @@ import { phoneRecogniser } from './phone-recogniser';
 // Each word that the recogniser does time moves that delay a little towards its own.
 
 function listenTo(recogniser, clock) {
-  const listener = new SpeechListener(recogniser, clock);
   const standing = new Map();
   const log = [];
+  const hint = (unheard) => log.push(unheard ? 'hint' : 'hint gone');
+  const listener = new SpeechListener(watchedForDeafness(recogniser, clock, hint), clock);
   listener.on('listening', () => log.push('listening'));
   listener.on('keyword', (heard) => {
     standing.set(heard.id, heard);
@@ -38,9 +39,17 @@ function listenTo(recogniser, clock) {
 function phone({ isIos, onDevice = true }) {
   const clock = new FakeClock();
   const events = new TypedEmitter();
-  const native = { starts: [], stops: 0, aborts: 0, refusal: null, onStop: () => end() };
-  const end = (error?) => {
-    if (error) events.emit('error', { error });
+  const native = {
+    starts: [],
+    stops: 0,
+    aborts: 0,
+    refusal: null,
+    hangs: false,
+    onStart() {},
+    onStop: () => end(isIos ? undefined : 'client'),
+  };
+  const end = (error?, message = '') => {
+    if (error) events.emit('error', { error, message });
     events.emit('end', null);
   };
   const speech = {
@@ -48,9 +57,11 @@ function phone({ isIos, onDevice = true }) {
     start(options) {
       native.starts.push(options);
       clock.after(0, () => {
+        if (native.hangs) return;
         if (native.refusal) return end(native.refusal);
         events.emit('audiostart', { timestamp: clock.wallMs() });
         events.emit('start', null);
+        native.onStart();
       });
     },
     stop() {
@@ -98,6 +109,14 @@ function phone({ isIos, onDevice = true }) {
     events,
     end,
     timed,
+    clock,
+    /** A level for each 100 ms, up to and including `toMs`. */
+    levels(fromMs, toMs, value = 0) {
+      for (let ms = fromMs; ms <= toMs; ms += 100) {
+        app.at(ms);
+        events.emit('volumechange', { value });
+      }
+    },
     interim(ms, text) {
       app.at(ms);
       result(false, text, 0, isIos ? placeholders(text) : []);
@@ -327,6 +346,79 @@ describe('iOS 18', () => {
   });
 });
 
+describe('iOS', () => {
+  it.each([
+    ['network', 'Connection to speech process was invalidated or interrupted.', false, 'failed'],
+    ['audio-capture', 'The operation couldn’t be completed.', true, 'failed'],
+    ['audio-capture', 'Audio route changed and failed to restart the audio engine', true, 'failed'],
+    ['audio-capture', 'The audio input is busy', true, 'busy'],
+    ['service-not-allowed', 'Recognizer is unavailable', false, 'network'],
+    ['service-not-allowed', 'Recognizer is unavailable', true, 'failed'],
+  ])('takes %s, “%s”, for what it is', (error, message, onDevice, reason) => {
+    const ios = phone({ isIos: true, onDevice });
+    ios.native.onStart = () => ios.end(error, message);
+    ios.at(5000);
+    expect(ios.log).toEqual(['listening', `lost ${reason}`]);
+  });
+
+  it('allows for the audio that a change of route leaves out of its word times', () => {
+    const ios = phone({ isIos: true });
+    ios.levels(100, 5000);
+    ios.levels(5900, 10_500);
+    ios.timed(true, [
+      ['Go', 1000, 0.9],
+      ['stop', 9200, 0.9],
+    ]);
+    expect(ios.marks()).toEqual(['go 1000', 'stop 10000']);
+  });
+
+  it('doesn’t take a stalled screen for a change of route', () => {
+    const ios = phone({ isIos: true });
+    ios.levels(100, 5000);
+    for (let held = 0; held < 8; held++) ios.levels(5850, 5850);
+    ios.levels(5900, 10_500);
+    ios.timed(true, [['Stop', 10_000, 0.9]]);
+    expect(ios.marks()).toEqual(['stop 10000']);
+  });
+});
+
+describe.each([true, false])('a recogniser that stops working (iOS: %s)', (isIos) => {
+  function inSolve() {
+    const device = phone({ isIos });
+    device.final(1700, 'go', 0.9);
+    return device;
+  }
+
+  it('is lost within 5 s when its restart hangs', () => {
+    const device = inSolve();
+    device.native.hangs = true;
+    device.end();
+    device.at(6700);
+    expect(device.log).toEqual(['listening', 'go', 'lost failed']);
+  });
+
+  it.each([50, 700, 2000])('is lost within 5 s of failing, when each run lasts %i ms', (ms) => {
+    const device = inSolve();
+    device.native.onStart = () => device.clock.after(ms, () => device.end('client'));
+    device.end();
+    device.at(1700 + ms + 5000);
+    expect(device.log).toEqual(['listening', 'go', 'lost failed']);
+  });
+
+  it('gives a hint within 5 s of speech that brings no word, until words come again', () => {
+    const device = inSolve();
+    device.levels(1800, 9900);
+    expect(device.log).toEqual(['listening', 'go']);
+    device.levels(10_000, 10_300, 8);
+    device.levels(10_400, 15_000);
+    expect(device.log.at(-1)).toBe('hint');
+    device.levels(15_100, 15_400, 8);
+    device.final(15_500, 'check', 0.9);
+    device.levels(15_500, 25_000);
+    expect(device.log).toEqual(['listening', 'go', 'hint', 'hint gone', 'check']);
+  });
+});
+
 describe('Android 12 and earlier', () => {
   it('runs a three-minute solve that is mostly silence, restarting after each final and timeout', () => {
     const android = phone({ isIos: false, onDevice: false });
@@ -395,6 +487,25 @@ describe('Android 13', () => {
     expect(android.log).toEqual(['listening', 'check', 'lost busy']);
   });
 
+  it('is lost, and doesn’t restart for ever, when every run at once says no match', () => {
+    const android = phone({ isIos: false });
+    android.native.onStart = () =>
+      android.clock.after(60, () => {
+        android.events.emit('nomatch', null);
+        android.end('no-speech');
+      });
+    android.at(60_000);
+    expect(android.log).toEqual(['listening', 'lost failed']);
+    expect(android.native.starts).toHaveLength(4);
+  });
+
+  it('doesn’t blame the network when its on-device service disconnects', () => {
+    const android = phone({ isIos: false });
+    android.native.refusal = 'network';
+    android.at(5000);
+    expect(android.log).toEqual(['lost failed']);
+  });
+
   it('asks to stay on the device, and never to record', () => {
     expect(phone({ isIos: false }).native.starts).toMatchObject([
       { lang: 'en-US', requiresOnDeviceRecognition: true, recordingOptions: { persist: false } },
@@ -413,6 +524,19 @@ describe('Android 14', () => {
       { word: 'go', atMs: 1000, source: 'word', confidence: 0.92 },
     ]);
     expect(android.log.at(-1)).toBe('withdrawn stop');
+  });
+
+  it('waits for the Stop’s own final, which asking for it would lose', async () => {
+    const android = phone({ isIos: false });
+    android.interim(1400, 'go');
+    android.timed(true, [['go', 1000, -1]], 0.9);
+    android.interim(11_412, 'stop');
+    const settled = android.listener.settle();
+    android.at(12_700);
+    android.timed(true, [['stop', 11_000, -1]], 0.9);
+    await settled;
+    expect(android.marks()).toEqual(['go 1000', 'stop 11000']);
+    expect([android.native.stops, android.native.starts.length]).toEqual([0, 1]);
   });
 
   it('falls back on the delay when a word time can’t be true', () => {

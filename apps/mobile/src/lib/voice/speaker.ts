@@ -11,8 +11,6 @@ const LONGEST_START_MS = 3000;
 const LONGEST_MS_PER_LETTER = 150;
 
 let tickPlayer: Promise<AudioPlayer> | undefined;
-let duckingPlayer: Promise<AudioPlayer> | undefined;
-let voicesSpeaking = 0;
 
 async function openPlayer(source: number, loop: boolean): Promise<AudioPlayer> {
   // Android pauses other apps' music unless told otherwise. On iOS the recogniser sets the session.
@@ -30,18 +28,32 @@ async function openPlayer(source: number, loop: boolean): Promise<AudioPlayer> {
   return player;
 }
 
-/** Android's synthesiser asks for no audio focus, so a silent clip holds it while the app speaks. */
-function duckMusic(change: 1 | -1): void {
-  if (Platform.OS !== 'android') return;
-  voicesSpeaking += change;
-  (duckingPlayer ??= openPlayer(silence, true))
-    .then((player) => (voicesSpeaking > 0 ? player.play() : player.pause()))
+/**
+ * Android's synthesiser asks for no audio focus, so a silent clip holds it while the app speaks.
+ * Returns a function that lets the music back up.
+ */
+function duckMusic(): () => void {
+  if (Platform.OS !== 'android') return () => {};
+  const playing = openPlayer(silence, true)
+    .then((player) => {
+      player.play();
+      return player;
+    })
     .catch(logError);
+  return () =>
+    void playing
+      .then((player) => {
+        player?.pause();
+        // On return to the app, expo-audio resumes each player that leaving interrupted, paused or not.
+        player?.remove();
+        player?.release();
+      })
+      .catch(logError);
 }
 
 /** Resolves when the speech has ended, been stopped or failed. */
 export function sayAloud(text: string, onStart: () => void): Promise<void> {
-  duckMusic(1);
+  const restoreMusic = duckMusic();
   return new Promise<void>((resolve, reject) => {
     const cancel = deviceClock.after(
       LONGEST_START_MS + text.length * LONGEST_MS_PER_LETTER,
@@ -62,7 +74,7 @@ export function sayAloud(text: string, onStart: () => void): Promise<void> {
     });
   })
     .catch(logError)
-    .finally(() => duckMusic(-1));
+    .finally(restoreMusic);
 }
 
 export function stopSpeaking(): void {
