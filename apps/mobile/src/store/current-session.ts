@@ -1,8 +1,9 @@
+import { parse } from '@cube-timer/core/storage';
 import type { Session } from '@cube-timer/shared/records';
 import { deviceValue } from './device-value';
 import { records, useFromRecords } from './records';
 
-export const chosenSessionId = deviceValue<string | null>('session', null);
+export const chosenSessionId = deviceValue('session', parse.nullable(parse.string), null);
 
 /** The chosen session or, once that is deleted, the newest one left. */
 export function currentSession(): Session | undefined {

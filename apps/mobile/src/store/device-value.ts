@@ -1,3 +1,4 @@
+import { deviceValueIn, type Parser } from '@cube-timer/core/storage';
 import { records, useFromRecords } from './records';
 
 export interface DeviceValueHandle<T> {
@@ -8,11 +9,18 @@ export interface DeviceValueHandle<T> {
   useValue(): T;
 }
 
-/** A stored JSON value that stays on this device: never synced or exported, and gone after an erase. */
-export function deviceValue<T>(id: string, initial: T): DeviceValueHandle<T> {
+/**
+ * A stored JSON value that stays on this device: never synced, and gone after an erase. One that
+ * `parser` refuses reads as `initial`.
+ */
+export function deviceValue<T>(
+  id: string,
+  parser: Parser<T>,
+  initial: NoInfer<T>,
+): DeviceValueHandle<T> {
   const get = (): T => {
-    const stored = records.get('device', id);
-    return stored ? (stored.value as T) : initial;
+    const stored = deviceValueIn(records, id, parser);
+    return stored === undefined ? initial : stored;
   };
   return {
     get,

@@ -1,4 +1,6 @@
+import { parse } from '@cube-timer/core/storage';
 import type { SolveTiming } from '@cube-timer/core/timer';
+import { PENALTIES, SOLVE_MODES, TIME_SOURCES } from '@cube-timer/shared/record-types';
 import type { Solve } from '@cube-timer/shared/records';
 import { create } from 'zustand';
 import { deviceValue } from './device-value';
@@ -40,4 +42,22 @@ records.on('erased', () => useLastSolve.setState(useLastSolve.getInitialState())
  * A voice solve whose last word may yet be withdrawn. It is kept apart from the solves, where it
  * would count towards bests and badges, and becomes one if the app is killed first.
  */
-export const unsettledSolve = deviceValue<FinishedSolve | null>('unsettledSolve', null);
+export const unsettledSolve = deviceValue<FinishedSolve | null>(
+  'unsettledSolve',
+  parse.nullable(
+    parse.object({
+      id: parse.string,
+      mode: parse.oneOf(SOLVE_MODES),
+      scramble: parse.string,
+      createdAt: parse.number,
+      sessionId: parse.nullable(parse.string),
+      timeMs: parse.number,
+      penalty: parse.oneOf(PENALTIES),
+      splitsMs: parse.nullable(parse.tuple(parse.number, parse.number, parse.number, parse.number)),
+      inspectionMs: parse.nullable(parse.number),
+      voiceLost: parse.boolean,
+      markSources: parse.nullable(parse.list(parse.oneOf(TIME_SOURCES))),
+    }),
+  ),
+  null,
+);

@@ -1,4 +1,5 @@
+import { parse } from '@cube-timer/core/storage';
 import { deviceValue } from './device-value';
 
 /** The page that each unfinished lesson was left on. */
-export const lessonPlaces = deviceValue<Record<string, number>>('lesson-places', {});
+export const lessonPlaces = deviceValue('lesson-places', parse.map(parse.number), {});

@@ -1,3 +1,4 @@
+import { parse } from '@cube-timer/core/storage';
 import type { SyncProgress } from '@cube-timer/core/sync';
 import {
   bookmarkIn,
@@ -31,7 +32,7 @@ export const NO_SYNC_YET: SyncStatus = { progress: null, failure: null, unsendab
 export const useSyncStatus = create<SyncStatus>(() => NO_SYNC_YET);
 
 /** Null for the built-in address. */
-export const chosenServerUrl = deviceValue<string | null>('serverUrl', null);
+export const chosenServerUrl = deviceValue('serverUrl', parse.nullable(parse.string), null);
 
 rewindAfterRepairs(records, logError);
 

@@ -1,4 +1,5 @@
 import { randomScramble } from '@cube-timer/core/cube';
+import { parse } from '@cube-timer/core/storage';
 import {
   NO_MARKS,
   TAP_IDLE,
@@ -9,6 +10,7 @@ import {
   type TournamentState,
   type VoiceMarks,
 } from '@cube-timer/core/timer';
+import { SOLVE_MODES } from '@cube-timer/shared/record-types';
 import type { SolveMode } from '@cube-timer/shared/records';
 import { create } from 'zustand';
 import { deviceValue } from './device-value';
@@ -25,7 +27,11 @@ export interface TimerState {
   armed: boolean;
 }
 
-export const rememberedMode = deviceValue<SolveMode | null>('timerMode', null);
+export const rememberedMode = deviceValue(
+  'timerMode',
+  parse.nullable(parse.oneOf(SOLVE_MODES)),
+  null,
+);
 
 export const useTimerState = create<TimerState>(() => ({
   mode: null,

@@ -1,18 +1,33 @@
-import type { CrossLength } from '@cube-timer/core/cross';
+import { CROSS_LENGTHS } from '@cube-timer/core/cross';
 import { localDayOf } from '@cube-timer/core/results';
+import { parse } from '@cube-timer/core/storage';
 import { DEFAULT_ROUTINE_MINUTES } from '@cube-timer/core/training';
 import { deviceClock } from '../lib/device/clock';
 import { deviceValue } from './device-value';
 
-export type DrillTiming = 'off' | 'tap' | 'voice';
+const DRILL_TIMINGS = ['off', 'tap', 'voice'] as const;
 
-export const routineMinutes = deviceValue<number>('routine-minutes', DEFAULT_ROUTINE_MINUTES);
-export const drillTiming = deviceValue<DrillTiming>('drill-timing', 'off');
-export const pickedCaseIds = deviceValue<string[]>('picked-cases', []);
+export type DrillTiming = (typeof DRILL_TIMINGS)[number];
+
+export const routineMinutes = deviceValue(
+  'routine-minutes',
+  parse.between(1, 24 * 60),
+  DEFAULT_ROUTINE_MINUTES,
+);
+export const drillTiming = deviceValue('drill-timing', parse.oneOf(DRILL_TIMINGS), 'off');
+export const pickedCaseIds = deviceValue('picked-cases', parse.list(parse.string), []);
 /** Null until the user chooses one. Their pace decides it until then. */
-export const chosenCrossLength = deviceValue<CrossLength | null>('cross-length', null);
+export const chosenCrossLength = deviceValue(
+  'cross-length',
+  parse.nullable(parse.oneOf(CROSS_LENGTHS)),
+  null,
+);
 
-const crossTally = deviceValue('crosses-practised', { day: '', count: 0 });
+const crossTally = deviceValue(
+  'crosses-practised',
+  parse.object({ day: parse.string, count: parse.number }),
+  { day: '', count: 0 },
+);
 
 export function currentDay(): string {
   return localDayOf(deviceClock.wallMs());

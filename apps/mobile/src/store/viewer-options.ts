@@ -1,4 +1,8 @@
+import { parse } from '@cube-timer/core/storage';
 import { deviceValue } from './device-value';
 
-export const viewerSpeed = deviceValue('viewer-speed', 1);
-export const readAloud = deviceValue('viewer-read-aloud', false);
+export const SLOWEST = 0.25;
+export const FASTEST = 2;
+
+export const viewerSpeed = deviceValue('viewer-speed', parse.between(SLOWEST, FASTEST), 1);
+export const readAloud = deviceValue('viewer-read-aloud', parse.boolean, false);

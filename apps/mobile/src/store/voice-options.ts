@@ -1,3 +1,4 @@
+import { parse } from '@cube-timer/core/storage';
 import { deviceValue } from './device-value';
 
 export interface VoiceOptions {
@@ -6,11 +7,15 @@ export interface VoiceOptions {
   hideTime: boolean;
 }
 
-const stored = deviceValue<VoiceOptions>('voice-options', {
-  tick: false,
-  readResult: false,
-  hideTime: false,
-});
+const stored = deviceValue<VoiceOptions>(
+  'voice-options',
+  parse.object({ tick: parse.boolean, readResult: parse.boolean, hideTime: parse.boolean }),
+  {
+    tick: false,
+    readResult: false,
+    hideTime: false,
+  },
+);
 
 export const voiceOptions = stored.get;
 export const useVoiceOptions = stored.useValue;

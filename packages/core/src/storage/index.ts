@@ -1,3 +1,6 @@
+export * from './device-values';
+export * as parse from './parse';
+export type { Parser } from './parse';
 export * from './first-records';
 export * from './record-store';
 export * from './rows';

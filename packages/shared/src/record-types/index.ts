@@ -24,6 +24,10 @@ export const SYNCED_TYPES = USER_RECORD_TYPES.filter(
   (type): type is SyncedType => RECORD_KINDS[type] === 'synced',
 );
 
+export const SOLVE_MODES = ['voice', 'tap', 'tournament', 'beginner'] as const;
+export const PENALTIES = ['none', 'plus2', 'dnf'] as const;
+export const TIME_SOURCES = ['word', 'burst', 'delay', 'touch'] as const;
+
 /**
  * What stands in a deleted record's fields. They can't be left out: the first release checks a
  * tombstone against the whole schema, and keeps its own copy if that fails. The user deletes no

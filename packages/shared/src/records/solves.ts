@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { NOTE_MAX_CHARS, SCRAMBLE_MAX_CHARS, SESSION_NAME_MAX_CHARS } from '../limits';
+import { PENALTIES, SOLVE_MODES, TIME_SOURCES } from '../record-types';
 import {
   datetimeSchema,
   durationSchema,
   localDaySchema,
+  openObject,
   recordBaseSchema,
   recordIdSchema,
 } from './fields';
@@ -18,9 +20,9 @@ export const sessionSchema = recordBaseSchema.extend({
 /** Past this many, a solve keeps only the marks that decide its times. */
 export const SOLVE_MAX_MARKS = 50;
 
-const timeSourceSchema = z.enum(['word', 'burst', 'delay', 'touch']);
+const timeSourceSchema = z.enum(TIME_SOURCES);
 
-const solveMarkSchema = z.object({
+const solveMarkSchema = openObject({
   /** A touch that starts the clock is a `go`, and one that stops it a `stop`. */
   word: z.enum(['go', 'check', 'stop', 'done', 'cancel']),
   /** From the start. */
@@ -30,10 +32,10 @@ const solveMarkSchema = z.object({
 
 export const solveSchema = recordBaseSchema.extend({
   sessionId: recordIdSchema,
-  mode: z.enum(['voice', 'tap', 'tournament', 'beginner']),
+  mode: z.enum(SOLVE_MODES),
   scramble: z.string().max(SCRAMBLE_MAX_CHARS),
   timeMs: durationSchema,
-  penalty: z.enum(['none', 'plus2', 'dnf']),
+  penalty: z.enum(PENALTIES),
   splitsMs: z.tuple([durationSchema, durationSchema, durationSchema, durationSchema]).nullable(),
   inspectionMs: durationSchema.nullable(),
   note: z.string().max(NOTE_MAX_CHARS),

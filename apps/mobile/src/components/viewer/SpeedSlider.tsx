@@ -2,14 +2,12 @@ import { SIZES } from '@cube-timer/shared/tokens';
 import Slider from '@react-native-community/slider';
 import { type KeyboardEvent, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { viewerSpeed } from '../../store/viewer-options';
+import { FASTEST, SLOWEST, viewerSpeed } from '../../store/viewer-options';
 import { AppText } from '../../ui/AppText';
 import { Inline } from '../../ui/layout';
 import { usePalette } from '../../ui/palette';
 import { reportingFailure } from '../../flows/report-failure';
 
-const SLOWEST = 0.25;
-const FASTEST = 2;
 const STEP = 0.25;
 const KEY_STEPS: Record<string, number> = { ArrowLeft: -STEP, ArrowRight: STEP };
 
