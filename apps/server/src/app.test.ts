@@ -67,8 +67,8 @@ describe('the web app', () => {
 
 describe('the API', () => {
   it('names what is wrong with a body that it can’t read, and stores nothing', async () => {
-    const { app, courier } = await testServer();
-    const account = await WireAccount.signUp(courier);
+    const { app, transport } = await testServer();
+    const account = await WireAccount.signUp(transport);
     const sound = JSON.stringify({ cursor: 0, mark: null, records: [wireSolve('a')] });
     const nested = sound.replace('9000', '['.repeat(200_000) + ']'.repeat(200_000));
     const cases: [string, string, number, RegExp][] = [
@@ -92,8 +92,11 @@ describe('the API', () => {
 
   it('limits each account by itself, and never the app’s files', async () => {
     const limits = { ACCOUNT_PER_MINUTE: '2', ADDRESS_PER_MINUTE: '4' };
-    const { app, courier } = await testServer(limits, builtApp());
-    const [busy, other] = [await WireAccount.signUp(courier), await WireAccount.signUp(courier)];
+    const { app, transport } = await testServer(limits, builtApp());
+    const [busy, other] = [
+      await WireAccount.signUp(transport),
+      await WireAccount.signUp(transport),
+    ];
     await busy.sync();
     await busy.sync();
     await expect(busy.sync()).rejects.toMatchObject({ status: 429, code: 'slow_down' });
@@ -117,8 +120,8 @@ describe('the API', () => {
   });
 
   it('can be closed to new accounts', async () => {
-    const { courier } = await testServer({ SIGNUPS: 'closed' });
-    await expect(WireAccount.signUp(courier)).rejects.toMatchObject({ code: 'signups_closed' });
+    const { transport } = await testServer({ SIGNUPS: 'closed' });
+    await expect(WireAccount.signUp(transport)).rejects.toMatchObject({ code: 'signups_closed' });
   });
 
   it('lets only the listed origins call it, once there is a list', async () => {
@@ -134,10 +137,10 @@ describe('the API', () => {
 
   it('logs a fault, but tells the caller nothing of it, and logs no secret', async () => {
     const stderr = vi.spyOn(process.stderr, 'write').mockReturnValue(true);
-    const { courier, database } = await testServer({ LOG_LEVEL: 'info' });
-    const account = await WireAccount.signUp(courier);
+    const { transport, database } = await testServer({ LOG_LEVEL: 'info' });
+    const account = await WireAccount.signUp(transport);
     await database.schema.dropTable('records').execute();
-    await expect(account.sync()).rejects.toThrow('The server had a fault. Try again soon.');
+    await expect(account.sync()).rejects.toThrow('The server had an error. Try again soon.');
     const log = stderr.mock.calls.join('\n');
     stderr.mockRestore();
     expect(log).toContain('no such table');

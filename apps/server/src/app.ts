@@ -1,4 +1,4 @@
-import { BODY_MAX_BYTES, Refusal } from '@cube-timer/shared/contract';
+import { BODY_MAX_BYTES, ApiError } from '@cube-timer/shared/contract';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -25,22 +25,25 @@ export interface AppParts {
   nowMs?: () => number;
 }
 
-function refusalFor(error: FastifyError | Refusal): Refusal {
-  if (error instanceof Refusal) return error;
+function apiErrorFor(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) return error;
   const status = error.statusCode ?? 500;
   if (status === 413)
-    return new Refusal('too_large', `The body is over ${BODY_MAX_BYTES} bytes. Send less at once.`);
-  if (status === 415) return new Refusal('not_json');
-  if (status === 403 || status === 404) return new Refusal('not_found');
-  return status < 500 ? new Refusal('malformed', error.message) : new Refusal('server_fault');
+    return new ApiError(
+      'too_large',
+      `The body is over ${BODY_MAX_BYTES} bytes. Send less at once.`,
+    );
+  if (status === 415) return new ApiError('not_json');
+  if (status === 403 || status === 404) return new ApiError('not_found');
+  return status < 500 ? new ApiError('malformed', error.message) : new ApiError('server_fault');
 }
 
 function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = refusalFor(error);
+  const apiError = apiErrorFor(error);
   // Only the stack: a database error's other fields can quote the row, with its hashes.
-  if (refusal.status >= 500) request.log.error(error.stack);
-  if (refusal instanceof SlowDown) reply.header('retry-after', refusal.waitSeconds);
-  reply.code(refusal.status).send(refusal.body);
+  if (apiError.status >= 500) request.log.error(error.stack);
+  if (apiError instanceof SlowDown) reply.header('retry-after', apiError.waitSeconds);
+  reply.code(apiError.status).send(apiError.body);
 }
 
 export async function assembleApp({

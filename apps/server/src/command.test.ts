@@ -52,7 +52,7 @@ it('backs up a running server, and a device refills what the restored copy lacks
   const [live, restored] = [{ DATA_DIR: scratchFolder() }, { DATA_DIR: scratchFolder() }];
   const backup = join(scratchFolder(), 'backup.sqlite');
   let server = await testServer(live);
-  const phone = await syncingDevice((request) => server.courier(request));
+  const phone = await syncingDevice((request) => server.transport(request));
   await phone.join('signup', 'cuber');
   await phone.records.save('solve', sampleSolve(1));
   await phone.client.sync();
@@ -63,7 +63,7 @@ it('backs up a running server, and a device refills what the restored copy lacks
 
   copyFileSync(backup, join(restored.DATA_DIR, 'sync.sqlite'));
   server = await testServer(restored);
-  const tablet = await syncingDevice(server.courier);
+  const tablet = await syncingDevice(server.transport);
   await tablet.join('signin', 'cuber');
   await tablet.client.sync();
   expect(tablet.records.list('solve')).toHaveLength(1);

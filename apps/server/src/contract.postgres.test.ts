@@ -21,8 +21,8 @@ describe('two server processes', () => {
   // First, so that both find the database empty and race to create its tables.
   it('give a reader every record that concurrent writers store in one account', async () => {
     const servers = await Promise.all([serverProcess(place()), serverProcess(place())]);
-    const signedUp = await WireAccount.signUp(servers[0].courier);
-    const through = servers.map(({ courier }) => signedUp.via(courier));
+    const signedUp = await WireAccount.signUp(servers[0].transport);
+    const through = servers.map(({ transport }) => signedUp.via(transport));
 
     let writing = true;
     const writers = Promise.all(
@@ -50,8 +50,8 @@ describe('two server processes', () => {
 
   it('share sign-outs and the waits after failed sign-ins', async () => {
     const servers = await Promise.all([testServer(place()), testServer(place())]);
-    const [first, second] = servers.map(({ courier }) => new Backend(courier));
-    const account = await WireAccount.signUp(servers[0].courier);
+    const [first, second] = servers.map(({ transport }) => new Backend(transport));
+    const account = await WireAccount.signUp(servers[0].transport);
     await second.signOut(account.token);
     await expect(account.sync()).rejects.toMatchObject({ status: 401 });
 
@@ -66,12 +66,13 @@ describe('two server processes', () => {
 
 describe('the server on PostgreSQL', () => {
   contractSuite(
-    async (maxRecords) => (await testServer({ ...place(), MAX_RECORDS: `${maxRecords}` })).courier,
+    async (maxRecords) =>
+      (await testServer({ ...place(), MAX_RECORDS: `${maxRecords}` })).transport,
   );
   databaseSuite(place);
 
   it('carries on after the database drops its connections', async () => {
-    const account = await WireAccount.signUp((await serverProcess(place())).courier);
+    const account = await WireAccount.signUp((await serverProcess(place())).transport);
     await account.sync({ records: [wireSolve('a')] });
     const admin = new pg.Client(postgres.url);
     await admin.connect();

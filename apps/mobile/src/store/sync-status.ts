@@ -1,11 +1,11 @@
 import { parse } from '@cube-timer/core/storage';
 import type { SyncProgress } from '@cube-timer/core/sync';
 import {
-  bookmarkIn,
-  membershipIn,
+  checkpointIn,
+  authStateIn,
   rewindAfterRepairs,
-  type Bookmark,
-  type Membership,
+  type Checkpoint,
+  type AuthState,
 } from '@cube-timer/core/sync/state.ts';
 import { create } from 'zustand';
 import { builtInServerUrl } from '../lib/api/built-in-server';
@@ -40,12 +40,12 @@ export function useServerUrl(): string {
   return chosenServerUrl.useValue() ?? builtInServerUrl();
 }
 
-export function useMembership(): Membership {
-  return useFromRecords(() => membershipIn(records));
+export function useAuthState(): AuthState {
+  return useFromRecords(() => authStateIn(records));
 }
 
-export function useBookmark(): Bookmark | undefined {
-  return useFromRecords(() => bookmarkIn(records));
+export function useCheckpoint(): Checkpoint | undefined {
+  return useFromRecords(() => checkpointIn(records));
 }
 
 export function useHasUnsent(): boolean {

@@ -1,8 +1,8 @@
-import { Refusal } from '@cube-timer/shared/contract';
+import { ApiError } from '@cube-timer/shared/contract';
 import type { Store } from '../storage/tables';
 import { digestOf } from './digest';
 
-export class SlowDown extends Refusal {
+export class SlowDown extends ApiError {
   readonly waitSeconds: number;
 
   constructor(waitMs: number) {

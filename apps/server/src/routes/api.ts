@@ -1,6 +1,6 @@
 import {
-  Refusal,
-  parsedOrRefused,
+  ApiError,
+  parseBody,
   passwordProofSchema,
   signInSchema,
   signUpSchema,
@@ -8,9 +8,9 @@ import {
 } from '@cube-timer/shared/contract';
 import { normalizeIP, type CreateRateLimitOptions } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { AccountBook } from '../accounts/account-book';
+import { AccountStore } from '../accounts/account-store';
 import { SlowDown } from '../accounts/failures';
-import { TokenBook, type Bearer } from '../accounts/token-book';
+import { TokenStore, type Bearer } from '../accounts/token-store';
 import type { ServerSettings } from '../settings';
 import type { Store } from '../storage/tables';
 import { exchangeRecords } from '../sync/exchange';
@@ -28,8 +28,8 @@ type Guard = (request: FastifyRequest) => Promise<void>;
 const bearerOf = (request: FastifyRequest): Bearer => request.getDecorator('bearer');
 
 export function addApiRoutes(app: FastifyInstance, { database, settings, nowMs }: ApiParts): void {
-  const tokens = new TokenBook(database, nowMs);
-  const accounts = new AccountBook(database, tokens, nowMs);
+  const tokens = new TokenStore(database, nowMs);
+  const accounts = new AccountStore(database, tokens, nowMs);
 
   // The plugin's own hook runs once a request, and these routes have two limits.
   const perMinute = (max: number, options: CreateRateLimitOptions = {}): Guard => {
@@ -61,12 +61,12 @@ export function addApiRoutes(app: FastifyInstance, { database, settings, nowMs }
   });
 
   app.post('/auth/signup', { onRequest: passwordLimit }, ({ body }) => {
-    if (settings.SIGNUPS === 'closed') throw new Refusal('signups_closed');
-    return accounts.signUp(parsedOrRefused(signUpSchema, body));
+    if (settings.SIGNUPS === 'closed') throw new ApiError('signups_closed');
+    return accounts.signUp(parseBody(signUpSchema, body));
   });
 
   app.post('/auth/signin', { onRequest: passwordLimit }, ({ body, ip }) =>
-    accounts.signIn(parsedOrRefused(signInSchema, body), normalizeIP(ip)),
+    accounts.signIn(parseBody(signInSchema, body), normalizeIP(ip)),
   );
 
   app.post('/auth/signout', { onRequest: signedIn }, async (request) => {
@@ -75,7 +75,7 @@ export function addApiRoutes(app: FastifyInstance, { database, settings, nowMs }
   });
 
   app.delete('/account', { onRequest: [passwordLimit, ...signedIn] }, async (request) => {
-    const { password } = parsedOrRefused(passwordProofSchema, request.body);
+    const { password } = parseBody(passwordProofSchema, request.body);
     await accounts.remove(bearerOf(request).accountId, password, normalizeIP(request.ip));
     return DONE;
   });
@@ -83,7 +83,7 @@ export function addApiRoutes(app: FastifyInstance, { database, settings, nowMs }
   app.post('/sync', { onRequest: signedIn }, async (request, reply) => {
     const json = await exchangeRecords(database, {
       accountId: bearerOf(request).accountId,
-      request: parsedOrRefused(syncRequestSchema, request.body),
+      request: parseBody(syncRequestSchema, request.body),
       maxRecords: settings.MAX_RECORDS,
       nowMs: nowMs(),
     });

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
-import { Refusal } from '@cube-timer/shared/contract';
+import { ApiError } from '@cube-timer/shared/contract';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
@@ -42,8 +42,8 @@ export async function addWebApp(app: FastifyInstance, root: string): Promise<voi
   });
   app.setNotFoundHandler(({ method, url }, reply) => {
     const isPage = ['GET', 'HEAD'].includes(method) && !FILE_OR_API.test(url.split('?')[0]);
-    if (!isPage) throw new Refusal('not_found');
-    if (!built) throw new Refusal('not_found', 'The web app is not built. Run `pnpm build`.');
+    if (!isPage) throw new ApiError('not_found');
+    if (!built) throw new ApiError('not_found', 'The web app is not built. Run `pnpm build`.');
     return reply.sendFile('index.html');
   });
 }

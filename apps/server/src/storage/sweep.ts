@@ -4,8 +4,8 @@ export const DAY_MS = 86_400_000;
 export const TOKEN_IDLE_MS = 90 * DAY_MS;
 
 const FAILURE_KEPT_MS = DAY_MS;
-// A device that still holds an older mark gets a 409, and simply syncs everything again.
-const MARK_KEPT_MS = 365 * DAY_MS;
+// A device that still holds an older revision gets a 409, and simply syncs everything again.
+const REVISION_KEPT_MS = 365 * DAY_MS;
 
 export async function sweepExpired(database: Store, nowMs: number): Promise<void> {
   await database
@@ -18,7 +18,7 @@ export async function sweepExpired(database: Store, nowMs: number): Promise<void
     .execute();
   await database
     .deleteFrom('marks')
-    .where('made_at', '<', nowMs - MARK_KEPT_MS)
+    .where('made_at', '<', nowMs - REVISION_KEPT_MS)
     .where('mark', '!=', (query) =>
       query.selectFrom('accounts').select('last_mark').whereRef('id', '=', 'marks.account_id'),
     )

@@ -20,6 +20,7 @@ export interface Tables {
     /** The whole record as it is sent, so that a reply needs no parsing. */
     json: string;
   };
+  /** The revisions of each account. They are called marks here and on the wire. */
   marks: { account_id: string; mark: string; made_at: number };
   failures: { username: string; source: string; count: number; failed_at: number };
 }

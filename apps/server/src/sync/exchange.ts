@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   PAGE_MAX_RECORDS,
-  Refusal,
+  ApiError,
   firstPage,
   recordKey,
   winningRecords,
@@ -26,7 +26,7 @@ interface AccountHead {
 export function exchangeRecords(database: Store, exchange: Exchange): Promise<string> {
   return database.transaction().execute(async (transaction) => {
     const before = await holdAccount(transaction, exchange.accountId);
-    await checkMark(transaction, exchange, before);
+    await checkRevision(transaction, exchange, before);
     const after = await storeWinners(transaction, exchange, before);
     return replyJson(transaction, exchange, after);
   });
@@ -42,21 +42,21 @@ function holdAccount(transaction: Store, accountId: string): Promise<AccountHead
     .set((row) => ({ last_seq: row.ref('last_seq') }))
     .where('id', '=', accountId)
     .returning(['last_seq', 'last_mark', 'record_count'])
-    .executeTakeFirstOrThrow(() => new Refusal('signed_out'));
+    .executeTakeFirstOrThrow(() => new ApiError('signed_out'));
 }
 
-async function checkMark(
+async function checkRevision(
   transaction: Store,
-  { accountId, request: { mark } }: Exchange,
+  { accountId, request: { mark: revision } }: Exchange,
   head: AccountHead,
 ): Promise<void> {
-  if (mark === null || mark === head.last_mark) return;
+  if (revision === null || revision === head.last_mark) return;
   await transaction
     .selectFrom('marks')
     .select('mark')
     .where('account_id', '=', accountId)
-    .where('mark', '=', mark)
-    .executeTakeFirstOrThrow(() => new Refusal('unknown_mark'));
+    .where('mark', '=', revision)
+    .executeTakeFirstOrThrow(() => new ApiError('unknown_mark'));
 }
 
 async function storeWinners(
@@ -81,7 +81,7 @@ async function storeWinners(
     last_mark: randomUUID(),
     record_count: head.record_count + added,
   };
-  if (added > 0 && next.record_count > maxRecords) throw new Refusal('account_full');
+  if (added > 0 && next.record_count > maxRecords) throw new ApiError('account_full');
 
   await transaction
     .insertInto('records')

@@ -1,4 +1,4 @@
-import { Backend, type Courier } from '@cube-timer/core/sync';
+import { Backend, type HttpTransport } from '@cube-timer/core/sync';
 import { SAMPLE_PASSWORD, syncingDevice } from '@cube-timer/core/sync/testing';
 import { sampleHistory } from '@cube-timer/core/testing';
 import { BODY_MAX_BYTES } from '@cube-timer/shared/contract';
@@ -9,16 +9,20 @@ const refused = (status: number, code: string) => ({ status, code });
 const password = SAMPLE_PASSWORD;
 
 /** What every backend must do. `start` gives one whose accounts hold `maxRecords`. */
-export function contractSuite(start: (maxRecords: number) => Promise<Courier>) {
+export function contractSuite(start: (maxRecords: number) => Promise<HttpTransport>) {
   const withAccount = async (maxRecords = 500_000) => {
-    const courier = await start(maxRecords);
-    return { courier, backend: new Backend(courier), account: await WireAccount.signUp(courier) };
+    const transport = await start(maxRecords);
+    return {
+      transport,
+      backend: new Backend(transport),
+      account: await WireAccount.signUp(transport),
+    };
   };
 
   it('answers the health check, and 404 for an unknown route', async () => {
-    const courier = await start(1);
-    expect(await courier({ method: 'GET', path: '/health' })).toMatchObject({ status: 200 });
-    const unknown = await courier({ method: 'POST', path: '/auth/reset', body: {} });
+    const transport = await start(1);
+    expect(await transport({ method: 'GET', path: '/health' })).toMatchObject({ status: 200 });
+    const unknown = await transport({ method: 'POST', path: '/auth/reset', body: {} });
     expect(unknown).toMatchObject({ status: 404, body: { code: 'not_found' } });
   });
 
@@ -55,27 +59,27 @@ export function contractSuite(start: (maxRecords: number) => Promise<Courier>) {
   });
 
   it('answers an unknown name and a wrong password alike', async () => {
-    const { courier, account } = await withAccount();
+    const { transport, account } = await withAccount();
     const signIn = (username: string) =>
-      courier({ method: 'POST', path: '/auth/signin', body: { username, password: 'not it' } });
+      transport({ method: 'POST', path: '/auth/signin', body: { username, password: 'not it' } });
     const wrong = await signIn(account.username);
     expect(wrong.status).toBe(401);
     expect(await signIn(freshUsername())).toEqual(wrong);
   });
 
   it('revokes only the token that signs out', async () => {
-    const { backend, courier, account } = await withAccount();
+    const { backend, transport, account } = await withAccount();
     const { token } = await backend.enter('signin', { username: account.username, password });
     await backend.signOut(account.token);
     await expect(account.sync()).rejects.toMatchObject(refused(401, 'signed_out'));
-    expect(await new WireAccount(courier, account.username, token).download()).toEqual([]);
-    expect(await courier({ method: 'POST', path: '/sync', body: {} })).toMatchObject({
+    expect(await new WireAccount(transport, account.username, token).download()).toEqual([]);
+    expect(await transport({ method: 'POST', path: '/sync', body: {} })).toMatchObject({
       status: 401,
     });
   });
 
   it('deletes an account only with its password, and frees its name', async () => {
-    const { backend, courier, account } = await withAccount();
+    const { backend, transport, account } = await withAccount();
     await account.sync({ records: [wireSolve('a')] });
     await expect(
       backend.deleteAccount(account.token, { password: 'not it' }),
@@ -85,7 +89,7 @@ export function contractSuite(start: (maxRecords: number) => Promise<Courier>) {
     await backend.deleteAccount(account.token, { password });
     await expect(account.sync()).rejects.toMatchObject({ status: 401 });
     const { token } = await backend.enter('signup', { username: account.username, password });
-    expect(await new WireAccount(courier, account.username, token).download()).toEqual([]);
+    expect(await new WireAccount(transport, account.username, token).download()).toEqual([]);
   });
 
   it('stores only what is new or strictly newer, tombstones too', async () => {
@@ -131,12 +135,12 @@ export function contractSuite(start: (maxRecords: number) => Promise<Courier>) {
   });
 
   it('accepts an older mark, but answers 409 to another account’s and stores nothing', async () => {
-    const { courier, account } = await withAccount();
+    const { transport, account } = await withAccount();
     const { mark } = await account.sync({ records: [wireSolve('a')] });
     await account.sync({ records: [wireSolve('b')] });
     expect((await account.sync({ mark })).records).toHaveLength(2);
 
-    const other = await WireAccount.signUp(courier);
+    const other = await WireAccount.signUp(transport);
     await expect(other.sync({ mark, records: [wireSolve('c')] })).rejects.toMatchObject(
       refused(409, 'unknown_mark'),
     );
@@ -144,8 +148,8 @@ export function contractSuite(start: (maxRecords: number) => Promise<Courier>) {
   });
 
   it('lets no account read or change another’s records, even by the same id', async () => {
-    const { backend, courier, account } = await withAccount();
-    const other = await WireAccount.signUp(courier);
+    const { backend, transport, account } = await withAccount();
+    const other = await WireAccount.signUp(transport);
     const mine = [wireSolve('shared'), wireSolve('private')];
     const theirs = wireSolve('shared', { updatedAt: 99, deleted: true });
     await account.sync({ records: mine });
@@ -154,8 +158,8 @@ export function contractSuite(start: (maxRecords: number) => Promise<Courier>) {
     expect(await account.download()).toEqual(mine);
   });
 
-  it('names the field at fault in a malformed request, and stores none of it', async () => {
-    const { courier, account } = await withAccount();
+  it('names the bad field in a malformed request, and stores none of it', async () => {
+    const { transport, account } = await withAccount();
     const withRecord = (fields: object) => ({
       records: [wireSolve('sound'), { ...wireSolve('bad'), ...fields }],
     });
@@ -177,7 +181,9 @@ export function contractSuite(start: (maxRecords: number) => Promise<Courier>) {
     ];
     for (const [fields, cause] of cases) {
       const body = { cursor: 0, mark: null, records: [wireSolve('sound')], ...fields };
-      expect(await courier({ method: 'POST', path: '/sync', token: account.token, body })).toEqual({
+      expect(
+        await transport({ method: 'POST', path: '/sync', token: account.token, body }),
+      ).toEqual({
         status: 400,
         body: { code: 'malformed', message: expect.stringMatching(cause) },
       });
@@ -196,8 +202,8 @@ export function contractSuite(start: (maxRecords: number) => Promise<Courier>) {
   });
 
   it('carries one device’s history to another through the real client', async () => {
-    const courier = await start(500_000);
-    const [first, second] = [await syncingDevice(courier), await syncingDevice(courier)];
+    const transport = await start(500_000);
+    const [first, second] = [await syncingDevice(transport), await syncingDevice(transport)];
     const history = sampleHistory(1200);
     const username = freshUsername();
     await first.records.commit(() =>

@@ -28,7 +28,7 @@ export function databaseSuite(place: () => Env) {
         headers: { 'x-forwarded-for': address },
         body: { username, password },
       });
-    return { ...server, signIn, account: await WireAccount.signUp(server.courier) };
+    return { ...server, signIn, account: await WireAccount.signUp(server.transport) };
   };
 
   it('stores the password as argon2id, and neither it nor the token as given', async () => {
@@ -41,14 +41,14 @@ export function databaseSuite(place: () => Env) {
   });
 
   it('leaves no row of a deleted account in any table', async () => {
-    const { database, courier, signIn } = await behindProxy();
+    const { database, transport, signIn } = await behindProxy();
     const before = await everyRow(database);
-    const account = await WireAccount.signUp(courier);
+    const account = await WireAccount.signUp(transport);
     await account.sync({ records: wireSolves('a', 20) });
     await signIn(account.username, SAMPLE_PASSWORD);
     await signIn(account.username, 'a wrong guess');
     expect((await everyRow(database)).length).toBeGreaterThan(before.length + 20);
-    await new Backend(courier).deleteAccount(account.token, { password: SAMPLE_PASSWORD });
+    await new Backend(transport).deleteAccount(account.token, { password: SAMPLE_PASSWORD });
     expect((await everyRow(database)).sort()).toEqual(before.sort());
   });
 
@@ -115,7 +115,7 @@ export function databaseSuite(place: () => Env) {
   it('loses nothing that it acknowledged when it is killed under load', async () => {
     const env = place();
     const doomed = await serverProcess(env);
-    const account = await WireAccount.signUp(doomed.courier);
+    const account = await WireAccount.signUp(doomed.transport);
     const acknowledged: string[] = [];
     const writers = Array.from({ length: 8 }, async (_, writer) => {
       for (let batch = 0, cursor = 0; ; batch++) {
@@ -129,7 +129,7 @@ export function databaseSuite(place: () => Env) {
     await doomed.stop('SIGKILL');
     await cutOff;
 
-    const kept = await account.via((await serverProcess(env)).courier).download();
+    const kept = await account.via((await serverProcess(env)).transport).download();
     const keptIds = new Set(kept.map(({ id }) => id));
     expect(acknowledged.filter((id) => !keptIds.has(id))).toEqual([]);
     expect(kept.length % 25).toBe(0);

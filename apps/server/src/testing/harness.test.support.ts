@@ -6,7 +6,7 @@ import { startServer } from '../../../../e2e/support/server';
 import { assembleApp } from '../app';
 import { readSettings } from '../settings';
 import { openDatabase } from '../storage/database';
-import { httpCourier } from './http-courier';
+import { fetchTransport } from './fetch-transport';
 import { NO_RATE_LIMITS } from './unlimited';
 
 export type Env = Record<string, string>;
@@ -28,12 +28,12 @@ export async function testServer(env: Env = {}, webRoot = join(scratchFolder(), 
     await app.close();
     await database.destroy();
   });
-  return { app, database, clock, url, courier: httpCourier(url) };
+  return { app, database, clock, url, transport: fetchTransport(url) };
 }
 
 /** The server in a process of its own, for the length of one test. */
 export async function serverProcess(env: Env) {
   const server = await startServer({ ...NO_RATE_LIMITS, ...env });
   onTestFinished(() => server.stop());
-  return { ...server, courier: httpCourier(server.url) };
+  return { ...server, transport: fetchTransport(server.url) };
 }

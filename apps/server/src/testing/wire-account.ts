@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { Backend, type Courier } from '@cube-timer/core/sync';
+import { Backend, type HttpTransport } from '@cube-timer/core/sync';
 import { SAMPLE_PASSWORD } from '@cube-timer/core/sync/testing';
 import type { SyncReply, SyncRequest, WireRecord } from '@cube-timer/shared/contract';
 
@@ -16,24 +16,24 @@ export function wireSolves(prefix: string, count: number): WireRecord[] {
 /** A signed-in account, spoken to with no client in between. */
 export class WireAccount {
   constructor(
-    readonly courier: Courier,
+    readonly transport: HttpTransport,
     readonly username: string,
     readonly token: string,
   ) {}
 
-  static async signUp(courier: Courier): Promise<WireAccount> {
+  static async signUp(transport: HttpTransport): Promise<WireAccount> {
     const credentials = { username: freshUsername(), password: SAMPLE_PASSWORD };
-    const { token } = await new Backend(courier).enter('signup', credentials);
-    return new WireAccount(courier, credentials.username, token);
+    const { token } = await new Backend(transport).enter('signup', credentials);
+    return new WireAccount(transport, credentials.username, token);
   }
 
   /** The same sign-in, through another server. */
-  via(courier: Courier): WireAccount {
-    return new WireAccount(courier, this.username, this.token);
+  via(transport: HttpTransport): WireAccount {
+    return new WireAccount(transport, this.username, this.token);
   }
 
   sync({ cursor = 0, mark = null, records = [] }: Partial<SyncRequest> = {}): Promise<SyncReply> {
-    return new Backend(this.courier).sync(this.token, { cursor, mark, records });
+    return new Backend(this.transport).sync(this.token, { cursor, mark, records });
   }
 
   async download(): Promise<WireRecord[]> {

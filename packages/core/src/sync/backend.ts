@@ -1,7 +1,7 @@
 import {
-  Refusal,
+  ApiError,
   grantSchema,
-  refusalSchema,
+  apiErrorSchema,
   syncReplySchema,
   type AccountCredentials,
   type Grant,
@@ -26,16 +26,16 @@ export interface WireReply {
 }
 
 /** Carries one request. It rejects only when no reply comes. */
-export type Courier = (request: WireRequest) => Promise<WireReply>;
+export type HttpTransport = (request: WireRequest) => Promise<WireReply>;
 
 /** No reply came, or none that a sync server would give. */
 export class Unreachable extends Error {}
 
 export type Entrance = 'signup' | 'signin';
 
-/** The server's routes. Each call rejects with a `Refusal` or with `Unreachable`. */
+/** The server's routes. Each call rejects with a `ApiError` or with `Unreachable`. */
 export class Backend {
-  constructor(private readonly courier: Courier) {}
+  constructor(private readonly transport: HttpTransport) {}
 
   enter(entrance: Entrance, body: AccountCredentials): Promise<Grant> {
     return this.ask({ method: 'POST', path: `/auth/${entrance}`, body }, grantSchema);
@@ -54,16 +54,16 @@ export class Backend {
   }
 
   private async ask<T>(request: WireRequest, schema: z.ZodType<T>): Promise<T> {
-    const { status, body } = await this.courier(request).catch((cause: unknown) => {
+    const { status, body } = await this.transport(request).catch((cause: unknown) => {
       throw new Unreachable('The server could not be reached. Check your connection.', { cause });
     });
     if (status === 200) {
       const reply = schema.safeParse(body);
       if (reply.success) return reply.data;
     }
-    const refusal = refusalSchema.safeParse(body);
-    if (refusal.success) throw new Refusal(refusal.data.code, refusal.data.message);
-    if (status === 401) throw new Refusal('signed_out');
+    const apiError = apiErrorSchema.safeParse(body);
+    if (apiError.success) throw new ApiError(apiError.data.code, apiError.data.message);
+    if (status === 401) throw new ApiError('signed_out');
     throw new Unreachable(`No sync server answered at that address (HTTP ${status}).`);
   }
 }
@@ -71,15 +71,15 @@ export class Backend {
 // A Wi-Fi login page also answers 200, and must not pass for "your account is deleted".
 const doneSchema = z.object({ ok: z.literal(true) });
 
-export function isRefusal(error: unknown, code: Refusal['code']): error is Refusal {
-  return error instanceof Refusal && error.code === code;
+export function isApiError(error: unknown, code: ApiError['code']): error is ApiError {
+  return error instanceof ApiError && error.code === code;
 }
 
 /** Whether the same request may succeed later, with nothing changed. */
 export function isPassingFailure(error: unknown): boolean {
   return (
     error instanceof Unreachable ||
-    isRefusal(error, 'slow_down') ||
-    isRefusal(error, 'server_fault')
+    isApiError(error, 'slow_down') ||
+    isApiError(error, 'server_fault')
   );
 }

@@ -1,4 +1,4 @@
-export * from './account-desk';
+export * from './account-client';
 export * from './backend';
 export * from './parts';
 export * from './server-address';

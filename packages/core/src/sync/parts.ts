@@ -1,6 +1,6 @@
 import type { Clock } from '../interfaces';
 import type { RecordStore } from '../storage';
-import type { Courier } from './backend';
+import type { HttpTransport } from './backend';
 
 export interface TokenVault {
   read(): Promise<string | null>;
@@ -12,7 +12,7 @@ export interface TokenVault {
 export interface SyncParts {
   records: RecordStore;
   vault: TokenVault;
-  courierTo: (serverUrl: string) => Courier;
+  transportTo: (serverUrl: string) => HttpTransport;
   clock: Pick<Clock, 'wallMs'>;
   newId: () => string;
   /** Awaited before each slice of work, so that a solve in progress finishes first. */

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { simulateHistory, withoutMarks } from './testing';
+import { simulateHistory, withoutRevisions } from './testing';
 
 async function failures(count: number, tamper?) {
   const found = [];
@@ -14,6 +14,6 @@ it('loses no record and converges, in 200 random histories', async () => {
   expect(await failures(200)).toEqual([]);
 });
 
-it('finds the losses of a protocol that has no marks', async () => {
-  expect((await failures(30, withoutMarks)).length).toBeGreaterThan(0);
+it('finds the losses of a protocol that has no revisions', async () => {
+  expect((await failures(30, withoutRevisions)).length).toBeGreaterThan(0);
 });

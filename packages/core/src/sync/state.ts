@@ -1,17 +1,18 @@
 // What a device remembers about its account. The Timer loads this folder, so it imports no schema.
 import type { RecordStore } from '../storage';
 
-export type Membership =
+export type AuthState =
   | { phase: 'signedOut' }
   /** The server refused the token. */
   | { phase: 'expired'; username: string }
   | { phase: 'signedIn'; username: string; serverUrl: string; signInId: string };
 
 /** The account that this device's data belongs to, and how far they have synced. It outlasts a sign-out. */
-export interface Bookmark {
+export interface Checkpoint {
   accountId: string;
   username: string;
   cursor: number;
+  /** The last revision of the account that this device has seen. */
   mark: string | null;
   /** Every record must be flagged as unsent before the next request. */
   resend: boolean;
@@ -21,11 +22,11 @@ export interface Bookmark {
 }
 
 interface SyncValues {
-  membership: Membership;
-  bookmark: Bookmark;
+  membership: AuthState;
+  bookmark: Checkpoint;
 }
 
-export const SIGNED_OUT: Membership = { phase: 'signedOut' };
+export const SIGNED_OUT: AuthState = { phase: 'signedOut' };
 
 function storedValue<K extends keyof SyncValues>(
   records: RecordStore,
@@ -34,11 +35,11 @@ function storedValue<K extends keyof SyncValues>(
   return records.get('device', id)?.value as SyncValues[K] | undefined;
 }
 
-export function membershipIn(records: RecordStore): Membership {
+export function authStateIn(records: RecordStore): AuthState {
   return storedValue(records, 'membership') ?? SIGNED_OUT;
 }
 
-export function bookmarkIn(records: RecordStore): Bookmark | undefined {
+export function checkpointIn(records: RecordStore): Checkpoint | undefined {
   return storedValue(records, 'bookmark');
 }
 
@@ -55,14 +56,14 @@ export function storeSyncValue<K extends keyof SyncValues>(
 }
 
 /** Makes the next sync download the whole account again. */
-export function rewindBookmark(records: RecordStore): Promise<void> {
+export function rewindCheckpoint(records: RecordStore): Promise<void> {
   return storeSyncValue(records, 'bookmark', () => {
-    const bookmark = bookmarkIn(records);
-    return bookmark && { ...bookmark, cursor: 0 };
+    const checkpoint = checkpointIn(records);
+    return checkpoint && { ...checkpoint, cursor: 0 };
   });
 }
 
 /** Repaired storage may lack records that are below the cursor. Call this before the store opens. */
 export function rewindAfterRepairs(records: RecordStore, onError: (error: unknown) => void): void {
-  records.on('repaired', () => void rewindBookmark(records).catch(onError));
+  records.on('repaired', () => void rewindCheckpoint(records).catch(onError));
 }

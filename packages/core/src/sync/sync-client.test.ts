@@ -1,8 +1,8 @@
 import { describe, expect, it, vi } from 'vitest';
 import { FIRST_SESSION_ID, PROFILE_ID, type Row } from '../storage';
 import { FakeClock, sampleHistory, sampleSolve } from '../testing';
-import { Unreachable, serverAddressSchema, type Courier } from '.';
-import { bookmarkIn, membershipIn, rewindBookmark } from './state';
+import { Unreachable, serverAddressSchema, type HttpTransport } from '.';
+import { checkpointIn, authStateIn, rewindCheckpoint } from './state';
 import {
   MemoryBackend,
   SAMPLE_ADDRESS,
@@ -11,13 +11,13 @@ import {
   type SyncingDevice,
 } from './testing';
 
-/** Two devices on one account. `wire.courier` can be replaced, to interfere with the phone. */
+/** Two devices on one account. `wire.transport` can be replaced, to interfere with the phone. */
 async function twoDevices(backend = new MemoryBackend()) {
-  const wire = { courier: backend.courier, pause: async () => {} };
-  const phone = await syncingDevice((request) => wire.courier(request), {
+  const wire = { transport: backend.transport, pause: async () => {} };
+  const phone = await syncingDevice((request) => wire.transport(request), {
     pause: () => wire.pause(),
   });
-  const tablet = await syncingDevice(backend.courier, { clock: new FakeClock(1.9e12) });
+  const tablet = await syncingDevice(backend.transport, { clock: new FakeClock(1.9e12) });
   await phone.join('signup', 'cuber');
   await tablet.join('signin', 'cuber');
   const syncBoth = async () => {
@@ -25,9 +25,9 @@ async function twoDevices(backend = new MemoryBackend()) {
   };
   /** Runs `work` once, between the server's answer to the phone and its arrival. */
   const beforeReply = (work: () => Promise<unknown>) => {
-    wire.courier = async (request) => {
-      wire.courier = backend.courier;
-      const reply = await backend.courier(request);
+    wire.transport = async (request) => {
+      wire.transport = backend.transport;
+      const reply = await backend.transport(request);
       await work();
       return reply;
     };
@@ -65,16 +65,16 @@ describe('syncing', () => {
       if (sent >= 20_000) backend.failure = { kind: 'offline' };
     });
     await expect(failing).rejects.toThrow(Unreachable);
-    expect(bookmarkIn(phone.records).lastSyncAt).toBeNull();
+    expect(checkpointIn(phone.records).lastSyncAt).toBeNull();
 
     backend.failure = { kind: 'none' };
-    wire.courier = vi.fn(backend.courier);
+    wire.transport = vi.fn(backend.transport);
     const onProgress = vi.fn();
     await phone.client.sync(onProgress);
     expect(backend.recordsOf('cuber')).toHaveLength(39_002);
-    expect(wire.courier).toHaveBeenCalledTimes(39);
+    expect(wire.transport).toHaveBeenCalledTimes(39);
     expect(onProgress).toHaveBeenLastCalledWith({ sent: 19_002, toSend: 19_002, received: 0 });
-    expect(bookmarkIn(phone.records).lastSyncAt).toBe(phone.clock.wallMs());
+    expect(checkpointIn(phone.records).lastSyncAt).toBe(phone.clock.wallMs());
   });
 
   it('sends an edit that was made while its record was on the way', async () => {
@@ -90,9 +90,9 @@ describe('syncing', () => {
   it('keeps one request in flight, and makes none while a solve runs', async () => {
     const { backend, wire, phone } = await twoDevices();
     const log: string[] = [];
-    wire.courier = async (request) => {
+    wire.transport = async (request) => {
       log.push('out');
-      return backend.courier(request).finally(() => log.push('back'));
+      return backend.transport(request).finally(() => log.push('back'));
     };
     let endSolve;
     const solve = new Promise<void>((resolve) => (endSolve = resolve));
@@ -117,7 +117,7 @@ describe('syncing', () => {
       for (const [key, text] of texts)
         if (key.startsWith('solve')) texts.set(key, text.slice(0, 900));
     }
-    const restarted = await syncingDevice(backend.courier, phone);
+    const restarted = await syncingDevice(backend.transport, phone);
     expect(solveCount(restarted)).toBeLessThan(50);
     await restarted.client.sync();
     expect(solveCount(restarted)).toBe(50);
@@ -146,13 +146,13 @@ describe('syncing', () => {
 
 describe('a sync that fails', () => {
   const page =
-    (status: number, body: unknown): Courier =>
+    (status: number, body: unknown): HttpTransport =>
     async () => ({ status, body });
 
-  it.each<[string, (backend: MemoryBackend) => Courier]>([
+  it.each<[string, (backend: MemoryBackend) => HttpTransport]>([
     [
       'a server error',
-      (backend) => ((backend.failure = { kind: 'status', status: 500 }), backend.courier),
+      (backend) => ((backend.failure = { kind: 'status', status: 500 }), backend.transport),
     ],
     ['a Wi-Fi login page', () => page(200, '<html>')],
     ['a proxy’s own 409', () => page(409, 'Conflict')],
@@ -161,12 +161,12 @@ describe('a sync that fails', () => {
       'a reply that never ends',
       () => page(200, { cursor: 0, mark: null, records: [], more: true }),
     ],
-  ])('changes nothing on the device after %s', async (_name, courierFor) => {
+  ])('changes nothing on the device after %s', async (_name, transportFor) => {
     const { backend, wire, phone, syncBoth } = await twoDevices();
     await syncBoth();
     await addSolves(phone, [sampleSolve(1)]);
     const before = new Map(phone.primary.texts);
-    wire.courier = courierFor(backend);
+    wire.transport = transportFor(backend);
     await expect(phone.client.sync()).rejects.toThrow();
     expect(phone.primary.texts).toEqual(before);
   });
@@ -189,7 +189,7 @@ describe('a sync that fails', () => {
     await addSolves(phone, [sampleSolve(1)]);
     backend.failure = { kind: 'status', status: 401 };
     expect(await phone.client.sync()).toEqual({ kind: 'expired' });
-    expect(membershipIn(phone.records)).toEqual({ phase: 'expired', username: 'cuber' });
+    expect(authStateIn(phone.records)).toEqual({ phase: 'expired', username: 'cuber' });
     expect(await phone.vault.read()).toBeNull();
     backend.failure = { kind: 'none' };
     await phone.join('signin', 'cuber');
@@ -219,12 +219,17 @@ describe('a sync that fails', () => {
       data: { mode: 'feet' },
     };
     const body = { cursor: 0, mark: null, records: [strange] };
-    await backend.courier({ method: 'POST', path: '/sync', token: await phone.vault.read(), body });
+    await backend.transport({
+      method: 'POST',
+      path: '/sync',
+      token: await phone.vault.read(),
+      body,
+    });
     await addSolves(phone, [sampleSolve(1)]);
     await syncBoth();
-    await rewindBookmark(tablet.records);
+    await rewindCheckpoint(tablet.records);
     await tablet.client.sync();
-    expect([solveCount(tablet), bookmarkIn(tablet.records).unreadable]).toEqual([1, 1]);
+    expect([solveCount(tablet), checkpointIn(tablet.records).unreadable]).toEqual([1, 1]);
   });
 
   it('still downloads when the account is full, and says that it is', async () => {
@@ -254,8 +259,8 @@ describe('accounts', () => {
     const { backend, phone, syncBoth } = await twoDevices();
     await addSolves(phone, [sampleSolve(1)]);
     await syncBoth();
-    await phone.desk.signOut();
-    const declined = await phone.desk.enter('signup', SAMPLE_ADDRESS, credentials);
+    await phone.accounts.signOut();
+    const declined = await phone.accounts.enter('signup', SAMPLE_ADDRESS, credentials);
     expect(declined.otherOwner).toBe('cuber');
     declined.decline();
     expect(await phone.client.sync()).toEqual({ kind: 'stopped' });
@@ -269,8 +274,8 @@ describe('accounts', () => {
   it('signs out while offline', async () => {
     const { backend, phone } = await twoDevices();
     backend.failure = { kind: 'offline' };
-    await phone.desk.signOut();
-    expect([membershipIn(phone.records).phase, await phone.vault.read()]).toEqual([
+    await phone.accounts.signOut();
+    expect([authStateIn(phone.records).phase, await phone.vault.read()]).toEqual([
       'signedOut',
       null,
     ]);
@@ -280,15 +285,15 @@ describe('accounts', () => {
     const { backend, wire, phone, tablet, syncBoth } = await twoDevices();
     await addSolves(phone, [sampleSolve(1)]);
     await syncBoth();
-    await expect(phone.desk.deleteAccount({ password: 'not it' })).rejects.toThrow(
+    await expect(phone.accounts.deleteAccount({ password: 'not it' })).rejects.toThrow(
       'Wrong password.',
     );
-    wire.courier = async () => ({ status: 200, body: '<html>' });
-    await expect(phone.desk.deleteAccount(credentials)).rejects.toThrow(Unreachable);
-    expect(membershipIn(phone.records).phase).toBe('signedIn');
+    wire.transport = async () => ({ status: 200, body: '<html>' });
+    await expect(phone.accounts.deleteAccount(credentials)).rejects.toThrow(Unreachable);
+    expect(authStateIn(phone.records).phase).toBe('signedIn');
 
-    wire.courier = backend.courier;
-    await phone.desk.deleteAccount(credentials);
+    wire.transport = backend.transport;
+    await phone.accounts.deleteAccount(credentials);
     expect(await tablet.client.sync()).toEqual({ kind: 'expired' });
     expect([backend.recordsOf('cuber'), solveCount(phone), solveCount(tablet)]).toEqual([[], 1, 1]);
   });
@@ -311,9 +316,9 @@ describe('accounts', () => {
     'http://localhost.cube.invalid',
     'http://localhost@cube.invalid',
   ])('sends no password to "%s"', async (address) => {
-    const courier = vi.fn();
-    const { desk } = await syncingDevice(courier);
-    await expect(desk.enter('signin', address, credentials)).rejects.toThrow(/https:/);
-    expect(courier).not.toHaveBeenCalled();
+    const transport = vi.fn();
+    const { accounts } = await syncingDevice(transport);
+    await expect(accounts.enter('signin', address, credentials)).rejects.toThrow(/https:/);
+    expect(transport).not.toHaveBeenCalled();
   });
 });

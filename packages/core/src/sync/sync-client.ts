@@ -1,9 +1,9 @@
 import { SYNCED_TYPES, type SyncReply } from '@cube-timer/shared/contract';
 import { FIRST_SESSION_ID, PROFILE_ID, type Row } from '../storage';
-import { Unreachable, isRefusal } from './backend';
+import { Unreachable, isApiError } from './backend';
 import { Outbox, type Outgoing } from './outbox';
 import type { SyncParts } from './parts';
-import { Signature } from './signature';
+import { SignIn } from './sign-in';
 import { fromWire, rowsAfterReply } from './wire';
 
 export interface SyncProgress {
@@ -45,15 +45,15 @@ export class SyncClient {
 
   private async attempt(onProgress: ProgressHandler): Promise<SyncOutcome> {
     await this.parts.records.loadHistory(this.parts.pause);
-    const signature = Signature.current(this.parts);
-    if (!signature) return { kind: 'stopped' };
+    const signIn = SignIn.current(this.parts);
+    if (!signIn) return { kind: 'stopped' };
     try {
-      return await new SyncPass(this.parts, signature, onProgress).run();
+      return await new SyncPass(this.parts, signIn, onProgress).run();
     } catch (error) {
       await this.parts.pause();
-      if (!signature.bookmark) return { kind: 'stopped' };
-      if (!isRefusal(error, 'signed_out')) throw error;
-      await signature.expire();
+      if (!signIn.checkpoint) return { kind: 'stopped' };
+      if (!isApiError(error, 'signed_out')) throw error;
+      await signIn.expire();
       return { kind: 'expired' };
     }
   }
@@ -74,40 +74,40 @@ class SyncPass {
 
   constructor(
     private readonly parts: SyncParts,
-    private readonly signature: Signature,
+    private readonly signIn: SignIn,
     private readonly onProgress: ProgressHandler,
   ) {
     this.outbox = new Outbox(parts.records);
   }
 
   async run(): Promise<SyncOutcome> {
-    const { signature, parts } = this;
-    const token = await signature.token();
+    const { signIn, parts } = this;
+    const token = await signIn.token();
     await parts.pause();
     this.countUnsent();
     for (let more = true; ; await parts.pause()) {
-      if (signature.bookmark?.resend) await this.flagEverything();
-      if (!signature.bookmark) return { kind: 'stopped' };
+      if (signIn.checkpoint?.resend) await this.flagEverything();
+      if (!signIn.checkpoint) return { kind: 'stopped' };
       const page = this.accountFull ? [] : this.outbox.nextPage();
       if (!more && page.length === 0) break;
       more = await this.exchange(token, page);
     }
     if (this.accountFull) throw this.accountFull;
-    await signature.moveBookmark(() => ({ lastSyncAt: parts.clock.wallMs() }));
+    await signIn.moveCheckpoint(() => ({ lastSyncAt: parts.clock.wallMs() }));
     return { kind: 'synced', unsendable: this.outbox.unsendable };
   }
 
   /** Resolves with whether another request is needed, whatever the outbox holds. */
   private async exchange(token: string, page: Outgoing[]): Promise<boolean> {
-    const { signature } = this;
-    if (!signature.bookmark) return false;
-    const { cursor: storedCursor, mark } = signature.bookmark;
+    const { signIn } = this;
+    if (!signIn.checkpoint) return false;
+    const { cursor: storedCursor, mark: revision } = signIn.checkpoint;
     const sent = page.map(({ row }) => row);
     const cursor = sent.some(isOnboardingRecord) ? 0 : storedCursor;
     let reply: SyncReply;
     try {
       const records = page.map(({ wire }) => wire);
-      reply = await signature.backend.sync(token, { cursor, mark, records });
+      reply = await signIn.backend.sync(token, { cursor, mark: revision, records });
     } catch (error) {
       await this.recoverFrom(error);
       return true;
@@ -116,27 +116,27 @@ class SyncPass {
       throw new Unreachable('The server’s reply made no progress.');
     await this.parts.pause();
 
-    // In this order, a kill between two writes costs only a repeat. The mark is first: with an old
+    // In this order, a kill between two writes costs only a repeat. The revision is first: with an old
     // one, a restored backup that lacks the rows which are about to lose their flag would pass unseen.
-    if (reply.mark !== mark) await signature.moveBookmark(() => ({ mark: reply.mark }));
-    if (cursor !== storedCursor) await signature.moveBookmark(() => ({ cursor }));
+    if (reply.mark !== revision) await signIn.moveCheckpoint(() => ({ mark: reply.mark }));
+    if (cursor !== storedCursor) await signIn.moveCheckpoint(() => ({ cursor }));
     const unreadable = await this.store(sent, reply);
     if (reply.cursor !== cursor)
-      await signature.moveBookmark((now) =>
+      await signIn.moveCheckpoint((now) =>
         // A repair may have rewound it meanwhile.
         now.cursor === cursor
           ? { cursor: reply.cursor, unreadable: unreadable + (cursor && now.unreadable) }
           : {},
       );
-    return reply.more || signature.bookmark?.cursor !== reply.cursor;
+    return reply.more || signIn.checkpoint?.cursor !== reply.cursor;
   }
 
   private async recoverFrom(error: unknown): Promise<void> {
-    if (isRefusal(error, 'account_full') && !this.accountFull) {
+    if (isApiError(error, 'account_full') && !this.accountFull) {
       this.accountFull = error;
-    } else if (isRefusal(error, 'unknown_mark') && !this.startedOver) {
+    } else if (isApiError(error, 'unknown_mark') && !this.startedOver) {
       this.startedOver = true;
-      await this.signature.moveBookmark(() => ({ cursor: 0, mark: null, resend: true }));
+      await this.signIn.moveCheckpoint(() => ({ cursor: 0, mark: null, resend: true }));
     } else {
       throw error;
     }
@@ -147,7 +147,7 @@ class SyncPass {
     const { records } = this.parts;
     const readable = reply.records.map(fromWire).filter((row) => row !== null);
     let adopted = 0;
-    await this.signature.commit(() => {
+    await this.signIn.commit(() => {
       const rows = rowsAfterReply(records, sent, readable);
       adopted = rows.filter(({ type, record }) => records.find(type, record.id) !== record).length;
       return rows;
@@ -164,12 +164,12 @@ class SyncPass {
     for (const type of SYNCED_TYPES) {
       const sent = records.rows(type).filter(({ unsent }) => !unsent);
       const flagged = ({ record: { id } }: Row): Row | [] => {
-        const record = this.signature.bookmark && records.find(type, id);
+        const record = this.signIn.checkpoint && records.find(type, id);
         return record ? ({ type, record, unsent: true } as Row) : [];
       };
       await records.commitInBatches(sent, (batch) => batch.flatMap(flagged), pause);
     }
-    await this.signature.moveBookmark(() => ({ resend: false }));
+    await this.signIn.moveCheckpoint(() => ({ resend: false }));
     this.countUnsent();
     await pause();
   }

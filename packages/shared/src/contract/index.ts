@@ -1,4 +1,4 @@
 export * from './accounts';
 export * from './merge';
-export * from './refusals';
+export * from './api-errors';
 export * from './sync';

@@ -1,9 +1,9 @@
-import { membershipIn } from '@cube-timer/core/sync/state.ts';
+import { authStateIn } from '@cube-timer/core/sync/state.ts';
 import { useEffect } from 'react';
 import { dropLeftoverToken } from '../../lib/api/token-vault';
 import { logError } from '../../lib/device/errors';
 import { records } from '../../store/records';
-import { useMembership, useSyncStatus } from '../../store/sync-status';
+import { useAuthState, useSyncStatus } from '../../store/sync-status';
 import { betweenSolves } from '../../flows/between-solves';
 import { loadSyncEngine } from '../../flows/sync/load-engine';
 
@@ -20,11 +20,11 @@ async function startSyncing(): Promise<(() => void) | undefined> {
 
 /** Keeps a signed-in device in step with its account. Mount it once the records are open. */
 export function AutoSync(): null {
-  const membership = useMembership();
-  const signInId = membership.phase === 'signedIn' ? membership.signInId : null;
+  const authState = useAuthState();
+  const signInId = authState.phase === 'signedIn' ? authState.signInId : null;
 
   useEffect(() => {
-    if (membershipIn(records).phase !== 'signedIn') dropLeftoverToken().catch(logError);
+    if (authStateIn(records).phase !== 'signedIn') dropLeftoverToken().catch(logError);
   }, []);
 
   useEffect(() => {

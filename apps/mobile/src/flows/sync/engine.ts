@@ -1,15 +1,15 @@
 import {
-  AccountDesk,
+  AccountClient,
   SyncClient,
   isPassingFailure,
   type SyncOutcome,
   type SyncParts,
 } from '@cube-timer/core/sync';
-import { bookmarkIn, rewindBookmark } from '@cube-timer/core/sync/state.ts';
+import { checkpointIn, rewindCheckpoint } from '@cube-timer/core/sync/state.ts';
 import { QueryClient, QueryObserver, focusManager, queryOptions } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onReconnect } from '../../lib/api/connection';
-import { courierTo } from '../../lib/api/courier';
+import { transportTo } from '../../lib/api/http-transport';
 import { inSyncTurn } from '../../lib/api/sync-lock';
 import { tokenVault } from '../../lib/api/token-vault';
 import { deviceClock } from '../../lib/device/clock';
@@ -26,7 +26,7 @@ const POLL_MS = 60_000;
 const parts: SyncParts = {
   records,
   vault: tokenVault,
-  courierTo,
+  transportTo,
   clock: deviceClock,
   newId,
   pause: betweenSolves,
@@ -34,7 +34,7 @@ const parts: SyncParts = {
   onError: logError,
 };
 
-export const accountDesk = new AccountDesk(parts);
+export const accountClient = new AccountClient(parts);
 
 const syncClient = new SyncClient(parts);
 const queries = new QueryClient();
@@ -74,7 +74,7 @@ async function syncAgain(): Promise<void> {
 
 /** Also fetches again any records that an older version of the app could not read. */
 export async function syncNow(): Promise<void> {
-  if (bookmarkIn(records)?.unreadable) await rewindBookmark(records);
+  if (checkpointIn(records)?.unreadable) await rewindCheckpoint(records);
   void syncAgain();
 }
 

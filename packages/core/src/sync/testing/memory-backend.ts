@@ -1,9 +1,9 @@
 import {
   ACCOUNT_MAX_RECORDS,
   PAGE_MAX_RECORDS,
-  Refusal,
+  ApiError,
   firstPage,
-  parsedOrRefused,
+  parseBody,
   passwordProofSchema,
   recordKey,
   signInSchema,
@@ -16,13 +16,18 @@ import {
   type WireRecord,
 } from '@cube-timer/shared/contract';
 import type { Clock } from '../../interfaces';
-import { REQUEST_TIMEOUT_MS, type Courier, type WireReply, type WireRequest } from '../backend';
+import {
+  REQUEST_TIMEOUT_MS,
+  type HttpTransport,
+  type WireReply,
+  type WireRequest,
+} from '../backend';
 
 interface HeldAccount {
   id: string;
   password: string;
   tokens: string[];
-  marks: string[];
+  revisions: string[];
   /** Every version ever stored. A version's sequence number is its place here, from 1. */
   log: WireRecord[];
   latest: Map<string, WireRecord>;
@@ -39,8 +44,8 @@ const throughJson = <T>(value: T): T => JSON.parse(JSON.stringify(value ?? null)
 
 function copyOf(accounts: Map<string, HeldAccount>): Map<string, HeldAccount> {
   const copies = new Map<string, HeldAccount>();
-  for (const [username, { tokens, marks, log, latest, ...rest }] of accounts) {
-    const lists = { tokens: [...tokens], marks: [...marks], log: [...log] };
+  for (const [username, { tokens, revisions, log, latest, ...rest }] of accounts) {
+    const lists = { tokens: [...tokens], revisions: [...revisions], log: [...log] };
     copies.set(username, { ...rest, ...lists, latest: new Map(latest) });
   }
   return copies;
@@ -54,7 +59,7 @@ export class MemoryBackend {
 
   constructor(private readonly maxRecords = ACCOUNT_MAX_RECORDS) {}
 
-  readonly courier: Courier = async (request) => {
+  readonly transport: HttpTransport = async (request) => {
     const { failure } = this;
     if (failure.kind === 'offline') throw new Error('Network Error');
     const reply = this.answer(request);
@@ -81,10 +86,10 @@ export class MemoryBackend {
   private answer(request: WireRequest): WireReply {
     try {
       if (this.failure.kind === 'status')
-        throw new Refusal(this.failure.status === 401 ? 'signed_out' : 'server_fault');
+        throw new ApiError(this.failure.status === 401 ? 'signed_out' : 'server_fault');
       return { status: 200, body: throughJson(this.route(throughJson(request))) };
     } catch (error) {
-      if (error instanceof Refusal) return { status: error.status, body: error.body };
+      if (error instanceof ApiError) return { status: error.status, body: error.body };
       throw error;
     }
   }
@@ -94,13 +99,13 @@ export class MemoryBackend {
       case 'GET /health':
         return { ok: true };
       case 'POST /auth/signup': {
-        const { username, password } = parsedOrRefused(signUpSchema, body);
-        if (this.accounts.has(username)) throw new Refusal('username_taken');
+        const { username, password } = parseBody(signUpSchema, body);
+        if (this.accounts.has(username)) throw new ApiError('username_taken');
         const account: HeldAccount = {
           id: this.newName(),
           password: password.normalize('NFKC'),
           tokens: [],
-          marks: [],
+          revisions: [],
           log: [],
           latest: new Map(),
         };
@@ -108,10 +113,10 @@ export class MemoryBackend {
         return this.grant(account);
       }
       case 'POST /auth/signin': {
-        const { username, password } = parsedOrRefused(signInSchema, body);
+        const { username, password } = parseBody(signInSchema, body);
         const account = this.accounts.get(username);
         if (account?.password !== password.normalize('NFKC'))
-          throw new Refusal('wrong_credentials');
+          throw new ApiError('wrong_credentials');
         return this.grant(account);
       }
       case 'POST /auth/signout': {
@@ -121,28 +126,29 @@ export class MemoryBackend {
       }
       case 'DELETE /account': {
         const [username, account] = this.bearer(token);
-        const { password } = parsedOrRefused(passwordProofSchema, body);
-        if (account.password !== password.normalize('NFKC')) throw new Refusal('wrong_password');
+        const { password } = parseBody(passwordProofSchema, body);
+        if (account.password !== password.normalize('NFKC')) throw new ApiError('wrong_password');
         this.accounts.delete(username);
         return { ok: true };
       }
       case 'POST /sync':
-        return this.sync(this.bearer(token)[1], parsedOrRefused(syncRequestSchema, body));
+        return this.sync(this.bearer(token)[1], parseBody(syncRequestSchema, body));
       default:
-        throw new Refusal('not_found');
+        throw new ApiError('not_found');
     }
   }
 
-  private sync({ marks, log, latest }: HeldAccount, request: SyncRequest): SyncReply {
-    if (request.mark !== null && !marks.includes(request.mark)) throw new Refusal('unknown_mark');
+  private sync({ revisions, log, latest }: HeldAccount, request: SyncRequest): SyncReply {
+    if (request.mark !== null && !revisions.includes(request.mark))
+      throw new ApiError('unknown_mark');
     const winners = winningRecords(request.records, (key) => latest.get(key)?.updatedAt);
     const added = winners.filter((record) => !latest.has(recordKey(record))).length;
-    if (added > 0 && latest.size + added > this.maxRecords) throw new Refusal('account_full');
+    if (added > 0 && latest.size + added > this.maxRecords) throw new ApiError('account_full');
     for (const record of winners) {
       log.push(record);
       latest.set(recordKey(record), record);
     }
-    if (winners.length > 0) marks.push(this.newName());
+    if (winners.length > 0) revisions.push(this.newName());
 
     const above: number[] = [];
     for (let at = request.cursor; at < log.length && above.length <= PAGE_MAX_RECORDS; at++) {
@@ -152,7 +158,7 @@ export class MemoryBackend {
     const more = page.length < above.length;
     return {
       cursor: more ? page[page.length - 1] + 1 : log.length,
-      mark: marks[marks.length - 1] ?? null,
+      mark: revisions[revisions.length - 1] ?? null,
       records: page.map((at) => log[at]),
       more,
     };
@@ -160,7 +166,7 @@ export class MemoryBackend {
 
   private bearer(token = ''): [username: string, account: HeldAccount] {
     const found = [...this.accounts].find(([, { tokens }]) => tokens.includes(token));
-    if (!found) throw new Refusal('signed_out');
+    if (!found) throw new ApiError('signed_out');
     return found;
   }
 

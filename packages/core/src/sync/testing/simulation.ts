@@ -1,7 +1,7 @@
 import { firstRows, isSyncedType } from '../../storage';
 import { FakeClock, seededRandom } from '../../testing';
-import { Unreachable, type Courier } from '../backend';
-import { membershipIn } from '../state';
+import { Unreachable, type HttpTransport } from '../backend';
+import { authStateIn } from '../state';
 import { rowKey } from '../wire';
 import { MemoryBackend } from './memory-backend';
 import {
@@ -26,7 +26,7 @@ const YEAR_MS = 365 * 86_400_000;
 const USERNAMES = ['first', 'second'];
 
 /** A device, and what the simulation knows about it without asking the code under test. */
-class Gadget {
+class SimulatedDevice {
   device!: SyncingDevice;
   /** The newest version of everything that it has held since it was last erased. */
   held: Versions = new Map();
@@ -40,7 +40,7 @@ class Gadget {
 class History {
   readonly errors: string[] = [];
   private readonly backend = new MemoryBackend();
-  private readonly gadgets: Gadget[] = [];
+  private readonly devices: SimulatedDevice[] = [];
   /** By username, what some device has been told is synced. */
   private promised = new Map<string, Versions>();
   private restoreBackup = (): void => {};
@@ -49,22 +49,22 @@ class History {
 
   constructor(
     private readonly dice: Dice,
-    private readonly tamper: (courier: Courier) => Courier,
+    private readonly tamper: (transport: HttpTransport) => HttpTransport,
   ) {}
 
   async run(): Promise<void> {
     for (const username of USERNAMES) {
       const body = { username, password: SAMPLE_PASSWORD };
-      await this.backend.courier({ method: 'POST', path: '/auth/signup', body });
+      await this.backend.transport({ method: 'POST', path: '/auth/signup', body });
     }
     for (let count = 2 + this.dice.below(3); count > 0; count--) {
-      const gadget = new Gadget();
+      const simulated = new SimulatedDevice();
       const yearsWrong = this.dice.chance(0.4) ? this.dice.below(11) - 5 : 0;
       const clock = new FakeClock();
       clock.wallOffsetMs += yearsWrong * YEAR_MS + this.dice.below(3);
-      await this.start(gadget, { clock });
-      if (this.dice.chance(0.8)) await this.signIn(gadget);
-      this.gadgets.push(gadget);
+      await this.start(simulated, { clock });
+      if (this.dice.chance(0.8)) await this.signIn(simulated);
+      this.devices.push(simulated);
     }
     this.backUp();
     this.calm = false;
@@ -74,60 +74,63 @@ class History {
 
   private async step(): Promise<void> {
     const { dice } = this;
-    const gadget = dice.pick(this.gadgets.filter(({ activity }) => activity !== 'dying'));
-    if (!gadget) return;
+    const simulated = dice.pick(this.devices.filter(({ activity }) => activity !== 'dying'));
+    if (!simulated) return;
     // Often no time passes, so that two devices make the same stamp.
     const elapsedMs = dice.chance(0.5) ? 0 : dice.below(3_600_000);
-    for (const { device } of this.gadgets) device.clock.advance(elapsedMs);
+    for (const { device } of this.devices) device.clock.advance(elapsedMs);
     await dice.weighted<() => unknown>([
-      [44, () => dice.weighted(USER_EDITS)(gadget.device, dice)],
-      [32, () => this.sync(gadget)],
-      [4, () => this.killDuringSync(gadget)],
-      [6, () => (gadget.online = dice.chance(0.6))],
-      [2, () => (gadget.device.clock.wallOffsetMs += (dice.below(5) - 2) * YEAR_MS)],
-      [5, () => this.signIn(gadget)],
-      [1, () => this.signOut(gadget)],
-      [1.5, () => this.erase(gadget)],
+      [44, () => dice.weighted(USER_EDITS)(simulated.device, dice)],
+      [32, () => this.sync(simulated)],
+      [4, () => this.killDuringSync(simulated)],
+      [6, () => (simulated.online = dice.chance(0.6))],
+      [2, () => (simulated.device.clock.wallOffsetMs += (dice.below(5) - 2) * YEAR_MS)],
+      [5, () => this.signIn(simulated)],
+      [1, () => this.signOut(simulated)],
+      [1.5, () => this.erase(simulated)],
       [3, () => this.backUp()],
       [2, () => this.restoreBackup()],
     ])();
   }
 
   /** Anything can happen, on any device, while a request or its reply is on its way. */
-  private courierOf(gadget: Gadget): Courier {
+  private transportOf(simulated: SimulatedDevice): HttpTransport {
     const onTheWay = async (): Promise<void> => {
       if (this.calm) return;
       while (this.dice.chance(0.25)) await this.step();
-      if (!gadget.online || this.dice.chance(0.07)) throw new Error('Lost');
+      if (!simulated.online || this.dice.chance(0.07)) throw new Error('Lost');
     };
     return this.tamper(async (request) => {
-      if (request.path !== '/sync') return this.backend.courier(request);
-      gadget.replyIsStale = false;
+      if (request.path !== '/sync') return this.backend.transport(request);
+      simulated.replyIsStale = false;
       await onTheWay();
-      const reply = await this.backend.courier(request);
+      const reply = await this.backend.transport(request);
       await onTheWay();
       return reply;
     });
   }
 
-  private async start(gadget: Gadget, earlier: Partial<SyncingDevice>): Promise<void> {
-    gadget.device = await syncingDevice(this.courierOf(gadget), earlier);
-    gadget.device.records.on('changed', (changes) => {
+  private async start(simulated: SimulatedDevice, earlier: Partial<SyncingDevice>): Promise<void> {
+    simulated.device = await syncingDevice(this.transportOf(simulated), earlier);
+    simulated.device.records.on('changed', (changes) => {
       for (const row of changes.filter(({ type }) => isSyncedType(type))) {
-        keepNewest(gadget.held, rowKey(row), versionOf(row.record));
-        if (!row.unsent && gadget.replyIsStale)
+        keepNewest(simulated.held, rowKey(row), versionOf(row.record));
+        if (!row.unsent && simulated.replyIsStale)
           this.blame('taken from a stale reply', [rowKey(row)]);
       }
     });
   }
 
-  private async sync(gadget: Gadget, activity: Gadget['activity'] = 'syncing'): Promise<void> {
-    const { owner } = gadget;
-    if (gadget.activity !== 'idle' || owner === null) return;
-    const [held, restoresBefore] = [new Map(gadget.held), this.restores];
-    gadget.activity = activity;
+  private async sync(
+    simulated: SimulatedDevice,
+    activity: SimulatedDevice['activity'] = 'syncing',
+  ): Promise<void> {
+    const { owner } = simulated;
+    if (simulated.activity !== 'idle' || owner === null) return;
+    const [held, restoresBefore] = [new Map(simulated.held), this.restores];
+    simulated.activity = activity;
     try {
-      const { kind } = await gadget.device.client.sync();
+      const { kind } = await simulated.device.client.sync();
       if (kind !== 'synced' || this.restores > restoresBefore) return;
       this.blame('called synced too early', keysLacking(this.onServer(owner), held));
       const promised = new Map(this.promised.get(owner));
@@ -136,48 +139,48 @@ class History {
     } catch (error) {
       const expected =
         error instanceof Unreachable ||
-        gadget.device.primary.writesLeft < 0 ||
+        simulated.device.primary.writesLeft < 0 ||
         this.restores > restoresBefore;
       if (!expected) this.errors.push(String(error));
     } finally {
-      gadget.activity = 'idle';
+      simulated.activity = 'idle';
     }
   }
 
-  private async killDuringSync(gadget: Gadget): Promise<void> {
-    if (gadget.activity !== 'idle') return;
-    const { primary, records } = gadget.device;
+  private async killDuringSync(simulated: SimulatedDevice): Promise<void> {
+    if (simulated.activity !== 'idle') return;
+    const { primary, records } = simulated.device;
     primary.writesLeft = this.dice.below(5);
-    await this.sync(gadget, 'dying');
+    await this.sync(simulated, 'dying');
     await records.flushed();
     primary.writesLeft = Infinity;
-    await this.start(gadget, gadget.device);
+    await this.start(simulated, simulated.device);
   }
 
-  private async signIn(gadget: Gadget): Promise<void> {
-    const usual = gadget.owner ?? USERNAMES[0];
+  private async signIn(simulated: SimulatedDevice): Promise<void> {
+    const usual = simulated.owner ?? USERNAMES[0];
     const username = this.calm || this.dice.chance(0.6) ? usual : this.dice.pick(USERNAMES);
     const credentials = { username, password: SAMPLE_PASSWORD };
-    await this.signOut(gadget);
-    const admission = await gadget.device.desk.enter('signin', SAMPLE_ADDRESS, credentials);
-    const otherOwner = gadget.owner === username ? null : gadget.owner;
+    await this.signOut(simulated);
+    const admission = await simulated.device.accounts.enter('signin', SAMPLE_ADDRESS, credentials);
+    const otherOwner = simulated.owner === username ? null : simulated.owner;
     if (admission.otherOwner !== otherOwner) this.errors.push('asked about the wrong account');
     if (otherOwner !== null && this.dice.chance(0.3)) return admission.decline();
     await admission.accept();
-    gadget.owner = username;
+    simulated.owner = username;
   }
 
-  private async signOut(gadget: Gadget): Promise<void> {
-    await gadget.device.desk.signOut();
-    gadget.replyIsStale = true;
+  private async signOut(simulated: SimulatedDevice): Promise<void> {
+    await simulated.device.accounts.signOut();
+    simulated.replyIsStale = true;
   }
 
-  private async erase(gadget: Gadget): Promise<void> {
-    const { records, clock } = gadget.device;
-    await this.signOut(gadget);
+  private async erase(simulated: SimulatedDevice): Promise<void> {
+    const { records, clock } = simulated.device;
+    await this.signOut(simulated);
     await records.erase();
-    gadget.held = new Map();
-    gadget.owner = null;
+    simulated.held = new Map();
+    simulated.owner = null;
     await records.commit(() => firstRows({ inspection: this.dice.chance(0.5) }, clock.wallMs()));
   }
 
@@ -193,13 +196,13 @@ class History {
   /** With the network mended, two syncs each must leave every device the same as its account. */
   private async settle(): Promise<void> {
     this.calm = true;
-    for (const gadget of this.gadgets) {
-      await this.sync(gadget);
-      if (membershipIn(gadget.device.records).phase !== 'signedIn') await this.signIn(gadget);
-      await this.sync(gadget);
+    for (const simulated of this.devices) {
+      await this.sync(simulated);
+      if (authStateIn(simulated.device.records).phase !== 'signedIn') await this.signIn(simulated);
+      await this.sync(simulated);
     }
-    for (const gadget of this.gadgets) await this.sync(gadget);
-    for (const { device, owner, held } of this.gadgets) {
+    for (const simulated of this.devices) await this.sync(simulated);
+    for (const { device, owner, held } of this.devices) {
       const versions = deviceVersions(device.records);
       this.blame('lost', keysLacking(versions, held));
       this.blame('lost after syncing', keysLacking(versions, new Map(this.promised.get(owner!))));
@@ -223,14 +226,14 @@ class History {
  */
 export async function simulateHistory(
   seed: number,
-  tamper = (courier: Courier): Courier => courier,
+  tamper = (transport: HttpTransport): HttpTransport => transport,
 ): Promise<string[]> {
   const history = new History(new Dice(seededRandom(seed)), tamper);
   await history.run();
   return history.errors;
 }
 
-/** A protocol with no marks, in which a restored backup goes unnoticed. */
-export function withoutMarks(courier: Courier): Courier {
-  return (request) => courier({ ...request, body: { ...(request.body as object), mark: null } });
+/** A protocol with no revisions, in which a restored backup goes unnoticed. */
+export function withoutRevisions(transport: HttpTransport): HttpTransport {
+  return (request) => transport({ ...request, body: { ...(request.body as object), mark: null } });
 }

@@ -1,7 +1,7 @@
 import { firstRows } from '../../storage';
 import { memoryDevice, type MemoryDevice } from '../../testing';
-import { AccountDesk } from '../account-desk';
-import type { Courier, Entrance } from '../backend';
+import { AccountClient } from '../account-client';
+import type { HttpTransport, Entrance } from '../backend';
 import type { SyncParts, TokenVault } from '../parts';
 import { rewindAfterRepairs } from '../state';
 import { SyncClient } from '../sync-client';
@@ -11,7 +11,7 @@ export const SAMPLE_PASSWORD = 'sune and antisune';
 
 export interface SyncingDevice extends MemoryDevice {
   vault: TokenVault;
-  desk: AccountDesk;
+  accounts: AccountClient;
   client: SyncClient;
   /** Signs up or in, and agrees to add this device's data. */
   join(entrance: Entrance, username: string): Promise<void>;
@@ -30,7 +30,7 @@ let signInsMade = 0;
 
 /** The real client on a device in memory, past onboarding. Pass an earlier device to restart it. */
 export async function syncingDevice(
-  courier: Courier,
+  transport: HttpTransport,
   earlier: Partial<SyncingDevice & Pick<SyncParts, 'pause'>> = {},
 ): Promise<SyncingDevice> {
   const device = memoryDevice(earlier);
@@ -39,7 +39,7 @@ export async function syncingDevice(
     records,
     clock,
     vault: earlier.vault ?? memoryVault(),
-    courierTo: () => courier,
+    transportTo: () => transport,
     newId: () => `sign-in-${++signInsMade}`,
     pause: earlier.pause ?? (async () => {}),
     inTurn: (work) => work(),
@@ -50,15 +50,15 @@ export async function syncingDevice(
   await records.loadHistory();
   if (records.rows('profile').length === 0)
     await records.commit(() => firstRows({}, clock.wallMs()));
-  const desk = new AccountDesk(parts);
+  const accounts = new AccountClient(parts);
   return {
     ...device,
     vault: parts.vault,
-    desk,
+    accounts,
     client: new SyncClient(parts),
     async join(entrance, username) {
       const credentials = { username, password: SAMPLE_PASSWORD };
-      await (await desk.enter(entrance, SAMPLE_ADDRESS, credentials)).accept();
+      await (await accounts.enter(entrance, SAMPLE_ADDRESS, credentials)).accept();
     },
   };
 }

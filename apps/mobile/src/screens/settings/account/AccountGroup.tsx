@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../flows/app-navigation';
-import { useBookmark, useMembership } from '../../../store/sync-status';
+import { useCheckpoint, useAuthState } from '../../../store/sync-status';
 import { LinkRow, RowGroup } from '../../../ui/rows';
 import { lastSyncText } from './last-sync';
 
 export function AccountGroup(): ReactElement {
   const navigation = useAppNavigation();
-  const membership = useMembership();
-  const lastSyncAt = useBookmark()?.lastSyncAt;
+  const authState = useAuthState();
+  const lastSyncAt = useCheckpoint()?.lastSyncAt;
   return (
     <RowGroup label="Account">
-      {membership.phase === 'signedIn' ? (
+      {authState.phase === 'signedIn' ? (
         <LinkRow
-          label={`Signed in as ${membership.username}`}
+          label={`Signed in as ${authState.username}`}
           help={lastSyncText(lastSyncAt)}
           onPress={() => navigation.navigate('Account')}
         />
       ) : (
         <>
-          {membership.phase === 'signedOut' && (
+          {authState.phase === 'signedOut' && (
             <LinkRow
               label="Sign up"
               help="Optional backup and sync, with no e-mail."
@@ -28,8 +28,8 @@ export function AccountGroup(): ReactElement {
           <LinkRow
             label="Sign in"
             help={
-              membership.phase === 'expired'
-                ? `Sync has stopped: ${membership.username} was signed out.`
+              authState.phase === 'expired'
+                ? `Sync has stopped: ${authState.username} was signed out.`
                 : 'Bring your solves to this device.'
             }
             onPress={() => navigation.navigate('Account', { entrance: 'signin' })}

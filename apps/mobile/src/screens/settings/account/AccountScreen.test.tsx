@@ -16,7 +16,7 @@ beforeEach(() => {
   requests = [];
   axios.defaults.adapter = async (config) => {
     requests.push(config);
-    const { status, body } = await backend.courier({
+    const { status, body } = await backend.transport({
       method: config.method.toUpperCase(),
       path: config.url,
       token: config.headers.Authorization?.replace('Bearer ', ''),
@@ -99,7 +99,7 @@ it('queues changes offline, sends them on reconnecting, and signs out only of sy
 
 it('asks before adding this device’s data to another account', async () => {
   await signedUp();
-  await (await syncingDevice(backend.courier)).join('signup', 'other');
+  await (await syncingDevice(backend.transport)).join('signup', 'other');
   await press('Sign out');
   await enter('Sign up', 'other');
   await shown('That username is taken.');

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { useMembership } from '../../../store/sync-status';
+import { useAuthState } from '../../../store/sync-status';
 import type { ScreenProps } from '../../../types/routes';
 import { Page } from '../../../ui/Page';
 import { TwoPanes } from '../../../ui/layout';
@@ -8,21 +8,21 @@ import { ServerRow } from './ServerRow';
 import { SignedInPanes } from './SignedInPanes';
 
 export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): ReactElement {
-  const membership = useMembership();
+  const authState = useAuthState();
   // Someone who signs up and later signs out wants "Sign in" next.
   useEffect(() => {
-    if (membership.phase === 'signedIn') navigation.setParams({ entrance: undefined });
-  }, [membership.phase, navigation]);
+    if (authState.phase === 'signedIn') navigation.setParams({ entrance: undefined });
+  }, [authState.phase, navigation]);
   return (
     <Page title="Account">
-      {membership.phase === 'signedIn' ? (
-        <SignedInPanes username={membership.username} serverUrl={membership.serverUrl} />
+      {authState.phase === 'signedIn' ? (
+        <SignedInPanes username={authState.username} serverUrl={authState.serverUrl} />
       ) : (
         <TwoPanes
           first={
             <EntranceForm
               firstEntrance={route.params?.entrance === 'signup' ? 'signup' : 'signin'}
-              expiredUsername={membership.phase === 'expired' ? membership.username : undefined}
+              expiredUsername={authState.phase === 'expired' ? authState.username : undefined}
             />
           }
           second={<ServerRow />}

@@ -1,4 +1,4 @@
-import { isRefusal } from '@cube-timer/core/sync';
+import { isApiError } from '@cube-timer/core/sync';
 import { passwordProofSchema } from '@cube-timer/shared/contract';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
@@ -25,11 +25,11 @@ export function DeleteAccountSheet({
   });
   const submit = handleSubmit(async (proof) => {
     try {
-      await (await loadSyncEngine()).accountDesk.deleteAccount(proof);
+      await (await loadSyncEngine()).accountClient.deleteAccount(proof);
       showToast('Account deleted. Your data is still on this device.');
     } catch (error) {
       // Signing out closes this sheet, and its error with it.
-      if (isRefusal(error, 'signed_out')) showToast('Not deleted. Sign in again first.');
+      if (isApiError(error, 'signed_out')) showToast('Not deleted. Sign in again first.');
       setError('password', { message: causeOf(error) });
     }
   });

@@ -1,5 +1,5 @@
 import {
-  isRefusal,
+  isApiError,
   serverAddressSchema,
   type Admission,
   type Entrance,
@@ -76,12 +76,12 @@ export function EntranceForm({ firstEntrance, expiredUsername }: EntranceFormPro
 
   const submit = handleSubmit(async (credentials) => {
     try {
-      const { accountDesk } = await loadSyncEngine();
-      const admission = await accountDesk.enter(entrance, serverUrl, credentials);
+      const { accountClient } = await loadSyncEngine();
+      const admission = await accountClient.enter(entrance, serverUrl, credentials);
       if (admission.otherOwner === null) await admission.accept();
       else setAsking(admission);
     } catch (error) {
-      const field = isRefusal(error, 'username_taken') ? 'username' : 'root';
+      const field = isApiError(error, 'username_taken') ? 'username' : 'root';
       setError(field, { message: causeOf(error) });
     }
   });

@@ -6,7 +6,7 @@ import { reportingFailure } from '../../../flows/report-failure';
 import { forgetAccount } from '../../../flows/sync/forget-account';
 import { loadSyncEngine } from '../../../flows/sync/load-engine';
 import { failureText } from '../../../components/sync/SyncBanner';
-import { useBookmark, useSyncStatus } from '../../../store/sync-status';
+import { useCheckpoint, useSyncStatus } from '../../../store/sync-status';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
@@ -34,7 +34,7 @@ function ProgressLines({ sent, toSend, received }: SyncProgress): ReactElement {
 
 function SyncCard({ username, serverUrl }: SignedInProps): ReactElement {
   const { progress, failure, unsendable } = useSyncStatus();
-  const { lastSyncAt, unreadable = 0 } = useBookmark() ?? {};
+  const { lastSyncAt, unreadable = 0 } = useCheckpoint() ?? {};
   const syncNow = async (): Promise<void> => (await loadSyncEngine()).syncNow();
   return (
     <Card title={`Signed in as ${username}`} detail={serverUrl}>

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { Refusal, type Grant } from '@cube-timer/shared/contract';
+import { ApiError, type Grant } from '@cube-timer/shared/contract';
 import { DAY_MS, TOKEN_IDLE_MS } from '../storage/sweep';
 import type { Store } from '../storage/tables';
 import { digestOf } from './digest';
@@ -10,7 +10,7 @@ export interface Bearer {
 }
 
 /** Session tokens. Only their hashes are stored, so a copy of the database signs no one in. */
-export class TokenBook {
+export class TokenStore {
   constructor(
     private readonly database: Store,
     private readonly nowMs: () => number,
@@ -34,7 +34,7 @@ export class TokenBook {
       .where('hash', '=', tokenHash)
       .where('used_at', '>', nowMs - TOKEN_IDLE_MS)
       .executeTakeFirst();
-    if (!found) throw new Refusal('signed_out');
+    if (!found) throw new ApiError('signed_out');
     // Once a day is exact enough, and spares most requests a write.
     if (nowMs - found.used_at > DAY_MS) {
       await this.database

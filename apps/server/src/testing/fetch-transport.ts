@@ -1,6 +1,6 @@
-import type { Courier } from '@cube-timer/core/sync';
+import type { HttpTransport } from '@cube-timer/core/sync';
 
-export function httpCourier(url: string): Courier {
+export function fetchTransport(url: string): HttpTransport {
   return async ({ method, path, token, body }) => {
     const response = await fetch(url + path, {
       method,

@@ -1,7 +1,7 @@
-import { REQUEST_TIMEOUT_MS, type Courier } from '@cube-timer/core/sync';
+import { REQUEST_TIMEOUT_MS, type HttpTransport } from '@cube-timer/core/sync';
 import axios from 'axios';
 
-export function courierTo(serverUrl: string): Courier {
+export function transportTo(serverUrl: string): HttpTransport {
   return async ({ method, path, token, body }) => {
     const { status, data } = await axios
       .request<unknown>({

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal, type AccountCredentials, type Grant } from '@cube-timer/shared/contract';
+import { ApiError, type AccountCredentials, type Grant } from '@cube-timer/shared/contract';
 import type { Store } from '../storage/tables';
 import { countAttempt, forgiveAttempts } from './failures';
 import { hashPassword, passwordMatches } from './passwords';
-import type { TokenBook } from './token-book';
+import type { TokenStore } from './token-store';
 
-export class AccountBook {
+export class AccountStore {
   constructor(
     private readonly database: Store,
-    private readonly tokens: TokenBook,
+    private readonly tokens: TokenStore,
     private readonly nowMs: () => number,
   ) {}
 
@@ -19,25 +19,25 @@ export class AccountBook {
       .onConflict((row) => row.column('username').doNothing())
       .returning('id')
       .executeTakeFirst();
-    if (!created) throw new Refusal('username_taken');
+    if (!created) throw new ApiError('username_taken');
     return this.tokens.grant(created.id);
   }
 
   async signIn(credentials: AccountCredentials, address: string): Promise<Grant> {
     const accountId = await this.prove(credentials, address);
-    if (accountId === null) throw new Refusal('wrong_credentials');
+    if (accountId === null) throw new ApiError('wrong_credentials');
     return this.tokens.grant(accountId);
   }
 
-  /** Its tokens, records and marks go with it, by their foreign keys. */
+  /** Its tokens, records and revisions go with it, by their foreign keys. */
   async remove(accountId: string, password: string, address: string): Promise<void> {
     const { username } = await this.database
       .selectFrom('accounts')
       .select('username')
       .where('id', '=', accountId)
-      .executeTakeFirstOrThrow(() => new Refusal('signed_out'));
+      .executeTakeFirstOrThrow(() => new ApiError('signed_out'));
     if ((await this.prove({ username, password }, address)) !== accountId)
-      throw new Refusal('wrong_password');
+      throw new ApiError('wrong_password');
     await this.database.transaction().execute(async (transaction) => {
       await transaction.deleteFrom('accounts').where('id', '=', accountId).execute();
       await transaction.deleteFrom('failures').where('username', '=', username).execute();

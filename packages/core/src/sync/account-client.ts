@@ -1,9 +1,9 @@
 import type { AccountCredentials, Grant, PasswordProof } from '@cube-timer/shared/contract';
-import { Backend, isRefusal, type Entrance } from './backend';
+import { Backend, isApiError, type Entrance } from './backend';
 import type { SyncParts } from './parts';
 import { serverAddressSchema } from './server-address';
-import { Signature } from './signature';
-import { SIGNED_OUT, bookmarkIn, storeSyncValue } from './state';
+import { SignIn } from './sign-in';
+import { SIGNED_OUT, checkpointIn, storeSyncValue } from './state';
 
 /** The server has let the user in. Nothing on the device changes until `accept`. */
 export interface Admission {
@@ -15,7 +15,7 @@ export interface Admission {
 }
 
 /** Signs a device in and out. No call here changes a record of the user's. */
-export class AccountDesk {
+export class AccountClient {
   constructor(private readonly parts: SyncParts) {}
 
   async enter(
@@ -23,11 +23,11 @@ export class AccountDesk {
     address: string,
     credentials: AccountCredentials,
   ): Promise<Admission> {
-    const { records, courierTo, onError } = this.parts;
+    const { records, transportTo, onError } = this.parts;
     const serverUrl = serverAddressSchema.parse(address);
-    const backend = new Backend(courierTo(serverUrl));
+    const backend = new Backend(transportTo(serverUrl));
     const grant = await backend.enter(entrance, credentials);
-    const owner = bookmarkIn(records);
+    const owner = checkpointIn(records);
     return {
       username: credentials.username,
       otherOwner: owner && owner.accountId !== grant.accountId ? owner.username : null,
@@ -38,23 +38,23 @@ export class AccountDesk {
 
   /** Works offline too: a token that can't be revoked is gone from the device, and expires. */
   async signOut(): Promise<void> {
-    const signature = Signature.current(this.parts);
-    if (!signature) return;
+    const signIn = SignIn.current(this.parts);
+    if (!signIn) return;
     const token = await this.parts.vault.read().catch(this.parts.onError);
-    await signature.end(SIGNED_OUT);
-    if (token) void signature.backend.signOut(token).catch(this.parts.onError);
+    await signIn.end(SIGNED_OUT);
+    if (token) void signIn.backend.signOut(token).catch(this.parts.onError);
   }
 
   async deleteAccount(proof: PasswordProof): Promise<void> {
-    const signature = Signature.current(this.parts);
-    if (!signature) throw new Error('Sign in to delete the account.');
+    const signIn = SignIn.current(this.parts);
+    if (!signIn) throw new Error('Sign in to delete the account.');
     try {
-      await signature.backend.deleteAccount(await signature.token(), proof);
+      await signIn.backend.deleteAccount(await signIn.token(), proof);
     } catch (error) {
-      if (isRefusal(error, 'signed_out')) await signature.expire();
+      if (isApiError(error, 'signed_out')) await signIn.expire();
       throw error;
     }
-    await signature.end(SIGNED_OUT);
+    await signIn.end(SIGNED_OUT);
   }
 
   private async admit(
@@ -66,7 +66,7 @@ export class AccountDesk {
     // Another tab may have signed in meanwhile, and must not sync with half of the new state.
     await this.signOut();
     await storeSyncValue(records, 'bookmark', () =>
-      bookmarkIn(records)?.accountId === accountId
+      checkpointIn(records)?.accountId === accountId
         ? undefined
         : {
             accountId,

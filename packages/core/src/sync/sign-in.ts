@@ -1,39 +1,45 @@
-import { Refusal } from '@cube-timer/shared/contract';
+import { ApiError } from '@cube-timer/shared/contract';
 import type { Row } from '../storage';
 import { Backend } from './backend';
 import type { SyncParts } from './parts';
-import { bookmarkIn, membershipIn, storeSyncValue, type Bookmark, type Membership } from './state';
+import {
+  checkpointIn,
+  authStateIn,
+  storeSyncValue,
+  type Checkpoint,
+  type AuthState,
+} from './state';
 
-type SignedIn = Extract<Membership, { phase: 'signedIn' }>;
+type SignedIn = Extract<AuthState, { phase: 'signedIn' }>;
 
 /**
  * One sign-in. Its writes do nothing once it has ended, which is how the reply to a request made
  * before a sign-out, another sign-in or an erase is dropped.
  */
-export class Signature {
+export class SignIn {
   readonly backend: Backend;
 
   private constructor(
     private readonly parts: SyncParts,
     private readonly signedIn: SignedIn,
   ) {
-    this.backend = new Backend(parts.courierTo(signedIn.serverUrl));
+    this.backend = new Backend(parts.transportTo(signedIn.serverUrl));
   }
 
-  static current(parts: SyncParts): Signature | null {
-    const membership = membershipIn(parts.records);
-    return membership.phase === 'signedIn' ? new Signature(parts, membership) : null;
+  static current(parts: SyncParts): SignIn | null {
+    const authState = authStateIn(parts.records);
+    return authState.phase === 'signedIn' ? new SignIn(parts, authState) : null;
   }
 
   /** Undefined once this sign-in has ended. */
-  get bookmark(): Bookmark | undefined {
-    return this.holds ? bookmarkIn(this.parts.records) : undefined;
+  get checkpoint(): Checkpoint | undefined {
+    return this.holds ? checkpointIn(this.parts.records) : undefined;
   }
 
   async token(): Promise<string> {
     const token = await this.parts.vault.read();
     // A phone restored from another's backup has the records, but not the token.
-    if (token === null) throw new Refusal('signed_out');
+    if (token === null) throw new ApiError('signed_out');
     return token;
   }
 
@@ -41,10 +47,10 @@ export class Signature {
     return this.parts.records.commit(() => (this.holds ? plan() : []));
   }
 
-  moveBookmark(change: (bookmark: Bookmark) => Partial<Bookmark>): Promise<void> {
+  moveCheckpoint(change: (checkpoint: Checkpoint) => Partial<Checkpoint>): Promise<void> {
     return storeSyncValue(this.parts.records, 'bookmark', () => {
-      const { bookmark } = this;
-      return bookmark && { ...bookmark, ...change(bookmark) };
+      const { checkpoint } = this;
+      return checkpoint && { ...checkpoint, ...change(checkpoint) };
     });
   }
 
@@ -52,14 +58,14 @@ export class Signature {
     return this.end({ phase: 'expired', username: this.signedIn.username });
   }
 
-  async end(next: Membership): Promise<void> {
+  async end(next: AuthState): Promise<void> {
     const { records, vault, onError } = this.parts;
     await storeSyncValue(records, 'membership', () => (this.holds ? next : undefined));
-    if (membershipIn(records).phase !== 'signedIn') await vault.drop().catch(onError);
+    if (authStateIn(records).phase !== 'signedIn') await vault.drop().catch(onError);
   }
 
   private get holds(): boolean {
-    const now = membershipIn(this.parts.records);
+    const now = authStateIn(this.parts.records);
     return now.phase === 'signedIn' && now.signInId === this.signedIn.signInId;
   }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** Every way in which the server says no: its status, and what it says unless it can say more. */
-const REFUSALS = {
+const API_ERRORS = {
   malformed: [400, 'The request is malformed.'],
   wrong_credentials: [401, 'Wrong username or password.'],
   signed_out: [401, 'Sign in again to sync.'],
@@ -15,36 +15,36 @@ const REFUSALS = {
   too_large: [413, 'The request is too large.'],
   not_json: [415, 'Send the body as application/json.'],
   slow_down: [429, 'Too many attempts. Try again soon.'],
-  server_fault: [500, 'The server had a fault. Try again soon.'],
+  server_fault: [500, 'The server had an error. Try again soon.'],
 } as const;
 
-export type RefusalCode = keyof typeof REFUSALS;
+export type ApiErrorCode = keyof typeof API_ERRORS;
 
-export const refusalSchema = z.object({
-  code: z.enum(Object.keys(REFUSALS) as RefusalCode[]),
+export const apiErrorSchema = z.object({
+  code: z.enum(Object.keys(API_ERRORS) as ApiErrorCode[]),
   message: z.string().max(1000),
 });
 
-export class Refusal extends Error {
+export class ApiError extends Error {
   readonly status: number;
 
   constructor(
-    readonly code: RefusalCode,
-    message: string = REFUSALS[code][1],
+    readonly code: ApiErrorCode,
+    message: string = API_ERRORS[code][1],
   ) {
     super(message);
-    this.status = REFUSALS[code][0];
+    this.status = API_ERRORS[code][0];
   }
 
-  get body(): z.infer<typeof refusalSchema> {
+  get body(): z.infer<typeof apiErrorSchema> {
     return { code: this.code, message: this.message };
   }
 }
 
-/** The body as the schema reads it, or a refusal that names the first field at fault. */
-export function parsedOrRefused<T>(schema: z.ZodType<T>, body: unknown): T {
+/** The body as the schema reads it, or an error that names the first bad field. */
+export function parseBody<T>(schema: z.ZodType<T>, body: unknown): T {
   const result = schema.safeParse(body);
   if (result.success) return result.data;
   const { path, message } = result.error.issues[0];
-  throw new Refusal('malformed', `${path.join('.') || 'body'}: ${message}`);
+  throw new ApiError('malformed', `${path.join('.') || 'body'}: ${message}`);
 }
