@@ -5,9 +5,8 @@ import type { RecordType, Row } from './rows';
 // A chunk is a JSON array with one row a line, so that damage costs only the lines that it touches.
 // Its first line is its format, except in format 1. A row is `[unsent, record]`. Solves, being many,
 // are `[unsent, ...fields]` in this order.
-type PackedUnsent = number | Row['changed'];
 type PackedSolve = [
-  unsent: PackedUnsent,
+  unsent: number,
   id: string,
   updatedAfterCreatedMs: number,
   deleted: number,
@@ -30,7 +29,7 @@ type PackedSolve = [
 const SOLVE_COLUMNS = 17;
 const FIELDS_IN_COLUMNS = new Set(Object.keys(unpackSolve([] as never)));
 
-function packSolve(unsent: PackedUnsent, solve: Solve): PackedSolve {
+function packSolve(unsent: number, solve: Solve): PackedSolve {
   const packed: PackedSolve = [
     unsent,
     solve.id,
@@ -58,8 +57,8 @@ function packSolve(unsent: PackedUnsent, solve: Solve): PackedSolve {
   return packed;
 }
 
-function packRow(row: Row): PackedSolve | [PackedUnsent, RecordBase] {
-  const unsent = row.unsent ? (row.changed ?? 1) : 0;
+function packRow(row: Row): PackedSolve | [number, RecordBase] {
+  const unsent = +row.unsent;
   return row.type === 'solve' ? packSolve(unsent, row.record) : [unsent, row.record];
 }
 
@@ -96,12 +95,7 @@ function unpackRow(type: RecordType, packed: unknown): Row | null {
   if (!Array.isArray(packed)) return null;
   const record = unpackRecord(type, packed);
   if (typeof record?.id !== 'string' || typeof record.updatedAt !== 'number') return null;
-  const unsent: PackedUnsent = packed[0];
-  return (
-    typeof unsent === 'number'
-      ? { type, record, unsent: unsent === 1 }
-      : { type, record, unsent: true, changed: unsent }
-  ) as Row;
+  return { type, record, unsent: packed[0] === 1 } as Row;
 }
 
 function parsedOrNull(text: string): unknown {

@@ -1,3 +1,4 @@
+import { withEdits } from '@cube-timer/shared/edits';
 import { SYNCED_TYPES, USER_RECORD_TYPES } from '@cube-timer/shared/record-types';
 import type { RecordBase, UserRecords } from '@cube-timer/shared/records';
 
@@ -17,8 +18,6 @@ export interface RowOf<T extends RecordType> {
   record: StoredRecords[T];
   /** True until the sync server has this version. */
   unsent: boolean;
-  /** The fields that the user changed since the server last had it. Without it, all are unsent. */
-  changed?: readonly string[];
 }
 
 export type Row = { [T in RecordType]: RowOf<T> }[RecordType];
@@ -36,18 +35,6 @@ export function isSyncedType(type: RecordType): boolean {
   return (SYNCED_TYPES as readonly RecordType[]).includes(type);
 }
 
-/** Undefined when the whole record is yet to be sent. */
-function changedFields(record: RecordBase, previous: Row | undefined): string[] | undefined {
-  if (!previous || (previous.unsent && !previous.changed)) return undefined;
-  const differing = (Object.keys(record) as (keyof RecordBase)[]).filter(
-    (field) =>
-      field !== 'updatedAt' &&
-      record[field] !== previous.record[field] &&
-      JSON.stringify(record[field]) !== JSON.stringify(previous.record[field]),
-  );
-  return [...new Set([...(previous.changed ?? []), ...differing])];
-}
-
 /**
  * An edit always wins over the version that it replaces, even if the clock has run back. Fields that
  * the draft lacks are kept, since a newer version of the app may have added them.
@@ -55,12 +42,17 @@ function changedFields(record: RecordBase, previous: Row | undefined): string[] 
 export function editedRow<T extends RecordType>(
   type: T,
   draft: Draft<T>,
-  previous: Row | undefined,
+  previous: { record: RecordBase } | undefined,
   nowMs: number,
 ): Row {
   const updatedAt = Math.max(nowMs, (previous?.record.updatedAt ?? 0) + 1);
-  const record = { ...previous?.record, ...draft, deleted: draft.deleted ?? false, updatedAt };
+  const record = {
+    ...previous?.record,
+    ...draft,
+    deleted: draft.deleted ?? false,
+    updatedAt,
+  } as unknown as RecordBase;
   const unsent = isSyncedType(type);
-  const changed = unsent ? changedFields(record as unknown as RecordBase, previous) : undefined;
-  return { type, record, unsent, ...(changed && { changed }) } as unknown as Row;
+  const edited = unsent && previous ? withEdits(record, previous.record) : record;
+  return { type, record: edited, unsent } as Row;
 }

@@ -1,6 +1,6 @@
 import type { AlgProgress, CaseStatus, DrillAttempt } from '@cube-timer/shared/records';
 import type { Clock } from '../interfaces';
-import type { RecordChange, RecordStore, Row } from '../storage';
+import { editedRow, type RecordChange, type RecordStore, type Row } from '../storage';
 import { localDayOf } from '../results';
 import { deriveProgress, type CaseProgress, type ProgressOf } from './spacing';
 
@@ -90,9 +90,13 @@ export class CaseProgressIndex {
     caseId: string,
     fields: () => Partial<UserEdits & Pick<AlgProgress, 'status'>>,
   ): Promise<void> {
-    return this.records.commit(() => [
-      this.records.edited('algProgress', { ...this.recordOf(caseId), ...fields() }),
-    ]);
+    return this.records.commit(() => {
+      // Even a case's first edit is made to its defaults, which must not pass for the user's choices.
+      const record = this.recordOf(caseId);
+      return [
+        editedRow('algProgress', { ...record, ...fields() }, { record }, this.clock.wallMs()),
+      ];
+    });
   }
 
   private restart(): void {

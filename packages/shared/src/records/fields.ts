@@ -18,10 +18,20 @@ export function openObject<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObje
   return z.looseObject(shape) as z.ZodObject<Shape>;
 }
 
+/** What lets two edits to one record both survive a merge. */
+export const fieldEditsSchema = z.object({
+  /** When the record was last written as a whole: made, deleted or brought back. */
+  baseAt: datetimeSchema,
+  /** When the user last changed each field that they ever have. */
+  fieldsAt: z.record(z.string(), datetimeSchema),
+});
+
 export const recordBaseSchema = openObject({
   id: recordIdSchema,
   updatedAt: datetimeSchema,
   deleted: z.boolean(),
+  edits: fieldEditsSchema.optional(),
 });
 
+export type FieldEdits = z.infer<typeof fieldEditsSchema>;
 export type RecordBase = z.infer<typeof recordBaseSchema>;
