@@ -3,11 +3,13 @@ import type { SolveTiming } from '@cube-timer/core/timer';
 import { PENALTIES, SOLVE_MODES, TIME_SOURCES } from '@cube-timer/shared/record-types';
 import type { Solve } from '@cube-timer/shared/records';
 import { create } from 'zustand';
+import { currentSession } from './current-session';
 import { deviceValue } from './device-value';
 import { records } from './records';
 
 /** A solve that has ended, and may not be stored yet. */
-export interface FinishedSolve extends SolveTiming, Pick<Solve, 'id' | 'mode' | 'scramble'> {
+export interface FinishedSolve
+  extends SolveTiming, Pick<Solve, 'id' | 'mode' | 'scramble' | 'retry'> {
   createdAt: number;
   /** Null when the device had no session. */
   sessionId: string | null;
@@ -37,6 +39,12 @@ export const useLastSolve = create<LastSolveState>(() => ({
 }));
 
 records.on('erased', () => useLastSolve.setState(useLastSolve.getInitialState()));
+
+/** The result on screen, as it is stored now. There is none until it is saved, or once deleted. */
+export function shownSolve(): Solve | undefined {
+  const solve = records.get('solve', useLastSolve.getState().shown?.solveId ?? '');
+  return solve?.sessionId === currentSession()?.id ? solve : undefined;
+}
 
 /**
  * A voice solve whose last word may yet be withdrawn. It is kept apart from the solves, where it

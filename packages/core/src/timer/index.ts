@@ -1,3 +1,6 @@
+export * from './judging';
+export * from './repair';
+export * from './scrambles';
 export * from './solve-timing';
 export * from './splits';
 export * from './tap';

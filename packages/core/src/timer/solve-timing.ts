@@ -1,5 +1,5 @@
 import type { Solve } from '@cube-timer/shared/records';
-import { formatCount, formatTime } from '../results';
+import { effectiveMs, formatCount, formatTime, type TimedSolve } from '../results';
 
 /** All that a timer finds out about a solve. */
 export type SolveTiming = Pick<
@@ -48,4 +48,8 @@ export function formatSpokenTime(ms: number): string {
   const minutes = Math.floor(ms / 60_000);
   const seconds = formatTime(ms % 60_000);
   return minutes > 0 ? `${formatCount(minutes, 'minute')} ${seconds}` : seconds;
+}
+
+export function formatSpokenResult(solve: TimedSolve): string {
+  return solve.penalty === 'dnf' ? 'DNF' : formatSpokenTime(effectiveMs(solve));
 }

@@ -48,8 +48,8 @@ export const solveSchema = recordBaseSchema.extend({
   markSources: z.array(timeSourceSchema).max(5).nullable(),
   /** Every mark of a voice solve in order, from the start to the stop, whether or not it counted. */
   marks: z.array(solveMarkSchema).max(SOLVE_MAX_MARKS).optional(),
-  /** The time to an earlier Stop or Done, which may have been the real end. */
-  earlierMs: durationSchema.optional(),
+  /** The time to an earlier Stop or Done, which may have been the real end. Null once answered. */
+  earlierMs: durationSchema.nullish(),
   /** Why the app, and not the user, made it a DNF. */
   dnfReason: z.enum(['undated-start', 'cancelled', 'inspection']).optional(),
   /** The time is in question until the user confirms it. */

@@ -1,3 +1,5 @@
+import { formatTime } from '@cube-timer/core/results';
+import { withTime, type WrongEnd } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import { records } from '../../store/records';
 import { showToast } from '../../ui/toasts';
@@ -8,21 +10,32 @@ export function editSolve(id: string, fields: Partial<Solve>): Promise<boolean> 
   return reportingFailure(records.edit('solve', id, fields));
 }
 
-async function editWithUndo(
-  id: string,
+/** Resolves with a function that takes the change back, or with null if it wasn't stored. */
+export async function editUndoably(
+  solve: Solve,
   change: Partial<Solve>,
-  undo: Partial<Solve>,
-  notice: string,
-): Promise<boolean> {
-  const stored = await editSolve(id, change);
-  if (stored) showToast(notice, { label: 'Undo', onPress: () => void editSolve(id, undo) });
-  return stored;
+): Promise<(() => void) | null> {
+  // A field that was absent can only be put back as false or null.
+  const before = { doubtful: false, earlierMs: null, ...solve };
+  const fields = Object.keys(change) as (keyof Solve)[];
+  const undo = Object.fromEntries(fields.map((field) => [field, before[field]]));
+  return (await editSolve(solve.id, change)) ? () => void editSolve(solve.id, undo) : null;
 }
 
-export function deleteSolve({ id }: Solve): Promise<boolean> {
-  return editWithUndo(id, { deleted: true }, { deleted: false }, 'Solve deleted');
+async function editWithToast(solve: Solve, change: Partial<Solve>, text: string): Promise<boolean> {
+  const undo = await editUndoably(solve, change);
+  if (undo) showToast(text, { label: 'Undo', onPress: undo });
+  return undo !== null;
 }
 
-export function clearSplits({ id, splitsMs }: Solve): Promise<boolean> {
-  return editWithUndo(id, { splitsMs: null }, { splitsMs }, 'Splits cleared');
+export function deleteSolve(solve: Solve): Promise<boolean> {
+  return editWithToast(solve, { deleted: true }, 'Solve deleted');
+}
+
+export function clearSplits(solve: Solve): Promise<boolean> {
+  return editWithToast(solve, { splitsMs: null }, 'Splits cleared');
+}
+
+export function correctTime(solve: Solve, timeMs: number, wrong: WrongEnd): Promise<boolean> {
+  return editWithToast(solve, withTime(solve, timeMs, wrong), `Changed to ${formatTime(timeMs)}`);
 }

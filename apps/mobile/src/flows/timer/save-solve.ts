@@ -1,5 +1,11 @@
 import { localDayOf } from '@cube-timer/core/results';
-import type { SolveTiming } from '@cube-timer/core/timer';
+import type { Row } from '@cube-timer/core/storage';
+import {
+  isDoubtfulAfter,
+  markSolved,
+  withInspection,
+  type SolveTiming,
+} from '@cube-timer/core/timer';
 import { AppState } from 'react-native';
 import { deviceClock } from '../../lib/device/clock';
 import { askBeforeClosing } from '../../lib/device/closing';
@@ -9,34 +15,48 @@ import { currentSession } from '../../store/current-session';
 import { unsettledSolve, useLastSolve, type FinishedSolve } from '../../store/last-solve';
 import { records, sessionSolves } from '../../store/records';
 import { solveStats } from '../../store/solve-stats';
-import { drawScramble, modeOf, useTimerState } from '../../store/timer-state';
+import { changeScrambles, drawScramble, modeOf, useTimerState } from '../../store/timer-state';
 import { sessionIdForNewSolve } from '../active-session';
+
+/** A write that takes longer is shown as not saved, whatever is holding it up. */
+const SLOW_WRITE_MS = 3000;
 
 /** The solve on the Timer now, with its scramble and session. */
 export function finishedSolve(timing: SolveTiming): FinishedSolve {
   const state = useTimerState.getState();
+  const { moves, solved } = state.scrambles.current;
   return {
     ...timing,
     id: newId(),
     mode: modeOf(state),
-    scramble: state.scramble,
+    scramble: moves,
+    ...(solved && { retry: true }),
     createdAt: deviceClock.wallMs(),
     sessionId: currentSession()?.id ?? null,
   };
 }
 
+/** A solve that carried on after an early Stop is stored already, and takes its new timing. */
+function rowFor(solve: FinishedSolve, sessionId: string): Row {
+  const stored = records.get('solve', solve.id);
+  const { solves } = sessionSolves.of(sessionId);
+  const earlier = stored ? solves.slice(0, -1) : solves;
+  const doubtful = solve.doubtful || isDoubtfulAfter(earlier, solve.timeMs);
+  return records.edited('solve', {
+    ...(stored && { doubtful: false, splitsDoubtful: false }),
+    ...withInspection(solve, solve.inspectionMs ?? stored?.inspectionMs ?? null),
+    ...(doubtful && { doubtful }),
+    sessionId,
+    note: stored?.note ?? '',
+    day: localDayOf(solve.createdAt),
+    order: stored?.order ?? sessionSolves.nextOrder(sessionId, solve.createdAt),
+  });
+}
+
 async function writeSolve(solve: FinishedSolve): Promise<void> {
   const sessionId =
     records.get('session', solve.sessionId ?? '')?.id ?? (await sessionIdForNewSolve());
-  await records.commit(() => [
-    records.edited('solve', {
-      ...solve,
-      sessionId,
-      note: '',
-      day: localDayOf(solve.createdAt),
-      order: sessionSolves.nextOrder(sessionId, solve.createdAt),
-    }),
-  ]);
+  await records.commit(() => [rowFor(solve, sessionId)]);
   useLastSolve.setState(({ unsaved }) => ({ unsaved: unsaved.filter((other) => other !== solve) }));
   forgetUnsettledSolve(solve.id);
 }
@@ -45,6 +65,9 @@ let writing = Promise.resolve();
 
 /** Writes every solve that is waiting, in order. A failure leaves them waiting, with its cause. */
 export function writeUnsavedSolves(): Promise<void> {
+  const cancelWarning = deviceClock.after(SLOW_WRITE_MS, () =>
+    useLastSolve.setState(({ failure }) => ({ failure: failure ?? 'Still trying.' })),
+  );
   writing = writing.then(async () => {
     try {
       for (const solve of useLastSolve.getState().unsaved) await writeSolve(solve);
@@ -52,7 +75,13 @@ export function writeUnsavedSolves(): Promise<void> {
     } catch (error) {
       useLastSolve.setState({ failure: causeOf(error) });
     }
+    cancelWarning();
   });
+  return writing;
+}
+
+/** Resolves when every write so far has succeeded or failed. */
+export function afterWrites(): Promise<void> {
   return writing;
 }
 
@@ -78,6 +107,7 @@ export function saveSolve(solve: FinishedSolve, earlier: SolveTiming | null = nu
     shown: { solveId: solve.id, bestBeforeMs, earlier },
     unsaved: [...unsaved, solve],
   }));
+  changeScrambles((scrambles) => markSolved(scrambles, solve.scramble));
   return writeUnsavedSolves();
 }
 

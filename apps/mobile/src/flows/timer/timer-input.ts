@@ -1,4 +1,5 @@
 import {
+  readVoiceSolve,
   reduceTap,
   reduceTournament,
   reduceVoice,
@@ -29,7 +30,23 @@ export function sendTournament(event: TournamentEvent): void {
 }
 
 export function sendVoice(event: VoiceEvent): void {
-  setState(({ voice }) => ({ voice: reduceVoice(voice, event) }));
+  setState(({ voice }) => ({
+    voice: reduceVoice(voice, event),
+    ...(event.type === 'closed' && { voiceInspectionFromMs: null }),
+  }));
+  const cancels = event.type === 'keyword' && event.heard.word === 'cancel';
+  if (event.type === 'lost' || (cancels && !event.heard.doubtful)) abandonVoiceInspection();
+}
+
+function abandonVoiceInspection(): void {
+  if (readVoiceSolve(getState().voice).phase !== 'waiting') return;
+  setState({ voiceInspectionFromMs: null });
+}
+
+/** Saves nothing. A solve that has started is left to run. */
+export function abandonInspection(): void {
+  sendTournament({ type: 'abandon' });
+  abandonVoiceInspection();
 }
 
 /** Hands a touch, or the space bar, to the current mode. */
@@ -47,7 +64,7 @@ export function arm(): void {
 
 /** Closes the microphone. A solve in progress runs on, as "Voice lost". */
 export function disarm(): void {
-  setState({ armed: false });
+  setState({ armed: false, outcome: null });
   sendVoice({ type: 'lost' });
 }
 
@@ -60,7 +77,7 @@ export function stopByHold(fromMs: number): void {
 /** Ends whatever waits on the user. A running clock is left to run. */
 export function standDown(): void {
   sendPad({ type: 'interrupted' });
-  sendTournament({ type: 'abandon' });
+  abandonInspection();
   disarm();
 }
 

@@ -10,7 +10,7 @@ import { solveStats } from '../../store/solve-stats';
 import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
 import { betweenSolves } from '../between-solves';
 import { guardUnsavedSolves, recoverUnsettledSolve } from './save-solve';
-import { sendTournament, standDown } from './timer-input';
+import { abandonInspection, standDown } from './timer-input';
 
 /** Each of these reads the whole history once, which must not fall between a stop and its result. */
 async function prepareComparisons(): Promise<void> {
@@ -44,6 +44,11 @@ export function useTimerLifecycle(): void {
     if (historyLoaded) void prepareComparisons();
   }, [historyLoaded]);
 
+  // A command's Undo is for the result or scramble that it acted on.
+  useEffect(() => {
+    if (timing) useTimerState.setState({ outcome: null });
+  }, [timing]);
+
   // So that the first split bar doesn't wait for a download.
   useEffect(() => {
     if (armed) betweenSolves().then(loadSkia).catch(logError);
@@ -53,7 +58,7 @@ export function useTimerLifecycle(): void {
     if (!timing || Platform.OS !== 'android') return;
     // Back abandons an inspection. During a solve it is a slip of the hand, and does nothing.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sendTournament({ type: 'abandon' });
+      abandonInspection();
       return true;
     });
     return () => subscription.remove();

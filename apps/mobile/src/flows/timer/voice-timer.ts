@@ -1,23 +1,33 @@
-import { IDLE_DISARM_MS, formatSpokenTime, readVoiceSolve } from '@cube-timer/core/timer';
+import {
+  IDLE_DISARM_MS,
+  formatSpokenResult,
+  readVoiceSolve,
+  type VoiceSolve,
+} from '@cube-timer/core/timer';
 import type { HeardKeyword } from '@cube-timer/core/interfaces';
 import { useEffect, useEffectEvent } from 'react';
 import { deviceClock } from '../../lib/device/clock';
 import { logError } from '../../lib/device/errors';
-import { onSolveClock } from '../../lib/device/solve-clock';
+import { onSolveClock, solveClock } from '../../lib/device/solve-clock';
 import { useLastSolve, type FinishedSolve } from '../../store/last-solve';
-import { drawScramble, useTimerState, type TimerState } from '../../store/timer-state';
+import {
+  drawScramble,
+  useTimerState,
+  voiceSolveOf,
+  type TimerState,
+} from '../../store/timer-state';
 import { voiceOptions } from '../../store/voice-options';
 import { showToast } from '../../ui/toasts';
 import { useKeywordListener } from '../voice/keyword-listener';
 import { playTick, speak } from '../voice/sounds';
 import { finishedSolve, forgetUnsettledSolve, keepUnsettledSolve, saveSolve } from './save-solve';
 import { disarm, sendVoice } from './timer-input';
+import { obey } from './voice-commands';
 
 /** The listener settles within 1.5 s. Should it never answer, the solve is saved all the same. */
 const SETTLE_LIMIT_MS = 2000;
 
-const currentSolve = (): ReturnType<typeof readVoiceSolve> =>
-  readVoiceSolve(useTimerState.getState().voice);
+const currentSolve = (): VoiceSolve => voiceSolveOf(useTimerState.getState());
 
 function stagesEnded(): number {
   const solve = currentSolve();
@@ -45,8 +55,7 @@ function closeSolve(draft: FinishedSolve): void {
     showToast('Solve cancelled', { label: 'Undo', onPress: () => void saveSolve(settled) });
   } else {
     void saveSolve(settled, solve.earlier);
-    if (settled.penalty === 'dnf') showToast('Go was heard too late to time. Saved as DNF.');
-    else if (voiceOptions().readResult) void speak(formatSpokenTime(settled.timeMs));
+    if (voiceOptions().readResult) void speak(formatSpokenResult(settled));
   }
   drawScramble();
   sendVoice({ type: 'closed' });
@@ -88,6 +97,7 @@ export function useVoiceTimer(): { listening: boolean } {
     onKeyword: hear,
     onRevised: (heard) => sendVoice({ type: 'revised', heard: onSolveClock(heard) }),
     onWithdrawn: (id) => sendVoice({ type: 'withdrawn', id }),
+    onCommand: ({ command, atMs }) => void obey(command, solveClock.fromMonotonic(atMs)),
     onLost: disarm,
   });
 

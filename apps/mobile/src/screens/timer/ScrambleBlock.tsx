@@ -20,7 +20,7 @@ const LOOKS = {
 };
 
 export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
-  const scramble = useTimerState((state) => state.scramble);
+  const scramble = useTimerState((state) => state.scrambles.current.moves);
   const { fontSize, netWidth } = LOOKS[useTimerFit()];
   const followsResult = useShownSolve() !== null;
   const forBeginner = useTimerState(modeOf) === 'beginner';
