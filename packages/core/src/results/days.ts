@@ -4,3 +4,8 @@ import { formatISO } from 'date-fns/formatISO';
 export function localDayOf(unixMs: number): string {
   return formatISO(unixMs, { representation: 'date' });
 }
+
+/** Some other timers' solves come with no date, and are stored at 0. Show no date or day for them. */
+export function hasDate({ createdAt }: { createdAt: number }): boolean {
+  return createdAt > 0;
+}
