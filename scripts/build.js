@@ -1,8 +1,6 @@
 import { createHash } from 'node:crypto';
 import {
-  copyFileSync,
   existsSync,
-  mkdirSync,
   readFileSync,
   readdirSync,
   writeFileSync,
@@ -16,7 +14,7 @@ const APP = join(ROOT, 'apps/mobile');
 const DIST = join(APP, 'dist');
 const STAMP = join(DIST, '.inputs');
 const NOT_INPUTS =
-  /^(node_modules|dist|ios|android|\.expo|canvaskit\.wasm)$|\.test\.|\.tsbuildinfo$/;
+  /^(node_modules|dist|ios|android|\.expo)$|\.test\.|\.tsbuildinfo$/;
 const fromApp = createRequire(join(APP, 'package.json'));
 
 function filesUnder(folder) {
@@ -38,11 +36,6 @@ function inputsDigest() {
 
 const digest = inputsDigest();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== digest) {
-  mkdirSync(join(APP, 'public'), { recursive: true });
-  copyFileSync(
-    fromApp.resolve('canvaskit-wasm/bin/full/canvaskit.wasm'),
-    join(APP, 'public/canvaskit.wasm'),
-  );
   run(process.execPath, [fromApp.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
     cwd: APP,
   });

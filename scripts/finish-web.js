@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
-const COMPRESSIBLE = /\.(js|wasm|ttf)$/;
+const COMPRESSIBLE = /\.(js|ttf)$/;
 // Higher settings take several times as long, for files a tenth smaller.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
@@ -13,7 +13,7 @@ export async function finishWeb(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     // Fonts land under a dot-folder, which `**` skips, and under node_modules, which is ignored by default.
-    globPatterns: ['**/*.{html,js,wasm,png,wav,ttf,webmanifest}', 'assets/**/.pnpm/**/*.{png,ttf}'],
+    globPatterns: ['**/*.{html,js,png,wav,ttf,webmanifest}', 'assets/**/.pnpm/**/*.{png,ttf}'],
     globIgnores: [],
     maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
     swDest: join(folder, 'sw.js'),

@@ -17,14 +17,13 @@ test('acceptance 7: Learn lists 57 OLL, 41 F2L and 21 PLL cases, each with its d
     await page.getByRole('radio', { name: set }).click();
     await expect(page.getByTestId('case-count')).toHaveText(`${count} cases`);
     await expect(page.getByTestId('case-row')).toHaveCount(count);
-    // Blank pictures would all be the same, so every one has to load and to differ.
+    // Blank pictures would all be the same, so every one has to differ.
     const distinctPictures = () =>
       page
         .getByTestId('case-row')
-        .locator('img')
+        .locator('canvas')
         .evaluateAll(
-          (images: HTMLImageElement[]) =>
-            new Set(images.filter((image) => image.naturalWidth > 0).map(({ src }) => src)).size,
+          (canvases: HTMLCanvasElement[]) => new Set(canvases.map((canvas) => canvas.toDataURL())).size,
         );
     await expect.poll(distinctPictures, { timeout: 60_000 }).toBe(count);
   }

@@ -55,7 +55,7 @@ describe('the web app', () => {
   it('allows only its own scripts, and doesn’t force HTTPS on a home network', async () => {
     const { app } = await testServer({}, builtApp());
     const policy = (await app.inject('/')).headers['content-security-policy'];
-    expect(policy).toContain("script-src 'self' 'wasm-unsafe-eval';");
+    expect(policy).toContain("script-src 'self';");
     expect(policy).not.toContain('upgrade-insecure-requests');
   });
 

@@ -7,8 +7,7 @@ import type { FastifyInstance } from 'fastify';
 // There is no upgrade-insecure-requests, since a home network reaches the server by plain HTTP.
 export const CONTENT_POLICY = {
   defaultSrc: ["'self'"],
-  // CanvasKit is WebAssembly.
-  scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+  scriptSrc: ["'self'"],
   // react-native-web writes its styles into the page.
   styleSrc: ["'self'", "'unsafe-inline'"],
   imgSrc: ["'self'", 'data:', 'blob:'],

@@ -1,9 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { logError } from '../../lib/device/errors';
 import { useScreenAwake } from '../../lib/device/keep-awake';
-import { loadSkia } from '../../lib/device/skia';
 import { useRunningClock } from '../../store/running-clocks';
 import { useHistoryLoaded } from '../../store/records';
 import { solveStats } from '../../store/solve-stats';
@@ -48,11 +46,6 @@ export function useTimerLifecycle(): void {
   useEffect(() => {
     if (timing) useTimerState.setState({ outcome: null });
   }, [timing]);
-
-  // So that the first split bar doesn't wait for a download.
-  useEffect(() => {
-    if (armed) betweenSolves().then(loadSkia).catch(logError);
-  }, [armed]);
 
   useEffect(() => {
     if (!timing || Platform.OS !== 'android') return;

@@ -1,10 +1,7 @@
 import type { SkiaModule } from '../../lib/device/skia';
-import type { Picture } from './shapes';
+import { outlineOf, type Picture } from './shapes';
 
-/**
- * Paints in memory and returns a PNG's data address. In a browser each Skia `Canvas` would take one
- * of about 16 WebGL contexts and run a frame loop for as long as it lives.
- */
+/** Paints in memory and returns a PNG's data address. Skia's `Canvas` view would need Reanimated. */
 export function paintPicture(
   { Skia, PaintStyle, StrokeCap, StrokeJoin }: SkiaModule,
   { width, height, shapes }: Picture,
@@ -32,7 +29,7 @@ export function paintPicture(
       continue;
     }
     const path = Skia.Path.Polygon([...shape.points], shape.kind === 'polygon');
-    const thickness = shape.kind === 'line' ? shape.thickness : (shape.rim ?? 0);
+    const thickness = outlineOf(shape);
     stroke.setStrokeWidth(thickness);
     if (shape.kind === 'polygon') canvas.drawPath(path, fill);
     if (thickness > 0) canvas.drawPath(path, stroke);

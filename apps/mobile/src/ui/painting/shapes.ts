@@ -23,3 +23,9 @@ export interface Picture {
   height: number;
   shapes: readonly Shape[];
 }
+
+/** How thickly a shape's outline is stroked. */
+export function outlineOf(shape: Shape): number {
+  if (shape.kind === 'line') return shape.thickness;
+  return shape.kind === 'polygon' ? (shape.rim ?? 0) : 0;
+}
