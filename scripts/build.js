@@ -1,10 +1,5 @@
 import { createHash } from 'node:crypto';
-import {
-  existsSync,
-  readFileSync,
-  readdirSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { finishWeb } from './finish-web.js';
@@ -13,8 +8,7 @@ import { ROOT, run } from './run.js';
 const APP = join(ROOT, 'apps/mobile');
 const DIST = join(APP, 'dist');
 const STAMP = join(DIST, '.inputs');
-const NOT_INPUTS =
-  /^(node_modules|dist|ios|android|\.expo)$|\.test\.|\.tsbuildinfo$/;
+const NOT_INPUTS = /^(node_modules|dist|ios|android|\.expo)$|\.test\.|\.tsbuildinfo$/;
 const fromApp = createRequire(join(APP, 'package.json'));
 
 function filesUnder(folder) {

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRoot } from './src/navigation/AppRoot';
 import { useUserProfile } from './src/store/user-profile';
 import { PaletteProvider } from './src/ui/palette';
+import { PressShield } from './src/ui/PressShield';
 import { ToastHost } from './src/ui/toasts';
 
 export function App(): ReactElement {
@@ -17,9 +18,9 @@ export function App(): ReactElement {
       <SafeAreaProvider>
         <PaletteProvider dark={dark}>
           <StatusBar style={dark ? 'light' : 'dark'} />
-          <ToastHost>
-            <AppRoot />
-          </ToastHost>
+          <AppRoot />
+          <ToastHost />
+          <PressShield />
         </PaletteProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,4 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { App } from './App';
+import { dropStrayClicks } from './src/lib/device/stray-clicks';
 
+dropStrayClicks();
 registerRootComponent(App);

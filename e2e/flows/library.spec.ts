@@ -23,7 +23,8 @@ test('acceptance 7: Learn lists 57 OLL, 41 F2L and 21 PLL cases, each with its d
         .getByTestId('case-row')
         .locator('canvas')
         .evaluateAll(
-          (canvases: HTMLCanvasElement[]) => new Set(canvases.map((canvas) => canvas.toDataURL())).size,
+          (canvases: HTMLCanvasElement[]) =>
+            new Set(canvases.map((canvas) => canvas.toDataURL())).size,
         );
     await expect.poll(distinctPictures, { timeout: 60_000 }).toBe(count);
   }

@@ -1,7 +1,7 @@
 import { sampleSolve } from '@cube-timer/core/testing';
 import { openSeeded } from '../support/seed';
 import { asksBeforeClosing, expect, onboard, openTab, test } from '../support/test';
-import { chooseMode, fingersOn, storedText, tapSolve } from '../support/timer';
+import { chooseMode, fingersOn, outlastStrayTouches, storedText, tapSolve } from '../support/timer';
 
 const THUMBS = [
   { x: 60, y: 560 },
@@ -51,6 +51,7 @@ test('acceptance 5: a start after 16 s of inspection is marked +2', async ({ pag
   await fingers.up(heldMs + 16_500);
   await expect(page.getByText('Both thumbs to stop')).toBeVisible();
 
+  await outlastStrayTouches(page);
   await page.touchscreen.tap(200, 600);
   await expect(page.getByText('Both thumbs to stop')).toBeVisible();
   await fingers.down(THUMBS);
@@ -79,6 +80,7 @@ test('thumbs that land on controls still start a solve, and press nothing', asyn
     await expect(page.getByText('Let go to start')).toBeVisible();
     await fingers.up();
     await expect(page.getByText('Both thumbs to stop')).toBeVisible();
+    await outlastStrayTouches(page);
     await fingers.down(points);
     await fingers.up();
     await expect(page.getByRole('radio', { name: 'OK' })).toBeChecked();
@@ -96,6 +98,7 @@ test('the space bar stands for a tap and for both thumbs, whatever has the focus
   const scramble = await page.getByTestId('scramble').textContent();
   await page.keyboard.press('Space');
   await expect(page.getByText('Tap to stop')).toBeVisible();
+  await outlastStrayTouches(page);
   await page.keyboard.press('Space');
   await page.getByRole('button', { name: 'Details' }).click();
   await expect(page.getByText(scramble)).toBeVisible();
@@ -110,6 +113,7 @@ test('the space bar stands for a tap and for both thumbs, whatever has the focus
   await page.keyboard.down('Space');
   await expect(page.getByText('Let go to start')).toBeVisible();
   await page.keyboard.up('Space');
+  await outlastStrayTouches(page);
   await page.keyboard.press('Space');
   await expect(page.getByRole('radio', { name: 'OK' })).toBeChecked();
 

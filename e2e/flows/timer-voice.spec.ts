@@ -9,7 +9,7 @@ import {
 } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, openTab, test } from '../support/test';
-import { chooseMode, fingersOn, storedText, tapSolve } from '../support/timer';
+import { chooseMode, fingersOn, outlastStrayTouches, storedText, tapSolve } from '../support/timer';
 
 const STAGE_MS = 450;
 
@@ -116,7 +116,8 @@ test('after Voice lost, a tap stops the clock and presses nothing under it', asy
   await failRecogniser(page, 'audio-capture');
   await expect(page.getByText('Voice lost. Tap to stop.')).toBeVisible();
   // Where the Stats tab is about to reappear.
-  await page.touchscreen.tap(117, 815);
+  await outlastStrayTouches(page);
+  await page.touchscreen.tap(117, 780);
   await expect(page.getByText('Voice lost. Saved without splits.')).toBeVisible();
   await expectSolveCount(page, 1);
 });

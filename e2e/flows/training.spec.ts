@@ -4,7 +4,7 @@ import { expectAccessible } from '../support/access';
 import { VOICE_READY, failRecogniser, installFakeSpeech, say } from '../support/fake-speech';
 import { openSeeded, seedRecords } from '../support/seed';
 import { expect, onboard, openTab, test } from '../support/test';
-import { chooseMode, tapSolve } from '../support/timer';
+import { chooseMode, outlastStrayTouches, tapSolve } from '../support/timer';
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const block = (page, title) => page.getByTestId('routine-block').filter({ hasText: title });
@@ -99,7 +99,7 @@ test('the OLL 27 drill has yellow on top, and the algorithm shown solves its set
 }) => {
   await openSeeded(page, '/drill?caseIds=OLL-27');
   await expect(page.getByText(/yellow on top and green in front/)).toBeVisible();
-  await expect(page.getByTestId('case-diagram').locator('img')).toBeAttached();
+  await expect(page.getByTestId('case-diagram').getByTestId('painting')).toBeAttached();
   for (let run = 0; run < 3; run++) {
     await expect(page.getByText(`${run} of 3 in a row`)).toBeVisible();
     const cube = applyMoves(SOLVED_FACELETS, await page.getByTestId('drill-setup').innerText());
@@ -117,12 +117,15 @@ test('the touch that stops a timed case presses nothing beneath it', async ({ pa
   await button(page, /^Start/).tap();
   await expect(button(page, 'Stop')).toBeVisible();
   const { x, y } = await button(page, 'Missed').boundingBox();
+  await outlastStrayTouches(page);
   await page.touchscreen.tap(x + 20, y + 20);
   await expect(page.getByText('Did you get it?')).toBeVisible();
   const time = await page.getByTestId('drill-clock').innerText();
   await button(page, 'Got it').tap();
   await expect(page.getByTestId('last-answer')).toHaveText(`T perm: got it in ${time}`);
+  await outlastStrayTouches(page);
   await page.keyboard.press('Space');
+  await outlastStrayTouches(page);
   await page.keyboard.press('Space');
   await button(page, 'Missed').tap();
   await button(page, 'Finish').tap();

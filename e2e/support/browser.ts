@@ -1,4 +1,4 @@
-import type { LaunchOptions } from '@playwright/test';
+import type { LaunchOptions, Page } from '@playwright/test';
 import { findBrowser } from '../../scripts/find-browser.js';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
@@ -7,4 +7,10 @@ const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost,
 
 export function launchOptions(extraArgs: string[] = []): LaunchOptions {
   return { executablePath: findBrowser(), args: ['--disable-quic', LOOPBACK_ONLY, ...extraArgs] };
+}
+
+/** Gives the page a notched phone's safe areas. */
+export async function addSafeAreas(page: Page): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59, bottom: 34 } });
 }

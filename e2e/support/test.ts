@@ -1,11 +1,12 @@
 import { test as base, expect, type Page } from '@playwright/test';
+import { addSafeAreas } from './browser';
 import { BROWSER_DIED } from './crash-retries';
 import { startServer, type RunningServer } from './server';
 import { slowDisk } from './slow-disk';
 
 export { expect };
 
-/** Playwright's `test`, against the real server. An uncaught error in the page fails the test. */
+/** Playwright's `test`, against the real server and with safe areas. An uncaught error in the page fails the test. */
 export const test = base.extend<object, { server: RunningServer }>({
   server: [
     async ({ browserName: _ }, provide) => {
@@ -18,6 +19,7 @@ export const test = base.extend<object, { server: RunningServer }>({
   baseURL: ({ server }, provide) => provide(server.url),
   page: async ({ page, browser }, provide, { annotations }) => {
     if (process.env.SLOW_DISK_MS) await slowDisk(page.context(), Number(process.env.SLOW_DISK_MS));
+    await addSafeAreas(page);
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
     await provide(page);

@@ -19,7 +19,7 @@ export async function fingersOn(page: Page): Promise<Fingers> {
     await devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: atMs / 1000 });
   };
   return {
-    down: (points, atMs) => send('touchStart', points, atMs),
+    down: (points, atMs) => untilTouchable(page).then(() => send('touchStart', points, atMs)),
     up: (atMs) => send('touchEnd', [], atMs),
   };
 }
@@ -28,10 +28,21 @@ export function chooseMode(page: Page, name: string): Promise<void> {
   return page.getByRole('radio', { name, exact: true }).click();
 }
 
-/** One saved solve in Tap or Beginner mode, as short as the browser can make it. */
+/** A touch within half a second of a clock's start or stop does nothing. */
+export function outlastStrayTouches(page: Page): Promise<void> {
+  return page.waitForTimeout(520);
+}
+
+/** Raw touches, unlike Playwright's clicks, don't wait for the app to accept them again. */
+export function untilTouchable(page: Page): Promise<void> {
+  return expect(page.getByTestId('press-shield')).toHaveCount(0);
+}
+
+/** One saved solve in Tap or Beginner mode, as short as the Timer allows. */
 export async function tapSolve(page: Page): Promise<void> {
   await page.getByTestId('clock').tap();
   await expect(page.getByText('Tap to stop')).toBeVisible();
+  await outlastStrayTouches(page);
   await page.getByTestId('clock').tap();
   await expect(page.getByText('Tap to stop')).toBeHidden();
   await expect(page.getByTestId('result-time')).toBeVisible();

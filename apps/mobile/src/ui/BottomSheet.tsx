@@ -8,13 +8,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button, IconButton } from './Button';
 import { Inline, useIsTablet } from './layout';
 import { themedStyles } from './palette';
+import { PressShield } from './PressShield';
+import { Touchable } from './Touchable';
 
 interface BottomSheetProps {
   title: string;
@@ -48,7 +50,13 @@ export function BottomSheet({ title, onClose, unsaved, children }: BottomSheetPr
         behavior="padding"
         style={[styles.scrim, wide && styles.centred, { paddingTop: top + SPACE.lg }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+        <Touchable
+          aria-hidden
+          role="none"
+          tabIndex={-1}
+          onPress={dismiss}
+          style={StyleSheet.absoluteFill}
+        />
         <View style={[styles.panel, wide ? styles.floating : { paddingBottom: bottom }]}>
           <Inline style={styles.head}>
             <AppText role="heading" variant="heading" style={styles.title}>
@@ -69,6 +77,7 @@ export function BottomSheet({ title, onClose, unsaved, children }: BottomSheetPr
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <PressShield />
     </Modal>
   );
 }

@@ -1,60 +1,66 @@
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
-import { createRef, type ReactElement, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastContainer from 'react-native-toast-notifications';
-import type { ToastProps } from 'react-native-toast-notifications/lib/typescript/toast';
+import Toast from 'react-native-toast-notifications/lib/module/toast';
+import { create } from 'zustand';
 import { announce } from './announce';
 import { AppText } from './AppText';
 import { Inline } from './layout';
 import { themedStyles } from './palette';
 import { Touchable } from './Touchable';
 
-const TOAST_MS = 5000;
-const WIDEST = 360;
+export const TOAST_MS = 5000;
+const WIDEST = 420;
 /** Room at each side for the top bar's Back, and for its action. */
-const SIDE_ROOM = SIZES.touchTarget + SPACE.lg;
-
-const container = createRef<ToastContainer>();
+const SIDE_ROOM = SIZES.touchTarget + SPACE.sm;
 
 interface ToastAction {
   label: string;
   onPress: () => void;
 }
 
-/** Shows for 5 s. An action, such as Undo, runs at most once. */
-export function showToast(text: string, action?: ToastAction): void {
-  let used = false;
-  const once = action && {
-    label: action.label,
-    onPress: () => {
-      if (!used) action.onPress();
-      used = true;
-    },
-  };
-  announce(text);
-  // Without `onPress` the library marks everything inside the toast as disabled.
-  container.current?.show(text, { data: once, onPress: container.current.hide });
+interface Notice {
+  id: number;
+  text: string;
+  action?: ToastAction;
 }
 
-function ToastBody({ message, data, onHide }: ToastProps): ReactElement {
+/** The first is on show. A second is plain news, which waits for an action's five seconds to pass. */
+const useNotices = create<{ notices: Notice[] }>(() => ({ notices: [] }));
+let noticeCount = 0;
+
+function remove(id: number): void {
+  useNotices.setState(({ notices }) => ({ notices: notices.filter((other) => other.id !== id) }));
+}
+
+/** Shows for 5 s. An action, such as Undo, runs at most once. Returns a function that takes it away. */
+export function showToast(text: string, action?: ToastAction): () => void {
+  const notice = { id: ++noticeCount, text, action };
+  announce(text);
+  useNotices.setState(({ notices: [shown] }) => ({
+    notices: shown?.action && !action ? [shown, notice] : [notice],
+  }));
+  return () => remove(notice.id);
+}
+
+function act({ id, action }: Notice): void {
+  if (useNotices.getState().notices[0]?.id !== id) return;
+  remove(id);
+  action?.onPress();
+}
+
+function ToastBody({ notice }: { notice: Notice }): ReactElement {
   const styles = useStyles();
-  const action: ToastAction | undefined = data;
   return (
     <Inline role="status" aria-live="polite" style={styles.toast}>
       <AppText variant="label" tone="onPrimary" style={styles.text}>
-        {message}
+        {notice.text}
       </AppText>
-      {action && (
-        <Touchable
-          style={styles.action}
-          onPress={() => {
-            action.onPress();
-            onHide();
-          }}
-        >
+      {notice.action && (
+        <Touchable style={styles.action} onPress={() => act(notice)}>
           <AppText variant="label" tone="onPrimary" bold style={styles.actionText}>
-            {action.label}
+            {notice.action.label}
           </AppText>
         </Touchable>
       )}
@@ -63,59 +69,44 @@ function ToastBody({ message, data, onHide }: ToastProps): ReactElement {
 }
 
 /**
- * Toasts sit over the title, where they hide neither the tabs nor a page's main action. The library
- * takes every touch across the width that it is given, so it is given only the toast's own.
+ * One toast at a time sits over the title, where it hides no control and no content. The library's
+ * own container is not used: its empty safe-area views take touches, and it can revive a closed toast.
  */
-export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const notice: Notice | undefined = useNotices(({ notices }) => notices[0]);
+  if (!notice) return null;
+  const close = (): void => remove(notice.id);
   return (
-    <>
-      {children}
-      <View style={styles.overlay}>
-        <View style={styles.lane}>
-          <ToastContainer
-            ref={container}
-            placement="top"
-            // The library keeps clear of the status bar by itself only on iOS.
-            offsetTop={Platform.OS === 'ios' ? 0 : top}
-            duration={TOAST_MS}
-            swipeEnabled={false}
-            renderToast={(toast) => <ToastBody {...toast} />}
-          />
-        </View>
-      </View>
-    </>
+    <View style={[styles.lane, { top }]}>
+      <Toast
+        key={notice.id}
+        id={String(notice.id)}
+        open
+        message={notice.text}
+        placement="top"
+        duration={TOAST_MS}
+        onHide={close}
+        onDestroy={close}
+        renderToast={() => <ToastBody notice={notice} />}
+      />
+    </View>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
-  overlay: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'center',
-    paddingHorizontal: SIDE_ROOM,
-    pointerEvents: 'box-none',
-  },
-  lane: {
-    flex: 1,
-    width: '100%',
-    maxWidth: WIDEST,
-    pointerEvents: 'box-none',
-    // In a browser the library's box is `fixed`, and keeps inside its parent only if that has a transform.
-    transform: [{ translateX: 0 }],
-  },
+  lane: { position: 'absolute', left: SIDE_ROOM, right: SIDE_ROOM, pointerEvents: 'box-none' },
   toast: {
     width: '100%',
+    maxWidth: WIDEST,
     minHeight: SIZES.touchTarget,
     marginTop: SPACE.xs,
-    paddingHorizontal: SPACE.lg,
-    // Parts it from a chosen option beneath, which has the same colour.
-    borderWidth: 2,
-    borderColor: palette.page,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADII.control,
     backgroundColor: palette.primary,
   },
-  text: { flex: 1, paddingVertical: SPACE.sm },
+  text: { flex: 1, paddingVertical: SPACE.xs },
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

@@ -3,6 +3,7 @@ export * from './repair';
 export * from './scrambles';
 export * from './solve-timing';
 export * from './splits';
+export * from './stray-touch';
 export * from './tap';
 export * from './tournament';
 export * from './unbroken-clock';

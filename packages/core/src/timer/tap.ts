@@ -1,11 +1,12 @@
 import { leavesPadClear, plainTiming, type PadEvent, type SolveTiming } from './solve-timing';
+import { isStrayTouch } from './stray-touch';
 
 export type TapState =
-  | { phase: 'idle' }
+  | { phase: 'idle'; stoppedAtMs?: number }
   | { phase: 'pressed' }
   | { phase: 'running'; startedAtMs: number }
   /** It lasts until the hand has left the screen, so that stopping can't start again. */
-  | { phase: 'stopped'; timing: SolveTiming };
+  | { phase: 'stopped'; timing: SolveTiming; stoppedAtMs: number };
 
 export const TAP_IDLE: TapState = { phase: 'idle' };
 
@@ -13,15 +14,21 @@ export const TAP_IDLE: TapState = { phase: 'idle' };
 export function reduceTap(state: TapState, event: PadEvent): TapState {
   switch (state.phase) {
     case 'idle':
-      return event.type === 'down' ? { phase: 'pressed' } : state;
+      return event.type === 'down' && !isStrayTouch(event.atMs, state.stoppedAtMs)
+        ? { phase: 'pressed' }
+        : state;
     case 'pressed':
       if (!leavesPadClear(event)) return state;
       return event.type === 'up' ? { phase: 'running', startedAtMs: event.atMs } : TAP_IDLE;
     case 'running':
-      return event.type === 'down'
-        ? { phase: 'stopped', timing: plainTiming(state.startedAtMs, event.atMs) }
+      return event.type === 'down' && !isStrayTouch(event.atMs, state.startedAtMs)
+        ? {
+            phase: 'stopped',
+            timing: plainTiming(state.startedAtMs, event.atMs),
+            stoppedAtMs: event.atMs,
+          }
         : state;
     case 'stopped':
-      return leavesPadClear(event) ? TAP_IDLE : state;
+      return leavesPadClear(event) ? { phase: 'idle', stoppedAtMs: state.stoppedAtMs } : state;
   }
 }

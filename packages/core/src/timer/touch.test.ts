@@ -28,7 +28,20 @@ describe('Tap mode', () => {
   });
 
   it('does not start again from the touch that stopped it', () => {
-    expect(after(down(0), up(90), down(5000), down(5020, 2), up(6000, 1), up(6010))).toBe(TAP_IDLE);
+    expect(after(down(0), up(90), down(5000), down(5020, 2), up(6000, 1), up(6010)).phase).toBe(
+      'idle',
+    );
+  });
+
+  it('takes no stop from a double tap, or from a key that bounces', () => {
+    expect(after(down(0), up(90), down(260), up(330), down(9090)).timing.timeMs).toBe(9000);
+    expect(after(down(0), up(90), down(92), up(95), down(590)).timing.timeMs).toBe(500);
+  });
+
+  it('starts nothing from a touch within half a second of the stop', () => {
+    const stopped = [down(0), up(90), down(5000), up(5080)];
+    expect(after(...stopped, down(5499), up(5600)).phase).toBe('idle');
+    expect(after(...stopped, down(5500), up(5600)).phase).toBe('running');
   });
 
   it('does not start when a scroll takes the touch, nor stop when the system does', () => {
@@ -93,7 +106,13 @@ describe('Tournament mode', () => {
 
   it('begins no inspection from the thumbs that stopped a solve', () => {
     const stop = [...hold(9000), down(9100, 3), { type: 'held', inspection: true }, up(10_000)];
-    expect(after(...hold(0), up(900), ...stop)).toBe(TOURNAMENT_IDLE);
+    expect(after(...hold(0), up(900), ...stop).phase).toBe('idle');
+  });
+
+  it('ignores thumbs that bounce after the start or the stop', () => {
+    const started = [...hold(0), up(900)];
+    expect(after(...started, down(1100, 2), up(1150), down(9900, 2)).timing.timeMs).toBe(9000);
+    expect(after(...started, down(9900, 2), up(9950), ...hold(10_200)).phase).toBe('idle');
   });
 
   it('counts down from 15, and then shows the penalty', () => {

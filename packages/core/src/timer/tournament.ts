@@ -6,6 +6,7 @@ import {
   type PadEvent,
   type SolveTiming,
 } from './solve-timing';
+import { isStrayTouch } from './stray-touch';
 
 export const BOTH_THUMBS = 2;
 export const THUMB_HOLD_MS = 500;
@@ -14,13 +15,13 @@ const INSPECTION_MS = 15_000;
 const INSPECTION_DNF_MS = 17_000;
 
 export type TournamentState =
-  | { phase: 'idle' }
+  | { phase: 'idle'; stoppedAtMs?: number }
   | { phase: 'inspecting'; inspectionFromMs: number }
   | { phase: 'holding'; inspectionFromMs: number | null; sinceMs: number }
   | { phase: 'ready'; inspectionFromMs: number | null }
   | { phase: 'running'; inspectionMs: number | null; startedAtMs: number }
   /** It lasts until both thumbs have left, so that stopping can't begin the next inspection. */
-  | { phase: 'stopped'; timing: SolveTiming };
+  | { phase: 'stopped'; timing: SolveTiming; stoppedAtMs: number };
 
 export type TournamentEvent =
   | PadEvent
@@ -58,6 +59,9 @@ function reducePad(state: TournamentState, event: PadEvent): TournamentState {
     event.type === 'down' && event.fingersBefore < BOTH_THUMBS && event.fingers >= BOTH_THUMBS;
   switch (state.phase) {
     case 'idle':
+      return bothLanded && !isStrayTouch(event.atMs, state.stoppedAtMs)
+        ? { phase: 'holding', inspectionFromMs, sinceMs: event.atMs }
+        : state;
     case 'inspecting':
       return bothLanded ? { phase: 'holding', inspectionFromMs, sinceMs: event.atMs } : state;
     case 'holding':
@@ -72,14 +76,14 @@ function reducePad(state: TournamentState, event: PadEvent): TournamentState {
       return { phase: 'running', inspectionMs, startedAtMs: event.atMs };
     }
     case 'running': {
-      if (!bothLanded) return state;
+      if (!bothLanded || isStrayTouch(event.atMs, state.startedAtMs)) return state;
       const { startedAtMs, inspectionMs } = state;
       const penalty = inspectionPenalty(inspectionMs);
       const timing = { ...plainTiming(startedAtMs, event.atMs), inspectionMs, penalty };
-      return { phase: 'stopped', timing };
+      return { phase: 'stopped', timing, stoppedAtMs: event.atMs };
     }
     case 'stopped':
-      return leavesPadClear(event) ? TOURNAMENT_IDLE : state;
+      return leavesPadClear(event) ? { phase: 'idle', stoppedAtMs: state.stoppedAtMs } : state;
   }
 }
 

@@ -1,4 +1,11 @@
-import { NO_MARKS, readVoiceSolve, reduceVoice, type VoiceEvent, type VoiceMarks } from '../timer';
+import {
+  NO_MARKS,
+  isStrayTouch,
+  readVoiceSolve,
+  reduceVoice,
+  type VoiceEvent,
+  type VoiceMarks,
+} from '../timer';
 
 export type DrillClock =
   | { phase: 'waiting' }
@@ -13,9 +20,10 @@ export function reduceDrillClock(
   marks: VoiceMarks,
   event: VoiceEvent | { type: 'reset' },
 ): VoiceMarks {
-  const running = readVoiceSolve(marks).phase === 'solving';
+  const solve = readVoiceSolve(marks);
+  const running = solve.phase === 'solving';
   if (event.type === 'reset') return running ? NO_MARKS : reduceVoice(marks, { type: 'closed' });
-  const stopping = running && event.type === 'down';
+  const stopping = running && event.type === 'down' && !isStrayTouch(event.atMs, solve.startedAtMs);
   return reduceVoice(stopping ? reduceVoice(marks, { type: 'lost' }) : marks, event);
 }
 

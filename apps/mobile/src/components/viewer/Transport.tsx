@@ -17,6 +17,7 @@ export function Transport({ playback }: { playback: PlaybackControls }): ReactEl
         label="Step back"
         icon="play-skip-back"
         kind="outline"
+        repeatable
         disabled={position === 0 && turning === null}
         onPress={() => send({ type: 'back' })}
         style={styles.step}
@@ -26,6 +27,7 @@ export function Transport({ playback }: { playback: PlaybackControls }): ReactEl
         label="Step forward"
         icon="play-skip-forward"
         kind="outline"
+        repeatable
         disabled={finished}
         onPress={() => send({ type: 'forward' })}
         style={styles.step}

@@ -1,39 +1,47 @@
 import {
+  STRAY_TOUCH_MS,
   readVoiceSolve,
   reduceTap,
   reduceTournament,
   reduceVoice,
   type PadEvent,
+  type SolveTiming,
   type TournamentEvent,
   type VoiceEvent,
 } from '@cube-timer/core/timer';
 import type { SolveMode } from '@cube-timer/shared/records';
 import { logError } from '../../lib/device/errors';
+import { guardScreen } from '../../lib/device/press-guard';
 import { useLastSolve } from '../../store/last-solve';
 import { isTiming, modeOf, rememberedMode, useTimerState } from '../../store/timer-state';
 import { saveAndScramble } from './save-solve';
 
 const { getState, setState } = useTimerState;
 
+function stopByTouch(timing: SolveTiming): void {
+  guardScreen(STRAY_TOUCH_MS);
+  saveAndScramble(timing);
+}
+
 function sendTap(event: PadEvent): void {
   const before = getState().tap;
   const tap = reduceTap(before, event);
   setState({ tap });
-  if (tap !== before && tap.phase === 'stopped') saveAndScramble(tap.timing);
+  if (tap !== before && tap.phase === 'stopped') stopByTouch(tap.timing);
 }
 
 export function sendTournament(event: TournamentEvent): void {
   const before = getState().tournament;
   const tournament = reduceTournament(before, event);
   setState({ tournament });
-  if (tournament !== before && tournament.phase === 'stopped') saveAndScramble(tournament.timing);
+  if (tournament !== before && tournament.phase === 'stopped') stopByTouch(tournament.timing);
 }
 
 export function sendVoice(event: VoiceEvent): void {
-  setState(({ voice }) => ({
-    voice: reduceVoice(voice, event),
-    ...(event.type === 'closed' && { voiceInspectionFromMs: null }),
-  }));
+  const before = getState().voice;
+  const voice = reduceVoice(before, event);
+  setState({ voice, ...(event.type === 'closed' && { voiceInspectionFromMs: null }) });
+  if (voice.hand === 'stopping' && before.hand !== 'stopping') guardScreen(STRAY_TOUCH_MS);
   const cancels = event.type === 'keyword' && event.heard.word === 'cancel';
   if (event.type === 'lost' || (cancels && !event.heard.doubtful)) abandonVoiceInspection();
 }

@@ -4,6 +4,7 @@ import { useEffect, useMemo } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { deviceClock } from '../../lib/device/clock';
+import { isGuarded } from '../../lib/device/press-guard';
 import { touchTimeMs } from '../../lib/device/solve-clock';
 import { listenToTimerKeys } from '../../lib/device/timer-keys';
 import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
@@ -54,7 +55,7 @@ function lift(event: GestureResponderEvent, fingers: number): void {
 
 /** Makes a view time solves by touch. Controls inside it still take a single finger. */
 export const PAD_HANDLERS: ViewProps = {
-  onStartShouldSetResponder: () => true,
+  onStartShouldSetResponder: (event) => !isGuarded(event),
   onStartShouldSetResponderCapture: ({ nativeEvent }) =>
     nativeEvent.touches.length >= BOTH_THUMBS && modeOf(useTimerState.getState()) === 'tournament',
   onResponderStart(event) {
@@ -68,7 +69,7 @@ export const PAD_HANDLERS: ViewProps = {
     if (fingers > 0) lift(event, fingers);
   },
   onResponderRelease(event) {
-    // A browser would follow with a click, on whichever control has just appeared under the finger.
+    // A browser would follow with a mouse press and a click, on whatever is under the finger by then.
     event.preventDefault();
     lift(event, 0);
   },

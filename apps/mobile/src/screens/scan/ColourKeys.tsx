@@ -22,7 +22,7 @@ export function ColourKeys({
         const count = squaresOf(stickers, colour).length;
         return (
           <View key={colour} style={styles.key}>
-            <Touchable aria-label={colourTitle(colour)} onPress={() => onPick(colour)}>
+            <Touchable repeatable aria-label={colourTitle(colour)} onPress={() => onPick(colour)}>
               <StickerLetter colour={colour} style={styles.cap} />
             </Touchable>
             <AppText

@@ -66,6 +66,7 @@ export function TryExercise({
         {page.buttons.map(({ move }) => (
           <Button
             key={move}
+            repeatable
             label={nameOf(move)}
             kind={move === hint ? 'primary' : 'outline'}
             onPress={() => make(move, [...pressed, move])}
@@ -88,6 +89,7 @@ export function TryExercise({
         />
         <Button
           label="Undo"
+          repeatable
           icon="arrow-undo-outline"
           kind={attempt.status === 'astray' ? 'primary' : 'quiet'}
           disabled={pressed.length === 0}

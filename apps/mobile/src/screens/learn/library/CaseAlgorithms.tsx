@@ -1,14 +1,14 @@
 import { checkOwnAlgorithm, type AlgCase } from '@cube-timer/core/cases';
 import { useMemo, useState, type ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
-import { setUserAlg } from '../../../store/case-progress';
+import { offerUndo } from '../../../flows/undo';
+import { caseProgressIndex, setUserAlg } from '../../../store/case-progress';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { AlgorithmText } from '../../../ui/cases/AlgorithmText';
 import { Inline } from '../../../ui/layout';
 import { RowGroup } from '../../../ui/rows';
-import { showToast } from '../../../ui/toasts';
 import { OwnAlgorithmSheet } from './OwnAlgorithmSheet';
 
 interface CaseAlgorithmsProps {
@@ -25,10 +25,11 @@ export function CaseAlgorithms({ algCase, userAlg }: CaseAlgorithmsProps): React
   );
   const remove = async (): Promise<void> => {
     if (!(await reportingFailure(setUserAlg(algCase.id, null)))) return;
-    showToast('Your algorithm was removed', {
-      label: 'Undo',
-      onPress: () => void reportingFailure(setUserAlg(algCase.id, userAlg)),
-    });
+    offerUndo(
+      'Your algorithm was removed',
+      () => caseProgressIndex.progressOf(algCase.id).userAlg === null,
+      () => void reportingFailure(setUserAlg(algCase.id, userAlg)),
+    );
   };
   return (
     <>
