@@ -5,7 +5,7 @@ import { deviceClock } from '../lib/device/clock';
 import { logError } from '../lib/device/errors';
 import { activeDays } from '../store/active-days';
 import { caseProgressIndex } from '../store/case-progress';
-import { records, sessionSolves } from '../store/records';
+import { records } from '../store/records';
 import { solveStats } from '../store/solve-stats';
 import { useSyncStatus } from '../store/sync-status';
 import { showToast } from '../ui/toasts';
@@ -18,7 +18,7 @@ function achievements(): Achievements {
   const allKnown = (set: 'OLL' | 'PLL'): boolean =>
     casesOfSet(set).every(({ id }) => caseProgressIndex.progressOf(id).status === 'known');
   return {
-    hasSolve: sessionSolves.sessionIds().length > 0,
+    hasSolve: solveStats.hasCountedSolve,
     bestSingleMs: solveStats.bestSingleMs(),
     longestStreak: activeDays().longestStreak(),
     allPllKnown: allKnown('PLL'),
@@ -40,7 +40,7 @@ async function judge(revoke: boolean): Promise<void> {
 }
 
 const countsTowardsBadges = ({ type }: RecordChange): boolean =>
-  type === 'solve' || type === 'drillAttempt' || type === 'algProgress';
+  type === 'solve' || type === 'session' || type === 'drillAttempt' || type === 'algProgress';
 
 /** Awards badges as the records change, and returns a function that stops. */
 export function followBadges(): () => void {

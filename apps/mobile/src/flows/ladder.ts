@@ -9,7 +9,8 @@ import { recentAverage } from '@cube-timer/core/training';
 import { useMemo } from 'react';
 import { useCaseProgress } from '../store/case-progress';
 import { useCompletedLessons } from '../store/lesson-progress';
-import { sessionSolves, useFromRecords } from '../store/records';
+import { useFromRecords } from '../store/records';
+import { solveStats } from '../store/solve-stats';
 import { useUserProfile } from '../store/user-profile';
 
 export interface LadderView {
@@ -23,7 +24,7 @@ export function useLadder(): LadderView {
   const progressOf = useCaseProgress();
   const completedLessonIds = useCompletedLessons();
   const { level } = useUserProfile();
-  const averageMs = useFromRecords(() => recentAverage(sessionSolves)?.ms ?? null);
+  const averageMs = useFromRecords(() => recentAverage(solveStats)?.ms ?? null);
   return useMemo(() => {
     const knownCaseIds = new Set(ladderCaseIds.filter((id) => progressOf(id).status === 'known'));
     const position = { level, averageMs, knownCaseIds, completedLessonIds };

@@ -1,5 +1,5 @@
 import { SolveStats } from '@cube-timer/core/stats';
-import { sessionSolves } from './records';
+import { records, sessionSolves } from './records';
 
 /** Read it through `useFromRecords`. Bests are final only once the history has loaded. */
-export const solveStats = new SolveStats(sessionSolves);
+export const solveStats = new SolveStats(sessionSolves, records);

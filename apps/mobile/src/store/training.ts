@@ -1,9 +1,8 @@
 import { CROSS_LENGTHS } from '@cube-timer/core/cross';
-import { localDayOf } from '@cube-timer/core/results';
 import { parse } from '@cube-timer/core/storage';
 import { DEFAULT_ROUTINE_MINUTES } from '@cube-timer/core/training';
-import { deviceClock } from '../lib/device/clock';
 import { deviceValue } from './device-value';
+import { currentDay } from './today';
 
 const DRILL_TIMINGS = ['off', 'tap', 'voice'] as const;
 
@@ -28,10 +27,6 @@ const crossTally = deviceValue(
   parse.object({ day: parse.string, count: parse.number }),
   { day: '', count: 0 },
 );
-
-export function currentDay(): string {
-  return localDayOf(deviceClock.wallMs());
-}
 
 export function crossesToday(): number {
   const { day, count } = crossTally.get();

@@ -9,3 +9,10 @@ export function localDayOf(unixMs: number): string {
 export function hasDate({ createdAt }: { createdAt: number }): boolean {
   return createdAt > 0;
 }
+
+/** The run at the end of a list, oldest first, that was made on this day. */
+export function madeOn<T extends { day: string }>(day: string, items: readonly T[]): T[] {
+  let from = items.length;
+  while (from > 0 && items[from - 1].day === day) from--;
+  return items.slice(from);
+}

@@ -10,9 +10,14 @@ export function isDoubtfulTime(timeMs: number, averageMs: number | null): boolea
   return timeMs < averageMs * PLAUSIBLE_SHARE_OF_AVERAGE;
 }
 
+/** Whether its time says nothing sure about the solver's speed. A DNF has no time to question. */
+export function isUnproven(solve: Pick<Solve, 'penalty' | 'doubtful' | 'retry'>): boolean {
+  return solve.penalty !== 'dnf' && Boolean(solve.doubtful || solve.retry);
+}
+
 /** Whether it can be a best or earn a badge, if its session is counted. */
 export function canBeBest(solve: Pick<Solve, 'penalty' | 'doubtful' | 'retry'>): boolean {
-  return solve.penalty !== 'dnf' && !solve.doubtful && !solve.retry;
+  return solve.penalty !== 'dnf' && !isUnproven(solve);
 }
 
 /** Whether its splits count towards the stage figures and the weakest stage. */

@@ -26,6 +26,11 @@ export function formatResult(solve: TimedSolve): string {
     : formatTime(effectiveMs(solve));
 }
 
+/** A difference between two times: "+0.42", or "−1.20" with a true minus sign. */
+export function formatChange(ms: number): string {
+  return `${ms < 0 ? '−' : '+'}${formatTime(Math.abs(ms))}`;
+}
+
 /** "1,000". */
 export function formatWhole(count: number): string {
   return String(count).replace(/\B(?=(\d{3})+$)/g, ',');

@@ -1,4 +1,5 @@
 import type { Stage } from '@cube-timer/shared/tokens';
+import { cutToHundredths } from './results';
 
 export type { Stage };
 
@@ -11,3 +12,15 @@ export const STAGE_NAMES: Record<Stage, string> = {
   oll: 'OLL',
   pll: 'PLL',
 };
+
+/** A split as it is shown and counted. Each mark is cut to hundredths, so the splits add up to the time. */
+export function shownSplitMs(splitsMs: readonly number[], index: number): number {
+  let beforeMs = 0;
+  for (let earlier = 0; earlier < index; earlier++) beforeMs += splitsMs[earlier];
+  return cutToHundredths(beforeMs + splitsMs[index]) - cutToHundredths(beforeMs);
+}
+
+export function byStage<T>(read: (stage: Stage, index: number) => T): Record<Stage, T> {
+  const [cross, f2l, oll, pll] = STAGES.map(read);
+  return { cross, f2l, oll, pll };
+}

@@ -2,6 +2,16 @@ import { countedMs, type TimedSolve } from '../results';
 
 export const AVERAGE_SIZES = [5, 12, 50, 100] as const;
 export type AverageSize = (typeof AVERAGE_SIZES)[number];
+/** A single, or an average of so many solves. */
+export type ResultSize = 1 | AverageSize;
+
+export function resultName(size: ResultSize): string {
+  return size === 1 ? 'Single' : `Ao${size}`;
+}
+
+export function finiteOrNull(ms: number | undefined): number | null {
+  return ms !== undefined && Number.isFinite(ms) ? ms : null;
+}
 
 /** The best and the worst 5%, rounded up: 1, 1, 3 and 5 solves. */
 export function trimmedEachSide(size: number): number {
@@ -18,15 +28,35 @@ export function averageOf(solves: readonly TimedSolve[]): number {
   if (!AVERAGE_SIZES.some((size) => size === solves.length)) {
     throw new RangeError(`An average takes 5, 12, 50 or 100 solves, not ${solves.length}.`);
   }
+  return trimmedMean(solves.map(countedMs));
+}
+
+/** The times that an average keeps, fastest first. Under five, that is all of them. */
+export function countingTimes(timesMs: readonly number[]): Float64Array {
+  const trim = timesMs.length < AVERAGE_SIZES[0] ? 0 : trimmedEachSide(timesMs.length);
+  return new Float64Array(timesMs).sort().subarray(trim, timesMs.length - trim);
+}
+
+/** The average of any number of times from one up. */
+export function trimmedMean(timesMs: readonly number[]): number {
+  return meanOf(countingTimes(timesMs));
+}
+
+export function meanOf(timesMs: readonly number[] | Float64Array): number {
+  let sumMs = 0;
+  for (let index = 0; index < timesMs.length; index++) sumMs += timesMs[index];
+  return roundedMean(sumMs, timesMs.length);
+}
+
+/** For each solve of an average, whether it is one of the best or worst that are left out. */
+export function trimmedFlags(solves: readonly TimedSolve[]): boolean[] {
+  const timesMs = solves.map(countedMs);
   const trim = trimmedEachSide(solves.length);
-  const counting = solves
-    .map(countedMs)
-    .sort((a, b) => (a === b ? 0 : a - b))
-    .slice(trim, -trim);
-  return roundedMean(
-    counting.reduce((sum, ms) => sum + ms),
-    counting.length,
-  );
+  const ranked = timesMs
+    .map((_, index) => index)
+    .sort((a, b) => (timesMs[a] === timesMs[b] ? a - b : timesMs[a] - timesMs[b]));
+  const trimmed = new Set([...ranked.slice(0, trim), ...ranked.slice(-trim)]);
+  return timesMs.map((_, index) => trimmed.has(index));
 }
 
 /** The average of the last `size` solves, or null until there are that many. */

@@ -1,26 +1,59 @@
 import type { Solve } from '@cube-timer/shared/records';
-import { compareSolves, placeOfSolve, type SessionSolves, type SolveSplice } from '../storage';
-import type { AverageSize } from './averages';
+import { STAGES, type Stage } from '../results';
+import { compareSolves, type RecordStore, type SessionSolves } from '../storage';
+import { finiteOrNull, type AverageSize, type ResultSize } from './averages';
 import { AVERAGES_A_SLICE, SessionTally } from './session-tally';
-import { STAGE_SAMPLE_SOLVES, countsForStages, type SplitSolve } from './weakest-stage';
+import { StageTally } from './stage-tally';
+import { STAGE_SAMPLE_SOLVES, type SplitSolve } from './weakest-stage';
 
-/** Figures that follow the solves. Each is built when first asked for, then kept up edit by edit. */
+/**
+ * Figures that follow the solves. Each is built when first asked for, then kept up edit by edit.
+ * Those that span sessions are from the counted ones, unless others are named.
+ */
 export class SolveStats {
   private readonly tallies = new Map<string, SessionTally>();
-  private readonly splitSolves = new Map<string, SplitSolve[]>();
+  private readonly stageTallies = new Map<string, StageTally>();
 
-  constructor(private readonly sessions: SessionSolves) {
-    sessions.on('spliced', (splice) => this.apply(splice));
+  constructor(
+    private readonly sessions: SessionSolves,
+    private readonly records: RecordStore,
+  ) {
+    sessions.on('spliced', (splice) => {
+      this.tallies.get(splice.sessionId)?.apply(splice);
+      this.stageTallies.get(splice.sessionId)?.apply(splice);
+    });
     sessions.on('replaced', ({ sessionId }) => {
       this.tallies.delete(sessionId);
-      this.splitSolves.delete(sessionId);
+      this.stageTallies.delete(sessionId);
     });
   }
 
+  solvesOf(sessionId: string): readonly Solve[] {
+    return this.sessions.of(sessionId).solves;
+  }
+
+  isPractice(sessionId: string): boolean {
+    return this.records.find('session', sessionId)?.practice === true;
+  }
+
+  countedSessionIds(): string[] {
+    return this.sessions.sessionIds().filter((id) => !this.isPractice(id));
+  }
+
+  /** The sessions whose figures go with this one's: all the counted ones, or a practice one alone. */
+  peersOf(sessionId: string): string[] {
+    return this.isPractice(sessionId) ? [sessionId] : this.countedSessionIds();
+  }
+
   tally(sessionId: string): SessionTally {
-    const tally =
-      this.tallies.get(sessionId) ?? new SessionTally(this.sessions.of(sessionId).solves);
+    const tally = this.tallies.get(sessionId) ?? new SessionTally(this.solvesOf(sessionId));
     this.tallies.set(sessionId, tally);
+    return tally;
+  }
+
+  stageTally(sessionId: string): StageTally {
+    const tally = this.stageTallies.get(sessionId) ?? new StageTally(this.solvesOf(sessionId));
+    this.stageTallies.set(sessionId, tally);
     return tally;
   }
 
@@ -29,57 +62,69 @@ export class SolveStats {
     return this.sessions.sessionIds().every((id) => this.tallies.get(id)?.isComplete);
   }
 
-  /** Works out some more averages. A screen calls it between frames until `isComplete`. */
+  /** Works out some more figures. Call it between frames until `isComplete`. */
   advance(): void {
     let room = AVERAGES_A_SLICE;
     for (const id of this.sessions.sessionIds()) {
-      if (room > 0) room -= this.tally(id).advance(room);
+      if (room <= 0) return;
+      room -= this.tally(id).advance(room);
+      if (this.tally(id).isComplete) for (const stage of STAGES) this.stageTally(id).bestMs(stage);
     }
   }
 
-  /** The best single of any session, or null with none. */
+  /** Whether any solve can earn a badge. */
+  get hasCountedSolve(): boolean {
+    return this.countedSessionIds().some((id) =>
+      this.solvesOf(id).some(({ doubtful, retry }) => !doubtful && !retry),
+    );
+  }
+
   bestSingleMs(): number | null {
-    return this.bestOf((tally) => tally.bestSingleMs);
+    return this.bestMs(1);
   }
 
-  /** The best average of any session, or null with none that isn't a DNF. */
   bestAverageMs(size: AverageSize): number | null {
-    return this.bestOf((tally) => tally.bestAverageMs(size));
+    return this.bestMs(size);
   }
 
-  /** The latest voice solves that have splits and aren't DNF, oldest first, from any session unless named. */
+  /** The best single or average, or null with none that isn't a DNF. */
+  bestMs(size: ResultSize, sessionIds = this.countedSessionIds()): number | null {
+    return leastOf(sessionIds, (id) =>
+      size === 1 ? this.tally(id).bestSingleMs : this.tally(id).bestAverageMs(size),
+    );
+  }
+
+  /** The solves behind `bestMs`, oldest first. */
+  bestSolves(size: ResultSize, sessionIds = this.countedSessionIds()): Solve[] {
+    const bestMs = this.bestMs(size, sessionIds);
+    const id = sessionIds.find((other) => this.bestMs(size, [other]) === bestMs);
+    if (bestMs === null || id === undefined) return [];
+    const from = this.tally(id).contenders(size).indexOf(bestMs);
+    return this.solvesOf(id).slice(from, from + size);
+  }
+
+  /** A skip is no best. */
+  bestStageMs(stage: Stage, sessionIds = this.countedSessionIds()): number | null {
+    return leastOf(sessionIds, (id) => this.stageTally(id).bestMs(stage));
+  }
+
+  /** The latest solves that count for the stages, oldest first. */
   recentSplitSolves(
     count = STAGE_SAMPLE_SOLVES,
-    sessionIds = this.sessions.sessionIds(),
+    sessionIds = this.countedSessionIds(),
   ): SplitSolve[] {
     return sessionIds
-      .flatMap((id) => this.splitSolvesOf(id).slice(-count))
+      .flatMap((id) => this.stageTally(id).solves.slice(-count))
       .sort(compareSolves)
       .slice(-count);
   }
+}
 
-  private bestOf(read: (tally: SessionTally) => number | null): number | null {
-    const best = Math.min(
-      ...this.sessions.sessionIds().map((id) => read(this.tally(id)) ?? Infinity),
-    );
-    return best === Infinity ? null : best;
-  }
-
-  private splitSolvesOf(sessionId: string): SplitSolve[] {
-    const solves =
-      this.splitSolves.get(sessionId) ?? this.sessions.of(sessionId).solves.filter(countsForStages);
-    this.splitSolves.set(sessionId, solves);
-    return solves;
-  }
-
-  private apply(splice: SolveSplice): void {
-    const { sessionId, removed, added } = splice;
-    this.tallies.get(sessionId)?.apply(splice);
-    const solves = this.splitSolves.get(sessionId);
-    const counted = (solve: Solve | undefined): SplitSolve[] =>
-      solve && countsForStages(solve) ? [solve] : [];
-    const [at] = [...counted(removed), ...counted(added)];
-    if (solves && at)
-      solves.splice(placeOfSolve(solves, at), counted(removed).length, ...counted(added));
-  }
+function leastOf(
+  sessionIds: readonly string[],
+  read: (id: string) => number | null,
+): number | null {
+  return finiteOrNull(
+    sessionIds.reduce((least, id) => Math.min(least, read(id) ?? Infinity), Infinity),
+  );
 }

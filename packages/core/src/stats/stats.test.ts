@@ -1,18 +1,19 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { FIRST_SESSION_ID } from '../storage';
-import { openedDevice, sampleHistory, sampleSolve } from '../testing';
-import { countedMs, formatTime } from '../results';
+import { sampleHistory, sampleSolve } from '../testing';
+import { deviceWithSolves } from '../testing/stats';
+import { canBeBest, countedMs, formatTime, isUnproven } from '../results';
 import {
   AVERAGE_SIZES,
   SessionTally,
-  SolveStats,
   averageOf,
   countsForStages,
   currentAverage,
   summariseStages,
-  trendOf,
+  unskippedMs,
 } from '.';
+import { trendOf } from './trend';
 
 const solvesOf = (...seconds) =>
   seconds.map((time, index) =>
@@ -21,9 +22,7 @@ const solvesOf = (...seconds) =>
 const times = (count, time) => Array(count).fill(time);
 
 async function statsOf(solves) {
-  const { records, sessionSolves } = await openedDevice();
-  const stats = new SolveStats(sessionSolves);
-  await records.commit(() => solves.map((solve) => records.edited('solve', solve)));
+  const { records, sessionSolves, stats } = await deviceWithSolves(solves);
   return {
     records,
     stats,
@@ -78,6 +77,7 @@ describe('a session’s figures', () => {
       timeMs: fc.integer({ min: 1, max: 40_000 }),
       penalty: fc.constantFrom('none', 'plus2', 'dnf'),
       deleted: fc.boolean(),
+      doubtful: fc.constantFrom(false, false, true),
     });
     await fc.assert(
       fc.asyncProperty(
@@ -92,18 +92,22 @@ describe('a session’s figures', () => {
             await records.save('solve', { ...history[index], ...fields });
             if (step < readFrom) continue;
             const solves = listed();
-            const finished = solves.map(countedMs).filter(Number.isFinite);
+            const finished = solves.filter(canBeBest).map(countedMs);
             expect(tally().bestSingleMs).toBe(finished.length > 0 ? Math.min(...finished) : null);
             expect(tally().meanMs).toBe(new SessionTally(solves).meanMs);
             expect(stats.recentSplitSolves()).toEqual(solves.filter(countsForStages).slice(-50));
+            expect(stats.bestStageMs('oll') ?? Infinity).toBe(
+              Math.min(...solves.filter(countsForStages).map((solve) => unskippedMs(solve, 'oll'))),
+            );
             for (const size of AVERAGE_SIZES) {
               const averages = solves
                 .slice(size - 1)
                 .map((_, from) => averageOf(solves.slice(from, from + size)));
               expect(tally().averages(size)).toEqual(averages);
-              expect(tally().bestAverageMs(size)).toBe(
-                averages.length > 0 ? Math.min(...averages) : null,
+              const proven = averages.filter(
+                (_, from) => !solves.slice(from, from + size).some(isUnproven),
               );
+              expect(tally().bestAverageMs(size) ?? Infinity).toBe(Math.min(...proven));
             }
           }
         },

@@ -1,4 +1,4 @@
-import type { AverageSize } from './averages';
+import { finiteOrNull, type AverageSize } from './averages';
 import type { SessionTally } from './session-tally';
 
 const TREND_MAX_POINTS = 200;
@@ -17,9 +17,6 @@ export interface Trend {
   /** How many solves each point stands for. Above one, its time is their mean. */
   solvesAPoint: number;
 }
-
-const finiteOrNull = (ms: number | undefined): number | null =>
-  ms !== undefined && Number.isFinite(ms) ? ms : null;
 
 /** The last `count` times for a chart, with a rolling average that suits so many. */
 export function trendOf(tally: SessionTally, count: number): Trend {

@@ -1,5 +1,5 @@
 import type { Solve, Splits } from '@cube-timer/shared/records';
-import { STAGES, type Stage } from '../results';
+import { STAGES, byStage, hasTrustedSplits, type Stage } from '../results';
 
 export const REFERENCE_SHARES: Record<Stage, number> = {
   cross: 0.15,
@@ -14,9 +14,12 @@ export type SplitSolve = Solve & { splitsMs: Splits };
 
 /** Imported splits don't count: another timer's four phases need not be CFOP's. */
 export function countsForStages(solve: Solve): solve is SplitSolve {
-  return (
-    solve.mode === 'voice' && solve.splitsMs !== null && solve.penalty !== 'dnf' && solve.timeMs > 0
-  );
+  return solve.mode === 'voice' && hasTrustedSplits(solve) && !solve.retry && solve.timeMs > 0;
+}
+
+/** The stage's share of a balanced solve in the goal time. */
+export function stageTargetMs(stage: Stage, goalMs: number): number {
+  return Math.round(goalMs * REFERENCE_SHARES[stage]);
 }
 
 export interface StageSummary {
@@ -31,14 +34,12 @@ export interface StageSummary {
 /** Sums up the last 50 of these solves. */
 export function summariseStages(solves: readonly SplitSolve[]): StageSummary {
   const sample = solves.slice(-STAGE_SAMPLE_SOLVES);
-  const meanOf = (measure: (splitMs: number, timeMs: number) => number): Record<Stage, number> => {
-    const [cross, f2l, oll, pll] = STAGES.map(
+  const meanOf = (measure: (splitMs: number, timeMs: number) => number): Record<Stage, number> =>
+    byStage(
       (_, index) =>
         sample.reduce((sum, { splitsMs, timeMs }) => sum + measure(splitsMs[index], timeMs), 0) /
         (sample.length || 1),
     );
-    return { cross, f2l, oll, pll };
-  };
   const meanShare = meanOf((splitMs, timeMs) => splitMs / timeMs);
   const excess = (stage: Stage): number => meanShare[stage] / REFERENCE_SHARES[stage];
   const weakest = STAGES.reduce((worst, stage) => (excess(stage) > excess(worst) ? stage : worst));

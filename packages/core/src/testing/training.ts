@@ -52,7 +52,7 @@ export async function practisingDevice(
   const device = await openedDevice(parts);
   const { records, clock, sessionSolves, errors } = device;
   const progressIndex = new CaseProgressIndex(records, clock, (error) => errors.push(error));
-  const solveStats = new SolveStats(sessionSolves);
+  const solveStats = new SolveStats(sessionSolves, records);
   return {
     ...device,
     progressIndex,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { formatSpokenTime, judgeStages, shownSplitsMs, splitPercentages } from '.';
+import { formatSpokenTime, shownSplitsMs, splitPercentages } from '.';
 import { cutToHundredths } from '../results';
 
 const anySplits = fc.array(fc.nat(120_000), { minLength: 4, maxLength: 4 });
@@ -21,21 +21,6 @@ it('gives percentages that add up to 100', () => {
   expect(splitPercentages([1000, 1000, 1000, 0])).toEqual([34, 33, 33, 0]);
   expect(splitPercentages([0, 0, 0, 0])).toEqual([25, 25, 25, 25]);
   fc.assert(fc.property(anySplits, (splitsMs) => sum(splitPercentages(splitsMs)) === 100));
-});
-
-it('marks the stage furthest over the solver’s own average, and not the longest', () => {
-  const meanMs = { cross: 3000, f2l: 10_000, oll: 3000, pll: 4000 };
-  const slowOll = [3000, 10_400, 4300, 3900];
-  expect(judgeStages(slowOll, { solveCount: 3, meanMs })).toEqual({
-    kind: 'over',
-    stage: 'oll',
-    byMs: 1300,
-  });
-  expect(judgeStages(slowOll, { solveCount: 2, meanMs })).toEqual({
-    kind: 'longest',
-    stage: 'f2l',
-  });
-  expect(judgeStages([3050, 9000, 2000, 4000], { solveCount: 50, meanMs }).kind).toBe('on pace');
 });
 
 it('reads a time aloud in minutes and seconds', () => {

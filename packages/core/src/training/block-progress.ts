@@ -1,4 +1,5 @@
 import type { RoutineBlock, RoutinePlan, Solve } from '@cube-timer/shared/records';
+import { madeOn } from '../results';
 import type { ProgressOf } from './spacing';
 
 export interface DayOfWork {
@@ -7,13 +8,6 @@ export interface DayOfWork {
   solves: readonly Pick<Solve, 'createdAt'>[];
   crosses: number;
   completedLessonIds: ReadonlySet<string>;
-}
-
-/** The run at the end of a list, oldest first, that was made on this day. */
-export function madeOn<T extends { day: string }>(day: string, items: readonly T[]): T[] {
-  let from = items.length;
-  while (from > 0 && items[from - 1].day === day) from--;
-  return items.slice(from);
 }
 
 /** A drill is not done while one of its cases is untried, however many the others have had. */

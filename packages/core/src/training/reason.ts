@@ -1,8 +1,8 @@
 import { GOAL_MIN_MS } from '@cube-timer/shared/limits';
 import {
-  REFERENCE_SHARES,
   STAGE_SAMPLE_SOLVES,
   WEAKEST_STAGE_MIN_SOLVES,
+  stageTargetMs,
   summariseStages,
   type SplitSolve,
 } from '../stats';
@@ -45,7 +45,7 @@ export function routineReason(solves: readonly SplitSolve[], goalMs: number): Ro
   const stages = STAGES.map((stage) => ({
     stage,
     meanMs: meanMs[stage],
-    targetMs: Math.round(goalMs * REFERENCE_SHARES[stage]),
+    targetMs: stageTargetMs(stage, goalMs),
     movedMs: comparedSolves > 0 ? later[stage] - earlier[stage] : null,
   }));
   return { solveCount, weakest, comparedSolves, stages };

@@ -1,20 +1,30 @@
-import { currentAverage } from '../stats';
-import { compareSolves, type SessionSolves } from '../storage';
+import type { Solve } from '@cube-timer/shared/records';
+import { isUnproven } from '../results';
+import { currentAverage, type SolveStats } from '../stats';
+import { compareSolves } from '../storage';
 
 export interface RecentAverage {
   ms: number;
   size: 5 | 12;
 }
 
-/** The Ao12 of the latest session that has an average, or its Ao5 if that is missing or a DNF. */
-export function recentAverage(sessions: SessionSolves): RecentAverage | null {
-  const latestFirst = sessions
-    .sessionIds()
-    .map((id) => sessions.of(id).solves)
+function latestProven(solves: readonly Solve[], count: number): Solve[] {
+  const latest: Solve[] = [];
+  for (let index = solves.length - 1; index >= 0 && latest.length < count; index--) {
+    if (!isUnproven(solves[index])) latest.unshift(solves[index]);
+  }
+  return latest;
+}
+
+/** The Ao12 of the latest counted session that has an average, or its Ao5 if that is missing or a DNF. */
+export function recentAverage(stats: SolveStats): RecentAverage | null {
+  const latestFirst = stats
+    .countedSessionIds()
+    .map((id) => stats.solvesOf(id))
     .sort((a, b) => compareSolves(b[b.length - 1], a[a.length - 1]));
   for (const solves of latestFirst) {
     for (const size of [12, 5] as const) {
-      const ms = currentAverage(solves, size);
+      const ms = currentAverage(latestProven(solves, size), size);
       if (ms !== null && ms !== Infinity) return { ms, size };
     }
   }

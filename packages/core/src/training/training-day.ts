@@ -1,8 +1,9 @@
 import type { Profile, RoutinePlan } from '@cube-timer/shared/records';
 import { ladderCaseIds } from '../lessons/ladder';
+import { madeOn } from '../results';
 import { STAGE_SAMPLE_SOLVES, summariseStages, type SolveStats } from '../stats';
 import { compareSolves, type Draft, type RecordStore, type SessionSolves } from '../storage';
-import { blocksDone, madeOn } from './block-progress';
+import { blocksDone } from './block-progress';
 import { nextGoalMs, routineReason, type RoutineReason } from './reason';
 import { recentAverage } from './recent-average';
 import { paceOf, planBlocks } from './routine';
@@ -56,12 +57,17 @@ function reachedGoal(goalMs: number | null, ao12Ms: number | null): ReachedGoal 
   return next < goalMs ? { goalMs, ao12Ms, nextGoalMs: next } : null;
 }
 
+/** The user's goal or, with none, the next round time under their pace. */
+export function aimedGoalMs(profile: TrainingSources['profile'], solveStats: SolveStats): number {
+  return profile.goalMs ?? nextGoalMs(paceOf(profile.level, recentAverage(solveStats)?.ms ?? null));
+}
+
 /** Everything that Train shows. It reads only the recent end of the history, which must be loaded. */
 export function readTrainingDay(sources: TrainingSources): TrainingDay {
   const { records, sessionSolves, progressOf, profile, today, minutes } = sources;
-  const average = recentAverage(sessionSolves);
+  const average = recentAverage(sources.solveStats);
   const paceMs = paceOf(profile.level, average?.ms ?? null);
-  const goalMs = profile.goalMs ?? nextGoalMs(paceMs);
+  const goalMs = aimedGoalMs(profile, sources.solveStats);
   const splitSolves = sources.solveStats.recentSplitSolves(2 * STAGE_SAMPLE_SOLVES);
   const { weakest } = summariseStages(splitSolves);
   const completedLessonIds = new Set(

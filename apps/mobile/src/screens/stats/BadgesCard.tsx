@@ -1,11 +1,11 @@
 import { BADGE_RULES } from '@cube-timer/core/achievements';
-import { formatCount, localDayOf } from '@cube-timer/core/results';
+import { formatCount } from '@cube-timer/core/results';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { deviceClock } from '../../lib/device/clock';
 import { activeDays } from '../../store/active-days';
 import { useFromRecords, useRecordList } from '../../store/records';
+import { useToday } from '../../store/today';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -15,7 +15,8 @@ import { themedStyles } from '../../ui/palette';
 export function BadgesCard(): ReactElement {
   const styles = useStyles();
   const earned = new Set(useRecordList('badge').map(({ id }) => id));
-  const streak = useFromRecords(() => activeDays().currentStreak(localDayOf(deviceClock.wallMs())));
+  const today = useToday();
+  const streak = useFromRecords(() => activeDays().currentStreak(today));
   return (
     <Card
       title={`Streak: ${formatCount(streak, 'day')}`}

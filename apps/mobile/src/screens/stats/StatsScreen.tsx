@@ -3,6 +3,7 @@ import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
+import { useStatsReady } from '../../flows/stats';
 import { useCurrentSession } from '../../store/current-session';
 import { useSessionSolves } from '../../store/records';
 import { solveStats } from '../../store/solve-stats';
@@ -16,7 +17,6 @@ import { EmptySession } from './EmptySession';
 import { PersonalBestsCard } from './PersonalBestsCard';
 import { SolveRow } from './SolveRow';
 import { SplitsCard } from './SplitsCard';
-import { useStatsReady } from './stats-ready';
 import { TimesCard } from './TimesCard';
 import { WeakestStageCard } from './WeakestStageCard';
 

@@ -1,4 +1,5 @@
-import { trendOf, type SessionTally, type TrendPoint } from '@cube-timer/core/stats';
+import type { SessionTally } from '@cube-timer/core/stats';
+import { trendOf, type TrendPoint } from '@cube-timer/core/stats/trend.ts';
 import { formatTime } from '@cube-timer/core/results';
 import { useState, type ReactElement } from 'react';
 import { Card } from '../../ui/Card';

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';
 import { useScreenAwake } from '../../../lib/device/keep-awake';
-import { sessionSolves } from '../../../store/records';
+import { solveStats } from '../../../store/solve-stats';
 import { chosenCrossLength, countCross } from '../../../store/training';
 import { userProfile } from '../../../store/user-profile';
 import { AppText } from '../../../ui/AppText';
@@ -38,7 +38,7 @@ function deal(length: CrossLength): Exercise {
 }
 
 function startingLength(): CrossLength {
-  const averageMs = recentAverage(sessionSolves)?.ms ?? null;
+  const averageMs = recentAverage(solveStats)?.ms ?? null;
   return chosenCrossLength.get() ?? crossLengthFor(paceOf(userProfile().level, averageMs));
 }
 

@@ -1,14 +1,12 @@
 import { readTrainingDay, type TrainingDay } from '@cube-timer/core/training';
 import { useFocusEffect } from '@react-navigation/native';
-import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useCallback, useState } from 'react';
-import { AppState } from 'react-native';
 import { reportingFailure } from '../../../flows/report-failure';
-import { deviceClock } from '../../../lib/device/clock';
 import { caseProgressIndex } from '../../../store/case-progress';
 import { records, sessionSolves } from '../../../store/records';
 import { solveStats } from '../../../store/solve-stats';
-import { crossesToday, currentDay, routineMinutes } from '../../../store/training';
+import { currentDay, followDay } from '../../../store/today';
+import { crossesToday, routineMinutes } from '../../../store/training';
 import { userProfile } from '../../../store/user-profile';
 import { FIRST_LESSONS } from './first-lessons';
 
@@ -35,24 +33,19 @@ export function useTrainingDay(): TrainingDay | null {
   const [day, setDay] = useState(readToday);
   useFocusEffect(
     useCallback(() => {
-      let cancelMidnight = (): void => {};
       const refresh = (): void => {
         const next = readToday();
         setDay(next);
         if (next?.unsaved) {
           void reportingFailure(records.save('routinePlan', next.plan), 'Routine not saved.');
         }
-        cancelMidnight();
-        const untilMidnightMs = startOfTomorrow().getTime() - deviceClock.wallMs();
-        cancelMidnight = deviceClock.after(untilMidnightMs, refresh);
       };
       refresh();
       const stopFollowing = records.on('changed', refresh);
-      const waking = AppState.addEventListener('change', refresh);
+      const stopFollowingDay = followDay(refresh);
       return () => {
         stopFollowing();
-        waking.remove();
-        cancelMidnight();
+        stopFollowingDay();
       };
     }, []),
   );

@@ -1,0 +1,99 @@
+import { STAGES, STAGE_NAMES, formatTime, formatWhole } from '@cube-timer/core/results';
+import { recapOf, type Recap } from '@cube-timer/core/stats/recap.ts';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../flows/app-navigation';
+import { openStagePractice } from '../../flows/stage-practice';
+import { useFromStats } from '../../flows/stats';
+import { useCurrentSession } from '../../store/current-session';
+import { useHistoryLoaded } from '../../store/records';
+import { useToday } from '../../store/today';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Change, Figure } from '../../ui/charts/Figure';
+import { SplitStrip } from '../../ui/charts/SplitStrip';
+import { Column, Inline } from '../../ui/layout';
+import { StageDot } from '../../ui/timer/SplitTimes';
+import { ShareButton } from '../share/ShareButton';
+
+const REASONS = { slipped: 'slipped today', weakest: 'is your weakest stage' };
+
+function RecapStages({ stages }: { stages: NonNullable<Recap['stages']> }): ReactElement {
+  return (
+    <Column gap="sm">
+      <SplitStrip splitsMs={STAGES.map((stage) => stages[stage].ms)} />
+      <Inline wrap gap="xs">
+        {STAGES.map((stage) => {
+          const { ms, change } = stages[stage];
+          return (
+            <View key={stage} accessible testID={`recap-${stage}`} style={styles.stage}>
+              <Inline gap="xs">
+                <StageDot stage={stage} />
+                <AppText variant="caption" tone="muted">
+                  {STAGE_NAMES[stage]}
+                </AppText>
+              </Inline>
+              <AppText tabular>{formatTime(ms)}</AppText>
+              {change && <Change {...change} />}
+            </View>
+          );
+        })}
+      </Inline>
+    </Column>
+  );
+}
+
+export interface TodayRecapProps {
+  /** Called before it opens another screen, for a sheet to close itself. */
+  onLeave?: () => void;
+}
+
+/** Today's solves, summed up. It has no frame or title, and is empty on a day with no solves. */
+export function TodayRecap({ onLeave }: TodayRecapProps): ReactElement | null {
+  const navigation = useAppNavigation();
+  const sessionId = useCurrentSession()?.id ?? '';
+  const today = useToday();
+  const loaded = useHistoryLoaded();
+  const recap = useFromStats((stats) =>
+    loaded ? recapOf(stats, stats.peersOf(sessionId), today) : null,
+  );
+  if (!recap) return null;
+  const { solves, meanMs, bestMs, stages, practise } = recap;
+  const notes = [
+    stages?.cross.change && 'Stages are set against the days before.',
+    practise && `${STAGE_NAMES[practise.stage]} ${REASONS[practise.because]}.`,
+  ].filter(Boolean);
+  return (
+    <Column role="group" aria-label="Today’s recap">
+      <Inline wrap gap="xs">
+        <Figure
+          label={solves.length === 1 ? 'Solve' : 'Solves'}
+          value={formatWhole(solves.length)}
+          testID="recap-count"
+        />
+        <Figure label="Mean" value={formatTime(meanMs)} testID="recap-mean" />
+        <Figure label="Best" value={formatTime(bestMs)} testID="recap-best" />
+      </Inline>
+      {stages && <RecapStages stages={stages} />}
+      {notes.length > 0 && (
+        <AppText variant="caption" tone="muted">
+          {notes.join(' ')}
+        </AppText>
+      )}
+      <Inline>
+        <Button
+          grow
+          kind="primary"
+          label={practise ? `Practise ${STAGE_NAMES[practise.stage]}` : 'Open today’s routine'}
+          onPress={() => {
+            onLeave?.();
+            openStagePractice(navigation, practise?.stage ?? null);
+          }}
+        />
+        <ShareButton kind="outline" label="Share today’s recap" subject={{ recap }} />
+      </Inline>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ stage: { flexGrow: 1, minWidth: 64 } });

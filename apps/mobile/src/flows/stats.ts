@@ -1,0 +1,72 @@
+import { madeOn } from '@cube-timer/core/results';
+import {
+  judgeSplits,
+  newBestsOf,
+  usualStages,
+  type JudgedSplits,
+  type NewBest,
+  type SolveStats,
+  type StageSummary,
+} from '@cube-timer/core/stats';
+import type { Solve } from '@cube-timer/shared/records';
+import { useEffect, useReducer } from 'react';
+import { useCurrentSession } from '../store/current-session';
+import { records, useFromRecords } from '../store/records';
+import { solveStats } from '../store/solve-stats';
+import { currentDay } from '../store/today';
+import { betweenSolves } from './between-solves';
+
+/** Reads figures, and renders again whenever the records change. */
+export function useFromStats<T>(read: (stats: SolveStats) => T): T {
+  useFromRecords((revision) => revision);
+  return read(solveStats);
+}
+
+/** Works through a long history between frames, so that no stop or screen has to wait for it. */
+export async function prepareStats(isWanted = (): boolean => true): Promise<void> {
+  for (solveStats.advance(); isWanted() && !solveStats.isComplete; solveStats.advance())
+    await betweenSolves();
+}
+
+/** Whether every best has been worked out. It sees to that if not. */
+export function useStatsReady(): boolean {
+  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+  const progress = useFromRecords(() =>
+    !records.isLoaded ? 'loading' : solveStats.isComplete ? 'ready' : 'working',
+  );
+
+  useEffect(() => {
+    if (progress !== 'working') return;
+    let wanted = true;
+    void prepareStats(() => wanted).then(() => wanted && renderAgain());
+    return () => {
+      wanted = false;
+    };
+  });
+
+  return progress === 'ready';
+}
+
+/** The personal bests that a solve has set, the single first. They follow any edit to it. */
+export function useNewBests(solve: Solve): NewBest[] {
+  const ready = useStatsReady();
+  return useFromStats((stats) => (ready ? newBestsOf(stats, solve) : []));
+}
+
+export function useJudgedSplits(solve: Solve): JudgedSplits | null {
+  return useFromStats((stats) => judgeSplits(stats, solve));
+}
+
+/** The user's own stage averages, over their last 50 voice solves. */
+export function useUsualStages(): StageSummary {
+  const sessionId = useCurrentSession()?.id ?? '';
+  return useFromStats((stats) => usualStages(stats, sessionId));
+}
+
+/** Whether today's recap has anything to show. */
+export function hasRecap(sessionId: string): boolean {
+  const today = currentDay();
+  return solveStats
+    .peersOf(sessionId)
+    .some((id) => madeOn(today, solveStats.solvesOf(id)).length > 0);
+}

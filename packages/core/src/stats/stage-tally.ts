@@ -1,0 +1,52 @@
+import type { Solve } from '@cube-timer/shared/records';
+import { STAGES, byStage, shownSplitMs, type Stage } from '../results';
+import { placeOfSolve, type SolveSplice } from '../storage';
+import { RunningBest } from './running-best';
+import { REFERENCE_SHARES, countsForStages, type SplitSolve } from './weakest-stage';
+
+/** Two words at a normal speaking pace. */
+const SKIP_UNDER_MS = 1000;
+/** A slower solver also takes longer to see that a stage is done. */
+const SKIP_UNDER_SHARE_OF_USUAL = 0.25;
+
+export function stageMs({ splitsMs }: Pick<SplitSolve, 'splitsMs'>, stage: Stage): number {
+  return shownSplitMs(splitsMs, STAGES.indexOf(stage));
+}
+
+/** The stage's time as a contender for its best: Infinity if the stage was skipped. */
+export function unskippedMs(solve: SplitSolve, stage: Stage): number {
+  const ms = stageMs(solve, stage);
+  const usualMs = solve.timeMs * REFERENCE_SHARES[stage];
+  return ms < SKIP_UNDER_MS || ms < usualMs * SKIP_UNDER_SHARE_OF_USUAL ? Infinity : ms;
+}
+
+/** One session's solves that count for the stages, and each stage's best, kept up edit by edit. */
+export class StageTally {
+  /** Oldest first. */
+  readonly solves: SplitSolve[];
+  private readonly bests = byStage((stage) => new RunningBest(() => this.contenders(stage)));
+
+  constructor(solves: readonly Solve[]) {
+    this.solves = solves.filter(countsForStages);
+  }
+
+  /** Infinity with none. */
+  bestMs(stage: Stage): number {
+    return this.bests[stage].value;
+  }
+
+  contenders(stage: Stage, solves = this.solves): number[] {
+    return solves.map((solve) => unskippedMs(solve, stage));
+  }
+
+  apply({ removed, added }: SolveSplice): void {
+    const [leaving, entering] = [removed, added].map((solve) =>
+      solve && countsForStages(solve) ? [solve] : [],
+    );
+    const [at] = [...leaving, ...entering];
+    if (!at) return;
+    this.solves.splice(placeOfSolve(this.solves, at), leaving.length, ...entering);
+    for (const stage of STAGES)
+      this.bests[stage].replace(this.contenders(stage, leaving), this.contenders(stage, entering));
+  }
+}
