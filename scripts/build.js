@@ -1,15 +1,14 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { bundleWeb } from './bundle-web.js';
 import { finishWeb } from './finish-web.js';
-import { ROOT, run } from './run.js';
+import { ROOT } from './run.js';
 
 const APP = join(ROOT, 'apps/mobile');
 const DIST = join(APP, 'dist');
 const STAMP = join(DIST, '.inputs');
 const NOT_INPUTS = /^(node_modules|dist|ios|android|\.expo)$|\.test\.|\.tsbuildinfo$/;
-const fromApp = createRequire(join(APP, 'package.json'));
 
 function filesUnder(folder) {
   return readdirSync(folder, { withFileTypes: true })
@@ -30,9 +29,7 @@ function inputsDigest() {
 
 const digest = inputsDigest();
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== digest) {
-  run(process.execPath, [fromApp.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
-    cwd: APP,
-  });
+  await bundleWeb(APP);
   await finishWeb(DIST);
   writeFileSync(STAMP, digest);
 }

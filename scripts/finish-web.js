@@ -4,18 +4,16 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
-const COMPRESSIBLE = /\.(js|ttf)$/;
 // Higher settings take several times as long, for files a tenth smaller.
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
-/** Turns Expo's export into an app that works offline, with compressed copies for the server. */
+/** Turns the bundle into an app that works offline, with compressed copies for the server. */
 export async function finishWeb(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
-    // Fonts land under a dot-folder, which `**` skips, and under node_modules, which is ignored by default.
-    globPatterns: ['**/*.{html,js,png,wav,ttf,webmanifest}', 'assets/**/.pnpm/**/*.{png,ttf}'],
-    globIgnores: [],
-    maximumFileSizeToCacheInBytes: 16 * 2 ** 20,
+    globPatterns: ['**/*.{html,js,png,wav,woff2,webmanifest}'],
+    // Their names hold a hash, so what the page has already downloaded is not downloaded again.
+    dontCacheBustURLsMatching: /^assets\//,
     swDest: join(folder, 'sw.js'),
     inlineWorkboxRuntime: true,
     sourcemap: false,
@@ -26,7 +24,7 @@ export async function finishWeb(folder) {
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
   const files = (await readdir(folder, { recursive: true })).filter(
-    (name) => COMPRESSIBLE.test(name) && name !== 'sw.js',
+    (name) => name.endsWith('.js'),
   );
   await Promise.all(
     files.map(async (name) => {

@@ -1,10 +1,10 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppRoot } from './src/navigation/AppRoot';
 import { useUserProfile } from './src/store/user-profile';
+import { GestureRoot } from './src/ui/GestureRoot';
 import { PaletteProvider } from './src/ui/palette';
 import { PressShield } from './src/ui/PressShield';
 import { ToastHost } from './src/ui/toasts';
@@ -14,7 +14,7 @@ export function App(): ReactElement {
   const systemScheme = useColorScheme();
   const dark = (theme === 'system' ? systemScheme : theme) === 'dark';
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <PaletteProvider dark={dark}>
           <StatusBar style={dark ? 'light' : 'dark'} />
@@ -23,6 +23,6 @@ export function App(): ReactElement {
           <PressShield />
         </PaletteProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

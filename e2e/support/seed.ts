@@ -27,7 +27,7 @@ export async function seedRecords(
     ...(badges ? BADGE_RULES.map(({ id }) => records.edited('badge', { id, earnedAt: 1 })) : []),
     ...rows,
   ]);
-  await page.goto('/metadata.json');
+  await page.goto('/health');
   await page.evaluate(
     async (json) => {
       for (const name of ['voice-cube-timer', 'voice-cube-timer-spare']) {

@@ -28,7 +28,7 @@ it('serves the whole app and its API from outside the checkout', async () => {
   onTestFinished(() => stop());
   const worker = await (await fetch(`${url}/sw.js`)).text();
   const files = Array.from(worker.matchAll(/url:"([^"]+)"/g), ([, path]) => path);
-  expect(files.filter((path) => /\.(ttf|html)$/.test(path))).toHaveLength(2);
+  expect(files.filter((path) => /\.(woff2|html)$/.test(path))).toHaveLength(2);
   for (const path of files)
     expect((await fetch(`${url}/${path}`, { method: 'HEAD' })).status, path).toBe(200);
 

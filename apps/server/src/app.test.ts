@@ -6,9 +6,8 @@ import { describe, expect, it, vi } from 'vitest';
 import { scratchFolder, testServer } from './testing/harness.test.support';
 import { WireAccount, wireSolve } from './testing/wire-account';
 
-const HASH = '0123456789abcdef0123456789abcdef';
-const BUNDLE = `/_expo/static/js/web/index-${HASH}.js`;
-const FONT = `/assets/__node_modules/.pnpm/@expo+icons@1.0_${HASH}/Ionicons.${HASH}.ttf`;
+const BUNDLE = '/assets/index-B4x_k2Qz.js';
+const FONT = '/assets/Ionicons-C9wY1mEa.woff2';
 
 function builtApp() {
   const root = join(scratchFolder(), '.hidden/dist');

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join, sep } from 'node:path';
 import { ApiError } from '@cube-timer/shared/contract';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
@@ -20,23 +20,22 @@ export const CONTENT_POLICY = {
   frameAncestors: ["'none'"],
 };
 
-const CONTENT_HASH = /[.-][0-9a-f]{32}[.@]/;
-const FILE_OR_API = /\.\w+$|^\/(auth|sync|health|assets|_expo)(\/|$)/;
+const FILE_OR_API = /\.\w+$|^\/(auth|sync|health|assets)(\/|$)/;
 
 /** Serves the built app, and its page at each of the app's own addresses. */
 export async function addWebApp(app: FastifyInstance, root: string): Promise<void> {
   const built = existsSync(join(root, 'index.html'));
+  const hashedFiles = join(root, 'assets', sep);
   await app.register(fastifyStatic, {
     root,
-    // pnpm's store is a dot-folder, and the icon font's path runs through it.
-    dotfiles: 'allow',
+    dotfiles: 'ignore',
     preCompressed: true,
     cacheControl: false,
     suppressWarning: true,
     setHeaders: (reply, path) =>
       reply.header(
         'cache-control',
-        CONTENT_HASH.test(basename(path)) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        path.startsWith(hashedFiles) ? 'public, max-age=31536000, immutable' : 'no-cache',
       ),
   });
   app.setNotFoundHandler(({ method, url }, reply) => {

@@ -1,8 +1,7 @@
 import { BOTH_THUMBS, THUMB_HOLD_MS } from '@cube-timer/core/timer';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
-import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { deviceClock } from '../../lib/device/clock';
 import { isGuarded } from '../../lib/device/press-guard';
 import { touchTimeMs } from '../../lib/device/solve-clock';
@@ -11,9 +10,6 @@ import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
 import { userProfile } from '../../store/user-profile';
 import { sendPad, sendTournament } from './timer-input';
 
-/** Further than any thumb can slide, in points. */
-const UNREACHABLE_DISTANCE = 100_000;
-
 let cancelHold: (() => void) | null = null;
 
 function completeHold(): void {
@@ -21,32 +17,14 @@ function completeHold(): void {
   sendTournament({ type: 'held', inspection: userProfile().inspection });
 }
 
-function countThumbs(thumbs: number): void {
+/** Times the two-thumb hold. */
+export function countThumbs(thumbs: number): void {
   if (thumbs >= BOTH_THUMBS) {
     cancelHold ??= deviceClock.after(THUMB_HOLD_MS, completeHold);
   } else {
     cancelHold?.();
     cancelHold = null;
   }
-}
-
-/**
- * Recognises the two-thumb hold, wherever the thumbs are. It is a pan that never activates, because
- * an active gesture cancels the plain touch events, and only those carry a timestamp.
- */
-export function useThumbHold(enabled: boolean): PanGesture {
-  return useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('thumb-hold')
-        .enabled(enabled)
-        .minDistance(UNREACHABLE_DISTANCE)
-        .runOnJS(true)
-        .onTouchesDown(({ numberOfTouches }) => countThumbs(numberOfTouches))
-        .onTouchesUp(({ numberOfTouches }) => countThumbs(numberOfTouches))
-        .onFinalize(() => countThumbs(0)),
-    [enabled],
-  );
 }
 
 function lift(event: GestureResponderEvent, fingers: number): void {

@@ -2,14 +2,14 @@ import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { chooseMode } from '../../flows/timer/timer-input';
 import { useTimerLifecycle } from '../../flows/timer/timer-lifecycle';
-import { useSpaceBar, useThumbHold } from '../../flows/timer/timer-pad';
+import { countThumbs, useSpaceBar } from '../../flows/timer/timer-pad';
 import { useVoiceTimer } from '../../flows/timer/voice-timer';
 import { useVoiceGate } from '../../components/voice/gate';
 import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
 import type { TabParams } from '../../types/routes';
+import { ThumbCounter } from '../../ui/timer/ThumbCounter';
 import { showToast } from '../../ui/toasts';
 import { ArmControl } from './ArmControl';
 import { MODES } from './modes';
@@ -36,7 +36,6 @@ export function TimerScreen(): ReactElement {
   const armed = useTimerState((state) => state.armed);
   const gate = useVoiceGate();
   const { listening } = useVoiceTimer();
-  const thumbHold = useThumbHold(mode === 'tournament');
   useTimerLifecycle();
   useLinkedMode();
   useSpaceBar(mode !== 'voice' || armed || timing);
@@ -51,8 +50,7 @@ export function TimerScreen(): ReactElement {
     );
   return (
     <>
-      <GestureDetector gesture={thumbHold}>
-        <View collapsable={false} style={styles.fill}>
+      <ThumbCounter enabled={mode === 'tournament'} onCount={countThumbs} style={styles.fill}>
           {/* It stays mounted and in place, because a thumb that is resting on it must still report its lift. */}
           <View
             collapsable={false}
@@ -67,8 +65,7 @@ export function TimerScreen(): ReactElement {
             />
           </View>
           {timing && run}
-        </View>
-      </GestureDetector>
+      </ThumbCounter>
       {gate.sheet}
     </>
   );
