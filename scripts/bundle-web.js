@@ -37,7 +37,9 @@ export function bundleWeb(app) {
       // Expo has calls that a browser never reaches. One direct `eval` stops all shortening of names.
       eval: 'globalThis.eval',
       'process.env.EXPO_OS': '"web"',
-      'process.env.EXPO_PUBLIC_SERVER_URL': JSON.stringify(process.env.EXPO_PUBLIC_SERVER_URL ?? ''),
+      'process.env.EXPO_PUBLIC_SERVER_URL': JSON.stringify(
+        process.env.EXPO_PUBLIC_SERVER_URL ?? '',
+      ),
     },
     worker: { format: 'es' },
     build: {

@@ -23,9 +23,7 @@ export async function finishWeb(folder) {
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
 
-  const files = (await readdir(folder, { recursive: true })).filter(
-    (name) => name.endsWith('.js'),
-  );
+  const files = (await readdir(folder, { recursive: true })).filter((name) => name.endsWith('.js'));
   await Promise.all(
     files.map(async (name) => {
       const path = join(folder, name);

@@ -51,20 +51,20 @@ export function TimerScreen(): ReactElement {
   return (
     <>
       <ThumbCounter enabled={mode === 'tournament'} onCount={countThumbs} style={styles.fill}>
-          {/* It stays mounted and in place, because a thumb that is resting on it must still report its lift. */}
-          <View
-            collapsable={false}
-            aria-hidden={timing}
-            style={[styles.fill, timing && styles.covered]}
-          >
-            <RestingTimer
-              voiceBlocked={gate.blocked}
-              listening={listening}
-              notice={mode === 'voice' && gate.notice}
-              control={control}
-            />
-          </View>
-          {timing && run}
+        {/* It stays mounted and in place, because a thumb that is resting on it must still report its lift. */}
+        <View
+          collapsable={false}
+          aria-hidden={timing}
+          style={[styles.fill, timing && styles.covered]}
+        >
+          <RestingTimer
+            voiceBlocked={gate.blocked}
+            listening={listening}
+            notice={mode === 'voice' && gate.notice}
+            control={control}
+          />
+        </View>
+        {timing && run}
       </ThumbCounter>
       {gate.sheet}
     </>

@@ -3,7 +3,12 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import type { ThumbCounterProps } from './ThumbCounter';
 
 /** A browser's touch events already count every finger, which keeps the gesture library off the first load. */
-export function ThumbCounter({ enabled, onCount, style, ...view }: ThumbCounterProps): ReactElement {
+export function ThumbCounter({
+  enabled,
+  onCount,
+  style,
+  ...view
+}: ThumbCounterProps): ReactElement {
   const count = enabled
     ? ({ nativeEvent }: GestureResponderEvent) => onCount(nativeEvent.touches.length)
     : undefined;
