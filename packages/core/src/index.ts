@@ -3,6 +3,8 @@
 export { algCases, type AlgCase } from './cases';
 export { solveCross } from './cross';
 export { applyMoves, validateCube, type Face } from './cube';
+export type { TaughtVoice } from './recogniser';
+export { learnKeywords, spotKeywords } from './recogniser/recordings';
 export { readStickers } from './scan';
 export { averageOf } from './stats';
 export { findBeginnerStep, planBeginnerSolve } from './coach/beginner';

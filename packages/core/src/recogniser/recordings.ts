@@ -1,0 +1,79 @@
+// The recogniser on whole recordings, by the same code that listens live.
+import type { Keyword } from '../interfaces';
+import { NO_MARKS, reduceVoice, type VoiceEvent } from '../timer/voice';
+import { marksFromStart, readVoiceSolve, type VoiceMarks } from '../timer/voice-solve';
+import { HOP } from './features';
+import { Spotter, type SpotterEvent } from './spotter';
+import type { Take } from './take';
+import { TakeFinder } from './take-finder';
+import { UNTAUGHT_VOICE, withWord, type TaughtVoice, type TaughtWord } from './taught-voice';
+
+export interface SpottedKeyword {
+  word: Keyword;
+  atMs: number;
+  decidedAtMs: number;
+  doubtful: boolean;
+}
+
+/** The loudest speech in a recording, if there is any. */
+function takesIn(recording: Float32Array): Take[] {
+  const finder = new TakeFinder();
+  return [...finder.push(recording), ...finder.finish()]
+    .map(({ take }) => take)
+    .sort((a, b) => b.peakDb - a.peakDb)
+    .slice(0, 1);
+}
+
+/** Each recording is 16 kHz mono from −1 to 1, and holds one word with quiet around it. */
+export function learnKeywords(
+  recordings: Partial<Record<TaughtWord, readonly Float32Array[]>>,
+): TaughtVoice {
+  let voice = UNTAUGHT_VOICE;
+  for (const [word, sounds] of Object.entries(recordings)) {
+    const takes = sounds.flatMap(takesIn);
+    if (takes.length === 0) throw new Error(`No speech was found in the takes of "${word}".`);
+    voice = withWord(voice, word as TaughtWord, takes);
+  }
+  return voice;
+}
+
+function voiceEventOf({ name, detail }: SpotterEvent): VoiceEvent | null {
+  if (name === 'keyword' || name === 'revised') return { type: name, heard: detail };
+  return name === 'withdrawn' ? { type: name, id: detail.id } : null;
+}
+
+/** The keywords that the Timer would accept, had it been armed as the audio began. */
+export function spotKeywords(voice: TaughtVoice, audio: Float32Array): SpottedKeyword[] {
+  const spotter = new Spotter(voice);
+  const decidedAtMs = new Map<number, number>();
+  const accepted = new Map<number, SpottedKeyword>();
+  let marks: VoiceMarks = NO_MARKS;
+
+  function keepMarks(untilMs: number): void {
+    const ids = marksFromStart(marks).map(({ id }) => id);
+    for (const { id, word, atMs, doubtful = false } of marks.heard) {
+      if (!ids.includes(id) || atMs > untilMs) continue;
+      accepted.set(id, { word, atMs, decidedAtMs: decidedAtMs.get(id)!, doubtful });
+    }
+  }
+
+  function hear(events: readonly SpotterEvent[]): void {
+    if (events.length === 0) return;
+    for (const event of events) {
+      if (event.name === 'keyword') decidedAtMs.set(event.detail.id, event.decidedAtMs);
+      const voiceEvent = voiceEventOf(event);
+      if (voiceEvent) marks = reduceVoice(marks, voiceEvent);
+    }
+    const solve = readVoiceSolve(marks);
+    if ('endedAtMs' in solve && marks.heard.every(({ settled }) => settled)) {
+      keepMarks(solve.endedAtMs);
+      marks = reduceVoice(marks, { type: 'closed' });
+    }
+    spotter.expect(readVoiceSolve(marks).phase === 'solving' ? 'solve' : 'go');
+  }
+
+  for (let at = 0; at < audio.length; at += HOP) hear(spotter.push(audio.subarray(at, at + HOP)));
+  hear(spotter.finish());
+  keepMarks(Infinity);
+  return [...accepted.values()].sort((a, b) => a.atMs - b.atMs);
+}
