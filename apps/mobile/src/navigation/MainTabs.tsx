@@ -13,7 +13,7 @@ import { useAnyClockRunning } from '../store/running-clocks';
 import { userProfile } from '../store/user-profile';
 import type { TabParams } from '../types/routes';
 import { Icon, type IconName } from '../ui/Icon';
-import { useIsTablet } from '../ui/layout';
+import { useIsSideways, useIsTablet } from '../ui/layout';
 import type { PagePlace } from '../ui/Page';
 import { usePalette } from '../ui/palette';
 import { lazyScreen } from './lazy-screen';
@@ -50,35 +50,43 @@ const TABS: { name: keyof TabParams; icon: IconName; component: ComponentType }[
 const BAR_HEIGHT = 60;
 /** With the tab's own padding, this makes a full touch target. */
 const RAIL_ICON_HEIGHT = 34;
-const TAB_PLACE: PagePlace = { edges: ['top', 'left', 'right'] };
+/** A phone on its side has no width to spare for the rail's labels. */
+const ICON_RAIL_WIDTH = 80;
+const ABOVE_BAR: PagePlace = { edges: ['top', 'left', 'right'] };
+const BESIDE_RAIL: PagePlace = { edges: ['top', 'right'] };
 
 function TabFrame({
-  reachesBottom,
+  wide,
+  solving,
   children,
 }: {
-  reachesBottom: boolean;
+  wide: boolean;
+  solving: boolean;
   children: ReactNode;
 }): ReactElement {
   const focused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScreenFrame place={TAB_PLACE}>
+    <ScreenFrame place={wide && !solving ? BESIDE_RAIL : ABOVE_BAR}>
       {children}
       {focused && <SyncBanner />}
-      {reachesBottom && <View style={{ height: bottom }} />}
+      {(wide || solving) && <View style={{ height: bottom }} />}
     </ScreenFrame>
   );
 }
 
 function useBarOptions(wide: boolean, hidden: boolean): BottomTabNavigationOptions {
   const palette = usePalette();
-  const { bottom } = useSafeAreaInsets();
+  const { bottom, left } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
-  const size = wide ? { width: SIZES.rail, minWidth: SIZES.rail } : { height: BAR_HEIGHT + bottom };
+  const iconsOnly = useIsSideways() && wide;
+  const width = left + (iconsOnly ? ICON_RAIL_WIDTH : SIZES.rail);
+  const size = wide ? { width, minWidth: width } : { height: BAR_HEIGHT + bottom };
   return {
     headerShown: false,
     tabBarPosition: wide ? 'left' : 'bottom',
     tabBarLabelPosition: wide ? 'beside-icon' : 'below-icon',
+    tabBarShowLabel: !iconsOnly,
     tabBarActiveTintColor: palette.onPrimary,
     tabBarActiveBackgroundColor: palette.primary,
     tabBarInactiveTintColor: palette.muted,
@@ -105,7 +113,9 @@ export function MainTabs(): ReactElement {
       backBehavior="history"
       screenOptions={useBarOptions(wide, solving)}
       screenLayout={({ children }) => (
-        <TabFrame reachesBottom={wide || solving}>{children}</TabFrame>
+        <TabFrame wide={wide} solving={solving}>
+          {children}
+        </TabFrame>
       )}
     >
       {TABS.map(({ name, icon, component }) => (

@@ -1,19 +1,17 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsTablet } from '../layout';
+import { useIsSideways, useIsTablet } from '../layout';
 
 /** `sideways` is a phone on its side: room for two panes, but little height. */
 type WindowShape = 'upright' | 'sideways' | 'tablet';
 
-const SIDEWAYS_UNDER_HEIGHT = 500;
 const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, largeShare: 0.4, tabletShare: 0.5 };
 /** What a sideways window spends on the page's bars, and on the line under the cube. */
 const SIDEWAYS = { least: 130, bars: 150, line: 64 };
 
 export function useWindowShape(): WindowShape {
-  const { width, height } = useWindowDimensions();
   const tablet = useIsTablet();
-  if (width > height && height < SIDEWAYS_UNDER_HEIGHT) return 'sideways';
+  if (useIsSideways()) return 'sideways';
   return tablet ? 'tablet' : 'upright';
 }
 
