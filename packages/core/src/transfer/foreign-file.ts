@@ -3,17 +3,20 @@ import {
   SCRAMBLE_MAX_CHARS,
   SESSION_NAME_MAX_CHARS,
 } from '@cube-timer/shared/limits';
-import type { Session, Solve } from '@cube-timer/shared/records';
+import type { Solve } from '@cube-timer/shared/records';
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { localDayOf } from '../results';
 import { contentId } from './content-id';
-import type { ImportFile, LeftOutSession } from './import-file';
+import { emptyFile, type ImportFile, type OtherTimer } from './import-file';
+import { judgeSessions, type GatheredSession } from './judge-sessions';
+import { scrambleKind } from './scramble-kind';
+import type { SessionType } from './session-type';
 
-export type ForeignSolve = Pick<
-  Solve,
-  'timeMs' | 'penalty' | 'splitsMs' | 'scramble' | 'note' | 'createdAt'
->;
+export type ForeignSolve = Pick<Solve, 'timeMs' | 'penalty' | 'splitsMs' | 'note' | 'createdAt'>;
+
+/** `read` is called only for a 3×3 solve, so that an odd row of another puzzle stops nothing. */
+export type AddSolve = (scramble: string, read: () => ForeignSolve) => void;
 
 /** The year 3000. A later date is a number in the wrong unit. */
 export const FOREIGN_DATE_MAX_MS = 32_503_680_000_000;
@@ -23,72 +26,101 @@ function cutTo(text: string, maxChars: number): string {
   return text.length <= maxChars ? text : text.slice(0, maxChars).replace(/[\ud800-\udbff]$/, '');
 }
 
-/** Gathers another timer's sessions as our records, with ids that depend only on their contents. */
+const byDate = (a: Solve, b: Solve): number => a.createdAt - b.createdAt;
+
+/** Gathers another timer's 3×3 solves as our records, with ids that depend only on their contents. */
 export class ForeignFile {
-  readonly contents: ImportFile;
+  private readonly file: ImportFile;
+  private readonly gathered: (GatheredSession & { leftOut: number })[] = [];
   private readonly ids = new Set<string>();
   private readonly repeats = new Map<string, number>();
   private newestMs = -1;
   private solvesInIds = 0;
   private latestDay = { name: '', fromMs: 0, toMs: -1 };
 
-  constructor(source: ImportFile['source']) {
-    this.contents = { source, sessions: [], solves: [], otherRows: [], leftOut: [], cutNotes: 0 };
+  constructor(source: OtherTimer) {
+    this.file = emptyFile(source);
   }
 
-  leaveOut(session: LeftOutSession): void {
-    if (session.solveCount > 0) this.contents.leftOut.push(session);
-  }
-
-  /** Returns a function that adds the session's solves in order. With none, there is no session. */
-  session(name: string): (solve: ForeignSolve) => void {
-    const id = this.unusedId(contentId(`${this.contents.source} session ${name}`));
-    let order = -1;
-    return (solve) => {
-      const { timeMs, penalty, splitsMs, scramble, createdAt } = solve;
-      // Stamp 0 would let every later import overwrite the record.
-      const updatedAt = Math.max(1, createdAt);
-      if (order < 0) {
-        const session: Session = {
-          id,
-          name: cutTo(name.trim(), SESSION_NAME_MAX_CHARS) || 'Imported',
-          createdAt,
-          updatedAt,
-          deleted: false,
-        };
-        this.contents.sessions.push(session);
+  /** Returns a function that adds the session's solves. With no 3×3 solve, there is no session. */
+  session(name: string, type: SessionType): AddSolve {
+    const shownName = cutTo(name.trim(), SESSION_NAME_MAX_CHARS) || 'Imported';
+    const gathered: (typeof this.gathered)[number] = {
+      session: { id: '', name: shownName, createdAt: 0, updatedAt: 0, deleted: false },
+      type,
+      solves: [],
+      unusual: new Map(),
+      leftOut: 0,
+    };
+    this.gathered.push(gathered);
+    return (scramble, read) => {
+      const kind = scrambleKind(scramble);
+      if (kind === 'other' || (kind !== 'full' && type === 'otherPuzzle')) {
+        gathered.leftOut++;
+        return;
       }
-      order = Math.max(createdAt, order + 1);
-      if (solve.note.length > NOTE_MAX_CHARS) this.contents.cutNotes++;
-      this.contents.solves.push({
-        id: this.solveId(solve),
-        updatedAt,
-        deleted: false,
-        sessionId: id,
-        mode: 'tap',
-        scramble: cutTo(scramble, SCRAMBLE_MAX_CHARS),
-        timeMs,
-        penalty,
-        splitsMs,
-        inspectionMs: null,
-        note: cutTo(solve.note, NOTE_MAX_CHARS),
-        createdAt,
-        day: this.dayOf(createdAt),
-        order,
-        voiceLost: false,
-        markSources: null,
-      });
+      const solve = this.solveOf(scramble, read());
+      gathered.solves.push(solve);
+      this.file.solves.push(solve);
+      if (kind !== 'full') gathered.unusual.set(solve, kind);
+    };
+  }
+
+  finish(): ImportFile {
+    const { file } = this;
+    const kept = this.gathered.filter(({ solves }) => solves.length > 0);
+    // csTimer shows a session in the order of its file. The others show it by date.
+    if (file.source !== 'csTimer') for (const { solves } of [file, ...kept]) solves.sort(byDate);
+    for (const { session, solves } of kept) {
+      const [{ id, createdAt, updatedAt }] = solves;
+      // Not from its name, which is "1" in most people's files.
+      Object.assign(session, { id: contentId(`session of ${id}`), createdAt, updatedAt });
+      let order = -1;
+      for (const solve of solves) {
+        solve.sessionId = session.id;
+        solve.order = order = Math.max(solve.createdAt, order + 1);
+      }
+    }
+    judgeSessions(kept);
+    file.sessions = kept.map(({ session }) => session);
+    file.leftOut = this.gathered
+      .filter(({ leftOut }) => leftOut > 0)
+      .map(({ session, leftOut }) => ({ name: session.name, solveCount: leftOut }));
+    return file;
+  }
+
+  private solveOf(scramble: string, solve: ForeignSolve): Solve {
+    const { timeMs, createdAt, note } = solve;
+    if (note.length > NOTE_MAX_CHARS) this.file.cutNotes++;
+    return {
+      id: this.solveId(scramble, createdAt, timeMs),
+      // Stamp 0 would let every later import overwrite the record.
+      updatedAt: Math.max(1, createdAt),
+      deleted: false,
+      sessionId: '',
+      mode: 'tap',
+      scramble: cutTo(scramble, SCRAMBLE_MAX_CHARS),
+      timeMs,
+      penalty: solve.penalty,
+      splitsMs: solve.splitsMs,
+      inspectionMs: null,
+      note: cutTo(note, NOTE_MAX_CHARS),
+      createdAt,
+      day: this.dayOf(createdAt),
+      order: createdAt,
+      voiceLost: false,
+      markSources: null,
     };
   }
 
   /** A solve that is newer than all before it can repeat none, so a file in date order needs no check. */
-  private solveId({ scramble, createdAt, timeMs }: ForeignSolve): string {
+  private solveId(scramble: string, createdAt: number, timeMs: number): string {
     const id = contentId(scramble, createdAt, timeMs);
     if (createdAt > this.newestMs) {
       this.newestMs = createdAt;
       return id;
     }
-    const { solves } = this.contents;
+    const { solves } = this.file;
     while (this.solvesInIds < solves.length) this.ids.add(solves[this.solvesInIds++].id);
     this.solvesInIds++;
     return this.unusedId(id);

@@ -1,10 +1,20 @@
-import type { Solve } from '@cube-timer/shared/records';
+import { isSameValue, mergeVersions } from '@cube-timer/shared/edits';
+import type { RecordBase, Session, Solve } from '@cube-timer/shared/records';
 import { isSyncedType, type RecordStore, type Row } from '../storage';
-import type { ImportFile } from './import-file';
+import { OWN_SOURCE, type ImportFile } from './import-file';
+import { arrivesAsPractice, matchImport } from './match-import';
+import type { SessionPreview } from './preview-import';
+import { restoredDeviceRows, restoredProfileRows } from './settings';
 
 type Pause = (share: number) => Promise<void>;
 
 const noPause: Pause = async () => {};
+
+/** The file's records, since a deleted record keeps none of its content. */
+export interface DeletedHere {
+  solves: Solve[];
+  sessions: ReadonlyMap<string, Session>;
+}
 
 export interface ImportOutcome {
   /** How many solves were added, by the id of the session that they went to. */
@@ -14,123 +24,148 @@ export interface ImportOutcome {
   knownSolves: number;
   /** Progress, badges and settings that were added or updated. */
   otherRecords: number;
-  /** Solves that the file holds and that were deleted here. `bringBackSolves` restores them. */
-  deletedHere: string[];
+  /** What the file holds and was deleted here. `bringBackSolves` restores it. */
+  deletedHere: DeletedHere;
 }
 
-/** A record from onboarding has stamp 0, and gives way to anything different. */
-function improvesOn({ record }: Row, local: Row['record'] | undefined): boolean {
-  if (!local || record.updatedAt > local.updatedAt) return true;
-  return (
-    local.updatedAt === 0 &&
-    Object.entries(record).some(
-      ([field, value]) => JSON.stringify(value) !== JSON.stringify(local[field as never]),
-    )
-  );
+/** One of our own records, with the edits of both copies. It is `local` if the file adds nothing. */
+function combined<R extends RecordBase>(saved: R, local: R | undefined): R {
+  if (!local) return saved;
+  // A record from onboarding has stamp 0, and gives way to anything different.
+  if (local.updatedAt === 0) return isSameValue(saved, local) ? local : saved;
+  return saved.updatedAt === local.updatedAt ? local : mergeVersions(saved, local);
 }
 
-/** Another timer's session may have been renamed since its last import: its solves say where it is. */
-function withKnownSessions(
+function restoredRows(records: RecordStore, row: Row): Row[] {
+  if (row.type === 'profile') return restoredProfileRows(records, row.record);
+  const local = records.find(row.type, row.record.id);
+  const record = combined(row.record, local);
+  return record === local ? [] : [{ type: row.type, record, unsent: isSyncedType(row.type) } as Row];
+}
+
+/** The sessions that these solves need. In a deleted one, nobody would find them. */
+function missingSessionRows(
   records: RecordStore,
-  file: ImportFile,
-): Pick<ImportFile, 'sessions' | 'solves'> {
-  const unknown = new Set(
-    file.sessions.map(({ id }) => id).filter((id) => !records.find('session', id)),
-  );
-  if (file.source === 'Voice Cube Timer' || unknown.size === 0) return file;
-  const named = new Set(file.sessions.map(({ id }) => id));
-  const homes = new Map<string, string>();
-  for (const { id, sessionId } of file.solves) {
-    const home = unknown.has(sessionId) ? records.find('solve', id)?.sessionId : undefined;
-    if (home !== undefined && !named.has(home)) homes.set(sessionId, home);
-  }
-  if (homes.size === 0) return file;
-  return {
-    sessions: file.sessions.filter(({ id }) => !homes.has(id)),
-    solves: file.solves.map((solve) => ({
-      ...solve,
-      sessionId: homes.get(solve.sessionId) ?? solve.sessionId,
-    })),
-  };
-}
-
-/** A solve must not land in a session that was deleted here, where nobody would find it. */
-function revivedSessions(records: RecordStore, solves: readonly Solve[]): Row[] {
-  return [...new Set(solves.map(({ sessionId }) => sessionId))].flatMap((id) => {
-    const session = records.find('session', id);
-    return session?.deleted ? records.edited('session', { ...session, deleted: false }) : [];
+  solves: readonly Solve[],
+  sessions: ReadonlyMap<string, Session>,
+): Row[] {
+  const ids = new Set<string>();
+  for (const { sessionId } of solves) ids.add(sessionId);
+  return [...ids].flatMap((id): Row[] => {
+    const record = sessions.get(id);
+    const local = records.find('session', id);
+    if (!record || (local && !local.deleted)) return [];
+    return [local ? records.edited('session', record) : { type: 'session', record, unsent: true }];
   });
 }
 
-/** Adds what is new or newer, and never removes anything. The whole history must be loaded. */
+/** For a session that is here already, or one of our own, which comes back even if it is empty. */
+function sessionRows(records: RecordStore, session: Session, isOwn: boolean): Row[] {
+  const local = records.find('session', session.id);
+  if (!local) return isOwn ? [{ type: 'session', record: session, unsent: true }] : [];
+  return isOwn && !local.deleted ? restoredRows(records, { type: 'session', record: session, unsent: true }) : [];
+}
+
+/**
+ * Adds what is new or newer, and never removes anything. The whole history must be loaded.
+ * `choices` are the preview's sessions, with the roles that the user has left them in.
+ */
 export async function mergeImport(
   records: RecordStore,
   file: ImportFile,
   pause = noPause,
+  choices: readonly Pick<SessionPreview, 'id' | 'role'>[] = [],
 ): Promise<ImportOutcome> {
+  const isOwn = file.source === OWN_SOURCE;
+  const roles = new Map(choices.map(({ id, role }) => [id, role]));
+  const { homes, localSolve } = matchImport(records, file);
+  const sessions = new Map<string, Session>();
+  const practiceById = new Map<string, boolean>();
+  for (const session of file.sessions) {
+    const role = roles.get(session.id);
+    if (role === 'leftOut') continue;
+    const id = homes.get(session.id) ?? session.id;
+    const local = records.get('session', id);
+    const usual = arrivesAsPractice(session, local);
+    const practice = role ? role === 'practice' : usual;
+    sessions.set(id, { ...session, id, ...(!local && practice !== usual && { practice }) });
+    if (practice !== usual || (!isOwn && practice)) practiceById.set(id, practice);
+  }
   const outcome: ImportOutcome = {
     addedBySession: new Map(),
     updatedSolves: 0,
     knownSolves: 0,
     otherRecords: 0,
-    deletedHere: [],
-  };
-  const { sessions, solves } = withKnownSessions(records, file);
-
-  const takeSolve = (record: Solve): boolean => {
-    const local = records.find('solve', record.id);
-    const taken = !local || record.updatedAt > local.updatedAt;
-    if (taken && (!local || local.deleted)) {
-      outcome.addedBySession.set(
-        record.sessionId,
-        (outcome.addedBySession.get(record.sessionId) ?? 0) + 1,
-      );
-    } else if (taken) outcome.updatedSolves++;
-    else if (local.deleted) outcome.deletedHere.push(record.id);
-    else outcome.knownSolves++;
-    return taken;
+    deletedHere: { solves: [], sessions },
   };
 
-  const others = [
-    ...sessions.map((record): Row => ({ type: 'session', record, unsent: true })),
-    ...file.otherRows,
-  ];
-  await records.commitInBatches(
-    others,
-    (batch) => {
-      const rows = batch.filter((row) => improvesOn(row, records.find(row.type, row.record.id)));
-      outcome.otherRecords += rows.filter(({ type }) => type !== 'session').length;
-      return rows.map((row) => ({ ...row, unsent: isSyncedType(row.type) }));
-    },
-    () => pause(0),
+  const solveRows = (batch: Solve[]): Row[] => {
+    const rows: Row[] = [];
+    const added: Solve[] = [];
+    for (const saved of batch) {
+      if (roles.get(saved.sessionId) === 'leftOut') continue;
+      const sessionId = homes.get(saved.sessionId) ?? saved.sessionId;
+      const record = sessionId === saved.sessionId ? saved : { ...saved, sessionId };
+      const local = localSolve(saved);
+      if (!local) {
+        added.push(record);
+        rows.push({ type: 'solve', record, unsent: true });
+        outcome.addedBySession.set(sessionId, (outcome.addedBySession.get(sessionId) ?? 0) + 1);
+      } else if (local.deleted) {
+        outcome.deletedHere.solves.push(record);
+      } else {
+        const updates = isOwn
+          ? restoredRows(records, { type: 'solve', record, unsent: true })
+          : lateDoubtRows(records, record, local);
+        outcome[updates.length > 0 ? 'updatedSolves' : 'knownSolves']++;
+        rows.push(...updates);
+      }
+    }
+    return missingSessionRows(records, added, sessions).concat(rows);
+  };
+
+  await records.commit(() =>
+    [...sessions.values()].flatMap((session) => sessionRows(records, session, isOwn)),
   );
+  await records.commit(() =>
+    [...practiceById].flatMap(([id, practice]) => {
+      const local = records.get('session', id);
+      return local && local.practice !== practice ? records.edited('session', { ...local, practice }) : [];
+    }),
+  );
+  await records.commitInBatches(file.solves, solveRows, pause);
+
+  const counting = (rows: Row[]): Row[] => {
+    outcome.otherRecords += rows.length;
+    return rows;
+  };
+  await records.commit(() => counting(restoredDeviceRows(records, file.deviceValues)));
   await records.commitInBatches(
-    solves,
-    (batch) => {
-      const taken = batch.filter(takeSolve);
-      return revivedSessions(records, taken).concat(
-        taken.map((record): Row => ({ type: 'solve', record, unsent: true })),
-      );
-    },
-    pause,
+    file.otherRows,
+    (batch) => counting(batch.flatMap((row) => restoredRows(records, row))),
+    () => pause(1),
   );
   return outcome;
+}
+
+/** The first release doubted nothing, so importing its file again takes away its false bests. */
+function lateDoubtRows(records: RecordStore, saved: Solve, local: Solve): Row[] {
+  const isUnjudged = saved.doubtful && local.doubtful === undefined && local.id === saved.id;
+  return isUnjudged ? [records.edited('solve', { ...local, doubtful: true })] : [];
 }
 
 /** Bringing a solve back is an edit, so that it wins over its deletion on other devices too. */
 export function bringBackSolves(
   records: RecordStore,
-  ids: readonly string[],
+  { solves, sessions }: DeletedHere,
   pause = noPause,
 ): Promise<void> {
   return records.commitInBatches(
-    ids,
+    solves,
     (batch) => {
-      const solves = batch
-        .flatMap((id) => records.find('solve', id) ?? [])
-        .filter(({ deleted }) => deleted);
-      return revivedSessions(records, solves).concat(
-        solves.map((solve) => records.edited('solve', { ...solve, deleted: false })),
+      const deleted = batch.filter(({ id }) => !records.get('solve', id));
+      return missingSessionRows(records, deleted, sessions).concat(
+        deleted.map((solve) => records.edited('solve', solve)),
       );
     },
     pause,

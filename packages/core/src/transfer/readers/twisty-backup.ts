@@ -1,8 +1,9 @@
 import type { Penalty } from '@cube-timer/shared/records';
-import { PLUS_TWO_MS } from '../results';
-import { FOREIGN_DATE_MAX_MS, ForeignFile, type ForeignSolve } from './foreign-file';
-import { ImportError, type ImportFile, type LeftOutSession } from './import-file';
-import { RECORDS_A_STEP, type Steps } from './steps';
+import { PLUS_TWO_MS } from '../../results';
+import { FOREIGN_DATE_MAX_MS, ForeignFile, type AddSolve, type ForeignSolve } from '../foreign-file';
+import { ImportError, type ImportFile } from '../import-file';
+import { sessionTypeOf } from '../session-type';
+import { RECORDS_A_STEP, type Steps } from '../steps';
 
 // Twisty Timer escapes neither quotes nor new lines in a comment, so no CSV library can read it.
 // A row is found by the six fields before its comment, which then runs up to the next row. A
@@ -60,17 +61,15 @@ function solveOf(text: string, row: RegExpExecArray, note: string): ForeignSolve
   const createdAt = Number(row[9]);
   if (timeMs < 0 || Math.max(timeMs, createdAt) > FOREIGN_DATE_MAX_MS)
     throw rowError(text, row.index, 'has an impossible time or date');
-  return {
-    timeMs,
+  return { timeMs,
     penalty,
     splitsMs: null,
-    scramble: row[10].replace(/^"|"$/g, ''),
     note,
     createdAt,
   };
 }
 
-export function* readTwisty(saved: string): Steps<ImportFile> {
+export function* readTwistyBackup(saved: string): Steps<ImportFile> {
   const text = saved.replace(/\r\n?/g, '\n');
   const rows = new RegExp(ROW_START);
   const header = HEADER.exec(text) as RegExpExecArray;
@@ -80,24 +79,19 @@ export function* readTwisty(saved: string): Steps<ImportFile> {
   if (stray >= 0) throw damageAt(text, bodyAt + stray);
 
   const file = new ForeignFile('Twisty Timer');
-  const categories = new Map<string, (solve: ForeignSolve) => void>();
-  const leftOut = new Map<string, LeftOutSession>();
+  const categories = new Map<string, AddSolve>();
   for (let count = 1; row; count++) {
-    const next = rows.exec(text);
-    const note = commentOf(text, row, next?.index ?? text.length, header[1].trim());
-    const puzzle = row[2];
-    const name = row[5].trim().normalize();
-    if (row[12] !== PLACEHOLDER_PENALTY && puzzle === '333') {
-      const add = categories.get(name) ?? file.session(name);
-      categories.set(name, add);
-      add(solveOf(text, row, note));
-    } else if (row[12] !== PLACEHOLDER_PENALTY) {
-      const key = `${puzzle} ${name}`;
-      leftOut.set(key, { name, puzzle, solveCount: (leftOut.get(key)?.solveCount ?? 0) + 1 });
-    }
-    if (count % RECORDS_A_STEP === 0) yield row.index / text.length;
-    row = next;
+    const current = row;
+    row = rows.exec(text);
+    const note = commentOf(text, current, row?.index ?? text.length, header[1].trim());
+    if (current[12] === PLACEHOLDER_PENALTY) continue;
+    const puzzle = current[2];
+    const category = current[5].trim().normalize();
+    const name = puzzle === '333' ? category : `${category} (${puzzle})`;
+    const add = categories.get(name) ?? file.session(name, sessionTypeOf(puzzle));
+    categories.set(name, add);
+    add(current[10].replace(/^"|"$/g, ''), () => solveOf(text, current, note));
+    if (count % RECORDS_A_STEP === 0) yield current.index / text.length;
   }
-  for (const session of leftOut.values()) file.leaveOut(session);
-  return file.contents;
+  return file.finish();
 }
