@@ -7,15 +7,19 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 const csTimerExport = JSON.stringify({
   session1: Array.from({ length: 41 }, (_, i) => [[0, 15_000 + i], 'R U', '', 1_700_000_000 + i]),
   session2: [[[0, 3000], 'R', '', 1_700_000_000]],
+  session3: [[[0, 4500], 'R U', '', 1_700_000_100]],
+  session4: [[[0, 9000], 'R U', '', 1_700_000_200]],
   properties: {
     sessionData: JSON.stringify({
       1: { name: 'Everyday' },
       2: { name: 'Pocket', opt: { scrType: '222so' } },
+      3: { name: 'PLL' },
+      4: { name: 'A friend' },
     }),
   },
 });
 
-async function importFile(page, file) {
+async function pickFile(page, file) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, 'Import').click(),
@@ -23,6 +27,11 @@ async function importFile(page, file) {
   await chooser.setFiles(
     file.path ?? { name: 'times.txt', mimeType: 'text/plain', buffer: Buffer.from(file.text) },
   );
+}
+
+async function importFile(page, file) {
+  await pickFile(page, file);
+  await page.getByTestId('import-confirm').click();
 }
 
 async function exportedText(page) {
@@ -33,21 +42,30 @@ async function exportedText(page) {
   return readFileSync(await download.path(), 'utf8');
 }
 
-test('an import says what it added, skipped and left out, and leads to the solves', async ({
+test('an import shows its sessions first, says what it did, and leads to the solves', async ({
   page,
 }) => {
-  await openSeeded(page, '/settings', { solves: sampleHistory(210) });
-  await importFile(page, { text: csTimerExport });
-  await expect(page.getByText('Added 41 solves from csTimer.')).toBeVisible();
-  await expect(page.getByText('Pocket (222so): 1 solve')).toBeVisible();
+  await openSeeded(page, '/stats', { solves: sampleHistory(210) });
+  await expect(page.getByTestId('solve-count')).toHaveText('210');
+  await openTab(page, 'Settings');
+  await pickFile(page, { text: csTimerExport });
+  const role = (session, name) =>
+    page.getByRole('radiogroup', { name: session }).getByRole('radio', { name });
+  await expect(page.getByText('41 solves · best 15.00')).toBeVisible();
+  await expect(page.getByText('Pocket: 1 solve')).toBeVisible();
+  await expect(role('PLL', 'Practice')).toBeChecked();
+  await role('A friend', 'Left out').click();
+  await expect(page.getByTestId('import-best')).toHaveText('Best single: 15.00, in “Everyday”');
+  await button(page, 'Import 42 solves').click();
+  await expect(page.getByText('Added 42 solves from csTimer.')).toBeVisible();
   await button(page, 'Everyday 41 solves').click();
   await expect(page.getByTestId('solve-count')).toHaveText('41');
 
   await openTab(page, 'Settings');
   await importFile(page, { text: csTimerExport });
-  await expect(page.getByText('Skipped 41 solves that you already have.')).toBeVisible();
+  await expect(page.getByText('Skipped 42 solves that you already have.')).toBeVisible();
   await button(page, 'Close').click();
-  expect(JSON.parse(await exportedText(page)).records.solve).toHaveLength(251);
+  expect(JSON.parse(await exportedText(page)).records.solve).toHaveLength(253);
 });
 
 test('an export restores an erased device, and offers back what was deleted since', async ({
@@ -73,19 +91,23 @@ test('an export restores an erased device, and offers back what was deleted sinc
   await importFile(page, { text });
   await button(page, 'Bring them back').click();
   await expect(page.getByText('Brought back 120 solves.')).toBeVisible();
+  await button(page, 'OK').click();
+  await page.getByRole('button', { name: /^Sessions/ }).click();
+  await expect(page.getByText('Current · 120 solves')).toBeVisible();
+  await expect(page.getByText('Main', { exact: true }).filter({ visible: true })).toHaveCount(1);
 });
 
 test('a cut-off or oversized file is refused with the cause', async ({ page }, testInfo) => {
   await openSeeded(page, '/settings');
-  await importFile(page, { text: csTimerExport.slice(0, 500) });
+  await pickFile(page, { text: csTimerExport.slice(0, 500) });
   await expect(page.getByRole('alert')).toHaveText(/cut off.*Nothing was changed/);
   await button(page, 'OK').click();
 
   const path = testInfo.outputPath('huge.json');
   writeFileSync(path, '');
-  truncateSync(path, 101 * 2 ** 20);
-  await importFile(page, { path });
-  await expect(page.getByRole('alert')).toHaveText(/limit of 100 MB/);
+  truncateSync(path, 251 * 2 ** 20);
+  await pickFile(page, { path });
+  await expect(page.getByRole('alert')).toHaveText(/limit of 250 MB/);
 });
 
 test('an export that can’t be written says so', async ({ page }) => {

@@ -1,6 +1,8 @@
 import { averageOf, readImport } from '@cube-timer/core';
 import { AVERAGE_SIZES, SessionTally } from '@cube-timer/core/stats';
 import { formatTime } from '@cube-timer/core/results';
+import { openedDevice } from '@cube-timer/core/testing';
+import { previewImport, totalsOf } from '@cube-timer/core/transfer';
 import { expect, it } from 'vitest';
 import { referenceJson, referenceText } from './data';
 
@@ -33,10 +35,33 @@ it('shows what csTimer shows for every 3×3 session of a real export', () => {
       best: { single: shown(tally.bestSingleMs), ...Object.fromEntries(averages) },
     };
   });
-  expect(expected.filter(({ scrambleType }) => scrambleType === '333')).toMatchObject(figures);
-  expect(leftOut.map(({ solveCount }) => solveCount)).toEqual(
-    expected.filter(({ scrambleType }) => scrambleType !== '333').map((session) => session.solves),
+  const isCube = ({ scrambleType }) => scrambleType.startsWith('333');
+  expect(expected.filter(isCube)).toMatchObject(figures);
+  expect(sessions.map(({ practice }) => Boolean(practice))).toEqual(
+    expected.filter(isCube).map(({ scrambleType }) => scrambleType !== '333'),
   );
+  expect(leftOut.map(({ solveCount }) => solveCount)).toEqual(
+    expected.filter((session) => !isCube(session)).map((session) => session.solves),
+  );
+});
+
+it.each([
+  ['cubetime-2x2.json', [15_200, 16_400], 15_200],
+  ['cstimer-2016-names.txt', [15_200, 16_400], 15_200],
+  ['cstimer-mixed-session.txt', [15_200, 16_400, 12_000], 12_000],
+  ['cstimer-random-move.txt', [15_200, 16_400], 15_200],
+  ['twisty-drill-category.txt', [15_200, 1900], 15_200],
+])('reads the odd file %s', async (name, timesMs, bestMs) => {
+  const file = readImport(referenceText(`odd-files/${name}`));
+  const { records } = await openedDevice();
+  expect(file.solves.map(({ timeMs }) => timeMs)).toEqual(timesMs);
+  expect(totalsOf(previewImport(records, file)).best.bestMs).toBe(bestMs);
+});
+
+it('puts CubeTime’s solves in order of date', () => {
+  const { solves } = readImport(referenceText('odd-files/cubetime-unordered.json'));
+  const best = new SessionTally(solves).bestAverageMs(5);
+  expect([averageOf(solves.slice(-5)), best]).toEqual([22_330, 17_330]);
 });
 
 it('reads every 3×3 solve of a real Twisty Timer backup', () => {

@@ -1,30 +1,32 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import type { PickedFile } from './picked-file';
+import { Platform } from 'react-native';
+import type { OfferedFile, PickedFile } from './picked-file';
 
-/** Hands the text to the system's share sheet, where the user can save or send it. */
-export async function offerFile(
-  name: string,
-  pieces: readonly string[],
+/** Hands each file to the system's share sheet, where the user can save or send it. */
+export async function offerFiles(
+  files: readonly OfferedFile[],
   pause: () => Promise<void>,
 ): Promise<void> {
-  // The file must outlive the sheet, since Android's target reads it later. The next export clears it.
+  // A file must outlive the sheet, since Android's target reads it later. The next export clears it.
   discardOfferedFiles();
-  const file = new File(exportsFolder(), name);
-  file.create({ intermediates: true });
-  for (const piece of pieces) {
-    file.write(piece, { append: true });
-    await pause();
+  for (const { name, pieces } of files) {
+    const file = new File(exportsFolder(), name);
+    file.create({ intermediates: true });
+    for (const piece of pieces) {
+      file.write(piece, { append: true });
+      await pause();
+    }
+    await shareAsync(file.uri, {
+      mimeType: 'application/json',
+      UTI: 'public.json',
+      dialogTitle: 'Save your export',
+    });
   }
-  await shareAsync(file.uri, {
-    mimeType: 'application/json',
-    UTI: 'public.json',
-    dialogTitle: 'Save your export',
-  });
 }
 
-function exportsFolder(): Directory {
+export function exportsFolder(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
@@ -35,8 +37,18 @@ export function discardOfferedFiles(): void {
 
 /** Null if the user cancels. Any type can be picked: file managers label these files unreliably. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+  // The picker would copy a file of any size before the app could refuse it.
+  const { assets } = await getDocumentAsync({ copyToCacheDirectory: false });
   if (!assets) return null;
-  const copy = new File(assets[0].uri);
-  return { size: copy.size, text: () => copy.text(), discard: () => copy.delete() };
+  const [{ uri, name, size }] = assets;
+  const file = new File(uri);
+  return {
+    name,
+    size: size ?? file.size,
+    text: () => file.text(),
+    discard() {
+      // iOS always hands over a temporary copy. Android's address is the user's own file.
+      if (Platform.OS === 'ios') file.delete();
+    },
+  };
 }

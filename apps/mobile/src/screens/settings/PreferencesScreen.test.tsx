@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { startApp } from '../../../jest/start-app';
 import { openRecords } from '../../flows/startup';
 import { spareDisk } from '../../lib/storage/disks';
@@ -19,6 +20,12 @@ const press = async (name) => {
   await act(async () => fireEvent.press(button));
 };
 
+const willPick = ({ uri, name, size: realSize }, size = realSize) =>
+  getDocumentAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri, name, size, mimeType: 'application/octet-stream', lastModified: 1 }],
+  });
+
 it('shares an export that imports on an erased phone', async () => {
   const picked = new File(Paths.cache, 'picked.json');
   const shared = new Promise((resolve) =>
@@ -27,6 +34,10 @@ it('shares an export that imports on an erased phone', async () => {
   await startApp({ rows, path: 'settings' });
   await press('Export');
   await act(() => shared);
+  expect(shareAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/^file:.*voice-cube-timer-[\d-]+\.json$/),
+    expect.objectContaining({ mimeType: 'application/json', UTI: 'public.json' }),
+  );
   await press('Erase all data');
   await press('Erase');
   await screen.findByRole('radio', { name: 'Can solve' });
@@ -34,11 +45,29 @@ it('shares an export that imports on an erased phone', async () => {
 
   screen.unmount();
   await startApp({ path: 'settings' });
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri: picked.uri }] });
+  willPick(picked);
   await press('Import');
+  await press('Import 70 solves');
   expect(await screen.findByText('Added 70 solves from Voice Cube Timer.')).toBeOnTheScreen();
-  expect([records.list('solve'), picked.exists]).toEqual([solves, false]);
+  expect([records.list('solve'), picked.exists]).toEqual([solves, Platform.OS !== 'ios']);
   await press('Close');
+});
+
+it('reads nothing of an oversized file, and stays put when the picker is cancelled', async () => {
+  const picked = new File(Paths.cache, 'film.mp4');
+  picked.write('');
+  const text = jest.spyOn(File.prototype, 'text');
+  await startApp({ path: 'settings' });
+  getDocumentAsync.mockResolvedValue({ canceled: true, assets: null });
+  await press('Import');
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  willPick(picked, 2 ** 30);
+  await press('Import');
+  expect(await screen.findByText(/over the limit of 250 MB/)).toBeOnTheScreen();
+  expect(getDocumentAsync).toHaveBeenLastCalledWith({ copyToCacheDirectory: false });
+  expect(text.mock.contexts.map(({ uri }) => uri)).not.toContain(picked.uri);
+  text.mockRestore();
+  await press('OK');
 });
 
 it('restores the solves from its own files when AsyncStorage has emptied itself', async () => {

@@ -1,27 +1,35 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAppNavigation } from '../../../flows/app-navigation';
+import { ImportButton } from '../../../components/import/ImportButton';
+import { openTab, useAppNavigation } from '../../../flows/app-navigation';
 import { eraseAllData } from '../../../flows/erase';
-import {
-  closeTransfer,
-  exportEverything,
-  importPickedFile,
-  useTransfer,
-} from '../../../flows/file-transfer';
+import { exportEverything } from '../../../flows/file-export';
 import { reportingFailure } from '../../../flows/report-failure';
+import { causeOf } from '../../../lib/device/errors';
+import { chosenSessionId } from '../../../store/current-session';
 import { AppText } from '../../../ui/AppText';
 import { BottomSheet, ConfirmSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';
 import { Column, Inline } from '../../../ui/layout';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { LinkRow, RowGroup } from '../../../ui/rows';
-import { ImportSummary } from './ImportSummary';
 
 export function DataGroup(): ReactElement {
   const navigation = useAppNavigation();
-  const transfer = useTransfer();
+  const [exportedShare, setExportedShare] = useState<number | null>(null);
+  const [exportError, setExportError] = useState<string | null>(null);
   const [confirming, setConfirming] = useState(false);
-  const working = transfer.phase === 'working';
+  const working = exportedShare !== null;
+
+  const runExport = async (): Promise<void> => {
+    setExportedShare(0);
+    await exportEverything(setExportedShare).catch((error) => setExportError(causeOf(error)));
+    setExportedShare(null);
+  };
+  const openSession = async (id: string): Promise<void> => {
+    if (await reportingFailure(chosenSessionId.set(id))) openTab(navigation, 'Stats');
+  };
+
   return (
     <RowGroup label="Data">
       <View>
@@ -37,25 +45,18 @@ export function DataGroup(): ReactElement {
           icon="share-outline"
           label="Export"
           disabled={working}
-          onPress={exportEverything}
+          onPress={runExport}
         />
-        <Button
-          grow
-          icon="download-outline"
-          label="Import"
-          disabled={working}
-          onPress={importPickedFile}
-        />
+        <ImportButton grow disabled={working} onOpenSession={openSession} />
       </Inline>
       {working ? (
         <Column gap="xs">
-          <ProgressBar label={transfer.task} done={Math.round(transfer.share * 100)} total={100} />
-          <AppText variant="caption" tone="muted">{`${transfer.task}…`}</AppText>
+          <ProgressBar label="Exporting" done={Math.round(exportedShare * 100)} total={100} />
+          <AppText variant="caption" tone="muted">Exporting…</AppText>
         </Column>
       ) : (
         <AppText variant="caption" tone="muted">
-          Export saves everything as one JSON file. Import adds to what you have, from that file, a
-          csTimer export or a Twisty Timer backup.
+          Export saves everything as one JSON file. Import adds to what you have, from that file or from csTimer, Twisty Timer, CubeTime or CubeDesk.
         </AppText>
       )}
       <Button
@@ -65,15 +66,10 @@ export function DataGroup(): ReactElement {
         onPress={() => setConfirming(true)}
       />
 
-      {transfer.phase === 'imported' && (
-        <BottomSheet title="Import finished" onClose={closeTransfer}>
-          <ImportSummary report={transfer.report} />
-        </BottomSheet>
-      )}
-      {transfer.phase === 'failed' && (
-        <BottomSheet title={transfer.title} onClose={closeTransfer}>
-          <AppText role="alert">{transfer.message}</AppText>
-          <Button kind="primary" label="OK" onPress={closeTransfer} />
+      {exportError !== null && (
+        <BottomSheet title="Export failed" onClose={() => setExportError(null)}>
+          <AppText role="alert">{exportError}</AppText>
+          <Button kind="primary" label="OK" onPress={() => setExportError(null)} />
         </BottomSheet>
       )}
       {confirming && (
