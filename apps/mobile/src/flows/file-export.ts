@@ -9,7 +9,9 @@ import { records } from '../store/records';
 import { betweenSolves } from './between-solves';
 import { pacedProgress } from './paced-progress';
 
-export async function exportEverything(showShare: (share: number) => void = () => {}): Promise<void> {
+export async function exportEverything(
+  showShare: (share: number) => void = () => {},
+): Promise<void> {
   const progress = pacedProgress(showShare);
   await records.loadHistory(progress);
   const nowMs = deviceClock.wallMs();

@@ -47,7 +47,10 @@ function pacesOf(solves: readonly Solve[]): number[] {
   const count = Math.max(1, Math.floor(times.length / PACE_SOLVES));
   return Array.from({ length: count }, (_, block) =>
     medianOf(
-      times.subarray(block * PACE_SOLVES, block < count - 1 ? (block + 1) * PACE_SOLVES : undefined),
+      times.subarray(
+        block * PACE_SOLVES,
+        block < count - 1 ? (block + 1) * PACE_SOLVES : undefined,
+      ),
     ),
   );
 }

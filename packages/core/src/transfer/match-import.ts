@@ -14,12 +14,15 @@ export interface ImportMatch {
 /** A timer's CSV cuts a time to hundredths, and may fold a +2 into it, where its backup doesn't. */
 function isSameSolveRewritten(a: Solve, b: Solve): boolean {
   const gapMs = Math.abs(a.timeMs - b.timeMs);
-  return a.scramble.trim() === b.scramble.trim() && gapMs > 0 && (gapMs < 10 || gapMs === PLUS_TWO_MS);
+  return (
+    a.scramble.trim() === b.scramble.trim() && gapMs > 0 && (gapMs < 10 || gapMs === PLUS_TWO_MS)
+  );
 }
 
 export function matchImport(records: RecordStore, file: ImportFile): ImportMatch {
   const homes = new Map(file.sessions.map(({ id }) => [id, id]));
-  if (file.source === OWN_SOURCE) return { homes, localSolve: ({ id }) => records.find('solve', id) };
+  if (file.source === OWN_SOURCE)
+    return { homes, localSolve: ({ id }) => records.find('solve', id) };
 
   const byDate = new Map<number, Solve>();
   for (const solve of records.list('solve')) if (hasDate(solve)) byDate.set(solve.createdAt, solve);

@@ -1,9 +1,9 @@
-import { isSameValue, mergeVersions } from '@cube-timer/shared/edits';
+import { contentFields, fieldOf, isSameValue } from '@cube-timer/shared/edits';
 import type { RecordBase, Session, Solve } from '@cube-timer/shared/records';
 import { isSyncedType, type RecordStore, type Row } from '../storage';
 import { OWN_SOURCE, type ImportFile } from './import-file';
-import { arrivesAsPractice, matchImport } from './match-import';
-import type { SessionPreview } from './preview-import';
+import { arrivesAsPractice, matchImport, type ImportMatch } from './match-import';
+import type { SessionPreview, SessionRole } from './preview-import';
 import { restoredDeviceRows, restoredProfileRows } from './settings';
 
 type Pause = (share: number) => Promise<void>;
@@ -32,15 +32,19 @@ export interface ImportOutcome {
 function combined<R extends RecordBase>(saved: R, local: R | undefined): R {
   if (!local) return saved;
   // A record from onboarding has stamp 0, and gives way to anything different.
-  if (local.updatedAt === 0) return isSameValue(saved, local) ? local : saved;
-  return saved.updatedAt === local.updatedAt ? local : mergeVersions(saved, local);
+  const differs = (field: string): boolean =>
+    !isSameValue(fieldOf(saved, field), fieldOf(local, field));
+  if (local.updatedAt === 0 && contentFields(saved).some(differs)) return saved;
+  return saved.updatedAt > local.updatedAt ? saved : local;
 }
 
 function restoredRows(records: RecordStore, row: Row): Row[] {
   if (row.type === 'profile') return restoredProfileRows(records, row.record);
   const local = records.find(row.type, row.record.id);
   const record = combined(row.record, local);
-  return record === local ? [] : [{ type: row.type, record, unsent: isSyncedType(row.type) } as Row];
+  return record === local
+    ? []
+    : [{ type: row.type, record, unsent: isSyncedType(row.type) } as Row];
 }
 
 /** The sessions that these solves need. In a deleted one, nobody would find them. */
@@ -59,11 +63,49 @@ function missingSessionRows(
   });
 }
 
-/** For a session that is here already, or one of our own, which comes back even if it is empty. */
-function sessionRows(records: RecordStore, session: Session, isOwn: boolean): Row[] {
-  const local = records.find('session', session.id);
-  if (!local) return isOwn ? [{ type: 'session', record: session, unsent: true }] : [];
-  return isOwn && !local.deleted ? restoredRows(records, { type: 'session', record: session, unsent: true }) : [];
+/** The first release doubted nothing, so importing its file again takes away its false bests. */
+function lateDoubtRows(records: RecordStore, saved: Solve, local: Solve): Row[] {
+  const isUnjudged = saved.doubtful && local.doubtful === undefined && local.id === saved.id;
+  return isUnjudged ? [records.edited('solve', { ...local, doubtful: true })] : [];
+}
+
+/**
+ * Gives the sessions that are here already their roles, and returns those that the file may add to,
+ * by their ids here. Our own are stored now, even if empty. Another timer's wait for a new solve.
+ */
+async function settleSessions(
+  records: RecordStore,
+  file: ImportFile,
+  homes: ImportMatch['homes'],
+  roles: ReadonlyMap<string, SessionRole>,
+): Promise<Map<string, Session>> {
+  const isOwn = file.source === OWN_SOURCE;
+  const sessions = new Map<string, Session>();
+  const practiceById = new Map<string, boolean>();
+  for (const session of file.sessions) {
+    const role = roles.get(session.id);
+    if (role === 'leftOut') continue;
+    const id = homes.get(session.id) ?? session.id;
+    const local = records.get('session', id);
+    const usual = arrivesAsPractice(session, local);
+    const practice = role ? role === 'practice' : usual;
+    sessions.set(id, { ...session, id, ...(!local && practice !== usual && { practice }) });
+    if (practice !== usual || (!isOwn && practice)) practiceById.set(id, practice);
+  }
+  await records.commit(() =>
+    [...(isOwn ? sessions.values() : [])]
+      .filter(({ id }) => !records.find('session', id)?.deleted)
+      .flatMap((record) => restoredRows(records, { type: 'session', record, unsent: true })),
+  );
+  await records.commit(() =>
+    [...practiceById].flatMap(([id, practice]) => {
+      const local = records.get('session', id);
+      return local && local.practice !== practice
+        ? records.edited('session', { ...local, practice })
+        : [];
+    }),
+  );
+  return sessions;
 }
 
 /**
@@ -79,18 +121,7 @@ export async function mergeImport(
   const isOwn = file.source === OWN_SOURCE;
   const roles = new Map(choices.map(({ id, role }) => [id, role]));
   const { homes, localSolve } = matchImport(records, file);
-  const sessions = new Map<string, Session>();
-  const practiceById = new Map<string, boolean>();
-  for (const session of file.sessions) {
-    const role = roles.get(session.id);
-    if (role === 'leftOut') continue;
-    const id = homes.get(session.id) ?? session.id;
-    const local = records.get('session', id);
-    const usual = arrivesAsPractice(session, local);
-    const practice = role ? role === 'practice' : usual;
-    sessions.set(id, { ...session, id, ...(!local && practice !== usual && { practice }) });
-    if (practice !== usual || (!isOwn && practice)) practiceById.set(id, practice);
-  }
+  const sessions = await settleSessions(records, file, homes, roles);
   const outcome: ImportOutcome = {
     addedBySession: new Map(),
     updatedSolves: 0,
@@ -124,15 +155,6 @@ export async function mergeImport(
     return missingSessionRows(records, added, sessions).concat(rows);
   };
 
-  await records.commit(() =>
-    [...sessions.values()].flatMap((session) => sessionRows(records, session, isOwn)),
-  );
-  await records.commit(() =>
-    [...practiceById].flatMap(([id, practice]) => {
-      const local = records.get('session', id);
-      return local && local.practice !== practice ? records.edited('session', { ...local, practice }) : [];
-    }),
-  );
   await records.commitInBatches(file.solves, solveRows, pause);
 
   const counting = (rows: Row[]): Row[] => {
@@ -146,12 +168,6 @@ export async function mergeImport(
     () => pause(1),
   );
   return outcome;
-}
-
-/** The first release doubted nothing, so importing its file again takes away its false bests. */
-function lateDoubtRows(records: RecordStore, saved: Solve, local: Solve): Row[] {
-  const isUnjudged = saved.doubtful && local.doubtful === undefined && local.id === saved.id;
-  return isUnjudged ? [records.edited('solve', { ...local, doubtful: true })] : [];
 }
 
 /** Bringing a solve back is an edit, so that it wins over its deletion on other devices too. */

@@ -22,7 +22,10 @@ const csTimer = (...sessions) =>
       properties: {
         sessionData: JSON.stringify(
           Object.fromEntries(
-            sessions.map(([name, scrType], i) => [i + 1, { name, opt: scrType ? { scrType } : [] }]),
+            sessions.map(([name, scrType], i) => [
+              i + 1,
+              { name, opt: scrType ? { scrType } : [] },
+            ]),
           ),
         ),
       },
@@ -58,11 +61,18 @@ describe('the defaults', () => {
       ['Mixed', '222so', [entry(12_000), entry(4000, POCKET), entry(4100, '')]],
     );
     expect(file.solves.map(({ timeMs }) => timeMs)).toEqual([15_000, 16_000, 12_000]);
-    expect([practice(file), file.leftOut.map(({ solveCount }) => solveCount)]).toEqual([[], [2, 2]]);
+    expect([practice(file), file.leftOut.map(({ solveCount }) => solveCount)]).toEqual([
+      [],
+      [2, 2],
+    ]);
   });
 
   it('doubt test taps and early stops, and not a lucky best', () => {
-    const solves = [entry(10), ...around(19_000, 30), ...[80, 210, 5000, 11_000].map((ms) => entry(ms))];
+    const solves = [
+      entry(10),
+      ...around(19_000, 30),
+      ...[80, 210, 5000, 11_000].map((ms) => entry(ms)),
+    ];
     expect(doubted(csTimer(['1', null, solves]))).toEqual([10, 80, 210, 5000]);
   });
 
@@ -112,7 +122,9 @@ describe('formats', () => {
   it('orders CubeTime’s csTimer export by date', () => {
     const [first, second] = around(20_000, 2);
     const sessionData = JSON.stringify({ 1: { name: 'CubeTime Export - Home', scrType: '333' } });
-    const file = readImport(JSON.stringify({ session1: [second, first], properties: { sessionData } }));
+    const file = readImport(
+      JSON.stringify({ session1: [second, first], properties: { sessionData } }),
+    );
     expect(file).toMatchObject({
       source: 'CubeTime',
       sessions: [{ name: 'Home' }],

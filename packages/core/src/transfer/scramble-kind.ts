@@ -1,10 +1,4 @@
-import {
-  CORNER_SLOTS,
-  EDGE_SLOTS,
-  FACES,
-  STICKER_PLACES,
-  permutationOf,
-} from '../cube';
+import { CORNER_SLOTS, EDGE_SLOTS, FACES, STICKER_PLACES, permutationOf } from '../cube';
 
 /**
  * `full`: a whole 3×3 scramble. `special`: a 3×3 scramble for blindfolded, fewest moves or a drill.

@@ -173,7 +173,10 @@ describe('our own export', () => {
   it('is due after each 500 solves', async () => {
     const solves = sampleHistory(700);
     const { sessionSolves } = await onboarded(solves);
-    expect([199, 200].map((last) => isExportDue(sessionSolves, solves[last].order))).toEqual([true, false]);
+    expect([199, 200].map((last) => isExportDue(sessionSolves, solves[last].order))).toEqual([
+      true,
+      false,
+    ]);
   });
 
   it('reads back a history longer than one step, in order', async () => {
@@ -320,7 +323,10 @@ describe('any file', () => {
     ['hello', 'not an export from'],
     ['{"a":1}', 'not an export from'],
     [csTimer([csSolves(9)]).slice(0, 90), 'cut off'],
-    [csTimer([[...csSolves(1), [[0, 'fast'], '', '', 1]]]), 'Solve 2 of csTimer session “1” can’t be read: its time isn’t a number'],
+    [
+      csTimer([[...csSolves(1), [[0, 'fast'], '', '', 1]]]),
+      'Solve 2 of csTimer session “1” can’t be read: its time isn’t a number',
+    ],
     ['{"app":"voice-cube-timer","formatVersion":2,"records":7}', 'newer version'],
     [
       '{"app":"voice-cube-timer","formatVersion":1,"records":{"badge":[{"id":"x"}]}}',
@@ -418,7 +424,12 @@ describe('merging', () => {
       { role: 'counted' },
     ]);
     const roles = ['practice', 'counted', 'leftOut'];
-    await mergeImport(records, file, undefined, preview.map(({ id }, i) => ({ id, role: roles[i] })));
+    await mergeImport(
+      records,
+      file,
+      undefined,
+      preview.map(({ id }, i) => ({ id, role: roles[i] })),
+    );
     expect(records.list('session')).toMatchObject([{ practice: true }, { practice: false }]);
     expect(previewImport(records, file).map(({ role, newCount }) => [role, newCount])).toEqual([
       ['practice', 0],
@@ -433,14 +444,18 @@ describe('merging', () => {
     const names = ['1', '1', 'pll'];
     const sessionId = (name) => contentId(`csTimer session ${name}`);
     await records.commit(() => [
-      ...['1', 'pll'].map((name) => records.edited('session', { id: sessionId(name), name, createdAt: 1 })),
+      ...['1', 'pll'].map((name) =>
+        records.edited('session', { id: sessionId(name), name, createdAt: 1 }),
+      ),
       ...entries.map(([[, timeMs], scramble, , at], i) => {
         const id = contentId(scramble, at * 1000, timeMs);
         const fields = { id, timeMs, createdAt: at * 1000, sessionId: sessionId(names[i]) };
         return { type: 'solve', record: sampleSolve(i, fields), unsent: false };
       }),
     ]);
-    const file = readImport(csTimer([entries.slice(0, 2), entries.slice(2)], { 2: { name: 'pll' } }));
+    const file = readImport(
+      csTimer([entries.slice(0, 2), entries.slice(2)], { 2: { name: 'pll' } }),
+    );
     await mergeImport(records, file);
     expect(records.list('session').map(({ practice }) => practice)).toEqual([undefined, true]);
     expect(records.list('solve').map(({ doubtful }) => doubtful)).toEqual([undefined, true, true]);

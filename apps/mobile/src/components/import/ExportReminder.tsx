@@ -23,7 +23,9 @@ export function ExportReminder(): ReactElement | null {
   };
 
   return (
-    <Banner text={`Your last ${REMINDER_SOLVES} solves are only on this device. Export a copy to keep them safe.`}>
+    <Banner
+      text={`Your last ${REMINDER_SOLVES} solves are only on this device. Export a copy to keep them safe.`}
+    >
       <Inline>
         <Button grow label="Not now" onPress={() => reportingFailure(restartReminder())} />
         <Button grow label="Export now" disabled={exporting} onPress={exportNow} />

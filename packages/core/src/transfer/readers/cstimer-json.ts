@@ -118,7 +118,10 @@ export function* readCsTimerJson(json: Record<string, unknown>): Steps<ImportFil
   const total = sessions.reduce((sum, { entries }) => sum + entries.length, 0);
   const file = new ForeignFile(sessions.every((s) => s.isCubeTimes) ? 'CubeTime' : 'csTimer');
   const queue = sessions
-    .map((session) => ({ ...session, add: file.session(session.name, sessionTypeOf(session.typeId)) }))
+    .map((session) => ({
+      ...session,
+      add: file.session(session.name, sessionTypeOf(session.typeId)),
+    }))
     // Of two like solves the first read gets the plain id, and the first release read only `333`.
     .sort((a, b) => +(b.typeId === '333') - +(a.typeId === '333'));
   let done = 0;

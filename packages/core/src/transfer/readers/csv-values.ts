@@ -42,7 +42,10 @@ export function dateReader(column: readonly string[]): (text: string, where: str
   const isKnown = isDayFirst || yearLast.some((match) => Number(match[3]) > 12);
   return (text, where) => {
     const refusal = (problem: string): Error =>
-      unreadable(where, `its date is ${quoted(text)}, ${problem}. Write it like 2024-12-31 18:30:00`);
+      unreadable(
+        where,
+        `its date is ${quoted(text)}, ${problem}. Write it like 2024-12-31 18:30:00`,
+      );
     const match = DATE.exec(text);
     if (!match) throw refusal('which isn’t a known form');
     const [, first, , second, third, hours = '0', minutes = '00', seconds = '00', half, zone = ''] =
@@ -55,7 +58,9 @@ export function dateReader(column: readonly string[]): (text: string, where: str
       : [third.padStart(4, '20'), ...(isDayFirst ? [second, first] : [first, second])];
     const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : hours;
     const [mm, dd, hh] = [month, day, hour].map((part) => String(part).padStart(2, '0'));
-    const unixMs = +parseISO(`${year}-${mm}-${dd}T${hh}:${minutes}:${seconds}${zone.toUpperCase()}`);
+    const unixMs = +parseISO(
+      `${year}-${mm}-${dd}T${hh}:${minutes}:${seconds}${zone.toUpperCase()}`,
+    );
     if (!(unixMs >= 0 && unixMs < FOREIGN_DATE_MAX_MS)) throw refusal('which isn’t possible');
     return unixMs;
   };

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 import { PLUS_TWO_MS } from '../../results';
 import { checked, unreadable } from '../checked';
-import { FOREIGN_DATE_MAX_MS, ForeignFile, type AddSolve, type ForeignSolve } from '../foreign-file';
+import {
+  FOREIGN_DATE_MAX_MS,
+  ForeignFile,
+  type AddSolve,
+  type ForeignSolve,
+} from '../foreign-file';
 import type { ImportFile } from '../import-file';
 import { sessionTypeOf } from '../session-type';
 import { RECORDS_A_STEP, type Steps } from '../steps';

@@ -10,7 +10,10 @@ import { dateReader, resultOf } from './csv-values';
 
 const COLUMN = 'No\\.?|Time|Comment|Scramble|Date|P\\.\\d+';
 const HEADER = lineOf(COLUMN, COLUMN);
-const TWISTY_ROW = lineOf('[\\d:h ]*\\d[.,]?\\d*|--|DNF', '[^;,\\t|]*[;,\\t|] *"?\\d+[-/.]\\d+[-/.]');
+const TWISTY_ROW = lineOf(
+  '[\\d:h ]*\\d[.,]?\\d*|--|DNF',
+  '[^;,\\t|]*[;,\\t|] *"?\\d+[-/.]\\d+[-/.]',
+);
 const TWISTY_COLUMNS = ['time', 'scramble', 'date', 'penalty'];
 /** csTimer quotes only a comment with a semicolon or a new line, even if it starts with a quote. */
 const UNQUOTED_COMMENT = /^(\d+;[^;\n]*;)("[^";\n]*"[^";\n][^;\n]*)/gm;
@@ -69,8 +72,14 @@ export function* readSessionCsv(text: string, fileName: string): Steps<ImportFil
     const index = columns.indexOf(name);
     return ({ cells }) => cells[index] ?? '';
   };
-  const [place, time, comment, scramble, date, penalty] =
-    ['no', 'time', 'comment', 'scramble', 'date', 'penalty'].map(column);
+  const [place, time, comment, scramble, date, penalty] = [
+    'no',
+    'time',
+    'comment',
+    'scramble',
+    'date',
+    'penalty',
+  ].map(column);
   const phases = columns.filter((name) => /^p\.\d+$/.test(name)).map(column);
   // A spreadsheet may have sorted them by time.
   if (rows.every((row) => /^\d+$/.test(place(row)))) rows.sort((a, b) => +place(a) - +place(b));
@@ -94,7 +103,11 @@ export function* readSessionCsv(text: string, fileName: string): Steps<ImportFil
       return {
         timeMs: result.timeMs,
         penalty: /^DNF$/i.test(penalty(row)) ? 'dnf' : result.penalty,
-        splitsMs: splitsOf(phases.map((phase) => phase(row)), result.timeMs, where),
+        splitsMs: splitsOf(
+          phases.map((phase) => phase(row)),
+          result.timeMs,
+          where,
+        ),
         note: comment(row),
         createdAt,
       };

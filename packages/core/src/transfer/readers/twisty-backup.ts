@@ -1,6 +1,11 @@
 import type { Penalty } from '@cube-timer/shared/records';
 import { PLUS_TWO_MS } from '../../results';
-import { FOREIGN_DATE_MAX_MS, ForeignFile, type AddSolve, type ForeignSolve } from '../foreign-file';
+import {
+  FOREIGN_DATE_MAX_MS,
+  ForeignFile,
+  type AddSolve,
+  type ForeignSolve,
+} from '../foreign-file';
 import { ImportError, type ImportFile } from '../import-file';
 import { sessionTypeOf } from '../session-type';
 import { RECORDS_A_STEP, type Steps } from '../steps';
@@ -61,12 +66,7 @@ function solveOf(text: string, row: RegExpExecArray, note: string): ForeignSolve
   const createdAt = Number(row[9]);
   if (timeMs < 0 || Math.max(timeMs, createdAt) > FOREIGN_DATE_MAX_MS)
     throw rowError(text, row.index, 'has an impossible time or date');
-  return { timeMs,
-    penalty,
-    splitsMs: null,
-    note,
-    createdAt,
-  };
+  return { timeMs, penalty, splitsMs: null, note, createdAt };
 }
 
 export function* readTwistyBackup(saved: string): Steps<ImportFile> {

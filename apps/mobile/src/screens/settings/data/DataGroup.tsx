@@ -40,23 +40,20 @@ export function DataGroup(): ReactElement {
         />
       </View>
       <Inline>
-        <Button
-          grow
-          icon="share-outline"
-          label="Export"
-          disabled={working}
-          onPress={runExport}
-        />
+        <Button grow icon="share-outline" label="Export" disabled={working} onPress={runExport} />
         <ImportButton grow disabled={working} onOpenSession={openSession} />
       </Inline>
       {working ? (
         <Column gap="xs">
           <ProgressBar label="Exporting" done={Math.round(exportedShare * 100)} total={100} />
-          <AppText variant="caption" tone="muted">Exporting…</AppText>
+          <AppText variant="caption" tone="muted">
+            Exporting…
+          </AppText>
         </Column>
       ) : (
         <AppText variant="caption" tone="muted">
-          Export saves everything as one JSON file. Import adds to what you have, from that file or from csTimer, Twisty Timer, CubeTime or CubeDesk.
+          Export saves everything as one JSON file. Import adds to what you have, from that file or
+          from csTimer, Twisty Timer, CubeTime or CubeDesk.
         </AppText>
       )}
       <Button
