@@ -15,17 +15,9 @@ export interface FinishedSolve
   sessionId: string | null;
 }
 
-/** What the result card knows beyond the stored record. */
-export interface ShownResult {
-  solveId: string;
-  /** The best single before this solve, or null if there was none or it wasn't known yet. */
-  bestBeforeMs: number | null;
-  /** Its timing to a Stop or Done that was withdrawn. */
-  earlier: SolveTiming | null;
-}
-
 interface LastSolveState {
-  shown: ShownResult | null;
+  /** The id of the solve whose result is on screen. */
+  shown: string | null;
   /** Oldest first. A solve leaves only when its write has succeeded. */
   unsaved: readonly FinishedSolve[];
   /** Why the last write failed, if it did. */
@@ -42,7 +34,7 @@ records.on('erased', () => useLastSolve.setState(useLastSolve.getInitialState())
 
 /** The result on screen, as it is stored now. There is none until it is saved, or once deleted. */
 export function shownSolve(): Solve | undefined {
-  const solve = records.get('solve', useLastSolve.getState().shown?.solveId ?? '');
+  const solve = records.get('solve', useLastSolve.getState().shown ?? '');
   return solve?.sessionId === currentSession()?.id ? solve : undefined;
 }
 

@@ -40,6 +40,7 @@ export interface TimerState {
   voiceInspectionFromMs: number | null;
   armed: boolean;
   outcome: CommandOutcome | null;
+  recapping: boolean;
 }
 
 export const rememberedMode = deviceValue(
@@ -57,6 +58,7 @@ export const useTimerState = create<TimerState>(() => ({
   voiceInspectionFromMs: null,
   armed: false,
   outcome: null,
+  recapping: false,
 }));
 
 records.on('erased', () => useTimerState.setState(useTimerState.getInitialState()));

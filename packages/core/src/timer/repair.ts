@@ -5,6 +5,8 @@ import { CHECKS_A_SOLVE } from './voice-solve';
 
 const TYPED_TIME = /^(?:(\d{1,4}):(?=[0-5]\d(?!\d)))?(\d{1,5})(?:[.,](\d{0,3}))?$/;
 const TYPED_TIME_MAX_MS = 24 * 3_600_000;
+/** Even a stage that has always been skipped may take some time. */
+const SMALLEST_SHARE = 0.02;
 
 /** The share of a solve that each stage usually takes this solver. */
 export type StageShares = Record<Stage, number>;
@@ -54,10 +56,10 @@ export function confirmation(solve: Solve): Partial<Solve> {
 
 /** How far splits are from the usual shares. A longer stage is allowed to vary more. */
 function misfit(splitsMs: Splits, timeMs: number, usual: StageShares): number {
-  return STAGES.reduce(
-    (sum, stage, index) => sum + (splitsMs[index] / timeMs - usual[stage]) ** 2 / usual[stage],
-    0,
-  );
+  return STAGES.reduce((sum, stage, index) => {
+    const share = Math.max(SMALLEST_SHARE, usual[stage]);
+    return sum + (splitsMs[index] / timeMs - share) ** 2 / share;
+  }, 0);
 }
 
 function splitsEndedBy(checks: readonly SolveMark[], timeMs: number): Splits {

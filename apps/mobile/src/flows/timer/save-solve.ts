@@ -14,7 +14,6 @@ import { newId } from '../../lib/device/ids';
 import { currentSession } from '../../store/current-session';
 import { unsettledSolve, useLastSolve, type FinishedSolve } from '../../store/last-solve';
 import { records, sessionSolves } from '../../store/records';
-import { solveStats } from '../../store/solve-stats';
 import { changeScrambles, drawScramble, modeOf, useTimerState } from '../../store/timer-state';
 import { sessionIdForNewSolve } from '../active-session';
 
@@ -101,12 +100,8 @@ export function guardUnsavedSolves(): () => void {
   };
 }
 
-export function saveSolve(solve: FinishedSolve, earlier: SolveTiming | null = null): Promise<void> {
-  const bestBeforeMs = records.isLoaded ? solveStats.bestSingleMs() : null;
-  useLastSolve.setState(({ unsaved }) => ({
-    shown: { solveId: solve.id, bestBeforeMs, earlier },
-    unsaved: [...unsaved, solve],
-  }));
+export function saveSolve(solve: FinishedSolve): Promise<void> {
+  useLastSolve.setState(({ unsaved }) => ({ shown: solve.id, unsaved: [...unsaved, solve] }));
   changeScrambles((scrambles) => markSolved(scrambles, solve.scramble));
   return writeUnsavedSolves();
 }
@@ -130,6 +125,8 @@ export function forgetUnsettledSolve(id: string): void {
 export function recoverUnsettledSolve(): void {
   const solve = unsettledSolve.get();
   if (!solve || useLastSolve.getState().unsaved.some(({ id }) => id === solve.id)) return;
-  if (records.find('solve', solve.id)) forgetUnsettledSolve(solve.id);
+  const stored = records.find('solve', solve.id);
+  // One that is stored with a shorter time was carried on after an early Stop.
+  if (stored && (stored.deleted || stored.timeMs >= solve.timeMs)) forgetUnsettledSolve(solve.id);
   else void saveSolve(solve);
 }

@@ -12,8 +12,10 @@ import {
 import type { SolveMode } from '@cube-timer/shared/records';
 import { logError } from '../../lib/device/errors';
 import { guardScreen } from '../../lib/device/press-guard';
+import { currentSession } from '../../store/current-session';
 import { useLastSolve } from '../../store/last-solve';
 import { isTiming, modeOf, rememberedMode, useTimerState } from '../../store/timer-state';
+import { hasRecap } from '../stats';
 import { saveAndScramble } from './save-solve';
 
 const { getState, setState } = useTimerState;
@@ -67,13 +69,19 @@ export function sendPad(event: PadEvent): void {
 }
 
 export function arm(): void {
-  setState((state) => ({ armed: modeOf(state) === 'voice' }));
+  setState((state) => ({ armed: modeOf(state) === 'voice', recapping: false }));
 }
 
 /** Closes the microphone. A solve in progress runs on, as "Voice lost". */
 export function disarm(): void {
   setState({ armed: false, outcome: null });
   sendVoice({ type: 'lost' });
+}
+
+/** The user's own Disarm, which sums up their day. */
+export function finishPractice(): void {
+  disarm();
+  setState({ recapping: hasRecap(currentSession()?.id ?? '') });
 }
 
 /** For a recogniser that has gone deaf without saying so. Arming again starts a fresh one. */
@@ -87,6 +95,7 @@ export function standDown(): void {
   sendPad({ type: 'interrupted' });
   abandonInspection();
   disarm();
+  setState({ recapping: false });
 }
 
 export function chooseMode(mode: SolveMode): void {

@@ -4,19 +4,11 @@ import { BackHandler, Platform } from 'react-native';
 import { useScreenAwake } from '../../lib/device/keep-awake';
 import { useRunningClock } from '../../store/running-clocks';
 import { useHistoryLoaded } from '../../store/records';
-import { solveStats } from '../../store/solve-stats';
 import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
 import { betweenSolves } from '../between-solves';
+import { prepareStats } from '../stats';
 import { guardUnsavedSolves, recoverUnsettledSolve } from './save-solve';
 import { abandonInspection, standDown } from './timer-input';
-
-/** Each of these reads the whole history once, which must not fall between a stop and its result. */
-async function prepareComparisons(): Promise<void> {
-  await betweenSolves();
-  solveStats.bestSingleMs();
-  await betweenSolves();
-  solveStats.recentSplitSolves();
-}
 
 /** What the Timer does on opening, on being left, and for as long as a clock runs. */
 export function useTimerLifecycle(): void {
@@ -39,7 +31,7 @@ export function useTimerLifecycle(): void {
   }, [focused, armed]);
 
   useEffect(() => {
-    if (historyLoaded) void prepareComparisons();
+    if (historyLoaded) void betweenSolves().then(() => prepareStats());
   }, [historyLoaded]);
 
   // A command's Undo is for the result or scramble that it acted on.

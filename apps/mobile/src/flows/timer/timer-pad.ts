@@ -8,7 +8,7 @@ import { touchTimeMs } from '../../lib/device/solve-clock';
 import { listenToTimerKeys } from '../../lib/device/timer-keys';
 import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
 import { userProfile } from '../../store/user-profile';
-import { sendPad, sendTournament } from './timer-input';
+import { abandonInspection, sendPad, sendTournament } from './timer-input';
 
 let cancelHold: (() => void) | null = null;
 
@@ -88,7 +88,7 @@ export function useSpaceBar(enabled: boolean): void {
         countThumbs(0);
         sendPad({ type: 'interrupted' });
       },
-      onEscape: () => sendTournament({ type: 'abandon' }),
+      onEscape: abandonInspection,
     });
   }, [listening]);
 }

@@ -22,8 +22,8 @@ async function changeResult(change: Partial<Solve>, text: string): Promise<Comma
   await afterWrites();
   const solve = shownSolve();
   if (!solve) return { text: 'No result to change' };
-  const undo = await editUndoably(solve, change);
-  return undo ? { text, undo } : { text: 'Not changed' };
+  const edit = await editUndoably(solve, change);
+  return edit ? { text, undo: () => edit.stands() && edit.undo() } : { text: 'Not changed' };
 }
 
 function skipScramble(): CommandOutcome {

@@ -54,7 +54,7 @@ function closeSolve(draft: FinishedSolve): void {
     useLastSolve.setState({ shown: null });
     showToast('Solve cancelled', { label: 'Undo', onPress: () => void saveSolve(settled) });
   } else {
-    void saveSolve(settled, solve.earlier);
+    void saveSolve({ ...settled, earlierMs: solve.earlier?.timeMs });
     if (voiceOptions().readResult) void speak(formatSpokenResult(settled));
   }
   drawScramble();

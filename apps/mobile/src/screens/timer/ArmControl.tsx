@@ -1,18 +1,17 @@
-import { keywordNames } from '@cube-timer/core/keywords';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { arm, disarm } from '../../flows/timer/timer-input';
+import { arm, finishPractice } from '../../flows/timer/timer-input';
+import { useKeywordNames } from '../../flows/voice/names';
 import { LevelMeter } from '../../components/voice/LevelMeter';
 import { isTiming, useTimerState } from '../../store/timer-state';
-import { useUserProfile } from '../../store/user-profile';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { Touchable } from '../../ui/Touchable';
 import { useShownSolve } from './shown-solve';
-import { useTimerFit } from './timer-fit';
+import { LARGE_TEXT_MAX_SCALE, useTimerFit } from './timer-fit';
 
 interface ArmControlProps {
   gate: { blocked: boolean; request(): Promise<boolean> };
@@ -23,21 +22,23 @@ interface ArmControlProps {
 export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
   const styles = useStyles();
   const armed = useTimerState((state) => state.armed);
+  const recapping = useTimerState((state) => state.recapping);
   const covered = useTimerState(isTiming);
-  const { voiceLocale } = useUserProfile();
-  const sideways = useTimerFit() === 'sideways';
+  const { go } = useKeywordNames();
+  const fit = useTimerFit();
   // A result takes the place of the hint under the clock, so the slab gives it.
-  const live = useShownSolve() ? `Say "${keywordNames(voiceLocale).go}"` : 'Listening';
+  const live = useShownSolve() ? `Say "${go}"` : 'Listening';
   const status = listening ? live : 'Starting';
   const tone = armed ? 'onPrimary' : 'text';
   const armIfAllowed = async (): Promise<void> => {
     if (await gate.request()) arm();
   };
-  const slab = [styles.slab, !sideways && styles.tall];
+  // A phone's room goes first to what must be read from afar, or to the recap.
+  const slab = [styles.slab, (fit === 'roomy' || (fit === 'regular' && !armed && !recapping)) && styles.tall];
   const headline = (
     <Inline>
       <Icon name={armed ? 'mic' : 'mic-outline'} size={26} tone={tone} />
-      <AppText variant="title" tone={tone} style={styles.status}>
+      <AppText variant="title" tone={tone} maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE} style={styles.status}>
         {armed ? status : 'Arm'}
       </AppText>
     </Inline>
@@ -47,7 +48,7 @@ export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
       <Touchable
         aria-label={armed ? 'Disarm' : 'Arm'}
         disabled={gate.blocked && !armed}
-        onPress={armed ? disarm : armIfAllowed}
+        onPress={armed ? finishPractice : armIfAllowed}
         style={armed ? [StyleSheet.absoluteFill, styles.live] : [slab, styles.outlined]}
       >
         {!armed && headline}
@@ -55,9 +56,11 @@ export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
       {/* Over the button and not in it, since the status is no part of its name. */}
       {armed && (
         <View style={[slab, styles.untouchable]}>
-          {headline}
-          {!covered && <LevelMeter inverted />}
-          <AppText variant="caption" tone={tone}>
+          <View style={[styles.status, styles.metered]}>
+            {headline}
+            {!covered && <LevelMeter inverted />}
+          </View>
+          <AppText variant="caption" tone={tone} style={styles.disarm}>
             Tap to disarm
           </AppText>
         </View>
@@ -68,16 +71,18 @@ export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   slab: {
+    flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.xs,
-    minHeight: SIZES.touchTarget,
+    gap: SPACE.sm,
+    minHeight: SIZES.touchTarget + SPACE.sm,
     paddingHorizontal: SPACE.lg,
-    paddingVertical: SPACE.sm,
   },
   outlined: { borderWidth: 1, borderColor: palette.outline, borderRadius: RADII.card },
   tall: { minHeight: SIZES.armControl },
   live: { backgroundColor: palette.primary, borderRadius: RADII.card },
   untouchable: { pointerEvents: 'none' },
   status: { flexShrink: 1 },
+  metered: { paddingBottom: SPACE.xs },
+  disarm: { flex: 1, textAlign: 'right' },
 }));

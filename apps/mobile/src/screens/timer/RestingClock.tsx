@@ -1,7 +1,10 @@
-import { keywordNames } from '@cube-timer/core/keywords';
+import { COMMANDS, commandName } from '@cube-timer/core/keywords';
 import { formatResult, formatTime } from '@cube-timer/core/results';
+import { questionOn } from '@cube-timer/core/timer';
+import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeywordNames } from '../../flows/voice/names';
 import { KEYBOARD_AT_HAND } from '../../lib/device/timer-keys';
 import { useLastSolve } from '../../store/last-solve';
 import { isPoised, isTiming, modeOf, useTimerState } from '../../store/timer-state';
@@ -33,10 +36,22 @@ function Hint({ large, small }: { large?: string; small: string }): ReactElement
   );
 }
 
+function CommandsHint(): ReactElement {
+  const { voiceLocale, inspection } = useUserProfile();
+  const names = COMMANDS.filter((command) => inspection || command !== 'inspect').map(
+    (command) => `"${commandName(command, voiceLocale).replace(/ /g, '\u00a0')}"`,
+  );
+  return (
+    <AppText variant="caption" tone="muted" centred style={styles.commands}>
+      Between solves: {names.join(', ')}
+    </AppText>
+  );
+}
+
 function StartHint({ listening, voiceBlocked }: VoiceStatus): ReactElement | null {
   const mode = useTimerState(modeOf);
   const poised = useTimerState(isPoised);
-  const { go } = keywordNames(useUserProfile().voiceLocale);
+  const { go } = useKeywordNames();
   const orSpace = KEYBOARD_AT_HAND ? ', or the space bar' : '';
   if (mode === 'tournament') {
     return <Hint small={poised ? 'Keep holding' : `Hold with both thumbs${orSpace}`} />;
@@ -45,7 +60,14 @@ function StartHint({ listening, voiceBlocked }: VoiceStatus): ReactElement | nul
     const start = KEYBOARD_AT_HAND ? 'Tap, or press space, to start' : 'Tap anywhere to start';
     return <Hint small={poised ? 'Let go to start' : start} />;
   }
-  if (listening) return <Hint large={`Say "${go}"`} small="or tap to start" />;
+  if (listening) {
+    return (
+      <>
+        <Hint large={`Say "${go}"`} small="or tap to start" />
+        <CommandsHint />
+      </>
+    );
+  }
   return voiceBlocked ? null : <Hint small={`Arm, then say "${go}"`} />;
 }
 
@@ -56,11 +78,12 @@ export function RestingClock(voice: VoiceStatus): ReactElement {
   const poised = useTimerState(isPoised);
   const shown = useShownSolve();
   const unsaved = useLastSolve((state) =>
-    state.unsaved.find(({ id }) => id === state.shown?.solveId),
+    state.unsaved.find(({ id }) => id === state.shown),
   );
-  const last = shown?.solve ?? unsaved;
+  const last = shown ?? unsaved;
   const size = useClockSize(mode, last ? 'result' : 'resting');
   const poisedTone = mode === 'tournament' ? 'warning' : 'success';
+  const restingTone = shown && questionOn(shown) === 'time' ? 'warning' : 'text';
   const hint = <StartHint {...voice} />;
   const roomForHint = useTimerFit() !== 'sideways' && mode !== 'voice';
   return (
@@ -70,11 +93,11 @@ export function RestingClock(voice: VoiceStatus): ReactElement {
         <ClockDigits
           text={last && !poised ? formatResult(last) : formatTime(0)}
           size={size}
-          tone={poised ? poisedTone : 'text'}
+          tone={poised ? poisedTone : restingTone}
           testID={shown && !poised && !covered ? 'result-time' : undefined}
         />
       </ClockSlot>
-      {shown && <ResultCard key={shown.solveId} {...shown} hint={roomForHint && hint} />}
+      {shown && <ResultCard key={shown.id} solve={shown} hint={roomForHint && hint} />}
       {!last && hint}
     </View>
   );
@@ -82,4 +105,5 @@ export function RestingClock(voice: VoiceStatus): ReactElement {
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
+  commands: { paddingTop: SPACE.md, paddingHorizontal: SPACE.xxl },
 });

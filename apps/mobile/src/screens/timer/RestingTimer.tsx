@@ -9,11 +9,13 @@ import { Column, Inline } from '../../ui/layout';
 import { PagePlaceContext } from '../../ui/Page';
 import { themedStyles } from '../../ui/palette';
 import { Selector } from '../../ui/Selector';
+import { CommandBar } from './CommandBar';
 import { MODES, MODE_NAMES } from './modes';
+import { RecapCard } from './RecapCard';
 import { RestingClock } from './RestingClock';
 import { ScrambleBlock } from './ScrambleBlock';
-import { CurrentAverages, TimerTitle } from './session-parts';
-import { FIT_GAPS, useTimerFit } from './timer-fit';
+import { SessionFigures, TimerTitle } from './session-parts';
+import { useTimerLook } from './timer-fit';
 import { UnsavedBanner } from './UnsavedBanner';
 
 interface RestingTimerProps {
@@ -25,6 +27,29 @@ interface RestingTimerProps {
   control: ReactNode;
 }
 
+/** Armed, the title gives its room to the scramble, and the session's name moves to its figures. */
+function TimerHead({ voiceBlocked }: Pick<RestingTimerProps, 'voiceBlocked'>): ReactElement {
+  const styles = useStyles();
+  const { far } = useTimerLook();
+  const mode = useTimerState(modeOf);
+  const outcome = useTimerState((state) => state.outcome);
+  const choices = MODES.map((value) => ({
+    value,
+    label: MODE_NAMES[value],
+    greyed: value === 'voice' && voiceBlocked,
+  }));
+  return (
+    <View style={far && styles.untitled}>
+      {!far && <TimerTitle />}
+      {outcome ? (
+        <CommandBar {...outcome} />
+      ) : (
+        <Selector label="Mode" choices={choices} value={mode} onChange={chooseMode} />
+      )}
+    </View>
+  );
+}
+
 /** The Timer between solves. All of it but the controls is the pad, so it can't be a plain Page. */
 export function RestingTimer({
   voiceBlocked,
@@ -34,31 +59,30 @@ export function RestingTimer({
 }: RestingTimerProps): ReactElement {
   const styles = useStyles();
   const { edges } = useContext(PagePlaceContext);
-  const fit = useTimerFit();
-  const mode = useTimerState(modeOf);
+  const { fit, gap, twoColumns } = useTimerLook();
   // Thumbs that drift during a long inspection must not become a scroll.
   const covered = useTimerState(isTiming);
-  const choices = MODES.map((value) => ({
-    value,
-    label: MODE_NAMES[value],
-    greyed: value === 'voice' && voiceBlocked,
-  }));
+  // Whatever has to scroll, the microphone and the last times stay in view.
+  const pinned = useTimerState(modeOf) === 'voice' && !twoColumns;
+  const recapping = useTimerState((state) => state.recapping);
 
   const setup = (
     <Column gap={fit === 'roomy' ? 'xl' : 'sm'}>
-      <View>
-        <TimerTitle />
-        <Selector label="Mode" choices={choices} value={mode} onChange={chooseMode} />
-      </View>
-      <ScrambleBlock />
+      <TimerHead voiceBlocked={voiceBlocked} />
+      {recapping ? <RecapCard /> : <ScrambleBlock />}
     </Column>
   );
   const readout = (
     <>
       <UnsavedBanner />
       <RestingClock listening={listening} voiceBlocked={voiceBlocked} />
-      <CurrentAverages />
       {notice}
+    </>
+  );
+  const foot = (
+    <>
+      <SessionFigures />
+      {control}
     </>
   );
   return (
@@ -66,29 +90,37 @@ export function RestingTimer({
       <ScrollView
         scrollEnabled={!covered}
         alwaysBounceVertical={false}
+        // A sheet opened from here is part of this view, and its Save must work at the first tap.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.grow}
       >
         {/* Inside the scroll view: iOS won't scroll one whose ancestor holds the touch. */}
         <View {...PAD_HANDLERS} style={styles.pad}>
-          {fit === 'sideways' ? (
-            <Inline gap="xl" style={[styles.content, styles.columns]}>
-              <Column gap="xs" style={styles.column}>
+          {twoColumns ? (
+            <Inline gap={fit === 'roomy' ? 'xxxl' : 'lg'} style={[styles.content, styles.grow, styles.columns]}>
+              <Column gap={gap} style={styles.column}>
                 {setup}
                 {control}
               </Column>
-              <Column gap="xs" style={styles.column}>
+              <Column gap={gap} style={styles.column}>
                 {readout}
+                <SessionFigures />
               </Column>
             </Inline>
           ) : (
-            <Column gap={FIT_GAPS[fit]} style={styles.content}>
+            <Column gap={gap} style={[styles.content, styles.grow, pinned && styles.flush]}>
               {setup}
               {readout}
-              {control}
+              {!pinned && foot}
             </Column>
           )}
         </View>
       </ScrollView>
+      {pinned && (
+        <Column gap={gap} style={[styles.content, { paddingTop: SPACE[gap] }]}>
+          {foot}
+        </Column>
+      )}
     </SafeAreaView>
   );
 }
@@ -96,14 +128,16 @@ export function RestingTimer({
 const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   grow: { flexGrow: 1 },
-  pad: { flexGrow: 1, alignItems: 'center', userSelect: 'none', touchAction: 'pan-y' },
+  pad: { flexGrow: 1, userSelect: 'none', touchAction: 'pan-y' },
   content: {
-    flexGrow: 1,
+    alignSelf: 'center',
     width: '100%',
     maxWidth: SIZES.content,
     paddingHorizontal: SPACE.lg,
     paddingBottom: SPACE.sm,
   },
+  flush: { paddingBottom: 0 },
+  untitled: { paddingTop: SPACE.xs },
   columns: { alignItems: 'stretch' },
   column: { flex: 1, justifyContent: 'space-between' },
 }));

@@ -1,117 +1,128 @@
-import { countedMs, formatResult, formatTime } from '@cube-timer/core/results';
-import type { SolveTiming } from '@cube-timer/core/timer';
+import { formatResult } from '@cube-timer/core/results';
+import { checksOf, hasExtraChecks, questionOn } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
-import { SIZES, SPACE } from '@cube-timer/shared/tokens';
+import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
-import { deleteSolve, editSolve } from '../../flows/timer/edit-solve';
-import type { ShownResult } from '../../store/last-solve';
-import { useFromRecords } from '../../store/records';
-import { solveStats } from '../../store/solve-stats';
+import { useJudgedSplits, useNewBests } from '../../flows/stats';
+import { deleteSolve } from '../../flows/timer/edit-solve';
+import { isTiming, useTimerState } from '../../store/timer-state';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Column, Inline } from '../../ui/layout';
+import { lazyPart } from '../../ui/lazy-part';
+import { themedStyles } from '../../ui/palette';
 import { SplitBar } from '../../ui/timer/SplitBar';
 import { SplitTimes } from '../../ui/timer/SplitTimes';
 import { PenaltyEditor, PenaltyQuestion } from './PenaltyEditor';
-import { remarkOn } from './solve-remarks';
-import { judgeSplits } from './stage-verdict';
-import { FIT_GAPS, useTimerFit } from './timer-fit';
+import { RETRY_REMARK, remarksOn } from './solve-remarks';
+import { SolveQuestion } from './SolveQuestion';
+import type { SolveSheetPage } from './SolveSheet';
+import { LARGE_TEXT_MAX_SCALE, useTimerLook } from './timer-fit';
 
-function EarlierStop({ id, earlier }: { id: string; earlier: SolveTiming }): ReactElement {
-  const { timeMs, splitsMs, markSources, voiceLost } = earlier;
+const SolveSheet = lazyPart(async () => (await import('./SolveSheet')).SolveSheet);
+
+/** What stands out about a solve. The verdict on its stages waits until nothing is in question. */
+function Remarks({ solve, verdict }: { solve: Solve; verdict?: string }): ReactElement | null {
+  const styles = useStyles();
+  const { words } = useTimerLook();
+  const [best, ...otherBests] = useNewBests(solve);
+  const question = questionOn(solve);
+  const tags = [
+    ...(solve.retry ? [RETRY_REMARK] : []),
+    ...(hasExtraChecks(solve) && question !== 'checks' ? [`Heard ${checksOf(solve).length} checks`] : []),
+  ];
+  const reasons = remarksOn(solve);
+  const lines = reasons.length === 0 && question === null && verdict ? [verdict] : reasons;
+  if (!best && tags.length + lines.length === 0) return null;
+  const text = { variant: words, maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE };
   return (
-    <Inline spread>
-      <AppText variant="label" style={styles.words}>
-        Did you stop earlier?
-      </AppText>
-      <Button
-        kind="primary"
-        label={`Use ${formatTime(timeMs)}`}
-        onPress={() => editSolve(id, { timeMs, splitsMs, markSources, voiceLost })}
-      />
+    <Inline wrap style={styles.remarks}>
+      {best && (
+        <View style={styles.best}>
+          <AppText {...text} tone="onPrimary" bold>
+            {best.label}
+          </AppText>
+        </View>
+      )}
+      {otherBests.map(({ label }) => (
+        <Chip key={label} inverted label={label} />
+      ))}
+      {tags.map((label) => (
+        <Chip key={label} label={label} />
+      ))}
+      {lines.map((line) => (
+        <AppText key={line} {...text} centred style={styles.line}>
+          {line}
+        </AppText>
+      ))}
     </Inline>
   );
 }
 
 /** What follows the time after a solve. Key it by the solve. */
-export function ResultCard({
-  solve,
-  bestBeforeMs,
-  earlier,
-  hint,
-}: ShownResult & { solve: Solve; hint: ReactNode }): ReactElement {
+export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): ReactElement {
+  const styles = useStyles();
   const navigation = useAppNavigation();
-  const fit = useTimerFit();
+  const { fit, gap, split, words } = useTimerLook();
   const [asking, setAsking] = useState(solve.mode === 'beginner');
-  const best = useFromRecords(
-    () =>
-      bestBeforeMs !== null &&
-      countedMs(solve) < bestBeforeMs &&
-      countedMs(solve) === solveStats.bestSingleMs(),
-  );
+  const [sheet, setSheet] = useState<SolveSheetPage | null>(null);
+  // A spoken Go starts a solve even under a sheet, which must not hide it.
+  const covered = useTimerState(isTiming);
+  if (covered && sheet !== null) setSheet(null);
   const result = formatResult(solve);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(result);
   }, [result]);
-  const splits = judgeSplits(solve);
-  const remark = splits?.verdict ?? remarkOn(solve);
+  const splits = useJudgedSplits(solve);
   return (
-    <Column role="group" aria-label="Result" gap={FIT_GAPS[fit]} style={styles.card}>
+    <Column role="group" aria-label="Result" gap={gap} style={[styles.card, fit === 'roomy' && styles.wide]}>
       {splits && (
         <Column gap="xs">
           <SplitBar {...splits} />
-          <SplitTimes {...splits} />
+          <SplitTimes {...splits} size={split} />
         </Column>
       )}
-      {(best || remark !== null) && (
-        <Inline wrap style={styles.remarks}>
-          {best && <Chip inverted label="New best" />}
-          {remark !== null && (
-            <AppText variant="label" centred style={styles.words}>
-              {remark}
-            </AppText>
-          )}
-        </Inline>
-      )}
-      {earlier && earlier.timeMs !== solve.timeMs && (
-        <EarlierStop id={solve.id} earlier={earlier} />
-      )}
-      {asking ? (
-        <PenaltyQuestion solve={solve} onAnswered={() => setAsking(false)} />
-      ) : (
-        <>
-          {hint}
-          <Inline wrap gap="xs" style={styles.controls}>
+      <Remarks solve={solve} verdict={splits?.verdict} />
+      {!asking && hint}
+      <Column gap={gap} style={!asking && styles.controls}>
+        <SolveQuestion solve={solve} words={words} onCorrect={() => setSheet('time')} />
+        {asking ? (
+          <PenaltyQuestion solve={solve} onAnswered={() => setAsking(false)} />
+        ) : (
+          <Inline wrap style={styles.actions}>
             <View style={styles.penalty}>
               <PenaltyEditor solve={solve} />
             </View>
-            <Button
-              kind="quiet"
-              label="Details"
-              onPress={() => navigation.navigate('SolveDetail', { solveId: solve.id })}
-            />
+            {fit !== 'sideways' && (
+              <Button
+                kind="quiet"
+                label="Details"
+                onPress={() => navigation.navigate('SolveDetail', { solveId: solve.id })}
+                style={styles.details}
+              />
+            )}
             <IconButton label="Delete" icon="trash-outline" onPress={() => deleteSolve(solve)} />
+            <IconButton label="More" icon="ellipsis-horizontal" onPress={() => setSheet('actions')} />
           </Inline>
-        </>
-      )}
+        )}
+      </Column>
+      {sheet && <SolveSheet solve={solve} opensAt={sheet} onClose={() => setSheet(null)} />}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexGrow: 1,
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: SIZES.sheet,
-    paddingBottom: SPACE.xs,
-  },
-  remarks: { justifyContent: 'center' },
-  words: { flexShrink: 1 },
+const useStyles = themedStyles((palette) => ({
+  card: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.sheet },
+  wide: { maxWidth: SIZES.tabletFrom },
+  remarks: { justifyContent: 'center', rowGap: 2 },
+  best: { paddingHorizontal: SPACE.md, borderRadius: RADII.pill, backgroundColor: palette.primary },
+  line: { flexShrink: 1 },
   // Away from the middle of the screen, where a hand lands to start the next solve.
   controls: { marginTop: 'auto' },
+  actions: { gap: 0, justifyContent: 'flex-end' },
   penalty: { flexGrow: 1 },
-});
+  details: { paddingLeft: SPACE.md, paddingRight: SPACE.xs },
+}));

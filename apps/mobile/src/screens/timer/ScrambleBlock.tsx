@@ -1,59 +1,83 @@
+import { previousScramble } from '@cube-timer/core/timer';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { drawScramble, modeOf, useTimerState } from '../../store/timer-state';
+import { changeScrambles, drawScramble, modeOf, useTimerState } from '../../store/timer-state';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { CubeNet } from '../../ui/cube/CubeNet';
 import { Inline } from '../../ui/layout';
+import { ScrambleLines } from '../../ui/timer/ScrambleLines';
 import { SCRAMBLE_HOLD, scrambledStickers } from './scramble-picture';
 import { useShownSolve } from './shown-solve';
-import { LARGE_TEXT_MAX_SCALE, useTimerFit } from './timer-fit';
-
-const LINE_EMS = 1.3;
-
-const LOOKS = {
-  sideways: { fontSize: 17, netWidth: 78 },
-  compact: { fontSize: 17, netWidth: 86 },
-  regular: { fontSize: 21, netWidth: 110 },
-  roomy: { fontSize: 32, netWidth: 158 },
-};
+import { LARGE_TEXT_MAX_SCALE, useTimerLook } from './timer-fit';
 
 export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
-  const scramble = useTimerState((state) => state.scrambles.current.moves);
-  const { fontSize, netWidth } = LOOKS[useTimerFit()];
-  const followsResult = useShownSolve() !== null;
+  const { current, before } = useTimerState((state) => state.scrambles);
+  const { fit, twoColumns, scramble, net } = useTimerLook();
+  const followsResult = useShownSolve() !== undefined;
   const forBeginner = useTimerState(modeOf) === 'beginner';
   const lead = followsResult ? 'Next. ' : forBeginner ? 'Mix up your cube. ' : '';
   // Its 54 squares follow a frame later, so that a stop shows its time first.
-  const stickers = scrambledStickers(useDeferredValue(scramble));
-  return (
-    <Inline gap="md" style={styles.block}>
-      <View style={styles.words}>
-        <AppText
-          testID="scramble"
-          maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
-          style={[styles.moves, { fontSize, lineHeight: fontSize * LINE_EMS }]}
-        >
-          {scramble}
+  const stickers = scrambledStickers(useDeferredValue(current.moves));
+  const picture = net !== null && stickers && <CubeNet stickers={stickers} width={net} />;
+  const caption = (
+    <AppText variant="caption" tone="muted" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE} style={styles.caption}>
+      {current.solved ? (
+        <AppText variant="caption" bold>
+          {'Retry. '}
         </AppText>
-        <Inline gap="xs" style={styles.hold}>
-          <AppText variant="caption" tone="muted" style={styles.caption}>
-            {lead + SCRAMBLE_HOLD}
-          </AppText>
-          <IconButton label="New scramble" icon="refresh" onPress={drawScramble} />
+      ) : (
+        lead
+      )}
+      {SCRAMBLE_HOLD}
+    </AppText>
+  );
+  const buttons = (
+    <Inline style={styles.buttons}>
+      <IconButton
+        label="Previous scramble"
+        icon="arrow-undo-outline"
+        disabled={before.length === 0}
+        onPress={() => changeScrambles(previousScramble)}
+      />
+      <IconButton label="New scramble" icon="refresh" onPress={drawScramble} />
+    </Inline>
+  );
+  // Half of a tablet has height to spare, and no width.
+  if (net === null || (twoColumns && fit !== 'sideways')) {
+    return (
+      <View>
+        <ScrambleLines scramble={current.moves} size={scramble} fewestALine={net === null ? 7 : 5} />
+        <Inline spread style={styles.below}>
+          {caption}
+          {buttons}
         </Inline>
+        {picture && <View style={styles.picture}>{picture}</View>}
       </View>
-      {stickers && <CubeNet stickers={stickers} width={netWidth} />}
+    );
+  }
+  return (
+    <Inline style={styles.block}>
+      <View style={styles.fill}>
+        <ScrambleLines scramble={current.moves} size={scramble} fewestALine={5} beside={net + SPACE.sm} />
+        {caption}
+      </View>
+      <View style={styles.beside}>
+        {picture}
+        {buttons}
+      </View>
     </Inline>
   );
 });
 
 const styles = StyleSheet.create({
   block: { alignItems: 'flex-start' },
-  words: { flex: 1 },
-  moves: { fontWeight: '600' },
-  // The button keeps its full touch area, and overlaps the empty space around the caption.
-  hold: { marginVertical: -SPACE.sm },
+  fill: { flex: 1 },
   caption: { flexShrink: 1 },
+  buttons: { gap: 0 },
+  // The buttons keep their full touch area, and overlap the empty space around them.
+  beside: { alignItems: 'center', marginBottom: -SPACE.sm },
+  below: { marginTop: -SPACE.sm, marginBottom: -SPACE.md },
+  picture: { alignSelf: 'center', paddingTop: SPACE.xxl },
 });

@@ -1,10 +1,13 @@
-import { formatResult, formatTime } from '@cube-timer/core/results';
+import { formatResult, formatTime, hasDate } from '@cube-timer/core/results';
+import { inspectionPenalty } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import { format } from 'date-fns/format';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ShareButton } from '../../components/share/ShareButton';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { deleteSolve } from '../../flows/timer/edit-solve';
+import { tryScrambleAgain } from '../../flows/timer/retry';
 import { useHistoryLoaded, useRecord } from '../../store/records';
 import type { ScreenProps } from '../../types/routes';
 import { AppText } from '../../ui/AppText';
@@ -12,7 +15,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { CubeNet } from '../../ui/cube/CubeNet';
 import { EmptyNotice } from '../../ui/EmptyNotice';
-import { TwoPanes } from '../../ui/layout';
+import { Inline, TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { ClockDigits } from '../../ui/timer/ClockDigits';
 import { Waiting } from '../../ui/Waiting';
@@ -20,7 +23,9 @@ import { MODE_NAMES } from './modes';
 import { NoteForm } from './NoteForm';
 import { PenaltyEditor } from './PenaltyEditor';
 import { SCRAMBLE_HOLD, scrambledStickers } from './scramble-picture';
-import { remarkOn } from './solve-remarks';
+import { RETRY_REMARK, remarksOn } from './solve-remarks';
+import { SolveQuestion } from './SolveQuestion';
+import { SolveSheet } from './SolveSheet';
 import { SplitsTable } from './SplitsTable';
 
 const TIME_SIZE = 64;
@@ -28,12 +33,16 @@ const TIME_SIZE = 64;
 function SolveHeadline({ solve }: { solve: Solve }): ReactElement {
   const session = useRecord('session', solve.sessionId);
   const inspection =
-    solve.inspectionMs !== null && `Inspection: ${formatTime(solve.inspectionMs)} s`;
+    solve.inspectionMs !== null &&
+    inspectionPenalty(solve.inspectionMs) === 'none' &&
+    `Inspection: ${formatTime(solve.inspectionMs)} s`;
   const lines = [
     solve.penalty === 'plus2' && `${formatTime(solve.timeMs)} + 2`,
-    format(solve.createdAt, 'd MMMM yyyy, HH:mm'),
+    hasDate(solve) && format(solve.createdAt, 'd MMMM yyyy, HH:mm'),
     [MODE_NAMES[solve.mode], session?.name].filter(Boolean).join(' · '),
-    inspection || remarkOn(solve),
+    inspection,
+    ...remarksOn(solve),
+    solve.retry && RETRY_REMARK,
   ];
   return (
     <View>
@@ -62,6 +71,10 @@ function ScrambleCard({ scramble }: { scramble: string }): ReactElement {
             <CubeNet stickers={stickers} />
           </View>
           <Button
+            label="Try this scramble again"
+            onPress={() => tryScrambleAgain(navigation, scramble)}
+          />
+          <Button
             label="Best white cross"
             onPress={() => navigation.navigate('CrossPractice', { scramble })}
           />
@@ -74,6 +87,7 @@ function ScrambleCard({ scramble }: { scramble: string }): ReactElement {
 export function SolveDetailScreen({ route, navigation }: ScreenProps<'SolveDetail'>): ReactElement {
   const solve = useRecord('solve', route.params.solveId);
   const historyLoaded = useHistoryLoaded();
+  const [correcting, setCorrecting] = useState(false);
   if (!solve) {
     return (
       <Page title="Solve">
@@ -95,13 +109,19 @@ export function SolveDetailScreen({ route, navigation }: ScreenProps<'SolveDetai
   return (
     <Page
       title="Solve"
-      actions={<IconButton label="Delete" icon="trash-outline" onPress={remove} />}
+      actions={<><ShareButton subject={{ solves: [solve] }} /><IconButton label="Delete" icon="trash-outline" onPress={remove} /></>}
     >
       <TwoPanes
         first={
           <>
             <SolveHeadline solve={solve} />
-            <PenaltyEditor solve={solve} />
+            <SolveQuestion solve={solve} words="label" />
+            <Inline wrap>
+              <View style={styles.penalty}>
+                <PenaltyEditor solve={solve} />
+              </View>
+              <Button label="Correct time" onPress={() => setCorrecting(true)} />
+            </Inline>
             <SplitsTable solve={solve} />
           </>
         }
@@ -112,10 +132,12 @@ export function SolveDetailScreen({ route, navigation }: ScreenProps<'SolveDetai
           </>
         }
       />
+      {correcting && <SolveSheet solve={solve} opensAt="time" onClose={() => setCorrecting(false)} />}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
+  penalty: { flexGrow: 1 },
   net: { alignSelf: 'center' },
 });

@@ -6,11 +6,9 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Speech from 'expo-speech';
 import { recogniser } from 'expo-speech-recognition';
 import { AppState, BackHandler, Platform } from 'react-native';
-import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { startApp } from '../../../jest/start-app';
+import { TO_PLL, armVoice, asRows, open, press, say, scrambleShown, solves, tap, tapSolve, textOf, thumbsDown, thumbsUp, wait } from '../../../jest/drive-timer';
 import { records } from '../../store/records';
 import { editVoiceOptions } from '../../store/voice-options';
-import { voiceIntroduced } from '../../store/voice-setup';
 
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
@@ -29,66 +27,6 @@ const appStateHandlers = () =>
     .map(([, handle]) => handle);
 const setAppState = (state) => act(() => appStateHandlers().forEach((handle) => handle(state)));
 
-const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
-const press = (name, role = 'button') => fireEvent.press(screen.getByRole(role, { name }));
-const solves = () => [...records.list('solve')].sort((a, b) => a.order - b.order);
-const textOf = (testID) => screen.getByTestId(testID).props.children;
-const asRows = (list) => list.map((record) => ({ type: 'solve', record, unsent: false }));
-
-function touch(event, fingers, changed, lateMs = 0) {
-  const nativeEvent = {
-    touches: Array(fingers).fill({}),
-    changedTouches: Array(changed).fill({}),
-    timestamp: performance.now() - lateMs,
-  };
-  fireEvent(screen.getByTestId('clock'), event, { nativeEvent, preventDefault() {} });
-}
-
-async function tap(lateMs = 0) {
-  touch('responderStart', 1, 1, lateMs);
-  touch('responderRelease', 0, 1, lateMs);
-  await wait(0);
-}
-
-function thumbsDown() {
-  touch('responderStart', 2, 2);
-  getByGestureTestId('thumb-hold').handlers.onTouchesDown({ numberOfTouches: 2 });
-}
-
-async function thumbsUp() {
-  getByGestureTestId('thumb-hold').handlers.onTouchesUp({ numberOfTouches: 0 });
-  touch('responderRelease', 0, 2);
-  await wait(0);
-}
-
-async function open(mode, options = {}) {
-  await startApp({ path: `timer?mode=${mode}`, ...options });
-  await wait(0);
-}
-
-async function armVoice(options) {
-  await open('voice', options);
-  await act(() => voiceIntroduced.set(true));
-  press('Arm');
-  await screen.findByText('Listening');
-}
-
-/** Says each word after its wait. */
-async function say(...script) {
-  for (const [afterMs, word, confidence] of script) {
-    await wait(afterMs);
-    act(() => recogniser.say(word, confidence));
-    await wait(0);
-  }
-}
-
-const TO_PLL = [
-  [1000, 'go'],
-  [3100, 'check'],
-  [4020, 'check'],
-  [2610, 'check'],
-];
-
 beforeEach(() => {
   recogniser.reset();
   Speech.speak.mockClear();
@@ -97,7 +35,7 @@ beforeEach(() => {
 describe('Voice mode', () => {
   it('times two solves with their splits, and no touch after Arm', async () => {
     await armVoice();
-    const firstScramble = textOf('scramble');
+    const firstScramble = scrambleShown();
     await say([1000, 'go']);
     expect(screen.getByTestId('stage-label')).toHaveTextContent('Cross');
     expect(screen.queryByRole('radio', { name: 'Tap' })).toBeNull();
@@ -112,7 +50,7 @@ describe('Voice mode', () => {
     expect(screen.getByText('F2L took longest')).toBeOnTheScreen();
     expect(screen.queryByText('New best')).toBeNull();
 
-    const secondScramble = textOf('scramble');
+    const secondScramble = scrambleShown();
     await say([5000, 'go'], [2000, 'check'], [2000, 'check'], [3000, 'stop']);
     expect(screen.getByText('Heard 2 of 3 checks. Saved without splits.')).toBeOnTheScreen();
     expect(screen.getByText('New best')).toBeOnTheScreen();
@@ -124,7 +62,7 @@ describe('Voice mode', () => {
 
   it('leaves no trace of a cancelled solve, and its Undo spares the solve begun since', async () => {
     await armVoice();
-    const cancelledScramble = textOf('scramble');
+    const cancelledScramble = scrambleShown();
     await say([1000, 'go'], [3000, 'check'], [3120, 'cancel']);
     await say([1000, 'go']);
     expect([...records.rows('solve'), ...records.rows('badge')]).toEqual([]);
@@ -255,17 +193,31 @@ describe('Tap mode', () => {
     await open('tap');
     const write = AsyncStorage.multiSet.getMockImplementation();
     AsyncStorage.multiSet.mockRejectedValue(new Error('The disk is full.'));
-    for (const ms of [2000, 3000]) {
-      await tap();
-      await wait(ms);
-      await tap();
-    }
+    for (const ms of [2000, 3000]) await tapSolve(ms);
     AsyncStorage.multiSet.mockImplementation(write);
     expect(screen.getByText('Not saved: 2.00, 3.00. The disk is full.')).toBeOnTheScreen();
     expect(screen.queryByTestId('result-time')).toBeNull();
     retry();
     await wait(0);
     expect(solves()).toMatchObject([{ timeMs: 2000 }, { timeMs: 3000 }]);
+    expect(screen.queryByText(/Not saved/)).toBeNull();
+  });
+
+  it('says that a write which hangs is not saved, and goes on timing', async () => {
+    await open('tap');
+    const write = AsyncStorage.multiSet.getMockImplementation();
+    let release;
+    const stuck = new Promise((resolve) => (release = resolve));
+    AsyncStorage.multiSet.mockImplementation((pairs) => stuck.then(() => write(pairs)));
+    await tapSolve(8000);
+    await wait(3000);
+    expect(screen.getByText(/^Not saved: 8.00\./)).toBeOnTheScreen();
+    await tapSolve(9000);
+    expect(screen.getByText(/^Not saved: 8.00, 9.00\./)).toBeOnTheScreen();
+    AsyncStorage.multiSet.mockImplementation(write);
+    release();
+    await wait(0);
+    expect(solves()).toMatchObject([{ timeMs: 8000 }, { timeMs: 9000 }]);
     expect(screen.queryByText(/Not saved/)).toBeNull();
   });
 
@@ -302,7 +254,7 @@ describe('Tournament mode', () => {
     thumbsDown();
     await thumbsUp();
     expect(textOf('result-time')).toBe('DNF (2.50)');
-    expect(solves()).toMatchObject([{ mode: 'tournament', inspectionMs: 17_100 }]);
+    expect(solves()).toMatchObject([{ mode: 'tournament', inspectionMs: 17_100, dnfReason: 'inspection' }]);
   });
 
   it('abandons an inspection with Cancel, or Android’s Back, and says no more', async () => {

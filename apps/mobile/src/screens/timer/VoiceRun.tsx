@@ -1,32 +1,34 @@
-import { keywordNames } from '@cube-timer/core/keywords';
-import { STAGES, formatTime } from '@cube-timer/core/results';
+import type { Keyword } from '@cube-timer/core/interfaces';
+import { STAGES, formatResult, formatTime } from '@cube-timer/core/results';
 import {
   CHECKS_A_SOLVE,
   HOLD_TO_STOP_MS,
-  readVoiceSolve,
+  formatCountdown,
   type VoiceSolve,
 } from '@cube-timer/core/timer';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useRef, type ReactElement } from 'react';
 import { stopByHold } from '../../flows/timer/timer-input';
+import { useKeywordNames } from '../../flows/voice/names';
 import { touchTimeMs } from '../../lib/device/solve-clock';
-import { useTimerState } from '../../store/timer-state';
-import { useUserProfile } from '../../store/user-profile';
+import { useTimerState, voiceSolveOf } from '../../store/timer-state';
 import { useVoiceOptions } from '../../store/voice-options';
+import { useVoiceStatus } from '../../store/voice-status';
 import { AppText } from '../../ui/AppText';
 import { themedStyles } from '../../ui/palette';
 import { ClockDigits } from '../../ui/timer/ClockDigits';
 import { RunningClock } from '../../ui/timer/RunningClock';
 import { Touchable } from '../../ui/Touchable';
+import { InspectionBar } from './InspectionBar';
 import { RunFrame } from './RunFrame';
 import { StageBand } from './StageBand';
 import { useClockSize } from './timer-fit';
 
 type Solving = Extract<VoiceSolve, { phase: 'solving' }>;
 
-function hintFor({ lost, missedStop, splitsMs }: Solving, locale: string): string {
-  const { check, done } = keywordNames(locale);
+function hintFor({ lost, missedStop, splitsMs }: Solving, { check, done }: Record<Keyword, string>, unheard: boolean): string {
   if (lost) return 'Voice lost.\nTap to stop.';
+  if (unheard) return 'No words are coming through';
   if (missedStop) return `Say "${done}" again`;
   return `Say "${splitsMs.length < CHECKS_A_SOLVE ? check : done}"`;
 }
@@ -52,14 +54,26 @@ function HoldToStop(): ReactElement {
 }
 
 export function VoiceRun(): ReactElement | null {
-  const solve = readVoiceSolve(useTimerState(({ voice }) => voice));
+  const voice = useTimerState((state) => state.voice);
+  const fromMs = useTimerState((state) => state.voiceInspectionFromMs);
+  const solve = voiceSolveOf({ voice, voiceInspectionFromMs: fromMs });
   const { hideTime } = useVoiceOptions();
-  const { voiceLocale } = useUserProfile();
+  const names = useKeywordNames();
+  const unheard = useVoiceStatus((status) => status.unheard);
   const size = useClockSize('voice', 'running');
-  if (solve.phase === 'waiting') return null;
+  if (solve.phase === 'waiting') {
+    if (fromMs === null) return null;
+    return (
+      <RunFrame
+        above={<InspectionBar fromMs={fromMs} />}
+        clock={<RunningClock key="countdown" startedAtMs={fromMs} format={formatCountdown} size={size} />}
+        hint={`Say "${names.go}"`}
+      />
+    );
+  }
   if (solve.phase !== 'solving') {
     const cancelled = solve.phase === 'cancelled';
-    const text = formatTime(solve.timing.timeMs);
+    const text = cancelled ? formatTime(solve.timing.timeMs) : formatResult(solve.timing);
     const clock = <ClockDigits text={text} size={size} tone={cancelled ? 'muted' : 'text'} />;
     return <RunFrame clock={clock} hint={cancelled ? 'Cancelled' : ''} />;
   }
@@ -76,7 +90,7 @@ export function VoiceRun(): ReactElement | null {
           <RunningClock startedAtMs={startedAtMs} size={size} />
         )
       }
-      hint={hintFor(solve, voiceLocale)}
+      hint={hintFor(solve, names, unheard)}
       below={!lost && <HoldToStop />}
     />
   );

@@ -1,8 +1,9 @@
 import { currentAverage, type AverageSize } from '@cube-timer/core/stats';
-import { formatTime, type TimedSolve } from '@cube-timer/core/results';
+import { NO_TIME, effectiveMs, formatTime } from '@cube-timer/core/results';
+import type { Solve, SolveMode } from '@cube-timer/shared/records';
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { useCurrentSession } from '../../store/current-session';
 import { useLastSolve } from '../../store/last-solve';
@@ -11,36 +12,54 @@ import { modeOf, useTimerState } from '../../store/timer-state';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
+import { usePalette } from '../../ui/palette';
+import { ClockDigits } from '../../ui/timer/ClockDigits';
 import { Touchable } from '../../ui/Touchable';
-import { LARGE_TEXT_MAX_SCALE, useTimerFit } from './timer-fit';
+import { LARGE_TEXT_MAX_SCALE, useTimerLook, type TimerFit } from './timer-fit';
 
 const SHOWN_AVERAGES: readonly AverageSize[] = [5, 12];
+const LAST_TIMES = 5;
+/** The modes that show them when not armed. */
+const ROOM_FOR_TIMES: Record<TimerFit, readonly SolveMode[]> = {
+  sideways: [],
+  compact: ['tap'],
+  regular: ['tap', 'tournament'],
+  roomy: ['tap', 'tournament', 'voice'],
+};
 
-export const TimerTitle = memo(function TimerTitle(): ReactElement {
+type LatestSolve = Pick<Solve, 'timeMs' | 'penalty' | 'doubtful'>;
+
+function SessionLink(): ReactElement {
   const navigation = useAppNavigation();
   const name = useCurrentSession()?.name ?? 'No session';
-  const sideways = useTimerFit() === 'sideways';
   return (
-    <Inline spread gap="lg" style={!sideways && styles.bar}>
+    <Touchable
+      aria-label={`Session: ${name}`}
+      onPress={() => navigation.navigate('Sessions')}
+      style={styles.session}
+    >
+      <AppText variant="label" numberOfLines={1} style={styles.name}>
+        {name}
+      </AppText>
+      <Icon name="chevron-down" size={16} tone="muted" />
+    </Touchable>
+  );
+}
+
+export const TimerTitle = memo(function TimerTitle(): ReactElement {
+  const { fit } = useTimerLook();
+  return (
+    <Inline spread gap="lg" style={fit !== 'sideways' && styles.bar}>
       <AppText role="heading" variant="title" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}>
         Timer
       </AppText>
-      <Touchable
-        aria-label={`Session: ${name}`}
-        onPress={() => navigation.navigate('Sessions')}
-        style={styles.session}
-      >
-        <AppText variant="label" numberOfLines={1} style={styles.name}>
-          {name}
-        </AppText>
-        <Icon name="chevron-down" size={16} tone="muted" />
-      </Touchable>
+      <SessionLink />
     </Inline>
   );
 });
 
 /** A solve that is on its way to the disk counts already, so the averages come with the stop. */
-function useLatestSolves(): readonly TimedSolve[] {
+function useLatestSolves(): readonly LatestSolve[] {
   const sessionId = useCurrentSession()?.id ?? '';
   const { solves } = useSessionSolves(sessionId);
   const { unsaved, failure } = useLastSolve();
@@ -51,23 +70,57 @@ function useLatestSolves(): readonly TimedSolve[] {
   ];
 }
 
-export const CurrentAverages = memo(function CurrentAverages(): ReactElement {
-  const solves = useLatestSolves();
-  const variant = useTimerFit() === 'roomy' ? 'title' : 'body';
-  // A first-timer has met no averages, so each appears once it has a value.
-  const forBeginner = useTimerState(modeOf) === 'beginner';
-  const sizes = SHOWN_AVERAGES.filter((size) => !forBeginner || solves.length >= size);
+/** The newest is last. One whose time is in question carries a question mark. */
+function LastTimes({ solves, size }: { solves: readonly LatestSolve[]; size: number }): ReactElement {
+  const times = solves
+    .slice(-LAST_TIMES)
+    .map((solve) => formatTime(effectiveMs(solve)) + (solve.doubtful && solve.penalty !== 'dnf' ? '?' : ''));
+  const places = [...Array<string>(LAST_TIMES - times.length).fill(NO_TIME), ...times];
   return (
-    <Inline wrap gap="xxl" style={styles.averages}>
-      {sizes.map((size) => (
-        <AppText key={size} variant={variant} tone="muted">
-          Ao{size}{' '}
-          <AppText testID={`timer-ao${size}`} variant={variant} bold tabular>
-            {formatTime(currentAverage(solves, size))}
-          </AppText>
-        </AppText>
+    <Inline
+      accessible
+      role="group"
+      testID="last-times"
+      aria-label={`Last times: ${times.join(', ') || 'none yet'}`}
+      gap="xs"
+      style={[styles.ruled, { borderColor: usePalette().border }]}
+    >
+      {places.map((text, index) => (
+        <View key={index} style={styles.time}>
+          <ClockDigits text={text} among={places} size={size} tone={index === LAST_TIMES - 1 && text !== NO_TIME ? 'text' : 'muted'} />
+        </View>
       ))}
     </Inline>
+  );
+}
+
+/** The session's last times and current averages. */
+export const SessionFigures = memo(function SessionFigures(): ReactElement {
+  const solves = useLatestSolves();
+  const { fit, far, recent } = useTimerLook();
+  const mode = useTimerState(modeOf);
+  const variant = fit === 'roomy' ? 'title' : far ? 'heading' : 'body';
+  // A first-timer has met no averages, so each appears once it has a value.
+  const sizes = SHOWN_AVERAGES.filter((size) => mode !== 'beginner' || solves.length >= size);
+  const showsTimes = far || (ROOM_FOR_TIMES[fit].includes(mode) && solves.length > 0);
+  const text = { variant, maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE } as const;
+  return (
+    <View>
+      {showsTimes && <LastTimes solves={solves} size={recent} />}
+      <Inline gap="sm" style={far ? styles.withSession : styles.averages}>
+        {far && <SessionLink />}
+        <Inline wrap gap="lg" style={styles.averages}>
+          {sizes.map((size) => (
+            <AppText key={size} {...text} tone="muted">
+              Ao{size}{' '}
+              <AppText testID={`timer-ao${size}`} {...text} bold tabular>
+                {formatTime(currentAverage(solves, size))}
+              </AppText>
+            </AppText>
+          ))}
+        </Inline>
+      </Inline>
+    </View>
   );
 });
 
@@ -82,5 +135,9 @@ const styles = StyleSheet.create({
     minWidth: SIZES.touchTarget,
   },
   name: { flexShrink: 1 },
-  averages: { justifyContent: 'center', paddingBottom: SPACE.xs },
+  ruled: { borderTopWidth: 1, paddingTop: SPACE.xs },
+  time: { flex: 1 },
+  averages: { justifyContent: 'center', rowGap: 0 },
+  // The link keeps its full touch area, and overlaps the empty space around the averages.
+  withSession: { justifyContent: 'space-between', marginTop: -SPACE.sm, marginBottom: -SPACE.sm },
 });

@@ -1,7 +1,8 @@
-import { SPACE, TYPE_SCALE } from '@cube-timer/shared/tokens';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { TYPE_SCALE } from '@cube-timer/shared/tokens';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText, type Tone } from '../AppText';
+import { useMeasuredWidth } from './measured-width';
 
 // The widest system fonts, in ems. `adjustsFontSizeToFit` does nothing in a browser.
 const DIGIT_EMS = 0.66;
@@ -13,6 +14,12 @@ export interface ClockLook {
   size?: number;
   tone?: Tone;
   testID?: string;
+}
+
+interface ClockDigitsProps extends ClockLook {
+  text: string;
+  /** All the times of a row, which shrink together. */
+  among?: readonly string[];
 }
 
 function widthInEms(text: string): number {
@@ -28,15 +35,14 @@ export function ClockDigits({
   size = TYPE_SCALE.clock.fontSize,
   tone,
   testID,
-}: ClockLook & { text: string }): ReactElement {
-  const windowWidth = useWindowDimensions().width;
-  const [measuredWidth, setMeasuredWidth] = useState(0);
-  const width = measuredWidth || windowWidth - 2 * SPACE.lg;
-  const fontSize = Math.min(size, Math.floor(width / widthInEms(text)));
+  among = [text],
+}: ClockDigitsProps): ReactElement {
+  const [width, onLayout] = useMeasuredWidth();
+  const fontSize = Math.min(size, Math.floor(width / Math.max(...among.map(widthInEms))));
   return (
     <View
       style={[styles.line, { height: size * LINE_EMS }]}
-      onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width)}
+      onLayout={onLayout}
     >
       <AppText
         testID={testID}

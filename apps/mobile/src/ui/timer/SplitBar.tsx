@@ -13,6 +13,7 @@ const UNMARKED_INSET = 5;
 const GAP = 2;
 /** Even a skipped stage stays visible. */
 const SEGMENT_MIN_WIDTH = 4;
+const FIXED_PITCH = SEGMENT_MIN_WIDTH + GAP;
 
 export interface SplitsProps {
   splitsMs: Splits;
@@ -20,21 +21,30 @@ export interface SplitsProps {
   marked: Stage | null;
 }
 
+const msBefore = (splitsMs: Splits, stages: number): number =>
+  splitsMs.slice(0, stages).reduce((sum, ms) => sum + ms, 0);
+
+const scaleOf = (splitsMs: Splits, width: number): number =>
+  (width + GAP - STAGES.length * FIXED_PITCH) / (msBefore(splitsMs, STAGES.length) || 1);
+
+/** Where a moment of the solve lies on a bar of this width. A stage ends in the gap after it. */
+export function placeOnSplitBar(splitsMs: Splits, atMs: number, width: number): number {
+  const ended = STAGES.filter((_, index) => msBefore(splitsMs, index + 1) <= atMs).length;
+  return ended * FIXED_PITCH + atMs * scaleOf(splitsMs, width) - GAP / 2;
+}
+
 function segments(
   { splitsMs, marked }: SplitsProps,
   width: number,
   fills: Record<Stage, string>,
 ): Shape[] {
-  const msBefore = (index: number): number =>
-    splitsMs.slice(0, index).reduce((sum, ms) => sum + ms, 0);
-  const fixedPitch = SEGMENT_MIN_WIDTH + GAP;
-  const pointsPerMs = (width + GAP - STAGES.length * fixedPitch) / (msBefore(STAGES.length) || 1);
+  const pointsPerMs = scaleOf(splitsMs, width);
   return STAGES.map((stage, index) => {
     const inset = stage === marked ? 0 : UNMARKED_INSET;
     return {
       kind: 'box',
       colour: fills[stage],
-      x: index * fixedPitch + msBefore(index) * pointsPerMs,
+      x: index * FIXED_PITCH + msBefore(splitsMs, index) * pointsPerMs,
       y: inset,
       width: SEGMENT_MIN_WIDTH + splitsMs[index] * pointsPerMs,
       height: BAR_HEIGHT - 2 * inset,
