@@ -7,6 +7,8 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/jest/setup.js'],
   // Stand-ins for native modules: `jest/__mocks__/expo-audio.js` replaces expo-audio, and so on.
   roots: ['<rootDir>/src', '<rootDir>/jest'],
+  // Jest takes the dot in core's "./*.ts" export for any letter, and so "stats" for a file's name.
+  moduleNameMapper: { '^@cube-timer/core/([\\w/-]+)$': '<rootDir>/../../packages/core/src/$1' },
   transform: {
     '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
   },

@@ -74,4 +74,3 @@ export const TO_PLL = [
   [4020, 'check'],
   [2610, 'check'],
 ];
-

@@ -108,7 +108,11 @@ describe('correcting a time', () => {
   it('lifts only the DNF that was given for want of a time', () => {
     const penaltyAfter = (dnfReason) =>
       withTime({ ...solve, penalty: 'dnf', dnfReason }, 21_000, 'start').penalty;
-    expect(['undated-start', 'inspection', undefined].map(penaltyAfter)).toEqual(['none', undefined, undefined]);
+    expect(['undated-start', 'inspection', undefined].map(penaltyAfter)).toEqual([
+      'none',
+      undefined,
+      undefined,
+    ]);
   });
 
   it.each([
@@ -148,14 +152,22 @@ describe('judging a new solve', () => {
     ['60% of the Ao5', run(5, 20_000), 12_000, false],
     ['by the Ao12 once there is one', [...run(7, 40_000), ...run(5, 20_000)], 15_000, true],
     ['by the Ao5 when the Ao12 is a DNF', [...run(7, 1, 'dnf'), ...run(5, 20_000)], 11_000, true],
-  ])('%s', (_, earlier, timeMs, doubtful) => expect(isDoubtfulAfter(earlier, timeMs)).toBe(doubtful));
+  ])('%s', (_, earlier, timeMs, doubtful) =>
+    expect(isDoubtfulAfter(earlier, timeMs)).toBe(doubtful),
+  );
 
   it('gives an inspection its penalty, and never lightens a DNF', () => {
     const timing = plainTiming(0, 9000);
     const cancelled = { ...timing, penalty: 'dnf', dnfReason: 'cancelled' };
     expect(withInspection(timing, 15_000)).toMatchObject({ penalty: 'none', inspectionMs: 15_000 });
     expect(withInspection(timing, 15_001).penalty).toBe('plus2');
-    expect(withInspection(timing, 17_001)).toMatchObject({ penalty: 'dnf', dnfReason: 'inspection' });
-    expect(withInspection(cancelled, 16_000)).toMatchObject({ penalty: 'dnf', dnfReason: 'cancelled' });
+    expect(withInspection(timing, 17_001)).toMatchObject({
+      penalty: 'dnf',
+      dnfReason: 'inspection',
+    });
+    expect(withInspection(cancelled, 16_000)).toMatchObject({
+      penalty: 'dnf',
+      dnfReason: 'cancelled',
+    });
   });
 });

@@ -27,14 +27,18 @@ it('returns to the scramble that was waiting after a retry', () => {
 
 it('sets moves in the fewest lines, of lengths within one of each other', () => {
   fc.assert(
-    fc.property(fc.array(fc.nat(), { minLength: 1, size: 'medium' }), fc.integer({ min: 1, max: 25 }), (moves, most) => {
-      const lines = balancedLines(moves, most);
-      const lengths = lines.map(({ length }) => length);
-      expect(lines.flat()).toEqual(moves);
-      expect(lines).toHaveLength(Math.ceil(moves.length / most));
-      expect(lengths[0]).toBeLessThanOrEqual(most);
-      expect(lengths.every((length) => [0, 1].includes(lengths[0] - length))).toBe(true);
-    }),
+    fc.property(
+      fc.array(fc.nat(), { minLength: 1, size: 'medium' }),
+      fc.integer({ min: 1, max: 25 }),
+      (moves, most) => {
+        const lines = balancedLines(moves, most);
+        const lengths = lines.map(({ length }) => length);
+        expect(lines.flat()).toEqual(moves);
+        expect(lines).toHaveLength(Math.ceil(moves.length / most));
+        expect(lengths[0]).toBeLessThanOrEqual(most);
+        expect(lengths.every((length) => [0, 1].includes(lengths[0] - length))).toBe(true);
+      },
+    ),
     { seed: 20 },
   );
 });

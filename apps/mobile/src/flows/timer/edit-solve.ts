@@ -17,7 +17,10 @@ interface UndoableEdit {
 }
 
 /** Resolves with null if the change wasn't stored. */
-export async function editUndoably(solve: Solve, change: Partial<Solve>): Promise<UndoableEdit | null> {
+export async function editUndoably(
+  solve: Solve,
+  change: Partial<Solve>,
+): Promise<UndoableEdit | null> {
   const fields = Object.keys(change) as (keyof Solve)[];
   const partOf = (whole: Partial<Solve> = {}): Partial<Solve> =>
     Object.fromEntries(fields.map((field) => [field, whole[field]]));
@@ -25,7 +28,8 @@ export async function editUndoably(solve: Solve, change: Partial<Solve>): Promis
   const before = partOf({ doubtful: false, earlierMs: null, ...solve });
   if (!(await editSolve(solve.id, change))) return null;
   return {
-    stands: () => JSON.stringify(partOf(records.find('solve', solve.id))) === JSON.stringify(change),
+    stands: () =>
+      JSON.stringify(partOf(records.find('solve', solve.id))) === JSON.stringify(change),
     undo: () => void editSolve(solve.id, before),
   };
 }

@@ -34,11 +34,19 @@ export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
     if (await gate.request()) arm();
   };
   // A phone's room goes first to what must be read from afar, or to the recap.
-  const slab = [styles.slab, (fit === 'roomy' || (fit === 'regular' && !armed && !recapping)) && styles.tall];
+  const slab = [
+    styles.slab,
+    (fit === 'roomy' || (fit === 'regular' && !armed && !recapping)) && styles.tall,
+  ];
   const headline = (
     <Inline>
       <Icon name={armed ? 'mic' : 'mic-outline'} size={26} tone={tone} />
-      <AppText variant="title" tone={tone} maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE} style={styles.status}>
+      <AppText
+        variant="title"
+        tone={tone}
+        maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+        style={styles.status}
+      >
         {armed ? status : 'Arm'}
       </AppText>
     </Inline>

@@ -21,7 +21,11 @@ export function CommandBar({ text, undo }: CommandOutcome): ReactElement {
   };
   return (
     <Inline gap="xs" style={styles.bar}>
-      <Icon name={undo ? 'checkmark-circle' : 'alert-circle'} size={24} tone={undo ? 'success' : 'warning'} />
+      <Icon
+        name={undo ? 'checkmark-circle' : 'alert-circle'}
+        size={24}
+        tone={undo ? 'success' : 'warning'}
+      />
       <AppText
         role="status"
         aria-live="polite"

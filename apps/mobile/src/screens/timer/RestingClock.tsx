@@ -77,9 +77,7 @@ export function RestingClock(voice: VoiceStatus): ReactElement {
   const covered = useTimerState(isTiming);
   const poised = useTimerState(isPoised);
   const shown = useShownSolve();
-  const unsaved = useLastSolve((state) =>
-    state.unsaved.find(({ id }) => id === state.shown),
-  );
+  const unsaved = useLastSolve((state) => state.unsaved.find(({ id }) => id === state.shown));
   const last = shown ?? unsaved;
   const size = useClockSize(mode, last ? 'result' : 'resting');
   const poisedTone = mode === 'tournament' ? 'warning' : 'success';

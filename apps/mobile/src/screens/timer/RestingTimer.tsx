@@ -97,7 +97,10 @@ export function RestingTimer({
         {/* Inside the scroll view: iOS won't scroll one whose ancestor holds the touch. */}
         <View {...PAD_HANDLERS} style={styles.pad}>
           {twoColumns ? (
-            <Inline gap={fit === 'roomy' ? 'xxxl' : 'lg'} style={[styles.content, styles.grow, styles.columns]}>
+            <Inline
+              gap={fit === 'roomy' ? 'xxxl' : 'lg'}
+              style={[styles.content, styles.grow, styles.columns]}
+            >
               <Column gap={gap} style={styles.column}>
                 {setup}
                 {control}

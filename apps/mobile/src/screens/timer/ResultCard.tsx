@@ -32,7 +32,9 @@ function Remarks({ solve, verdict }: { solve: Solve; verdict?: string }): ReactE
   const question = questionOn(solve);
   const tags = [
     ...(solve.retry ? [RETRY_REMARK] : []),
-    ...(hasExtraChecks(solve) && question !== 'checks' ? [`Heard ${checksOf(solve).length} checks`] : []),
+    ...(hasExtraChecks(solve) && question !== 'checks'
+      ? [`Heard ${checksOf(solve).length} checks`]
+      : []),
   ];
   const reasons = remarksOn(solve);
   const lines = reasons.length === 0 && question === null && verdict ? [verdict] : reasons;
@@ -78,7 +80,12 @@ export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): 
   }, [result]);
   const splits = useJudgedSplits(solve);
   return (
-    <Column role="group" aria-label="Result" gap={gap} style={[styles.card, fit === 'roomy' && styles.wide]}>
+    <Column
+      role="group"
+      aria-label="Result"
+      gap={gap}
+      style={[styles.card, fit === 'roomy' && styles.wide]}
+    >
       {splits && (
         <Column gap="xs">
           <SplitBar {...splits} />
@@ -105,7 +112,11 @@ export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): 
               />
             )}
             <IconButton label="Delete" icon="trash-outline" onPress={() => deleteSolve(solve)} />
-            <IconButton label="More" icon="ellipsis-horizontal" onPress={() => setSheet('actions')} />
+            <IconButton
+              label="More"
+              icon="ellipsis-horizontal"
+              onPress={() => setSheet('actions')}
+            />
           </Inline>
         )}
       </Column>

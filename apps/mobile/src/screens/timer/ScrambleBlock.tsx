@@ -22,7 +22,12 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
   const stickers = scrambledStickers(useDeferredValue(current.moves));
   const picture = net !== null && stickers && <CubeNet stickers={stickers} width={net} />;
   const caption = (
-    <AppText variant="caption" tone="muted" maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE} style={styles.caption}>
+    <AppText
+      variant="caption"
+      tone="muted"
+      maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
+      style={styles.caption}
+    >
       {current.solved ? (
         <AppText variant="caption" bold>
           {'Retry. '}
@@ -48,7 +53,11 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
   if (net === null || (twoColumns && fit !== 'sideways')) {
     return (
       <View>
-        <ScrambleLines scramble={current.moves} size={scramble} fewestALine={net === null ? 7 : 5} />
+        <ScrambleLines
+          scramble={current.moves}
+          size={scramble}
+          fewestALine={net === null ? 7 : 5}
+        />
         <Inline spread style={styles.below}>
           {caption}
           {buttons}
@@ -60,7 +69,12 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
   return (
     <Inline style={styles.block}>
       <View style={styles.fill}>
-        <ScrambleLines scramble={current.moves} size={scramble} fewestALine={5} beside={net + SPACE.sm} />
+        <ScrambleLines
+          scramble={current.moves}
+          size={scramble}
+          fewestALine={5}
+          beside={net + SPACE.sm}
+        />
         {caption}
       </View>
       <View style={styles.beside}>

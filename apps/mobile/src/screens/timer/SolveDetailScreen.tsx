@@ -109,7 +109,12 @@ export function SolveDetailScreen({ route, navigation }: ScreenProps<'SolveDetai
   return (
     <Page
       title="Solve"
-      actions={<><ShareButton subject={{ solves: [solve] }} /><IconButton label="Delete" icon="trash-outline" onPress={remove} /></>}
+      actions={
+        <>
+          <ShareButton subject={{ solves: [solve] }} />
+          <IconButton label="Delete" icon="trash-outline" onPress={remove} />
+        </>
+      }
     >
       <TwoPanes
         first={
@@ -132,7 +137,9 @@ export function SolveDetailScreen({ route, navigation }: ScreenProps<'SolveDetai
           </>
         }
       />
-      {correcting && <SolveSheet solve={solve} opensAt="time" onClose={() => setCorrecting(false)} />}
+      {correcting && (
+        <SolveSheet solve={solve} opensAt="time" onClose={() => setCorrecting(false)} />
+      )}
     </Page>
   );
 }

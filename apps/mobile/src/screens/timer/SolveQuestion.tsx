@@ -47,7 +47,11 @@ interface SolveQuestionProps {
 }
 
 /** Whatever the app isn't sure of, one thing at a time, each answered with one tap. */
-export function SolveQuestion({ solve, words, onCorrect }: SolveQuestionProps): ReactElement | null {
+export function SolveQuestion({
+  solve,
+  words,
+  onCorrect,
+}: SolveQuestionProps): ReactElement | null {
   const question = questionOn(solve);
   const earlierMs = offeredEarlierMs(solve);
   const confirm = (): Promise<boolean> => editSolve(solve.id, confirmation(solve));

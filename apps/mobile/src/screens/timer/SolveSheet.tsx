@@ -46,7 +46,8 @@ function TimeForm({
 }: PageProps & { typed: string; onType: (text: string) => void }): ReactElement {
   const [chosenEnd, setChosenEnd] = useState<WrongEnd>();
   const [shownError, setShownError] = useState<string>();
-  const parsed = typed === inSeconds(solve.timeMs) ? { timeMs: solve.timeMs } : parseTypedTime(typed);
+  const parsed =
+    typed === inSeconds(solve.timeMs) ? { timeMs: solve.timeMs } : parseTypedTime(typed);
   const timeMs = parsed.timeMs ?? solve.timeMs;
   const wrong = chosenEnd ?? likelierWrongEnd(solve, timeMs, usualShares(solve));
   const splitsMs = correctedSplits(solve, timeMs, wrong);
@@ -85,7 +86,11 @@ function TimeForm({
   );
 }
 
-function Actions({ solve, onCorrect, onClose }: PageProps & { onCorrect: () => void }): ReactElement {
+function Actions({
+  solve,
+  onCorrect,
+  onClose,
+}: PageProps & { onCorrect: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const [sharing, setSharing] = useState(false);
   const closeAnd = (act: () => void) => (): void => {
@@ -100,7 +105,11 @@ function Actions({ solve, onCorrect, onClose }: PageProps & { onCorrect: () => v
         onPress={closeAnd(() => tryScrambleAgain(navigation, solve.scramble))}
       />
       <LinkRow label="Correct time" leading={<Icon name="create-outline" />} onPress={onCorrect} />
-      <LinkRow label="Share" leading={<Icon name="share-outline" />} onPress={() => setSharing(true)} />
+      <LinkRow
+        label="Share"
+        leading={<Icon name="share-outline" />}
+        onPress={() => setSharing(true)}
+      />
       <LinkRow
         label="Note and details"
         leading={<Icon name="document-text-outline" />}
@@ -112,7 +121,10 @@ function Actions({ solve, onCorrect, onClose }: PageProps & { onCorrect: () => v
 }
 
 /** The rest of what can be done with a solve. Its pages share a sheet, as iOS can't swap two at once. */
-export function SolveSheet({ opensAt, ...shared }: PageProps & { opensAt: SolveSheetPage }): ReactElement {
+export function SolveSheet({
+  opensAt,
+  ...shared
+}: PageProps & { opensAt: SolveSheetPage }): ReactElement {
   const [page, setPage] = useState(opensAt);
   const [asStored] = useState(inSeconds(shared.solve.timeMs));
   const [typed, setTyped] = useState(asStored);

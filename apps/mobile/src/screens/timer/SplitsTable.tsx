@@ -1,6 +1,12 @@
 import { keywordNames } from '@cube-timer/core/keywords';
 import { STAGES, STAGE_NAMES, formatTime } from '@cube-timer/core/results';
-import { hasExtraChecks, isCountedMark, questionOn, shownSplitsMs, splitPercentages } from '@cube-timer/core/timer';
+import {
+  hasExtraChecks,
+  isCountedMark,
+  questionOn,
+  shownSplitsMs,
+  splitPercentages,
+} from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,28 +25,28 @@ function SplitRows({ splitsMs, marked }: SplitsProps): ReactElement {
   const shownMs = shownSplitsMs(splitsMs);
   const percentages = splitPercentages(splitsMs);
   return (
-      <Column role="table" aria-label="Splits" gap="xs">
-        {STAGES.map((stage, index) => (
-          <Inline key={stage} role="row">
-            <Inline role="rowheader" style={styles.cell}>
-              <StageDot stage={stage} />
-              <AppText bold={stage === marked}>{STAGE_NAMES[stage]}</AppText>
-            </Inline>
-            <AppText
-              role="cell"
-              testID={`split-${stage}`}
-              bold={stage === marked}
-              tabular
-              style={styles.number}
-            >
-              {formatTime(shownMs[index])}
-            </AppText>
-            <AppText role="cell" tone="muted" tabular style={styles.number}>
-              {percentages[index]}%
-            </AppText>
+    <Column role="table" aria-label="Splits" gap="xs">
+      {STAGES.map((stage, index) => (
+        <Inline key={stage} role="row">
+          <Inline role="rowheader" style={styles.cell}>
+            <StageDot stage={stage} />
+            <AppText bold={stage === marked}>{STAGE_NAMES[stage]}</AppText>
           </Inline>
-        ))}
-      </Column>
+          <AppText
+            role="cell"
+            testID={`split-${stage}`}
+            bold={stage === marked}
+            tabular
+            style={styles.number}
+          >
+            {formatTime(shownMs[index])}
+          </AppText>
+          <AppText role="cell" tone="muted" tabular style={styles.number}>
+            {percentages[index]}%
+          </AppText>
+        </Inline>
+      ))}
+    </Column>
   );
 }
 

@@ -6,7 +6,22 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Speech from 'expo-speech';
 import { recogniser } from 'expo-speech-recognition';
 import { AppState, BackHandler, Platform } from 'react-native';
-import { TO_PLL, armVoice, asRows, open, press, say, scrambleShown, solves, tap, tapSolve, textOf, thumbsDown, thumbsUp, wait } from '../../../jest/drive-timer';
+import {
+  TO_PLL,
+  armVoice,
+  asRows,
+  open,
+  press,
+  say,
+  scrambleShown,
+  solves,
+  tap,
+  tapSolve,
+  textOf,
+  thumbsDown,
+  thumbsUp,
+  wait,
+} from '../../../jest/drive-timer';
 import { records } from '../../store/records';
 import { editVoiceOptions } from '../../store/voice-options';
 
@@ -254,7 +269,9 @@ describe('Tournament mode', () => {
     thumbsDown();
     await thumbsUp();
     expect(textOf('result-time')).toBe('DNF (2.50)');
-    expect(solves()).toMatchObject([{ mode: 'tournament', inspectionMs: 17_100, dnfReason: 'inspection' }]);
+    expect(solves()).toMatchObject([
+      { mode: 'tournament', inspectionMs: 17_100, dnfReason: 'inspection' },
+    ]);
   });
 
   it('abandons an inspection with Cancel, or Android’s Back, and says no more', async () => {

@@ -1,9 +1,5 @@
 import { formatResult, formatTime } from '@cube-timer/core/results';
-import {
-  countdownFromMs,
-  formatCountdown,
-  type TournamentState,
-} from '@cube-timer/core/timer';
+import { countdownFromMs, formatCountdown, type TournamentState } from '@cube-timer/core/timer';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sendTournament } from '../../flows/timer/timer-input';

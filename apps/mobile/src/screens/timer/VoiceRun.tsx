@@ -26,7 +26,11 @@ import { useClockSize } from './timer-fit';
 
 type Solving = Extract<VoiceSolve, { phase: 'solving' }>;
 
-function hintFor({ lost, missedStop, splitsMs }: Solving, { check, done }: Record<Keyword, string>, unheard: boolean): string {
+function hintFor(
+  { lost, missedStop, splitsMs }: Solving,
+  { check, done }: Record<Keyword, string>,
+  unheard: boolean,
+): string {
   if (lost) return 'Voice lost.\nTap to stop.';
   if (unheard) return 'No words are coming through';
   if (missedStop) return `Say "${done}" again`;
@@ -66,7 +70,9 @@ export function VoiceRun(): ReactElement | null {
     return (
       <RunFrame
         above={<InspectionBar fromMs={fromMs} />}
-        clock={<RunningClock key="countdown" startedAtMs={fromMs} format={formatCountdown} size={size} />}
+        clock={
+          <RunningClock key="countdown" startedAtMs={fromMs} format={formatCountdown} size={size} />
+        }
         hint={`Say "${names.go}"`}
       />
     );

@@ -1,7 +1,19 @@
 import { sampleSolve } from '@cube-timer/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { recogniser } from 'expo-speech-recognition';
-import { TO_PLL, armVoice, asRows, open, press, say, scrambleShown, solves, tapSolve, textOf, wait } from '../../../jest/drive-timer';
+import {
+  TO_PLL,
+  armVoice,
+  asRows,
+  open,
+  press,
+  say,
+  scrambleShown,
+  solves,
+  tapSolve,
+  textOf,
+  wait,
+} from '../../../jest/drive-timer';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
@@ -58,7 +70,10 @@ describe('Solve Detail', () => {
   ].map(([word, atMs]) => ({ word, atMs, source: 'word' }));
   const solve = { id: 'one', mode: 'voice', splitsMs: [3000, 4000, 5000, 8000], marks };
   const openDetail = async (fields) => {
-    await open('tap', { path: 'solve/one', rows: asRows([sampleSolve(9, { ...solve, ...fields })]) });
+    await open('tap', {
+      path: 'solve/one',
+      rows: asRows([sampleSolve(9, { ...solve, ...fields })]),
+    });
     await screen.findByTestId('detail-time');
   };
 

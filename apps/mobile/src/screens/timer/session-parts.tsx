@@ -71,10 +71,19 @@ function useLatestSolves(): readonly LatestSolve[] {
 }
 
 /** The newest is last. One whose time is in question carries a question mark. */
-function LastTimes({ solves, size }: { solves: readonly LatestSolve[]; size: number }): ReactElement {
+function LastTimes({
+  solves,
+  size,
+}: {
+  solves: readonly LatestSolve[];
+  size: number;
+}): ReactElement {
   const times = solves
     .slice(-LAST_TIMES)
-    .map((solve) => formatTime(effectiveMs(solve)) + (solve.doubtful && solve.penalty !== 'dnf' ? '?' : ''));
+    .map(
+      (solve) =>
+        formatTime(effectiveMs(solve)) + (solve.doubtful && solve.penalty !== 'dnf' ? '?' : ''),
+    );
   const places = [...Array<string>(LAST_TIMES - times.length).fill(NO_TIME), ...times];
   return (
     <Inline
@@ -87,7 +96,12 @@ function LastTimes({ solves, size }: { solves: readonly LatestSolve[]; size: num
     >
       {places.map((text, index) => (
         <View key={index} style={styles.time}>
-          <ClockDigits text={text} among={places} size={size} tone={index === LAST_TIMES - 1 && text !== NO_TIME ? 'text' : 'muted'} />
+          <ClockDigits
+            text={text}
+            among={places}
+            size={size}
+            tone={index === LAST_TIMES - 1 && text !== NO_TIME ? 'text' : 'muted'}
+          />
         </View>
       ))}
     </Inline>

@@ -40,10 +40,7 @@ export function ClockDigits({
   const [width, onLayout] = useMeasuredWidth();
   const fontSize = Math.min(size, Math.floor(width / Math.max(...among.map(widthInEms))));
   return (
-    <View
-      style={[styles.line, { height: size * LINE_EMS }]}
-      onLayout={onLayout}
-    >
+    <View style={[styles.line, { height: size * LINE_EMS }]} onLayout={onLayout}>
       <AppText
         testID={testID}
         variant="clock"

@@ -58,7 +58,11 @@ export function MarkLine({ timeMs, splits, marks }: MarkLineProps): ReactElement
       <View style={{ width: barWidth }}>
         {splits ? <SplitBar {...splits} /> : <View style={styles.plainBar} />}
       </View>
-      <View role="list" aria-label="Marks" style={{ height: (Math.max(...lanes) + 1) * laneHeight }}>
+      <View
+        role="list"
+        aria-label="Marks"
+        style={{ height: (Math.max(...lanes) + 1) * laneHeight }}
+      >
         {marks.map(({ counted }, index) => (
           <View
             key={index}
@@ -81,7 +85,11 @@ export function MarkLine({ timeMs, splits, marks }: MarkLineProps): ReactElement
             aria-label={`${name} at ${formatTime(atMs)}${counted ? '' : ', not counted'}`}
             style={[
               styles.label,
-              { left: lefts[index], top: lanes[index] * laneHeight + PIN_HEIGHT, width: labelWidth },
+              {
+                left: lefts[index],
+                top: lanes[index] * laneHeight + PIN_HEIGHT,
+                width: labelWidth,
+              },
               lefts[index] === 0 && styles.first,
               lefts[index] === width - labelWidth && styles.last,
             ]}

@@ -22,7 +22,12 @@ interface ScrambleLinesProps {
 }
 
 /** Moves in even lines and straight columns, so that a glance back finds its place. */
-export function ScrambleLines({ scramble, size, fewestALine, beside }: ScrambleLinesProps): ReactElement {
+export function ScrambleLines({
+  scramble,
+  size,
+  fewestALine,
+  beside,
+}: ScrambleLinesProps): ReactElement {
   const [width, onLayout] = useMeasuredWidth(beside);
   const moves = scramble.trim().split(/\s+/);
   const moveEms = Math.max(2, ...moves.map(({ length }) => length)) * CHARACTER_EMS + GAP_EMS;
@@ -32,7 +37,11 @@ export function ScrambleLines({ scramble, size, fewestALine, beside }: ScrambleL
   const lineEms = columns * moveEms - GAP_EMS;
   const fontSize = Math.min(size, Math.floor(width / lineEms));
   const spreadEms = Math.min(SPREAD_EMS, (width / fontSize - lineEms) / columns);
-  const cell = { fontSize, lineHeight: Math.ceil(fontSize * LINE_EMS), width: fontSize * (moveEms + spreadEms) };
+  const cell = {
+    fontSize,
+    lineHeight: Math.ceil(fontSize * LINE_EMS),
+    width: fontSize * (moveEms + spreadEms),
+  };
   return (
     <View accessible role="group" aria-label={scramble} testID="scramble" onLayout={onLayout}>
       {lines.map((line, row) => (

@@ -25,7 +25,12 @@ interface SplitTimesProps extends SplitsProps {
 }
 
 /** Each stage's name and seconds, side by side under a split bar. */
-export function SplitTimes({ splitsMs, marked, size = TYPE_SCALE.heading.fontSize, preview }: SplitTimesProps): ReactElement {
+export function SplitTimes({
+  splitsMs,
+  marked,
+  size = TYPE_SCALE.heading.fontSize,
+  preview,
+}: SplitTimesProps): ReactElement {
   const times = shownSplitsMs(splitsMs).map((ms) => formatTime(ms));
   return (
     <Inline gap="xs">
@@ -42,7 +47,12 @@ export function SplitTimes({ splitsMs, marked, size = TYPE_SCALE.heading.fontSiz
               {STAGE_NAMES[stage]}
             </AppText>
           </Inline>
-          <ClockDigits testID={preview ? undefined : `split-${stage}`} text={times[index]} among={times} size={size} />
+          <ClockDigits
+            testID={preview ? undefined : `split-${stage}`}
+            text={times[index]}
+            among={times}
+            size={size}
+          />
         </View>
       ))}
     </Inline>
