@@ -9,6 +9,7 @@ export const SCREEN_PATHS = [
   ...['voice', 'tap', 'tournament', 'beginner'].map((mode) => `/timer?mode=${mode}`),
   `/solve/${TOUR_SOLVES[60].id}`,
   '/stats',
+  `/average/5/${TOUR_SOLVES[60].id}`,
   '/sessions',
   `/sessions/${FIRST_SESSION_ID}`,
   '/learn',

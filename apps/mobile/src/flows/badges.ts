@@ -39,8 +39,10 @@ async function judge(revoke: boolean): Promise<void> {
     showToast(`${names.length > 1 ? 'New badges' : 'New badge'}: ${names.join(', ')}`);
 }
 
-const countsTowardsBadges = ({ type }: RecordChange): boolean =>
-  type === 'solve' || type === 'session' || type === 'drillAttempt' || type === 'algProgress';
+function countsTowardsBadges(change: RecordChange): boolean {
+  if (change.type === 'session') return !change.before?.practice !== !change.record.practice;
+  return change.type === 'solve' || change.type === 'drillAttempt' || change.type === 'algProgress';
+}
 
 /** Awards badges as the records change, and returns a function that stops. */
 export function followBadges(): () => void {

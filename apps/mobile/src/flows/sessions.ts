@@ -11,6 +11,10 @@ export async function deleteSessionWithSolves(id: string): Promise<void> {
 
 /** Also gives recovered solves a session again. */
 export function nameSession(id: string, name: string): Promise<void> {
-  const createdAt = records.find('session', id)?.createdAt ?? deviceClock.wallMs();
-  return records.save('session', { id, name, createdAt });
+  const before = records.find('session', id);
+  return records.save('session', { createdAt: deviceClock.wallMs(), ...before, id, name, deleted: false });
+}
+
+export function setPractice(id: string, practice: boolean): Promise<void> {
+  return records.edit('session', id, { practice });
 }

@@ -16,10 +16,10 @@ import { solveStats } from '../store/solve-stats';
 import { currentDay } from '../store/today';
 import { betweenSolves } from './between-solves';
 
-/** Reads figures, and renders again whenever the records change. */
-export function useFromStats<T>(read: (stats: SolveStats) => T): T {
+/** The figures. The caller renders again whenever the records change. */
+export function useSolveStats(): SolveStats {
   useFromRecords((revision) => revision);
-  return read(solveStats);
+  return solveStats;
 }
 
 /** Works through a long history between frames, so that no stop or screen has to wait for it. */
@@ -50,22 +50,22 @@ export function useStatsReady(): boolean {
 /** The personal bests that a solve has set, the single first. They follow any edit to it. */
 export function useNewBests(solve: Solve): NewBest[] {
   const ready = useStatsReady();
-  return useFromStats((stats) => (ready ? newBestsOf(stats, solve) : []));
+  const stats = useSolveStats();
+  return ready ? newBestsOf(stats, solve) : [];
 }
 
 export function useJudgedSplits(solve: Solve): JudgedSplits | null {
-  return useFromStats((stats) => judgeSplits(stats, solve));
+  return judgeSplits(useSolveStats(), solve);
 }
 
 /** The user's own stage averages, over their last 50 voice solves. */
 export function useUsualStages(): StageSummary {
   const sessionId = useCurrentSession()?.id ?? '';
-  return useFromStats((stats) => usualStages(stats, sessionId));
+  return usualStages(useSolveStats(), sessionId);
 }
 
 /** Whether today's recap has anything to show. */
-export function hasRecap(sessionId: string): boolean {
-  const today = currentDay();
+export function hasRecap(sessionId: string, today = currentDay()): boolean {
   return solveStats
     .peersOf(sessionId)
     .some((id) => madeOn(today, solveStats.solvesOf(id)).length > 0);

@@ -16,6 +16,7 @@ const SCREENS = [
   ['train', 'Train'],
   ['settings', 'Settings'],
   [`solve/${solves[12].id}`, 'Solve'],
+  [`average/12/${solves[12].id}`, 'Ao12'],
   ['sessions', 'Sessions'],
   [`sessions/${FIRST_SESSION_ID}`, 'Main'],
   ['lesson/basics-turns', 'The six turns'],

@@ -64,7 +64,7 @@ const useStyles = themedStyles((palette) => ({
   },
   option: {
     flexGrow: 1,
-    minWidth: 56,
+    minWidth: SIZES.touchTarget,
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: SPACE.sm,

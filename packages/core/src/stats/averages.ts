@@ -4,13 +4,14 @@ export const AVERAGE_SIZES = [5, 12, 50, 100] as const;
 export type AverageSize = (typeof AVERAGE_SIZES)[number];
 /** A single, or an average of so many solves. */
 export type ResultSize = 1 | AverageSize;
+export const RESULT_SIZES: readonly ResultSize[] = [1, ...AVERAGE_SIZES];
 
 export function resultName(size: ResultSize): string {
   return size === 1 ? 'Single' : `Ao${size}`;
 }
 
-export function finiteOrNull(ms: number | undefined): number | null {
-  return ms !== undefined && Number.isFinite(ms) ? ms : null;
+export function finiteOrNull(ms: number | null | undefined): number | null {
+  return typeof ms === 'number' && Number.isFinite(ms) ? ms : null;
 }
 
 /** The best and the worst 5%, rounded up: 1, 1, 3 and 5 solves. */

@@ -10,6 +10,8 @@ export const CHANGE_MIN_SOLVES = 5;
 const CLEAR_FROM_ERRORS = 3;
 
 export interface StageChange {
+  /** The later solves' average. */
+  ms: number;
   /** Negative when it has got faster. */
   byMs: number;
   /** Whether it is more than the luck of a few solves would give. */
@@ -46,7 +48,7 @@ export function compareStages(
     const byMs = to.ms - from.ms;
     const errorMs = Math.sqrt(from.variance / earlier.length + to.variance / later.length);
     const clearFromMs = Math.max(EXCESS_MIN_MS, CLEAR_FROM_ERRORS * errorMs);
-    return { byMs, clear: enough && Math.abs(byMs) >= clearFromMs };
+    return { ms: to.ms, byMs, clear: enough && Math.abs(byMs) >= clearFromMs };
   });
 }
 

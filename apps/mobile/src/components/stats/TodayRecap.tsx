@@ -1,16 +1,16 @@
-import { STAGES, STAGE_NAMES, formatTime, formatWhole } from '@cube-timer/core/results';
+import { STAGES, STAGE_NAMES, formatChange, formatTime, formatWhole } from '@cube-timer/core/results';
 import { recapOf, type Recap } from '@cube-timer/core/stats/recap.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { openStagePractice } from '../../flows/stage-practice';
-import { useFromStats } from '../../flows/stats';
+import { useSolveStats } from '../../flows/stats';
 import { useCurrentSession } from '../../store/current-session';
 import { useHistoryLoaded } from '../../store/records';
 import { useToday } from '../../store/today';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Change, Figure } from '../../ui/charts/Figure';
+import { Figure, changeTone } from '../../ui/charts/Figure';
 import { SplitStrip } from '../../ui/charts/SplitStrip';
 import { Column, Inline } from '../../ui/layout';
 import { StageDot } from '../../ui/timer/SplitTimes';
@@ -34,7 +34,7 @@ function RecapStages({ stages }: { stages: NonNullable<Recap['stages']> }): Reac
                 </AppText>
               </Inline>
               <AppText tabular>{formatTime(ms)}</AppText>
-              {change && <Change {...change} />}
+              {change && (<AppText variant="caption" tabular bold={change.clear} tone={changeTone(change)}>{formatChange(change.byMs)}</AppText>)}
             </View>
           );
         })}
@@ -54,9 +54,8 @@ export function TodayRecap({ onLeave }: TodayRecapProps): ReactElement | null {
   const sessionId = useCurrentSession()?.id ?? '';
   const today = useToday();
   const loaded = useHistoryLoaded();
-  const recap = useFromStats((stats) =>
-    loaded ? recapOf(stats, stats.peersOf(sessionId), today) : null,
-  );
+  const stats = useSolveStats();
+  const recap = loaded ? recapOf(stats, stats.peersOf(sessionId), today) : null;
   if (!recap) return null;
   const { solves, meanMs, bestMs, stages, practise } = recap;
   const notes = [

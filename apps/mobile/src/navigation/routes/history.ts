@@ -4,6 +4,8 @@ declare global {
   interface StackRoutes {
     Sessions: undefined;
     SolveList: { sessionId: string };
+    /** The average of `size` solves that ends with this one. */
+    Average: { size: string; solveId: string };
   }
 }
 
@@ -12,6 +14,12 @@ export const HISTORY_ROUTES: RouteTable = {
     path: 'sessions',
     component: lazyScreen(
       async () => (await import('../../screens/sessions/SessionsScreen')).SessionsScreen,
+    ),
+  },
+  Average: {
+    path: 'average/:size/:solveId',
+    component: lazyScreen(
+      async () => (await import('../../screens/stats/AverageScreen')).AverageScreen,
     ),
   },
   SolveList: {

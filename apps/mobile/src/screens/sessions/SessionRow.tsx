@@ -12,7 +12,10 @@ interface SessionRowProps {
   id: string;
   name: string;
   current?: boolean;
+  practice?: boolean;
   onOpen: () => void;
+  /** Left out for recovered solves, which have no session to set. */
+  onChooseKind?: () => void;
   onRename: () => void;
   onDelete: () => void;
 }
@@ -21,7 +24,9 @@ export function SessionRow({
   id,
   name,
   current,
+  practice,
   onOpen,
+  onChooseKind,
   onRename,
   onDelete,
 }: SessionRowProps): ReactElement {
@@ -35,9 +40,10 @@ export function SessionRow({
           {name}
         </AppText>
         <AppText variant="caption" tone={current ? 'onPrimary' : 'muted'}>
-          {current ? `Current · ${count}` : count}
+          {[current && 'Current', practice && 'Practice', count].filter(Boolean).join(' · ')}
         </AppText>
       </Touchable>
+      {onChooseKind && <IconButton label={`Counted or practice: ${name}`} icon="options-outline" onPress={onChooseKind} />}
       <IconButton label={`Rename ${name}`} icon="create-outline" onPress={onRename} />
       <IconButton label={`Delete ${name}`} icon="trash-outline" onPress={onDelete} />
     </Inline>

@@ -1,6 +1,9 @@
 import { strandedSessionIds } from '@cube-timer/core/sessions';
 import { formatCount } from '@cube-timer/core/results';
-import { useState, type ReactElement } from 'react';
+import type { Session } from '@cube-timer/shared/records';
+import { SPACE } from '@cube-timer/shared/tokens';
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { startSession } from '../../flows/active-session';
 import { reportingFailure } from '../../flows/report-failure';
@@ -19,14 +22,26 @@ import { ConfirmSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { Page } from '../../ui/Page';
 import { RowGroup } from '../../ui/rows';
+import { SessionKindSheet } from './SessionKindSheet';
 import { SessionNameSheet } from './SessionNameSheet';
 import { SessionRow } from './SessionRow';
 
-type Dialog = { kind: 'create' } | { kind: 'rename' | 'delete'; id: string; name: string };
+type Dialog = { kind: 'create' } | { kind: 'rename' | 'delete' | 'practice'; id: string; name: string };
+
+interface Entry extends Pick<Session, 'id' | 'name' | 'practice'> {
+  recovered?: boolean;
+}
 
 export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactElement {
-  const sessions = [...useRecordList('session')].sort((a, b) => b.createdAt - a.createdAt);
+  const sessions = useRecordList('session');
   const stranded = useFromRecords(useShallow(() => strandedSessionIds(records, sessionSolves)));
+  const entries = useMemo(
+    (): Entry[] => [
+      ...[...sessions].sort((a, b) => b.createdAt - a.createdAt),
+      ...stranded.map((id) => ({ id, name: records.find('session', id)?.name ?? 'Recovered', recovered: true })),
+    ],
+    [sessions, stranded],
+  );
   const current = useCurrentSession();
   const loaded = useHistoryLoaded();
   const [dialog, setDialog] = useState<Dialog | null>(null);
@@ -36,20 +51,21 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
     if (await reportingFailure(chosenSessionId.set(id))) navigation.goBack();
   };
 
-  const row = (id: string, name: string, onOpen: () => void): ReactElement => (
+  const row = ({ id, name, practice, recovered }: Entry): ReactElement => (
     <SessionRow
-      key={id}
       id={id}
       name={name}
+      practice={practice}
       current={id === current?.id}
-      onOpen={onOpen}
+      onOpen={() => recovered ? navigation.navigate('SolveList', { sessionId: id }) : void switchTo(id)}
+      onChooseKind={recovered ? undefined : () => setDialog({ kind: 'practice', id, name })}
       onRename={() => setDialog({ kind: 'rename', id, name })}
       onDelete={() => setDialog({ kind: 'delete', id, name })}
     />
   );
 
   return (
-    <Page
+    <Page scroll={false}
       title="Sessions"
       footer={
         <Button
@@ -60,20 +76,28 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
         />
       }
     >
-      {sessions.map(({ id, name }) => row(id, name, () => void switchTo(id)))}
-      {stranded.length > 0 && (
-        <RowGroup label="Recovered">
-          <AppText variant="label" tone="muted">
-            The session that held these solves was deleted or hasn’t arrived yet. Rename them to
-            make a session of them again.
-          </AppText>
-          {stranded.map((id) =>
-            row(id, records.find('session', id)?.name ?? 'Recovered', () =>
-              navigation.navigate('SolveList', { sessionId: id }),
-            ),
-          )}
-        </RowGroup>
-      )}
+      <FlatList
+        data={entries}
+        extraData={current?.id}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) =>
+          item.id === stranded[0] ? (
+            <RowGroup label="Recovered">
+              <AppText variant="label" tone="muted">
+                The session that held these solves was deleted or hasn’t arrived yet. Rename them to
+                make a session of them again.
+              </AppText>
+              {row(item)}
+            </RowGroup>
+          ) : (
+            row(item)
+          )
+        }
+        initialNumToRender={12}
+        windowSize={3}
+        contentContainerStyle={styles.list}
+      />
+      {dialog?.kind === 'practice' && <SessionKindSheet id={dialog.id} name={dialog.name} onClose={close} />}
       {dialog?.kind === 'create' && (
         <SessionNameSheet
           title="New session"
@@ -105,3 +129,5 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ list: { gap: SPACE.md } });

@@ -1,105 +1,93 @@
-import { AVERAGE_SIZES, currentAverage, type SessionTally } from '@cube-timer/core/stats';
-import { countedMs, formatTime } from '@cube-timer/core/results';
-import type { Solve } from '@cube-timer/shared/records';
+import { countedMs, formatTime, formatWhole } from '@cube-timer/core/results';
+import { RESULT_SIZES, currentAverage, finiteOrNull, resultName, type ResultSize } from '@cube-timer/core/stats';
 import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText, type AppTextProps } from '../../ui/AppText';
+import { useSolveStats } from '../../flows/stats';
+import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
+import { Figure } from '../../ui/charts/Figure';
 import { Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
+import { Cell } from './Cell';
+import { ResultLink } from './ResultLink';
 
 const PENDING = '…';
-/** Any larger, and a time of over a minute would break in two in its third of a small phone. */
-const CELL_MAX_SCALE = 1.6;
 
-function Figure({
-  label,
-  value,
-  testID,
-}: {
-  label: string;
-  value: string;
-  testID?: string;
-}): ReactElement {
+interface AveragesProps {
+  sessionId: string;
+  /** Until it is, only the current figures show. */
+  ready: boolean;
+}
+
+function ResultRow({ sessionId, ready, size }: AveragesProps & { size: ResultSize }): ReactElement {
+  const styles = useStyles();
+  const stats = useSolveStats();
+  const solves = stats.solvesOf(sessionId);
+  const name = resultName(size);
+  const currentMs = size === 1 ? countedMs(solves[solves.length - 1]) : currentAverage(solves, size);
+  const tally = ready ? stats.tally(sessionId) : null;
+  const bestMs = tally && (size === 1 ? tally.bestSingleMs : tally.bestAverageMs(size));
+  const best = tally ? formatTime(bestMs) : PENDING;
   return (
-    <View style={useStyles().figure}>
-      <AppText variant="title" tabular testID={testID}>
-        {value}
-      </AppText>
-      <AppText variant="caption" tone="muted">
-        {label}
-      </AppText>
-    </View>
+    <Inline gap="xs">
+      <Cell tone="muted" style={styles.cell}>
+        {name}
+      </Cell>
+      <ResultLink
+        label={`Current ${name}: ${formatTime(currentMs)}`}
+        solves={currentMs === null ? undefined : () => solves.slice(-size)}
+        style={styles.cell}
+      >
+        <Cell testID={`current-${name.toLowerCase()}`}>{formatTime(currentMs)}</Cell>
+      </ResultLink>
+      <ResultLink
+        label={`Best ${name}: ${best}`}
+        solves={finiteOrNull(bestMs) === null ? undefined : () => stats.bestSolves(size, [sessionId])}
+        style={styles.cell}
+      >
+        <Cell bold testID={`best-${name.toLowerCase()}`}>
+          {best}
+        </Cell>
+      </ResultLink>
+    </Inline>
   );
 }
 
-function Cell(props: AppTextProps): ReactElement {
-  return <AppText maxFontSizeMultiplier={CELL_MAX_SCALE} style={useStyles().cell} {...props} />;
-}
-
-export function AveragesCard({
-  solves,
-  tally,
-}: {
-  solves: readonly Solve[];
-  tally: SessionTally | null;
-}): ReactElement {
+export function AveragesCard({ sessionId, ready }: AveragesProps): ReactElement {
   const styles = useStyles();
-  const settled = (read: (from: SessionTally) => number | null): string =>
-    tally ? formatTime(read(tally)) : PENDING;
-  const rows = [
-    {
-      name: 'Single',
-      current: formatTime(countedMs(solves[solves.length - 1])),
-      best: settled((from) => from.bestSingleMs),
-    },
-    ...AVERAGE_SIZES.map((size) => ({
-      name: `Ao${size}`,
-      current: formatTime(currentAverage(solves, size)),
-      best: settled((from) => from.bestAverageMs(size)),
-    })),
-  ];
+  const stats = useSolveStats();
+  const { length } = stats.solvesOf(sessionId);
+  const tally = ready ? stats.tally(sessionId) : null;
   return (
     <Card>
-      <Inline wrap style={styles.figures}>
-        <Figure
-          label={solves.length === 1 ? 'Solve' : 'Solves'}
-          value={tally ? String(solves.length) : PENDING}
-          testID="solve-count"
-        />
-        <Figure label="Mean" value={settled((from) => from.meanMs)} testID="session-mean" />
-        <Figure label="DNF" value={tally ? String(tally.dnfCount) : PENDING} testID="dnf-count" />
+      <Inline wrap gap="xs" style={styles.figures}>
+        <Figure label={length === 1 ? 'Solve' : 'Solves'} value={tally ? formatWhole(length) : PENDING} testID="solve-count" />
+        <Figure label="Mean" value={tally ? formatTime(tally.meanMs) : PENDING} testID="session-mean" />
+        <Figure label="DNF" value={tally ? formatWhole(tally.dnfCount) : PENDING} testID="dnf-count" />
       </Inline>
-      <Inline aria-hidden>
-        {['', 'Current', 'Best'].map((heading) => (
-          <Cell key={heading} variant="caption" tone="muted" bold>
-            {heading}
-          </Cell>
-        ))}
-      </Inline>
-      {rows.map(({ name, current, best }) => (
-        <Inline
-          key={name}
-          accessible
-          role="group"
-          aria-label={`${name}: current ${current}, best ${best}`}
-        >
-          <Cell tone="muted">{name}</Cell>
-          <Cell tabular testID={`current-${name.toLowerCase()}`}>
-            {current}
-          </Cell>
-          <Cell tabular bold testID={`best-${name.toLowerCase()}`}>
-            {best}
-          </Cell>
+      <View>
+        <Inline aria-hidden gap="xs">
+          {['', 'Current', 'Best'].map((heading) => (
+            <Cell key={heading} variant="caption" tone="muted" bold style={styles.cell}>
+              {heading}
+            </Cell>
+          ))}
         </Inline>
-      ))}
+        {RESULT_SIZES.map((size) => (
+          <ResultRow key={size} sessionId={sessionId} ready={ready} size={size} />
+        ))}
+      </View>
+      {stats.isPractice(sessionId) && (
+        <AppText variant="caption" tone="muted">
+          This is a practice session. It gives no personal best, badge or pace.
+        </AppText>
+      )}
     </Card>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
   figures: { paddingBottom: SPACE.sm, borderBottomWidth: 1, borderBottomColor: palette.border },
-  figure: { minWidth: '31%' },
   cell: { width: '31%' },
 }));

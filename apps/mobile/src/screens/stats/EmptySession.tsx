@@ -1,13 +1,15 @@
 import { formatCount } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
-import { sessionSolves, useFromRecords, useHistoryLoaded } from '../../store/records';
+import { activeDays } from '../../store/active-days';
+import { sessionSolves, useFromRecords, useHistoryLoaded, useRecordList } from '../../store/records';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { TwoPanes } from '../../ui/layout';
 import { BadgesCard } from './BadgesCard';
 import { PersonalBestsCard } from './PersonalBestsCard';
+import { StagesCard } from './StagesCard';
 
 function countEverySolve(): number {
   return sessionSolves
@@ -16,10 +18,12 @@ function countEverySolve(): number {
 }
 
 /** After an import or a restore the current session is often the only empty one, so it points to the rest. */
-export function EmptySession({ ready }: { ready: boolean }): ReactElement {
+export function EmptySession({ sessionId, ready }: { sessionId: string; ready: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const loaded = useHistoryLoaded();
   const elsewhere = useFromRecords(countEverySolve);
+  const hasBadges = useRecordList('badge').length > 0;
+  const hasPractised = useFromRecords(() => loaded && activeDays().longestStreak() > 0);
   if (!loaded) return <EmptyNotice title="Loading your solves…" />;
   const notice = (
     <EmptyNotice
@@ -27,7 +31,8 @@ export function EmptySession({ ready }: { ready: boolean }): ReactElement {
       action={{ label: 'Open the timer', onPress: () => openTab(navigation, 'Timer') }}
     />
   );
-  if (elsewhere === 0) return notice;
+  if (elsewhere === 0)
+    return hasPractised || hasBadges ? <TwoPanes first={notice} second={<BadgesCard />} /> : notice;
   return (
     <TwoPanes
       first={
@@ -45,6 +50,7 @@ export function EmptySession({ ready }: { ready: boolean }): ReactElement {
         ready && (
           <>
             <PersonalBestsCard />
+<StagesCard sessionId={sessionId} />
             <BadgesCard />
           </>
         )

@@ -1,33 +1,35 @@
-import { AVERAGE_SIZES } from '@cube-timer/core/stats';
 import { formatTime } from '@cube-timer/core/results';
+import { RESULT_SIZES, resultName } from '@cube-timer/core/stats';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { solveStats } from '../../store/solve-stats';
-import { AppText } from '../../ui/AppText';
+import { StyleSheet } from 'react-native';
+import { useSolveStats } from '../../flows/stats';
 import { Card } from '../../ui/Card';
+import { Figure } from '../../ui/charts/Figure';
 import { Inline } from '../../ui/layout';
+import { ResultLink } from './ResultLink';
 
 export function PersonalBestsCard(): ReactElement {
-  const bests = [
-    { name: 'Single', ms: solveStats.bestSingleMs() },
-    ...AVERAGE_SIZES.map((size) => ({ name: `Ao${size}`, ms: solveStats.bestAverageMs(size) })),
-  ];
+  const stats = useSolveStats();
+  const sessionIds = stats.countedSessionIds();
   return (
-    <Card title="Personal bests" detail="From all your sessions">
-      <Inline wrap gap="lg">
-        {bests.map(({ name, ms }) => (
-          <View key={name} accessible style={styles.best}>
-            <AppText variant="heading" tabular>
-              {formatTime(ms)}
-            </AppText>
-            <AppText variant="caption" tone="muted">
-              {name}
-            </AppText>
-          </View>
-        ))}
+    <Card title="Personal bests" detail="From all your counted sessions">
+      <Inline wrap gap="xs">
+        {RESULT_SIZES.map((size) => {
+          const ms = stats.bestMs(size, sessionIds);
+          return (
+            <ResultLink
+              key={size}
+              label={`Personal best ${resultName(size)}: ${formatTime(ms)}`}
+              solves={ms === null ? undefined : () => stats.bestSolves(size)}
+              style={styles.best}
+            >
+              <Figure variant="heading" label={resultName(size)} value={formatTime(ms)} />
+            </ResultLink>
+          );
+        })}
       </Inline>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ best: { minWidth: '27%' } });
+const styles = StyleSheet.create({ best: { minWidth: '31%', minHeight: 52 } });

@@ -1,9 +1,10 @@
-import { STAGE_SAMPLE_SOLVES, summariseStages, type SplitSolve } from '@cube-timer/core/stats';
+import { STAGE_SAMPLE_SOLVES, type SplitSolve } from '@cube-timer/core/stats';
+import { stageAverageMs } from '@cube-timer/core/stats/stage-changes.ts';
 import { STAGES, STAGE_NAMES, formatCount, formatTime } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
-import { solveStats } from '../../store/solve-stats';
+import { useSolveStats } from '../../flows/stats';
 import { Card } from '../../ui/Card';
-import { timeAxis } from '../../ui/charts/axis';
+import { heightOn, offScaleNote, readableTopMs, solveDateLabels, timeAxis } from '../../ui/charts/axis';
 import { Chart } from '../../ui/charts/Chart';
 import type { ChartShape } from '../../ui/charts/chart-shapes';
 import { usePalette } from '../../ui/palette';
@@ -12,7 +13,7 @@ const BAR_GAP_SHARE = 0.1;
 
 export function SplitsCard({ sessionId }: { sessionId: string }): ReactElement {
   const palette = usePalette();
-  const solves = solveStats.recentSplitSolves(STAGE_SAMPLE_SOLVES, [sessionId]);
+  const solves = useSolveStats().recentSplitSolves(STAGE_SAMPLE_SOLVES, [sessionId]);
   if (solves.length === 0)
     return (
       <Card
@@ -21,8 +22,8 @@ export function SplitsCard({ sessionId }: { sessionId: string }): ReactElement {
       />
     );
 
-  const { meanMs } = summariseStages(solves);
-  const axis = timeAxis(0, Math.max(...solves.map(({ timeMs }) => timeMs)));
+  const timesMs = solves.map(({ timeMs }) => timeMs);
+  const axis = timeAxis(0, readableTopMs(timesMs));
   const stack = ({ splitsMs }: SplitSolve, index: number): ChartShape[] => {
     const heightAt = (stages: number): number =>
       splitsMs.slice(0, stages).reduce((sum, ms) => sum + ms, 0) / axis.max;
@@ -38,18 +39,20 @@ export function SplitsCard({ sessionId }: { sessionId: string }): ReactElement {
       top: heightAt(level + 1),
     }));
   };
+  const offScale = timesMs.map((ms, index) => ms > axis.max ? { x: (index + 0.5) / solves.length, y: heightOn(axis, ms) } : null);
   const legend = STAGES.map((stage) => ({
-    label: `${STAGE_NAMES[stage]} ${formatTime(meanMs[stage])}`,
+    label: `${STAGE_NAMES[stage]} ${formatTime(stageAverageMs(solves, stage))}`,
     colour: palette.stage[stage],
   }));
-  const shown = `Last ${formatCount(solves.length, 'voice solve')}, and each stage’s mean`;
+  const shown = `Last ${formatCount(solves.length, 'voice solve')}, and each stage’s average`;
   return (
     <Card title="Splits" detail={shown}>
       <Chart
         description={`${shown}: ${legend.map(({ label }) => label).join(', ')}.`}
         axis={axis}
-        across={['Oldest', 'Solve', 'Latest']}
-        shapes={solves.flatMap(stack)}
+        across={solveDateLabels(solves)}
+        shapes={[...solves.flatMap(stack), { kind: 'dots', colour: palette.text, radius: 0, points: offScale }]}
+ note={offScaleNote(axis, timesMs)}
         legend={legend}
       />
     </Card>

@@ -1,60 +1,50 @@
-import type { Session } from '@cube-timer/shared/records';
 import { useNavigationState } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { useStatsReady } from '../../flows/stats';
 import { useCurrentSession } from '../../store/current-session';
 import { useSessionSolves } from '../../store/records';
-import { solveStats } from '../../store/solve-stats';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
 import { TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { AveragesCard } from './AveragesCard';
 import { BadgesCard } from './BadgesCard';
 import { EmptySession } from './EmptySession';
+import { LatestSolvesCard } from './LatestSolvesCard';
 import { PersonalBestsCard } from './PersonalBestsCard';
-import { SolveRow } from './SolveRow';
 import { SplitsCard } from './SplitsCard';
+import { StagesCard } from './StagesCard';
 import { TimesCard } from './TimesCard';
+import { TodayCard } from './TodayCard';
 import { WeakestStageCard } from './WeakestStageCard';
 
-const LATEST_SOLVES = 5;
-
-function SessionStats({ sessionId }: { sessionId: Session['id'] }): ReactElement {
-  const navigation = useAppNavigation();
+function SessionStats({ sessionId }: { sessionId: string }): ReactElement {
   const { solves } = useSessionSolves(sessionId);
   const ready = useStatsReady();
-  if (solves.length === 0) return <EmptySession ready={ready} />;
-  const tally = ready ? solveStats.tally(sessionId) : null;
+  // The averages show at once, and the cards below them follow without holding up the tab.
+  const whole = useDeferredValue(ready, false) && ready;
+  if (solves.length === 0) return <EmptySession sessionId={sessionId} ready={whole} />;
   return (
     <TwoPanes
       first={
         <>
-          <AveragesCard solves={solves} tally={tally} />
-          {tally && <TimesCard tally={tally} />}
-          {ready && <SplitsCard sessionId={sessionId} />}
-          {ready && <WeakestStageCard />}
+          <AveragesCard sessionId={sessionId} ready={ready} />
+          {whole && (
+            <>
+              <StagesCard sessionId={sessionId} />
+              <TodayCard sessionId={sessionId} />
+              <WeakestStageCard />
+            </>
+          )}
         </>
       }
       second={
-        ready && (
+        whole && (
           <>
-            <Card title="Latest solves">
-              <View>
-                {solves
-                  .slice(-LATEST_SOLVES)
-                  .reverse()
-                  .map((solve, back) => (
-                    <SolveRow key={solve.id} solve={solve} number={solves.length - back} />
-                  ))}
-              </View>
-              <Button
-                label="All solves"
-                onPress={() => navigation.navigate('SolveList', { sessionId })}
-              />
-            </Card>
+            <TimesCard sessionId={sessionId} />
+            <SplitsCard sessionId={sessionId} />
+            <LatestSolvesCard sessionId={sessionId} />
             <PersonalBestsCard />
             <BadgesCard />
           </>

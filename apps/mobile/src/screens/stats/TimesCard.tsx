@@ -1,11 +1,12 @@
-import type { SessionTally } from '@cube-timer/core/stats';
+import { formatTime, formatWhole } from '@cube-timer/core/results';
 import { trendOf, type TrendPoint } from '@cube-timer/core/stats/trend.ts';
-import { formatTime } from '@cube-timer/core/results';
 import { useState, type ReactElement } from 'react';
+import { useSolveStats } from '../../flows/stats';
+import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { timeAxis } from '../../ui/charts/axis';
+import { heightOn, offScaleNote, readableTopMs, solveDateLabels, timeAxis } from '../../ui/charts/axis';
 import { Chart } from '../../ui/charts/Chart';
-import type { ChartShape } from '../../ui/charts/chart-shapes';
+import type { Dot } from '../../ui/painting/shapes';
 import { usePalette } from '../../ui/palette';
 import { Selector } from '../../ui/Selector';
 
@@ -15,63 +16,54 @@ const RANGES = [
   { value: Infinity, label: 'All' },
 ];
 
-export function TimesCard({ tally }: { tally: SessionTally }): ReactElement {
+function TimesChart({ sessionId, range }: { sessionId: string; range: number }): ReactElement {
   const palette = usePalette();
-  const [chosen, setRange] = useState(RANGES[0].value);
-  const ranges = RANGES.filter(({ value }) => value < tally.timesMs.length || value === Infinity);
-  const range = ranges.some(({ value }) => value === chosen) ? chosen : Infinity;
-  const { points, averageSize, solvesAPoint } = trendOf(tally, range);
+  const stats = useSolveStats();
+  const { points, averageSize, solvesAPoint } = trendOf(stats.tally(sessionId), range);
   const timesMs = points.flatMap(({ timeMs }) => timeMs ?? []);
+  if (timesMs.length === 0) return <AppText variant="label" tone="muted">No finished solves to show.</AppText>;
   const averagesMs = points.flatMap(({ averageMs }) => averageMs ?? []);
   const [first, last] = [points[0].solve, points[points.length - 1].solve];
-  const axis = timeAxis(Math.min(...timesMs, ...averagesMs), Math.max(...timesMs, ...averagesMs));
-
-  const line = (
-    valueOf: (point: TrendPoint) => number | null,
-    colour: string,
-    thickness: number,
-  ): ChartShape => ({
-    kind: 'line',
-    colour,
-    thickness,
-    points: points.flatMap((point) => {
-      const ms = valueOf(point);
-      return ms === null
-        ? []
-        : {
-            x: first === last ? 0.5 : (point.solve - first) / (last - first),
-            y: (ms - axis.min) / (axis.max - axis.min),
-          };
-    }),
-  });
+  const axis = timeAxis(Math.min(...timesMs, ...averagesMs), Math.max(readableTopMs(timesMs), ...averagesMs));
+  const dotsOf = (read: (point: TrendPoint) => number | null): (Dot | null)[] =>
+    points.map((point) => {
+      const ms = read(point);
+      const x = first === last ? 0.5 : (point.solve - first) / (last - first);
+      return ms === null ? null : { x, y: heightOn(axis, ms) };
+    });
   const trend =
     averagesMs.length > 1
       ? ` The Ao${averageSize} went from ${formatTime(averagesMs[0])} to ${formatTime(averagesMs[averagesMs.length - 1])}.`
       : '';
-
+  const solves = stats.solvesOf(sessionId);
   return (
-    <Card title="Times" detail={timesMs.length === 0 ? 'No finished solves to show.' : undefined}>
-      {ranges.length > 1 && (
-        <Selector label="Solves to chart" choices={ranges} value={range} onChange={setRange} />
-      )}
-      {timesMs.length > 0 && (
-        <Chart
-          description={`Times of solves ${first} to ${last}, between ${formatTime(Math.min(...timesMs))} and ${formatTime(Math.max(...timesMs))}.${trend}`}
-          axis={axis}
-          across={[String(first), 'Solve', String(last)]}
-          shapes={[
-            line(({ timeMs }) => timeMs, palette.outline, 1),
-            line(({ averageMs }) => averageMs, palette.text, 2.5),
-          ]}
-          legend={[
-            {
-              label: solvesAPoint > 1 ? `Mean of each ${solvesAPoint}` : 'Time',
-              colour: palette.outline,
-            },
-            { label: `Trend (Ao${averageSize})`, colour: palette.text },
-          ]}
-        />
-      )}
+    <Chart
+      description={`Times of solves ${formatWhole(first)} to ${formatWhole(last)}, between ${formatTime(Math.min(...timesMs))} and ${formatTime(Math.max(...timesMs))}.${trend}`}
+      axis={axis}
+      across={solveDateLabels(points.map(({ solve }) => solves[solve - 1]))}
+      shapes={[
+        { kind: 'line', colour: palette.outline, thickness: 1, points: dotsOf(({ timeMs }) => timeMs) },
+        { kind: 'dots', colour: palette.outline, radius: 1.5, points: dotsOf(({ timeMs }) => timeMs) },
+        { kind: 'line', colour: palette.text, thickness: 2.5, points: dotsOf(({ averageMs }) => averageMs) },
+      ]}
+      legend={[
+        { label: solvesAPoint > 1 ? `Mean of each ${formatWhole(solvesAPoint)}` : 'Time', colour: palette.outline },
+        { label: `Trend (Ao${averageSize})`, colour: palette.text },
+      ]}
+      note={offScaleNote(axis, timesMs)}
+    />
+  );
+}
+
+export function TimesCard({ sessionId }: { sessionId: string }): ReactElement {
+  const { length } = useSolveStats().solvesOf(sessionId);
+  const [chosen, setRange] = useState(RANGES[0].value);
+  const ranges = RANGES.filter(({ value }) => value < length || value === Infinity);
+  const range = ranges.some(({ value }) => value === chosen) ? chosen : Infinity;
+  return (
+    <Card title="Times">
+      {ranges.length > 1 && <Selector label="Solves to chart" choices={ranges} value={range} onChange={setRange} />}
+      <TimesChart sessionId={sessionId} range={range} />
     </Card>
   );
 }

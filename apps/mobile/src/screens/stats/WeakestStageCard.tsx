@@ -6,7 +6,7 @@ import {
 import { STAGE_NAMES } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
-import { solveStats } from '../../store/solve-stats';
+import { useSolveStats } from '../../flows/stats';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 
@@ -14,7 +14,7 @@ const percent = (share: number): string => `${Math.round(share * 100)}%`;
 
 export function WeakestStageCard(): ReactElement {
   const navigation = useAppNavigation();
-  const { weakest, meanShare, solveCount } = summariseStages(solveStats.recentSplitSolves());
+  const { weakest, meanShare, solveCount } = summariseStages(useSolveStats().recentSplitSolves());
   if (weakest === 'none') {
     return (
       <Card
@@ -29,7 +29,6 @@ export function WeakestStageCard(): ReactElement {
       detail={`It took ${percent(meanShare[weakest])} of your last ${solveCount} voice solves. A balanced solve gives it ${percent(REFERENCE_SHARES[weakest])}.`}
     >
       <Button
-        kind="primary"
         label={`Train ${STAGE_NAMES[weakest]}`}
         onPress={() => openTab(navigation, 'Train')}
       />

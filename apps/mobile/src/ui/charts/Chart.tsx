@@ -1,25 +1,30 @@
 import { formatTime } from '@cube-timer/core/results';
-import { RADII, SPACE } from '@cube-timer/shared/tokens';
+import { RADII, SPACE, TYPE_SCALE } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
+import { Icon } from '../Icon';
 import { Column, Inline } from '../layout';
 import { Painting } from '../painting/Painting';
 import { usePalette } from '../palette';
 import type { Axis } from './axis';
-import { placeShape, type ChartShape } from './chart-shapes';
+import { INSET, placeShape, type ChartShape } from './chart-shapes';
 
 const PLOT_HEIGHT = 160;
+/** So that the middle of the top and bottom labels meets their rules. */
+const OVERHANG = TYPE_SCALE.caption.lineHeight / 2 - INSET;
 const LABEL_MAX_SCALE = 1.4;
 
 interface ChartProps {
   /** What the chart shows, for a screen reader. */
   description: string;
   axis: Axis;
-  /** The left end of the bottom axis, its name, and its right end. */
-  across: [string, string, string];
+  /** The bottom axis's labels, spread from its left end to its right. */
+  across: string[];
   shapes: ChartShape[];
-  legend: { label: string; colour: string }[];
+  legend: { label: string; colour: string; dashed?: boolean }[];
+  /** What the arrows at the top stand for. */
+  note?: string;
 }
 
 function tickLabel(ms: number): string {
@@ -27,7 +32,7 @@ function tickLabel(ms: number): string {
   return ms < 60_000 ? `${time} s` : time;
 }
 
-export function Chart({ description, axis, across, shapes, legend }: ChartProps): ReactElement {
+export function Chart({ description, axis, across, shapes, legend, note }: ChartProps): ReactElement {
   const { border } = usePalette();
   const [width, setWidth] = useState(0);
   const rules = axis.ticks.map((_, index): ChartShape => {
@@ -46,7 +51,7 @@ export function Chart({ description, axis, across, shapes, legend }: ChartProps)
     </AppText>
   );
   return (
-    <Column gap="sm" accessible role="img" aria-label={description}>
+    <Column gap="sm" accessible role="img" aria-label={note ? `${description} ${note}.` : description}>
       <View style={styles.frame}>
         <View style={styles.ticks}>{axis.ticks.map(tickLabel).map(label)}</View>
         <View style={styles.plotAndScale}>
@@ -59,19 +64,25 @@ export function Chart({ description, axis, across, shapes, legend }: ChartProps)
             <Painting
               width={width}
               height={PLOT_HEIGHT}
-              shapes={[...rules, ...shapes].map((shape) => placeShape(shape, width, PLOT_HEIGHT))}
+              shapes={[...rules, ...shapes].flatMap((shape) => placeShape(shape, width, PLOT_HEIGHT))}
             />
           </View>
-          <Inline spread>{across.map(label)}</Inline>
+          <Inline spread style={across.length === 1 && styles.centred}>{across.map(label)}</Inline>
         </View>
       </View>
       <Inline gap="md" wrap>
         {legend.map((entry) => (
           <Inline key={entry.label} gap="xs">
-            <View style={[styles.swatch, { backgroundColor: entry.colour }]} />
+            <View style={[styles.swatch, entry.dashed && styles.dash, { backgroundColor: entry.colour }]} />
             <AppText variant="caption">{entry.label}</AppText>
           </Inline>
         ))}
+        {note !== undefined && (
+          <Inline gap="xs">
+            <Icon name="caret-up" size={12} tone="muted" />
+            <AppText variant="caption">{note}</AppText>
+          </Inline>
+        )}
       </Inline>
     </Column>
   );
@@ -80,12 +91,14 @@ export function Chart({ description, axis, across, shapes, legend }: ChartProps)
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row', gap: SPACE.xs },
   ticks: {
-    height: PLOT_HEIGHT + 10,
+    height: PLOT_HEIGHT + 2 * OVERHANG,
     flexDirection: 'column-reverse',
     justifyContent: 'space-between',
     alignItems: 'flex-end',
   },
   plotAndScale: { flex: 1, gap: SPACE.xs },
-  plot: { height: PLOT_HEIGHT, marginTop: 5, overflow: 'hidden' },
+  plot: { height: PLOT_HEIGHT, marginTop: OVERHANG, overflow: 'hidden' },
+  centred: { justifyContent: 'center' },
+  dash: { height: 2 },
   swatch: { width: SPACE.md, height: SPACE.md, borderRadius: RADII.xs },
 });

@@ -1,7 +1,6 @@
-import { formatChange } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText, type AppTextProps } from '../AppText';
+import { AppText, type AppTextProps, type Tone } from '../AppText';
 
 interface FigureProps extends Pick<AppTextProps, 'variant' | 'testID'> {
   label: string;
@@ -22,23 +21,10 @@ export function Figure({ label, value, variant = 'title', testID }: FigureProps)
   );
 }
 
-/** How much a time has moved. One that may be only luck stays grey. */
-export function Change({
-  byMs,
-  clear,
-  ...rest
-}: { byMs: number; clear: boolean } & AppTextProps): ReactElement {
-  return (
-    <AppText
-      variant="caption"
-      tabular
-      bold={clear}
-      tone={!clear ? 'muted' : byMs < 0 ? 'success' : 'danger'}
-      {...rest}
-    >
-      {formatChange(byMs)}
-    </AppText>
-  );
+/** A change that may be only luck stays grey. */
+export function changeTone({ byMs, clear }: { byMs: number; clear: boolean }): Tone {
+  if (!clear) return 'muted';
+  return byMs < 0 ? 'success' : 'danger';
 }
 
 const styles = StyleSheet.create({ figure: { minWidth: '31%' } });

@@ -15,6 +15,11 @@ export function paintCanvas(
 
   for (const shape of shapes) {
     context.fillStyle = context.strokeStyle = shape.colour;
+    if (shape.kind === 'text') {
+      context.font = `${shape.bold ? 700 : 400} ${shape.size}px system-ui, sans-serif`;
+      context.fillText(shape.text, shape.x, shape.y);
+      continue;
+    }
     context.beginPath();
     if (shape.kind === 'box') {
       context.roundRect(shape.x, shape.y, shape.width, shape.height, shape.radius);

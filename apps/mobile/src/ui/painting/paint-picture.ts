@@ -1,9 +1,10 @@
+import { Platform } from 'react-native';
 import type { SkiaModule } from '../../lib/device/skia';
 import { outlineOf, type Picture } from './shapes';
 
 /** Paints in memory and returns a PNG's data address. Skia's `Canvas` view would need Reanimated. */
 export function paintPicture(
-  { Skia, PaintStyle, StrokeCap, StrokeJoin }: SkiaModule,
+  { Skia, PaintStyle, StrokeCap, StrokeJoin, matchFont }: SkiaModule,
   { width, height, shapes }: Picture,
   scale: number,
 ): string {
@@ -23,6 +24,13 @@ export function paintPicture(
 
   for (const shape of shapes) {
     for (const paint of [fill, stroke]) paint.setColor(Skia.Color(shape.colour));
+    if (shape.kind === 'text') {
+      const fontFamily = Platform.OS === 'ios' ? 'Helvetica Neue' : 'sans-serif';
+      const font = matchFont({ fontFamily, fontSize: shape.size, fontWeight: shape.bold ? '700' : '400' });
+      canvas.drawText(shape.text, shape.x, shape.y, fill, font);
+      font.dispose();
+      continue;
+    }
     if (shape.kind === 'box') {
       const { radius = 0 } = shape;
       canvas.drawRRect({ rect: shape, rx: radius, ry: radius }, fill);

@@ -16,7 +16,9 @@ export type Shape =
     }
   /** With a `rim`, its outline is stroked too, which rounds its corners. */
   | { kind: 'polygon'; colour: string; points: readonly Dot[]; rim?: number }
-  | { kind: 'line'; colour: string; points: readonly Dot[]; thickness: number };
+  | { kind: 'line'; colour: string; points: readonly Dot[]; thickness: number }
+  /** One line in the system's plain typeface, from the left end of its baseline. */
+  | { kind: 'text'; colour: string; text: string; x: number; y: number; size: number; bold: boolean };
 
 export interface Picture {
   width: number;
