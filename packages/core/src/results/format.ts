@@ -28,7 +28,7 @@ export function formatResult(solve: TimedSolve): string {
 
 /** A difference between two times: "+0.42", or "−1.20" with a true minus sign. */
 export function formatChange(ms: number): string {
-  return `${ms < 0 ? '−' : '+'}${formatTime(Math.abs(ms))}`;
+  return `${ms < 0 ? '−' : ms > 0 ? '+' : ''}${formatTime(Math.abs(ms))}`;
 }
 
 /** "1,000". */

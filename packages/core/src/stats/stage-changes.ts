@@ -6,8 +6,8 @@ import type { SplitSolve } from './weakest-stage';
 
 /** With fewer on either side, the spread itself is unknown. */
 export const CHANGE_MIN_SOLVES = 5;
-/** In standard errors. Four stages are tested at once, and trimming narrows the spread, so two is too few. */
-const CLEAR_FROM_ERRORS = 3;
+/** In standard errors. It is over the usual two, since four stages are tested at once. */
+const CLEAR_FROM_ERRORS = 2.7;
 
 export interface StageChange {
   /** The later solves' average. */
@@ -26,16 +26,30 @@ export function stageAverageMs(solves: readonly SplitSolve[], stage: Stage): num
   return trimmedMean(timesOf(solves, stage));
 }
 
-function summarise(solves: readonly SplitSolve[], stage: Stage): { ms: number; variance: number } {
+interface StageSample {
+  ms: number;
+  spreadMs: number;
+  /** The standard error of the trimmed mean, as in Yuen's test. */
+  errorMs: number;
+}
+
+function summarise(solves: readonly SplitSolve[], stage: Stage): StageSample {
   const counting = countingTimes(timesOf(solves, stage));
+  const { length } = counting;
   const ms = meanOf(counting);
   const squares = counting.reduce((sum, each) => sum + (each - ms) ** 2, 0);
-  return { ms, variance: squares / Math.max(1, counting.length - 1) };
+  const edges = (counting[0] - ms) ** 2 + (counting[length - 1] - ms) ** 2;
+  const freedom = Math.max(1, length - 1);
+  return {
+    ms,
+    spreadMs: Math.sqrt(squares / freedom),
+    errorMs: Math.sqrt((squares + (edges * (solves.length - length)) / 2) / (length * freedom)),
+  };
 }
 
 /** The standard deviation of the times that count towards the stage's average. */
 export function stageSpreadMs(solves: readonly SplitSolve[], stage: Stage): number {
-  return Math.round(Math.sqrt(summarise(solves, stage).variance) / 10) * 10;
+  return Math.round(summarise(solves, stage).spreadMs / 10) * 10;
 }
 
 export function compareStages(
@@ -46,7 +60,7 @@ export function compareStages(
   return byStage((stage) => {
     const [from, to] = [summarise(earlier, stage), summarise(later, stage)];
     const byMs = to.ms - from.ms;
-    const errorMs = Math.sqrt(from.variance / earlier.length + to.variance / later.length);
+    const errorMs = Math.hypot(from.errorMs, to.errorMs);
     const clearFromMs = Math.max(EXCESS_MIN_MS, CLEAR_FROM_ERRORS * errorMs);
     return { ms: to.ms, byMs, clear: enough && Math.abs(byMs) >= clearFromMs };
   });

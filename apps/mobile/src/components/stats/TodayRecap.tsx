@@ -59,7 +59,7 @@ export function TodayRecap({ onLeave }: TodayRecapProps): ReactElement | null {
   if (!recap) return null;
   const { solves, meanMs, bestMs, stages, practise } = recap;
   const notes = [
-    stages?.cross.change && 'Stages are set against the days before.',
+    stages?.cross.change && 'Against the days before.',
     practise && `${STAGE_NAMES[practise.stage]} ${REASONS[practise.because]}.`,
   ].filter(Boolean);
   return (

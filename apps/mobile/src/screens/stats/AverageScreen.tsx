@@ -50,7 +50,7 @@ export function AverageScreen({ route, navigation }: ScreenProps<'Average'>): Re
           {session?.name ?? 'Recovered'} · {formatCount(size, 'solve')}
         </AppText>
         <AppText variant="label" tone="muted" centred>
-          {ends}, in brackets, don’t count.
+          {ends} are trimmed.
         </AppText>
       </View>
       {solves.some(isUnproven) && <Banner text="This holds a doubtful solve or a retry, so it is no best." />}

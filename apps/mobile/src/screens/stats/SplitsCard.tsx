@@ -44,7 +44,7 @@ export function SplitsCard({ sessionId }: { sessionId: string }): ReactElement {
     label: `${STAGE_NAMES[stage]} ${formatTime(stageAverageMs(solves, stage))}`,
     colour: palette.stage[stage],
   }));
-  const shown = `Last ${formatCount(solves.length, 'voice solve')}, and each stage’s average`;
+  const shown = `Last ${formatCount(solves.length, 'voice solve')}, with averages`;
   return (
     <Card title="Splits" detail={shown}>
       <Chart

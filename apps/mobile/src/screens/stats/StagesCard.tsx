@@ -11,8 +11,9 @@ import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { changeTone } from '../../ui/charts/Figure';
 import { Inline } from '../../ui/layout';
-import { themedStyles, usePalette } from '../../ui/palette';
+import { themedStyles } from '../../ui/palette';
 import { Selector, type Choice } from '../../ui/Selector';
+import { StageDot } from '../../ui/timer/SplitTimes';
 import { Touchable } from '../../ui/Touchable';
 import { Cell } from './Cell';
 import { StageChart } from './StageChart';
@@ -40,11 +41,9 @@ function StageTile({ stage, change, chosen, onPress }: StageTileProps): ReactEle
       aria-checked={chosen}
       aria-label={change ? `${STAGE_NAMES[stage]}: ${moved} seconds` : STAGE_NAMES[stage]}
       onPress={onPress}
-      style={[styles.tile, chosen && styles.chosen, { borderTopColor: usePalette().stage[stage] }]}
+      style={[styles.tile, chosen && styles.chosen]}
     >
-      <Cell variant="caption" tone={chosen ? 'onPrimary' : 'muted'}>
-        {STAGE_NAMES[stage]}
-      </Cell>
+<Inline gap="xs">{!chosen && <StageDot stage={stage} />}<Cell variant="caption" bold={chosen} tone={chosen ? 'onPrimary' : 'muted'}>{STAGE_NAMES[stage]}</Cell></Inline>
       <Cell bold={change?.clear} tone={chosen ? 'onPrimary' : change ? changeTone(change) : 'muted'}>
         {moved}
       </Cell>
@@ -98,9 +97,8 @@ const useStyles = themedStyles((palette) => ({
     flexBasis: 60,
     alignItems: 'center',
     minHeight: SIZES.touchTarget,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
     borderWidth: 1,
-    borderTopWidth: 4,
     borderColor: palette.border,
     borderRadius: RADII.control,
   },

@@ -16,6 +16,8 @@ const RANGES = [
   { value: Infinity, label: 'All' },
 ];
 
+const AVERAGE_HEADROOM = 1.5;
+
 function TimesChart({ sessionId, range }: { sessionId: string; range: number }): ReactElement {
   const palette = usePalette();
   const stats = useSolveStats();
@@ -24,7 +26,10 @@ function TimesChart({ sessionId, range }: { sessionId: string; range: number }):
   if (timesMs.length === 0) return <AppText variant="label" tone="muted">No finished solves to show.</AppText>;
   const averagesMs = points.flatMap(({ averageMs }) => averageMs ?? []);
   const [first, last] = [points[0].solve, points[points.length - 1].solve];
-  const axis = timeAxis(Math.min(...timesMs, ...averagesMs), Math.max(readableTopMs(timesMs), ...averagesMs));
+  const topMs = readableTopMs(timesMs);
+  // Beside a DNF an outlier counts towards its average, which then goes off the scale with it.
+  const nearbyMs = averagesMs.filter((ms) => ms <= AVERAGE_HEADROOM * topMs);
+  const axis = timeAxis(Math.min(...timesMs, ...averagesMs), Math.max(topMs, ...nearbyMs));
   const dotsOf = (read: (point: TrendPoint) => number | null): (Dot | null)[] =>
     points.map((point) => {
       const ms = read(point);

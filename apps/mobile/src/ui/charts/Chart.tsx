@@ -70,7 +70,7 @@ export function Chart({ description, axis, across, shapes, legend, note }: Chart
           <Inline spread style={across.length === 1 && styles.centred}>{across.map(label)}</Inline>
         </View>
       </View>
-      <Inline gap="md" wrap>
+      <Inline gap="xs" wrap style={styles.legend}>
         {legend.map((entry) => (
           <Inline key={entry.label} gap="xs">
             <View style={[styles.swatch, entry.dashed && styles.dash, { backgroundColor: entry.colour }]} />
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
   },
   plotAndScale: { flex: 1, gap: SPACE.xs },
   plot: { height: PLOT_HEIGHT, marginTop: OVERHANG, overflow: 'hidden' },
+  legend: { columnGap: SPACE.md },
   centred: { justifyContent: 'center' },
   dash: { height: 2 },
   swatch: { width: SPACE.md, height: SPACE.md, borderRadius: RADII.xs },

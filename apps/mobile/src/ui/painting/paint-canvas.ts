@@ -1,5 +1,7 @@
 import { outlineOf, type Picture } from './shapes';
 
+const TYPEFACES = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+
 /** Paints with a browser's own canvas, which saves downloading Skia. It sizes the canvas too. */
 export function paintCanvas(
   canvas: HTMLCanvasElement,
@@ -16,7 +18,7 @@ export function paintCanvas(
   for (const shape of shapes) {
     context.fillStyle = context.strokeStyle = shape.colour;
     if (shape.kind === 'text') {
-      context.font = `${shape.bold ? 700 : 400} ${shape.size}px system-ui, sans-serif`;
+      context.font = `${shape.bold ? 700 : 400} ${shape.size}px ${TYPEFACES}`;
       context.fillText(shape.text, shape.x, shape.y);
       continue;
     }
