@@ -11,8 +11,8 @@ export async function deleteSessionWithSolves(id: string): Promise<void> {
 
 /** Also gives recovered solves a session again. */
 export function nameSession(id: string, name: string): Promise<void> {
-  const before = records.find('session', id);
-  return records.save('session', { createdAt: deviceClock.wallMs(), ...before, id, name, deleted: false });
+  const createdAt = records.find('session', id)?.createdAt ?? deviceClock.wallMs();
+  return records.save('session', { id, name, createdAt });
 }
 
 export function setPractice(id: string, practice: boolean): Promise<void> {

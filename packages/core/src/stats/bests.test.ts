@@ -49,7 +49,7 @@ it('keeps a practice session’s figures to itself, from the moment it is switch
   await records.save('session', { ...session, practice: true });
   expect(figures()).toEqual([null, null, null, undefined, false]);
   expect(stats.bestMs(5, stats.peersOf(FIRST_SESSION_ID))).toBe(20_000);
-  await records.save('session', session);
+  await records.save('session', { ...session, practice: false });
   expect(figures()).toEqual([20_000, 20_000, 10_000, 20_000, true]);
 });
 
