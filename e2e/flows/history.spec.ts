@@ -1,5 +1,7 @@
 import { FIRST_SESSION_ID } from '@cube-timer/core/storage';
 import { sampleHistory, sampleSolve } from '@cube-timer/core/testing';
+import { voiceSolve } from '@cube-timer/core/testing/training.ts';
+import { readFile } from 'node:fs/promises';
 import { openSeeded } from '../support/seed';
 import { expect, openTab, test } from '../support/test';
 
@@ -86,7 +88,7 @@ test('a time reads the same in Stats, the list and its detail, also after a rest
 test('badges are announced when earned, and go with the solve that earned them', async ({
   page,
 }) => {
-  await openSeeded(page, '/stats', { solves: solvesOf(45, 0.3) });
+  await openSeeded(page, '/stats', { solves: solvesOf(45, 15) });
   await expect(page.getByText('New badges: First solve, Sub-60, Sub-30, Sub-20')).toBeVisible();
   await button(page, /^Solve 2:/).click();
   await button(page, /^Delete/).click();
@@ -210,4 +212,83 @@ test('settings are saved as they change, and a wrong goal saves nothing', async 
   await page.reload();
   await expect(goal).toHaveValue('25');
   await expect(page.getByRole('switch', { name: 'Inspection' })).not.toBeChecked();
+});
+
+test('a practice session and a doubtful solve give no personal best or badge', async ({ page }) => {
+  const solves = [...solvesOf(45, 15), sampleSolve(2, { timeMs: 80, doubtful: true })];
+  await openSeeded(page, '/stats', { solves, badges: true });
+  await expect(button(page, 'Personal best Single: 15.00')).toBeVisible();
+  await expect(button(page, /^Solve 3: 0.08, Doubtful/)).toBeVisible();
+
+  await button(page, 'Session: Main').click();
+  await button(page, 'Counted or practice: Main').click();
+  await page.getByRole('radio', { name: 'Practice' }).click();
+  await button(page, 'Close').click();
+  await button(page, /^Main Current · Practice/).click();
+  await expect(page.getByRole('group', { name: 'Personal best Single: —' })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Sub-60: not earned/ })).toBeVisible();
+  await expect(page.getByTestId('best-single')).toHaveText('15.00');
+});
+
+test.describe('with two months of splits', () => {
+  const NOW = new Date(2027, 0, 6, 18);
+  const solves = [40, 10, 0].flatMap((back) =>
+    Array.from({ length: 10 }, (_, index) =>
+      voiceSolve(
+        100 * back + index,
+        [3000, (back === 40 ? 11_200 : 10_000) + 20 * index, back === 0 ? 4000 : 3000, 4000],
+        {
+          createdAt: new Date(2027, 0, 6 - back, 12, index).getTime(),
+        },
+      ),
+    ),
+  );
+
+  test.beforeEach(async ({ page }) => {
+    await page.clock.setSystemTime(NOW);
+    await openSeeded(page, '/stats', { solves, badges: true, profile: { goalMs: 20_000 } });
+  });
+
+  test('Stats says how each stage has moved, and opens what to practise', async ({ page }) => {
+    const headline = page.getByTestId('stage-headline');
+    await expect(headline).toHaveText('F2L is 1.20 s faster than the month before.');
+    await expect(page.getByRole('img', { name: /^F2L went from/ })).toContainText('27 Dec 2026');
+    await expect(
+      page.getByRole('group', { name: /^F2L: Ao12 10.10, Target 9.00, Best 10.00/ }),
+    ).toBeVisible();
+    await page.getByRole('radio', { name: 'Week' }).click();
+    await expect(headline).toHaveText('OLL is 1.00 s slower than the week before.');
+
+    await expect(page.getByTestId('recap-oll')).toHaveText('OLL4.00+1.00');
+    await button(page, 'Practise OLL').click();
+    await expect(page).toHaveURL(/drill\?caseIds=OLL/);
+  });
+
+  test('the list sorts by a stage, and a best opens its solves', async ({ page }) => {
+    await button(page, 'All solves').click();
+    const first = button(page, /^Solve \d/).first();
+    await page.getByRole('radio', { name: 'F2L', exact: true }).click();
+    await expect(first).toHaveAccessibleName(/^Solve 11:.*F2L 10.00/);
+    await button(page, 'Fastest first').click();
+    await expect(first).toHaveAccessibleName(/^Solve 10:.*F2L 11.38/);
+    await button(page, 'Back').click();
+
+    await button(page, /^Best Ao5:/).click();
+    await expect(page.getByTestId('average-time')).toHaveText('20.04');
+    await expect(button(page, /trimmed/)).toHaveText([/\(20.00\)/, /\(20.08\)/]);
+  });
+
+  test('today’s recap is shared as text and as a picture', async ({ page, context }) => {
+    await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+    await button(page, 'Share today’s recap').click();
+    await button(page, 'Copy text').click();
+    await page.getByText('Copied.').waitFor();
+    expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+      'solves/total: 10/10\nmean: 21.09',
+    );
+    const download = page.waitForEvent('download');
+    await button(page, 'Save picture').click();
+    const png = await readFile(await (await download).path());
+    expect(png.toString('latin1', 1, 4)).toBe('PNG');
+  });
 });

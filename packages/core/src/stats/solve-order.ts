@@ -9,14 +9,19 @@ const LAST_MS = 2 ** 30;
 function measureOf(sort: 'time' | Stage): (solve: Solve) => number {
   if (sort === 'time') return countedMs;
   const index = STAGES.indexOf(sort);
-  return (solve) => solve.splitsMs && hasTrustedSplits(solve) ? shownSplitMs(solve.splitsMs, index) : Infinity;
+  return (solve) =>
+    solve.splitsMs && hasTrustedSplits(solve) ? shownSplitMs(solve.splitsMs, index) : Infinity;
 }
 
 /**
  * Gives the index of the solve in each row: the latest or the fastest first, unless `reversed`.
  * Solves with no such time come last either way.
  */
-export function solveOrder(solves: readonly Solve[], sort: SolveSort, reversed: boolean): (row: number) => number {
+export function solveOrder(
+  solves: readonly Solve[],
+  sort: SolveSort,
+  reversed: boolean,
+): (row: number) => number {
   const { length } = solves;
   if (sort === 'date') return (row) => (reversed ? row : length - 1 - row);
   const measure = measureOf(sort);

@@ -28,7 +28,11 @@ export interface StageFigures {
 }
 
 /** The Ao12 is the session's own, like every average. The rest are also from its peers. */
-export function stageFigures(stats: SolveStats, sessionId: string, goalMs: number): Record<Stage, StageFigures> {
+export function stageFigures(
+  stats: SolveStats,
+  sessionId: string,
+  goalMs: number,
+): Record<Stage, StageFigures> {
   const sessionIds = stats.peersOf(sessionId);
   const current = stats.recentSplitSolves(CURRENT_SOLVES, [sessionId]);
   const recent = stats.recentSplitSolves(STAGE_SAMPLE_SOLVES, sessionIds);
@@ -62,7 +66,9 @@ function sinceDay(day: string, solves: readonly SplitSolve[]): SplitSolve[] {
 }
 
 function pointsWithinDay(solves: SplitSolve[]): StageTrend['points'] {
-  const size = Math.ceil(solves.length / Math.min(TREND_MAX_POINTS, Math.ceil(solves.length / CHANGE_MIN_SOLVES)));
+  const size = Math.ceil(
+    solves.length / Math.min(TREND_MAX_POINTS, Math.ceil(solves.length / CHANGE_MIN_SOLVES)),
+  );
   return Array.from({ length: Math.ceil(solves.length / size) }, (_, index) => ({
     atMs: solves[index * size].createdAt,
     solves: solves.slice(index * size, (index + 1) * size),
@@ -110,16 +116,24 @@ function firstAgainstLatest(lists: SplitSolve[][], period: Period): StageCompari
 }
 
 /** How the stages went in these sessions over a period that ends today. */
-export function stageTrend(stats: SolveStats, sessionIds: readonly string[], period: Period, today: string): StageTrend {
+export function stageTrend(
+  stats: SolveStats,
+  sessionIds: readonly string[],
+  period: Period,
+  today: string,
+): StageTrend {
   const all = sessionIds.map((id) => stats.stageTally(id).solves);
   if (period === 'all')
     return { points: pointsOf(all.flat()), comparison: firstAgainstLatest(all, period) };
   const days = PERIOD_DAYS[period];
-  const startOf = (periods: number): string => localDayOf(addDays(parseISO(today), 1 - periods * days).getTime());
+  const startOf = (periods: number): string =>
+    localDayOf(addDays(parseISO(today), 1 - periods * days).getTime());
   const [start, startBefore] = [startOf(1), startOf(2)];
   const lists = all.map((solves) => sinceDay(start, solves));
   const during = lists.flat();
-  const before = all.flatMap((solves) => sinceDay(startBefore, solves)).filter(({ day }) => day < start);
+  const before = all
+    .flatMap((solves) => sinceDay(startBefore, solves))
+    .filter(({ day }) => day < start);
   const comparison =
     Math.min(before.length, during.length) < CHANGE_MIN_SOLVES
       ? firstAgainstLatest(lists, period)
@@ -134,7 +148,10 @@ export function stageTrend(stats: SolveStats, sessionIds: readonly string[], per
 
 /** One sentence on what has changed most. */
 export function describeTrend({ points, comparison }: StageTrend, period: Period): string {
-  if (points.length === 0) return period === 'all' ? 'No voice solves yet.' : `No voice solves in the last ${PERIOD_DAYS[period]} days.`;
+  if (points.length === 0)
+    return period === 'all'
+      ? 'No voice solves yet.'
+      : `No voice solves in the last ${PERIOD_DAYS[period]} days.`;
   if (!comparison) return `Changes show from ${2 * CHANGE_MIN_SOLVES} voice solves.`;
   const stage = clearestChange(comparison.changes);
   if (!stage) return `No stage is clearly faster or slower than ${comparison.than}.`;

@@ -28,7 +28,12 @@ const sentence = async (solves, period) => {
 };
 
 describe('what has changed most', () => {
-  const history = [...dayOf(60, 10, 15_000), ...dayOf(30, 10, 11_200, { sessionId: 'older' }), ...dayOf(7, 10, 9700), ...dayOf(6, 10, 10_300)];
+  const history = [
+    ...dayOf(60, 10, 15_000),
+    ...dayOf(30, 10, 11_200, { sessionId: 'older' }),
+    ...dayOf(7, 10, 9700),
+    ...dayOf(6, 10, 10_300),
+  ];
 
   it.each([
     ['month', 'F2L is 1.20 s faster than the month before.'],
@@ -39,7 +44,9 @@ describe('what has changed most', () => {
   });
 
   it('says so when there is too little to go by', async () => {
-    expect(await sentence(dayOf(9, 12, 10_000), 'week')).toBe('No voice solves in the last 7 days.');
+    expect(await sentence(dayOf(9, 12, 10_000), 'week')).toBe(
+      'No voice solves in the last 7 days.',
+    );
     expect(await sentence(dayOf(0, 9, 10_000), 'week')).toBe('Changes show from 10 voice solves.');
     expect(await sentence(dayOf(0, 12, 10_000), 'week')).toBe(
       'No stage is clearly faster or slower than in your first 6 solves this week.',
@@ -56,39 +63,69 @@ describe('what has changed most', () => {
 });
 
 it('gives each stage’s Ao12, best, spread and target', async () => {
-  const { stats } = await deviceWithSolves([...dayOf(2, 1, 7200, { sessionId: 'older' }), ...dayOf(1, 11, 10_000), ...dayOf(0, 1, 300_000)]);
-  expect(stageFigures(stats, FIRST_SESSION_ID, 20_000).f2l).toEqual({ ao12Ms: 10_000, bestMs: 7000, spreadMs: 210, targetMs: 9000 });
+  const { stats } = await deviceWithSolves([
+    ...dayOf(2, 1, 7200, { sessionId: 'older' }),
+    ...dayOf(1, 11, 10_000),
+    ...dayOf(0, 1, 300_000),
+  ]);
+  expect(stageFigures(stats, FIRST_SESSION_ID, 20_000).f2l).toEqual({
+    ao12Ms: 10_000,
+    bestMs: 7000,
+    spreadMs: 210,
+    targetMs: 9000,
+  });
   expect(stageFigures(stats, 'older', 20_000).f2l.ao12Ms).toBeNull();
 });
 
 it('dates a trend by day, by runs of days when it is long, and within a single day', async () => {
-  const pointsOf = async (solves) => stageTrend((await deviceWithSolves(solves)).stats, IDS, 'all', TODAY).points;
+  const pointsOf = async (solves) =>
+    stageTrend((await deviceWithSolves(solves)).stats, IDS, 'all', TODAY).points;
   const daily = await pointsOf([...dayOf(3, 2, 10_000), ...dayOf(0, 4, 9000)]);
-  expect(daily.map(({ atMs, solves }) => [new Date(atMs).getDate(), solves.length])).toEqual([[3, 2], [6, 4]]);
-  const long = await pointsOf(Array.from({ length: 300 }, (_, back) => dayOf(back, 1, 10_000)).flat());
+  expect(daily.map(({ atMs, solves }) => [new Date(atMs).getDate(), solves.length])).toEqual([
+    [3, 2],
+    [6, 4],
+  ]);
+  const long = await pointsOf(
+    Array.from({ length: 300 }, (_, back) => dayOf(back, 1, 10_000)).flat(),
+  );
   expect(long.map(({ solves }) => solves.length)).toEqual(Array(60).fill(5));
-  expect((await pointsOf(dayOf(0, 15, 10_000))).map(({ solves }) => solves.length)).toEqual([5, 5, 5]);
+  expect((await pointsOf(dayOf(0, 15, 10_000))).map(({ solves }) => solves.length)).toEqual([
+    5, 5, 5,
+  ]);
 });
 
 describe('today’s recap', () => {
   const recap = async (solves) => recapOf((await deviceWithSolves(solves)).stats, IDS, TODAY);
-  const later = (minute, fields) => sampleSolve(made++, { createdAt: new Date(2027, 0, 6, 13, minute).getTime(), ...fields });
+  const later = (minute, fields) =>
+    sampleSolve(made++, { createdAt: new Date(2027, 0, 6, 13, minute).getTime(), ...fields });
 
   it('sets each stage against the days before, and points at the one that slipped', async () => {
-    const today = [...dayOf(0, 6, 9500, {}, 4000), later(0, { penalty: 'dnf' }), later(1, { timeMs: 10_000, doubtful: true })];
+    const today = [
+      ...dayOf(0, 6, 9500, {}, 4000),
+      later(0, { penalty: 'dnf' }),
+      later(1, { timeMs: 10_000, doubtful: true }),
+    ];
     const summary = await recap([...dayOf(1, 10, 10_000), ...today]);
     expect(summary).toMatchObject({
       solves: today.map(({ id }) => ({ id })),
       meanMs: 19_000,
       bestMs: 20_300,
-      stages: { f2l: { ms: 9500, change: { byMs: -500 } }, oll: { ms: 4000, change: { byMs: 1000 } } },
+      stages: {
+        f2l: { ms: 9500, change: { byMs: -500 } },
+        oll: { ms: 4000, change: { byMs: 1000 } },
+      },
       practise: { stage: 'oll', because: 'slipped' },
     });
-    expect(recapAsText(summary)).toContain('solves/total: 7/8\nmean: 19.00\nbest: 20.30\nCross: 3.00\nF2L: 9.50');
+    expect(recapAsText(summary)).toContain(
+      'solves/total: 7/8\nmean: 19.00\nbest: 20.30\nCross: 3.00\nF2L: 9.50',
+    );
   });
 
   it('points at the weakest stage when none slipped, and is empty on a day off', async () => {
-    expect((await recap(dayOf(0, 10, 14_000))).practise).toEqual({ stage: 'f2l', because: 'weakest' });
+    expect((await recap(dayOf(0, 10, 14_000))).practise).toEqual({
+      stage: 'f2l',
+      because: 'weakest',
+    });
     expect(await recap([later(0)])).toMatchObject({ stages: null, practise: null });
     expect(await recap(dayOf(1, 10, 14_000))).toBeNull();
   });
@@ -102,15 +139,37 @@ it('sorts solves by time or a stage either way, with those that have none last',
     voiceSolve(3, [2000, 11_000, 3000, 3000]),
   ];
   const rows = (sort, reversed) => [0, 1, 2, 3].map(solveOrder(solves, sort, reversed));
-  expect([rows('date', false), rows('time', false), rows('time', true), rows('f2l', false), rows('f2l', true)]).toEqual([
-    [3, 2, 1, 0], [1, 3, 0, 2], [0, 3, 1, 2], [0, 3, 1, 2], [3, 0, 1, 2],
+  expect([
+    rows('date', false),
+    rows('time', false),
+    rows('time', true),
+    rows('f2l', false),
+    rows('f2l', true),
+  ]).toEqual([
+    [3, 2, 1, 0],
+    [1, 3, 0, 2],
+    [0, 3, 1, 2],
+    [0, 3, 1, 2],
+    [3, 0, 1, 2],
   ]);
 });
 
 it('writes an average as cubers paste it', () => {
-  const solves = [{ timeMs: 10_000 }, { timeMs: 11_000, penalty: 'plus2' }, { timeMs: 6120, penalty: 'dnf' }, { timeMs: 12_000 }, { timeMs: 14_009 }]
-    .map((fields, index) => sampleSolve(index, { scramble: 'R U', ...fields }));
+  const solves = [
+    { timeMs: 10_000 },
+    { timeMs: 11_000, penalty: 'plus2' },
+    { timeMs: 6120, penalty: 'dnf' },
+    { timeMs: 12_000 },
+    { timeMs: 14_009 },
+  ].map((fields, index) => sampleSolve(index, { scramble: 'R U', ...fields }));
   expect(resultAsText(solves).split('\n').slice(1)).toEqual([
-    'avg of 5: 13.00', '', 'Time List:', '1. (10.00)   R U', '2. 13.00+   R U', '3. (DNF(6.12))   R U', '4. 12.00   R U', '5. 14.00   R U',
+    'avg of 5: 13.00',
+    '',
+    'Time List:',
+    '1. (10.00)   R U',
+    '2. 13.00+   R U',
+    '3. (DNF(6.12))   R U',
+    '4. 12.00   R U',
+    '5. 14.00   R U',
   ]);
 });

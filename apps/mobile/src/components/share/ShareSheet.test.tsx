@@ -9,7 +9,11 @@ import { ShareButton } from './ShareButton';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
-const solve = sampleSolve(0, { mode: 'voice', splitsMs: [3000, 10_000, 3000, 4000], note: 'Private' });
+const solve = sampleSolve(0, {
+  mode: 'voice',
+  splitsMs: [3000, 10_000, 3000, 4000],
+  note: 'Private',
+});
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 // CanvasKit, which stands in for Skia here, has no system typefaces.
 const matchFamilyStyle = jest.fn();

@@ -25,7 +25,10 @@ export function ShareSheet({ subject, onClose }: ShareSheetProps): ReactElement 
   const styles = useStyles();
   const [outcome, setOutcome] = useState<{ tone: 'success' | 'danger'; text: string }>();
   const content = contentOf(subject);
-  const width = Math.min(PICTURE_MAX_WIDTH, Math.floor(useWindowDimensions().width) - 2 * SPACE.lg - 4);
+  const width = Math.min(
+    PICTURE_MAX_WIDTH,
+    Math.floor(useWindowDimensions().width) - 2 * SPACE.lg - 4,
+  );
   const picture = sharePictureOf(content, width, usePalette());
 
   const share = async (form: keyof typeof SHARE_WORDS): Promise<void> => {
@@ -41,13 +44,29 @@ export function ShareSheet({ subject, onClose }: ShareSheetProps): ReactElement 
 
   return (
     <BottomSheet title="Share" onClose={onClose}>
-      <View accessible role="img" aria-label={`${content.heading}: ${content.time}. ${content.detail}`} style={styles.preview}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${content.heading}: ${content.time}. ${content.detail}`}
+        style={styles.preview}
+      >
         <Painting {...picture} />
       </View>
       {outcome && <Banner {...outcome} />}
       <Inline>
-        <Button grow kind="primary" icon="image-outline" label={SHARE_WORDS.picture.label} onPress={() => void share('picture')} />
-        <Button grow icon="document-text-outline" label={SHARE_WORDS.text.label} onPress={() => void share('text')} />
+        <Button
+          grow
+          kind="primary"
+          icon="image-outline"
+          label={SHARE_WORDS.picture.label}
+          onPress={() => void share('picture')}
+        />
+        <Button
+          grow
+          icon="document-text-outline"
+          label={SHARE_WORDS.text.label}
+          onPress={() => void share('text')}
+        />
       </Inline>
     </BottomSheet>
   );

@@ -1,4 +1,11 @@
-import { STAGES, formatCount, formatResult, formatTime, hasDate, shownSplitMs } from '@cube-timer/core/results';
+import {
+  STAGES,
+  formatCount,
+  formatResult,
+  formatTime,
+  hasDate,
+  shownSplitMs,
+} from '@cube-timer/core/results';
 import { averageOf, trimmedFlags } from '@cube-timer/core/stats';
 import type { Recap } from '@cube-timer/core/stats/recap.ts';
 import { listedResult, recapAsText, resultAsText } from '@cube-timer/core/stats/solve-text.ts';
@@ -40,7 +47,10 @@ function resultContent(solves: readonly Solve[]): ShareContent {
     return {
       heading: dated(last.retry ? 'Retry' : 'Single'),
       time: formatResult(last) + (last.penalty === 'plus2' ? '+' : ''),
-      splitsMs: splitsMs && !splitsDoubtful ? STAGES.map((_, index) => shownSplitMs(splitsMs, index)) : null,
+      splitsMs:
+        splitsMs && !splitsDoubtful
+          ? STAGES.map((_, index) => shownSplitMs(splitsMs, index))
+          : null,
       detail: last.scramble,
       text,
     };

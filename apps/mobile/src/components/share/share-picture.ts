@@ -14,7 +14,9 @@ const CHARACTER_WIDTH = 0.56 * DETAIL_SIZE;
 
 function brokenIntoLines(text: string, width: number): string[] {
   const most = Math.floor(width / CHARACTER_WIDTH);
-  const lines = (text.match(new RegExp(`\\S.{0,${most - 1}}(?=\\s|$)|\\S{${most}}`, 'g')) ?? []).map((line) => line.trim());
+  const lines = (
+    text.match(new RegExp(`\\S.{0,${most - 1}}(?=\\s|$)|\\S{${most}}`, 'g')) ?? []
+  ).map((line) => line.trim());
   return lines.length > DETAIL_MAX_LINES ? [...lines.slice(0, DETAIL_MAX_LINES - 1), '…'] : lines;
 }
 
@@ -23,18 +25,38 @@ function splitBar(splitsMs: number[], y: number, width: number, palette: Palette
   let x: number = MARGIN;
   return STAGES.map((stage, index) => {
     // Even a skipped stage stays visible.
-    const pitch = BAR_MIN_PITCH + ((width + BAR_GAP - STAGES.length * BAR_MIN_PITCH) * splitsMs[index]) / totalMs;
+    const pitch =
+      BAR_MIN_PITCH +
+      ((width + BAR_GAP - STAGES.length * BAR_MIN_PITCH) * splitsMs[index]) / totalMs;
     x += pitch;
-    return { kind: 'box', colour: palette.stage[stage], x: x - pitch, y, width: pitch - BAR_GAP, height: 14, radius: RADII.xs };
+    return {
+      kind: 'box',
+      colour: palette.stage[stage],
+      x: x - pitch,
+      y,
+      width: pitch - BAR_GAP,
+      height: 14,
+      radius: RADII.xs,
+    };
   });
 }
 
 /** A card with the time, its split bar and its detail, as high as they need. */
-export function sharePictureOf({ heading, time, splitsMs, detail }: ShareContent, width: number, palette: Palette): Picture {
+export function sharePictureOf(
+  { heading, time, splitsMs, detail }: ShareContent,
+  width: number,
+  palette: Palette,
+): Picture {
   const inner = width - 2 * MARGIN;
   const shapes: Shape[] = [];
   let y: number = MARGIN;
-  const write = (text: string, size: number, colour: string, x: number = MARGIN, bold = false): void => {
+  const write = (
+    text: string,
+    size: number,
+    colour: string,
+    x: number = MARGIN,
+    bold = false,
+  ): void => {
     shapes.push({ kind: 'text', text, size, colour, x, y, bold });
   };
 
@@ -49,7 +71,15 @@ export function sharePictureOf({ heading, time, splitsMs, detail }: ShareContent
     STAGES.forEach((stage, index) => {
       const x = MARGIN + (index * inner) / STAGES.length;
       y = top + 40;
-      shapes.push({ kind: 'box', colour: palette.stage[stage], x, y: y - 8, width: 8, height: 8, radius: RADII.xs });
+      shapes.push({
+        kind: 'box',
+        colour: palette.stage[stage],
+        x,
+        y: y - 8,
+        width: 8,
+        height: 8,
+        radius: RADII.xs,
+      });
       write(STAGE_NAMES[stage], 12, palette.muted, x + SPACE.md);
       y += 21;
       write(formatTime(splitsMs[index]), 17, palette.text, x, true);
@@ -64,5 +94,9 @@ export function sharePictureOf({ heading, time, splitsMs, detail }: ShareContent
   write('Voice Cube Timer', 12, palette.muted, MARGIN, true);
 
   const height = y + MARGIN;
-  return { width, height, shapes: [{ kind: 'box', colour: palette.card, x: 0, y: 0, width, height }, ...shapes] };
+  return {
+    width,
+    height,
+    shapes: [{ kind: 'box', colour: palette.card, x: 0, y: 0, width, height }, ...shapes],
+  };
 }

@@ -1,4 +1,10 @@
-import { STAGES, STAGE_NAMES, formatChange, formatTime, formatWhole } from '@cube-timer/core/results';
+import {
+  STAGES,
+  STAGE_NAMES,
+  formatChange,
+  formatTime,
+  formatWhole,
+} from '@cube-timer/core/results';
 import { recapOf, type Recap } from '@cube-timer/core/stats/recap.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,7 +40,11 @@ function RecapStages({ stages }: { stages: NonNullable<Recap['stages']> }): Reac
                 </AppText>
               </Inline>
               <AppText tabular>{formatTime(ms)}</AppText>
-              {change && (<AppText variant="caption" tabular bold={change.clear} tone={changeTone(change)}>{formatChange(change.byMs)}</AppText>)}
+              {change && (
+                <AppText variant="caption" tabular bold={change.clear} tone={changeTone(change)}>
+                  {formatChange(change.byMs)}
+                </AppText>
+              )}
             </View>
           );
         })}

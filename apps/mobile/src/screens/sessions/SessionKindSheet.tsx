@@ -12,7 +12,15 @@ const KINDS = [
   { value: true, label: 'Practice' },
 ];
 
-export function SessionKindSheet({ id, name, onClose }: { id: string; name: string; onClose: () => void }): ReactElement {
+export function SessionKindSheet({
+  id,
+  name,
+  onClose,
+}: {
+  id: string;
+  name: string;
+  onClose: () => void;
+}): ReactElement {
   const practice = useRecord('session', id)?.practice === true;
   const [error, setError] = useState<string>();
   const choose = (chosen: boolean): void => {

@@ -43,7 +43,13 @@ export function SessionRow({
           {[current && 'Current', practice && 'Practice', count].filter(Boolean).join(' · ')}
         </AppText>
       </Touchable>
-      {onChooseKind && <IconButton label={`Counted or practice: ${name}`} icon="options-outline" onPress={onChooseKind} />}
+      {onChooseKind && (
+        <IconButton
+          label={`Counted or practice: ${name}`}
+          icon="options-outline"
+          onPress={onChooseKind}
+        />
+      )}
       <IconButton label={`Rename ${name}`} icon="create-outline" onPress={onRename} />
       <IconButton label={`Delete ${name}`} icon="trash-outline" onPress={onDelete} />
     </Inline>

@@ -26,7 +26,8 @@ import { SessionKindSheet } from './SessionKindSheet';
 import { SessionNameSheet } from './SessionNameSheet';
 import { SessionRow } from './SessionRow';
 
-type Dialog = { kind: 'create' } | { kind: 'rename' | 'delete' | 'practice'; id: string; name: string };
+type Dialog =
+  { kind: 'create' } | { kind: 'rename' | 'delete' | 'practice'; id: string; name: string };
 
 interface Entry extends Pick<Session, 'id' | 'name' | 'practice'> {
   recovered?: boolean;
@@ -38,7 +39,11 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
   const entries = useMemo(
     (): Entry[] => [
       ...[...sessions].sort((a, b) => b.createdAt - a.createdAt),
-      ...stranded.map((id) => ({ id, name: records.find('session', id)?.name ?? 'Recovered', recovered: true })),
+      ...stranded.map((id) => ({
+        id,
+        name: records.find('session', id)?.name ?? 'Recovered',
+        recovered: true,
+      })),
     ],
     [sessions, stranded],
   );
@@ -57,7 +62,9 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
       name={name}
       practice={practice}
       current={id === current?.id}
-      onOpen={() => recovered ? navigation.navigate('SolveList', { sessionId: id }) : void switchTo(id)}
+      onOpen={() =>
+        recovered ? navigation.navigate('SolveList', { sessionId: id }) : void switchTo(id)
+      }
       onChooseKind={recovered ? undefined : () => setDialog({ kind: 'practice', id, name })}
       onRename={() => setDialog({ kind: 'rename', id, name })}
       onDelete={() => setDialog({ kind: 'delete', id, name })}
@@ -65,7 +72,8 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
   );
 
   return (
-    <Page scroll={false}
+    <Page
+      scroll={false}
       title="Sessions"
       footer={
         <Button
@@ -97,7 +105,9 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
         windowSize={3}
         contentContainerStyle={styles.list}
       />
-      {dialog?.kind === 'practice' && <SessionKindSheet id={dialog.id} name={dialog.name} onClose={close} />}
+      {dialog?.kind === 'practice' && (
+        <SessionKindSheet id={dialog.id} name={dialog.name} onClose={close} />
+      )}
       {dialog?.kind === 'create' && (
         <SessionNameSheet
           title="New session"

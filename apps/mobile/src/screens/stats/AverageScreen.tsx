@@ -1,5 +1,11 @@
 import { formatCount, formatTime, isUnproven } from '@cube-timer/core/results';
-import { AVERAGE_SIZES, averageOf, resultName, trimmedEachSide, trimmedFlags } from '@cube-timer/core/stats';
+import {
+  AVERAGE_SIZES,
+  averageOf,
+  resultName,
+  trimmedEachSide,
+  trimmedFlags,
+} from '@cube-timer/core/stats';
 import { placeOfSolve } from '@cube-timer/core/storage';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -53,10 +59,17 @@ export function AverageScreen({ route, navigation }: ScreenProps<'Average'>): Re
           {ends} are trimmed.
         </AppText>
       </View>
-      {solves.some(isUnproven) && <Banner text="This holds a doubtful solve or a retry, so it is no best." />}
+      {solves.some(isUnproven) && (
+        <Banner text="This holds a doubtful solve or a retry, so it is no best." />
+      )}
       <View>
         {solves.map((solve, index) => (
-          <SolveRow key={solve.id} solve={solve} number={end - size + index + 1} trimmed={trimmed[index]} />
+          <SolveRow
+            key={solve.id}
+            solve={solve}
+            number={end - size + index + 1}
+            trimmed={trimmed[index]}
+          />
         ))}
       </View>
     </Page>

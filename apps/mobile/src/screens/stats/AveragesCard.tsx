@@ -1,5 +1,11 @@
 import { countedMs, formatTime, formatWhole } from '@cube-timer/core/results';
-import { RESULT_SIZES, currentAverage, finiteOrNull, resultName, type ResultSize } from '@cube-timer/core/stats';
+import {
+  RESULT_SIZES,
+  currentAverage,
+  finiteOrNull,
+  resultName,
+  type ResultSize,
+} from '@cube-timer/core/stats';
 import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -25,7 +31,8 @@ function ResultRow({ sessionId, ready, size }: AveragesProps & { size: ResultSiz
   const stats = useSolveStats();
   const solves = stats.solvesOf(sessionId);
   const name = resultName(size);
-  const currentMs = size === 1 ? countedMs(solves[solves.length - 1]) : currentAverage(solves, size);
+  const currentMs =
+    size === 1 ? countedMs(solves[solves.length - 1]) : currentAverage(solves, size);
   const tally = ready ? stats.tally(sessionId) : null;
   const bestMs = tally && (size === 1 ? tally.bestSingleMs : tally.bestAverageMs(size));
   const best = tally ? formatTime(bestMs) : PENDING;
@@ -43,7 +50,9 @@ function ResultRow({ sessionId, ready, size }: AveragesProps & { size: ResultSiz
       </ResultLink>
       <ResultLink
         label={`Best ${name}: ${best}`}
-        solves={finiteOrNull(bestMs) === null ? undefined : () => stats.bestSolves(size, [sessionId])}
+        solves={
+          finiteOrNull(bestMs) === null ? undefined : () => stats.bestSolves(size, [sessionId])
+        }
         style={styles.cell}
       >
         <Cell bold testID={`best-${name.toLowerCase()}`}>
@@ -62,9 +71,21 @@ export function AveragesCard({ sessionId, ready }: AveragesProps): ReactElement 
   return (
     <Card>
       <Inline wrap gap="xs" style={styles.figures}>
-        <Figure label={length === 1 ? 'Solve' : 'Solves'} value={tally ? formatWhole(length) : PENDING} testID="solve-count" />
-        <Figure label="Mean" value={tally ? formatTime(tally.meanMs) : PENDING} testID="session-mean" />
-        <Figure label="DNF" value={tally ? formatWhole(tally.dnfCount) : PENDING} testID="dnf-count" />
+        <Figure
+          label={length === 1 ? 'Solve' : 'Solves'}
+          value={tally ? formatWhole(length) : PENDING}
+          testID="solve-count"
+        />
+        <Figure
+          label="Mean"
+          value={tally ? formatTime(tally.meanMs) : PENDING}
+          testID="session-mean"
+        />
+        <Figure
+          label="DNF"
+          value={tally ? formatWhole(tally.dnfCount) : PENDING}
+          testID="dnf-count"
+        />
       </Inline>
       <View>
         <Inline aria-hidden gap="xs">

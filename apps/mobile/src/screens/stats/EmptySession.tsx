@@ -2,7 +2,12 @@ import { formatCount } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
 import { activeDays } from '../../store/active-days';
-import { sessionSolves, useFromRecords, useHistoryLoaded, useRecordList } from '../../store/records';
+import {
+  sessionSolves,
+  useFromRecords,
+  useHistoryLoaded,
+  useRecordList,
+} from '../../store/records';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyNotice } from '../../ui/EmptyNotice';
@@ -18,7 +23,13 @@ function countEverySolve(): number {
 }
 
 /** After an import or a restore the current session is often the only empty one, so it points to the rest. */
-export function EmptySession({ sessionId, ready }: { sessionId: string; ready: boolean }): ReactElement {
+export function EmptySession({
+  sessionId,
+  ready,
+}: {
+  sessionId: string;
+  ready: boolean;
+}): ReactElement {
   const navigation = useAppNavigation();
   const loaded = useHistoryLoaded();
   const elsewhere = useFromRecords(countEverySolve);
@@ -50,7 +61,7 @@ export function EmptySession({ sessionId, ready }: { sessionId: string; ready: b
         ready && (
           <>
             <PersonalBestsCard />
-<StagesCard sessionId={sessionId} />
+            <StagesCard sessionId={sessionId} />
             <BadgesCard />
           </>
         )

@@ -27,7 +27,9 @@ export function SolveListScreen({ route }: ScreenProps<'SolveList'>): ReactEleme
   const indexOf = useMemo(() => solveOrder(list.solves, sort, reversed), [list, sort, reversed]);
   const hasSplits = useMemo(() => list.solves.some(({ splitsMs }) => splitsMs), [list]);
   const stage = STAGES.find((each) => each === sort);
-  const direction = (sort === 'date' ? ['Latest', 'Oldest'] : ['Fastest', 'Slowest'])[Number(reversed)];
+  const direction = (sort === 'date' ? ['Latest', 'Oldest'] : ['Fastest', 'Slowest'])[
+    Number(reversed)
+  ];
   const sortable = list.solves.length > 1;
   return (
     <Page
@@ -46,7 +48,12 @@ export function SolveListScreen({ route }: ScreenProps<'SolveList'>): ReactEleme
       }
     >
       {sortable && (
-        <Selector label="Sort by" choices={hasSplits ? [...SORTS, ...STAGE_SORTS] : SORTS} value={sort} onChange={setSort} />
+        <Selector
+          label="Sort by"
+          choices={hasSplits ? [...SORTS, ...STAGE_SORTS] : SORTS}
+          value={sort}
+          onChange={setSort}
+        />
       )}
       <VirtualizedList<Solve>
         // A new order starts from its top.
@@ -57,7 +64,9 @@ export function SolveListScreen({ route }: ScreenProps<'SolveList'>): ReactEleme
         getItemLayout={(_, index) => ({ length: height, offset: height * index, index })}
         // The list can ask for a row that has just been deleted, before it renders again.
         keyExtractor={(solve: Solve | undefined, index) => solve?.id ?? String(index)}
-        renderItem={({ item, index }) => item ? <SolveRow solve={item} number={indexOf(index) + 1} stage={stage} /> : null}
+        renderItem={({ item, index }) =>
+          item ? <SolveRow solve={item} number={indexOf(index) + 1} stage={stage} /> : null
+        }
         initialNumToRender={16}
         windowSize={7}
         ListEmptyComponent={<EmptyNotice title="No solves here" />}

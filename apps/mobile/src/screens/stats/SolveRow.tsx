@@ -1,4 +1,13 @@
-import { STAGES, STAGE_NAMES, formatResult, formatTime, formatWhole, hasDate, shownSplitMs, type Stage } from '@cube-timer/core/results';
+import {
+  STAGES,
+  STAGE_NAMES,
+  formatResult,
+  formatTime,
+  formatWhole,
+  hasDate,
+  shownSplitMs,
+  type Stage,
+} from '@cube-timer/core/results';
 import type { Solve } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { format } from 'date-fns/format';
@@ -38,13 +47,22 @@ interface SolveRowProps {
   stage?: Stage;
 }
 
-export const SolveRow = memo(function SolveRow({ solve, number, trimmed, stage }: SolveRowProps): ReactElement {
+export const SolveRow = memo(function SolveRow({
+  solve,
+  number,
+  trimmed,
+  stage,
+}: SolveRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { splitsMs } = solve;
   const result = formatResult(solve);
   const marks = marksOf(solve);
-  const splits = splitsMs ? STAGES.map((each, index) => `${STAGE_NAMES[each]} ${formatTime(shownSplitMs(splitsMs, index))}`) : [];
+  const splits = splitsMs
+    ? STAGES.map(
+        (each, index) => `${STAGE_NAMES[each]} ${formatTime(shownSplitMs(splitsMs, index))}`,
+      )
+    : [];
   const split = stage && splits[STAGES.indexOf(stage)];
   const detail = solve.note || (hasDate(solve) ? format(parseISO(solve.day), 'd MMM y') : '');
   const words = [result, trimmed && 'trimmed', ...marks, detail, ...splits].filter(Boolean);
@@ -65,7 +83,13 @@ export const SolveRow = memo(function SolveRow({ solve, number, trimmed, stage }
           {marks.map((mark) => (
             <Chip key={mark} label={mark} tone={mark === 'Retry' ? 'muted' : 'warning'} />
           ))}
-          <AppText variant={split ? 'label' : 'caption'} tone={split ? 'text' : 'muted'} tabular numberOfLines={1} style={styles.detail}>
+          <AppText
+            variant={split ? 'label' : 'caption'}
+            tone={split ? 'text' : 'muted'}
+            tabular
+            numberOfLines={1}
+            style={styles.detail}
+          >
             {split ?? detail}
           </AppText>
         </Inline>

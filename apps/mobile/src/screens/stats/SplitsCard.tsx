@@ -4,7 +4,13 @@ import { STAGES, STAGE_NAMES, formatCount, formatTime } from '@cube-timer/core/r
 import type { ReactElement } from 'react';
 import { useSolveStats } from '../../flows/stats';
 import { Card } from '../../ui/Card';
-import { heightOn, offScaleNote, readableTopMs, solveDateLabels, timeAxis } from '../../ui/charts/axis';
+import {
+  heightOn,
+  offScaleNote,
+  readableTopMs,
+  solveDateLabels,
+  timeAxis,
+} from '../../ui/charts/axis';
 import { Chart } from '../../ui/charts/Chart';
 import type { ChartShape } from '../../ui/charts/chart-shapes';
 import { usePalette } from '../../ui/palette';
@@ -39,7 +45,9 @@ export function SplitsCard({ sessionId }: { sessionId: string }): ReactElement {
       top: heightAt(level + 1),
     }));
   };
-  const offScale = timesMs.map((ms, index) => ms > axis.max ? { x: (index + 0.5) / solves.length, y: heightOn(axis, ms) } : null);
+  const offScale = timesMs.map((ms, index) =>
+    ms > axis.max ? { x: (index + 0.5) / solves.length, y: heightOn(axis, ms) } : null,
+  );
   const legend = STAGES.map((stage) => ({
     label: `${STAGE_NAMES[stage]} ${formatTime(stageAverageMs(solves, stage))}`,
     colour: palette.stage[stage],
@@ -51,8 +59,11 @@ export function SplitsCard({ sessionId }: { sessionId: string }): ReactElement {
         description={`${shown}: ${legend.map(({ label }) => label).join(', ')}.`}
         axis={axis}
         across={solveDateLabels(solves)}
-        shapes={[...solves.flatMap(stack), { kind: 'dots', colour: palette.text, radius: 0, points: offScale }]}
- note={offScaleNote(axis, timesMs)}
+        shapes={[
+          ...solves.flatMap(stack),
+          { kind: 'dots', colour: palette.text, radius: 0, points: offScale },
+        ]}
+        note={offScaleNote(axis, timesMs)}
         legend={legend}
       />
     </Card>

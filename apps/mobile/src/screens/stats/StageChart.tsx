@@ -17,7 +17,11 @@ interface StageChartProps {
   targetMs: number;
 }
 
-export function StageChart({ stage, trend: { points, comparison }, targetMs }: StageChartProps): ReactElement {
+export function StageChart({
+  stage,
+  trend: { points, comparison },
+  targetMs,
+}: StageChartProps): ReactElement {
   const palette = usePalette();
   const name = STAGE_NAMES[stage];
   const colour = palette.stage[stage];
@@ -28,7 +32,13 @@ export function StageChart({ stage, trend: { points, comparison }, targetMs }: S
     x: fromMs === toMs ? 0.5 : (atMs - fromMs) / (toMs - fromMs),
     y: heightOn(axis, timesMs[index]),
   }));
-  const across = dateLabels(fromMs === toMs ? [fromMs] : points.length > 2 ? [fromMs, (fromMs + toMs) / 2, toMs] : [fromMs, toMs]);
+  const across = dateLabels(
+    fromMs === toMs
+      ? [fromMs]
+      : points.length > 2
+        ? [fromMs, (fromMs + toMs) / 2, toMs]
+        : [fromMs, toMs],
+  );
   const change = comparison?.changes[stage];
   return (
     <Column gap="sm">

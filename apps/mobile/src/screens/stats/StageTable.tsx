@@ -12,10 +12,19 @@ const COLUMNS: { name: string; read: (figures: StageFigures) => string }[] = [
   { name: 'Ao12', read: ({ ao12Ms }) => formatTime(ao12Ms) },
   { name: 'Target', read: ({ targetMs }) => formatTime(targetMs) },
   { name: 'Best', read: ({ bestMs }) => formatTime(bestMs) },
-  { name: 'Spread', read: ({ spreadMs }) => (spreadMs === null ? NO_TIME : `±${formatTime(spreadMs)}`) },
+  {
+    name: 'Spread',
+    read: ({ spreadMs }) => (spreadMs === null ? NO_TIME : `±${formatTime(spreadMs)}`),
+  },
 ];
 
-export function StageTable({ figures, goalMs }: { figures: Record<Stage, StageFigures>; goalMs: number }): ReactElement {
+export function StageTable({
+  figures,
+  goalMs,
+}: {
+  figures: Record<Stage, StageFigures>;
+  goalMs: number;
+}): ReactElement {
   const styles = useStyles();
   return (
     <Column gap="sm" style={styles.table}>
@@ -46,7 +55,8 @@ export function StageTable({ figures, goalMs }: { figures: Record<Stage, StageFi
         </Inline>
       ))}
       <AppText variant="caption" tone="muted">
-        Targets add up to a goal of {formatTime(goalMs)}. A smaller spread is steadier. Skips are no bests.
+        Targets add up to a goal of {formatTime(goalMs)}. A smaller spread is steadier. Skips are no
+        bests.
       </AppText>
     </Column>
   );

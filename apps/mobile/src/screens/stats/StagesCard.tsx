@@ -1,6 +1,11 @@
 import { STAGES, STAGE_NAMES, NO_TIME, formatChange, type Stage } from '@cube-timer/core/results';
 import { clearestChange, type StageChange } from '@cube-timer/core/stats/stage-changes.ts';
-import { describeTrend, stageFigures, stageTrend, type Period } from '@cube-timer/core/stats/stage-report.ts';
+import {
+  describeTrend,
+  stageFigures,
+  stageTrend,
+  type Period,
+} from '@cube-timer/core/stats/stage-report.ts';
 import { aimedGoalMs } from '@cube-timer/core/training';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
@@ -43,8 +48,16 @@ function StageTile({ stage, change, chosen, onPress }: StageTileProps): ReactEle
       onPress={onPress}
       style={[styles.tile, chosen && styles.chosen]}
     >
-<Inline gap="xs">{!chosen && <StageDot stage={stage} />}<Cell variant="caption" bold={chosen} tone={chosen ? 'onPrimary' : 'muted'}>{STAGE_NAMES[stage]}</Cell></Inline>
-      <Cell bold={change?.clear} tone={chosen ? 'onPrimary' : change ? changeTone(change) : 'muted'}>
+      <Inline gap="xs">
+        {!chosen && <StageDot stage={stage} />}
+        <Cell variant="caption" bold={chosen} tone={chosen ? 'onPrimary' : 'muted'}>
+          {STAGE_NAMES[stage]}
+        </Cell>
+      </Inline>
+      <Cell
+        bold={change?.clear}
+        tone={chosen ? 'onPrimary' : change ? changeTone(change) : 'muted'}
+      >
         {moved}
       </Cell>
     </Touchable>
@@ -65,7 +78,8 @@ export function StagesCard({ sessionId }: { sessionId: string }): ReactElement |
   const asked = stageTrend(stats, sessionIds, chosenPeriod ?? 'month', today);
   // Back from a long break, there is nothing to see in the last month.
   const period = chosenPeriod ?? (asked.points.length > 0 ? 'month' : 'all');
-  const trend = chosenPeriod || period === 'month' ? asked : stageTrend(stats, sessionIds, period, today);
+  const trend =
+    chosenPeriod || period === 'month' ? asked : stageTrend(stats, sessionIds, period, today);
   const changes = trend.comparison?.changes;
   const stage = chosenStage ?? (changes && clearestChange(changes)) ?? 'f2l';
   const figures = stageFigures(stats, sessionId, goalMs);
@@ -79,7 +93,13 @@ export function StagesCard({ sessionId }: { sessionId: string }): ReactElement |
         <>
           <Inline role="radiogroup" aria-label="Stage to chart" gap="xs" wrap>
             {STAGES.map((each) => (
-              <StageTile key={each} stage={each} change={changes?.[each]} chosen={each === stage} onPress={() => setStage(each)} />
+              <StageTile
+                key={each}
+                stage={each}
+                change={changes?.[each]}
+                chosen={each === stage}
+                onPress={() => setStage(each)}
+              />
             ))}
           </Inline>
           <StageChart stage={stage} trend={trend} targetMs={figures[stage].targetMs} />

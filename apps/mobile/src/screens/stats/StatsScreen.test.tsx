@@ -9,7 +9,8 @@ import { records } from '../../store/records';
 const DAY_MS = 86_400_000;
 const NOON_MS = new Date(2027, 0, 6, 12).getTime();
 const rowsOf = (type, list) => list.map((record) => ({ type, record, unsent: true }));
-const press = async (name, role = 'button') => fireEvent.press(await screen.findByRole(role, { name }));
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
 const setClock = (ms) => jest.spyOn(deviceClock, 'wallMs').mockReturnValue(ms);
 
 afterEach(() => deviceClock.wallMs.mockRestore?.());
@@ -75,8 +76,14 @@ describe('the streak and today’s recap', () => {
 it('shows the streak and badges of someone who has only drilled', async () => {
   setClock(NOON_MS);
   const attempts = ['2027-01-05', '2027-01-06'].map((day, index) => ({
-    id: `attempt-${index}`, updatedAt: 1, deleted: false, caseId: 'OLL-27', correct: true, timeMs: null,
-    at: NOON_MS + (index - 1) * DAY_MS, day,
+    id: `attempt-${index}`,
+    updatedAt: 1,
+    deleted: false,
+    caseId: 'OLL-27',
+    correct: true,
+    timeMs: null,
+    at: NOON_MS + (index - 1) * DAY_MS,
+    day,
   }));
   await startApp({ rows: rowsOf('drillAttempt', attempts), path: 'stats' });
   expect(await screen.findByText('Streak: 2 days')).toBeOnTheScreen();
@@ -86,7 +93,11 @@ it('shows the streak and badges of someone who has only drilled', async () => {
 
 it('draws only a screenful of 2,000 sessions, and keeps one as practice through a rename', async () => {
   const sessions = Array.from({ length: 2000 }, (_, index) => ({
-    id: `session-${index}`, updatedAt: 1, deleted: false, name: `Old ${index}`, createdAt: index,
+    id: `session-${index}`,
+    updatedAt: 1,
+    deleted: false,
+    name: `Old ${index}`,
+    createdAt: index,
   }));
   await startApp({ rows: rowsOf('session', sessions), path: 'sessions' });
   await press('Counted or practice: Main');

@@ -4,7 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { useSolveStats } from '../../flows/stats';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
-import { heightOn, offScaleNote, readableTopMs, solveDateLabels, timeAxis } from '../../ui/charts/axis';
+import {
+  heightOn,
+  offScaleNote,
+  readableTopMs,
+  solveDateLabels,
+  timeAxis,
+} from '../../ui/charts/axis';
 import { Chart } from '../../ui/charts/Chart';
 import type { Dot } from '../../ui/painting/shapes';
 import { usePalette } from '../../ui/palette';
@@ -23,7 +29,12 @@ function TimesChart({ sessionId, range }: { sessionId: string; range: number }):
   const stats = useSolveStats();
   const { points, averageSize, solvesAPoint } = trendOf(stats.tally(sessionId), range);
   const timesMs = points.flatMap(({ timeMs }) => timeMs ?? []);
-  if (timesMs.length === 0) return <AppText variant="label" tone="muted">No finished solves to show.</AppText>;
+  if (timesMs.length === 0)
+    return (
+      <AppText variant="label" tone="muted">
+        No finished solves to show.
+      </AppText>
+    );
   const averagesMs = points.flatMap(({ averageMs }) => averageMs ?? []);
   const [first, last] = [points[0].solve, points[points.length - 1].solve];
   const topMs = readableTopMs(timesMs);
@@ -47,12 +58,30 @@ function TimesChart({ sessionId, range }: { sessionId: string; range: number }):
       axis={axis}
       across={solveDateLabels(points.map(({ solve }) => solves[solve - 1]))}
       shapes={[
-        { kind: 'line', colour: palette.outline, thickness: 1, points: dotsOf(({ timeMs }) => timeMs) },
-        { kind: 'dots', colour: palette.outline, radius: 1.5, points: dotsOf(({ timeMs }) => timeMs) },
-        { kind: 'line', colour: palette.text, thickness: 2.5, points: dotsOf(({ averageMs }) => averageMs) },
+        {
+          kind: 'line',
+          colour: palette.outline,
+          thickness: 1,
+          points: dotsOf(({ timeMs }) => timeMs),
+        },
+        {
+          kind: 'dots',
+          colour: palette.outline,
+          radius: 1.5,
+          points: dotsOf(({ timeMs }) => timeMs),
+        },
+        {
+          kind: 'line',
+          colour: palette.text,
+          thickness: 2.5,
+          points: dotsOf(({ averageMs }) => averageMs),
+        },
       ]}
       legend={[
-        { label: solvesAPoint > 1 ? `Mean of each ${formatWhole(solvesAPoint)}` : 'Time', colour: palette.outline },
+        {
+          label: solvesAPoint > 1 ? `Mean of each ${formatWhole(solvesAPoint)}` : 'Time',
+          colour: palette.outline,
+        },
         { label: `Trend (Ao${averageSize})`, colour: palette.text },
       ]}
       note={offScaleNote(axis, timesMs)}
@@ -67,7 +96,9 @@ export function TimesCard({ sessionId }: { sessionId: string }): ReactElement {
   const range = ranges.some(({ value }) => value === chosen) ? chosen : Infinity;
   return (
     <Card title="Times">
-      {ranges.length > 1 && <Selector label="Solves to chart" choices={ranges} value={range} onChange={setRange} />}
+      {ranges.length > 1 && (
+        <Selector label="Solves to chart" choices={ranges} value={range} onChange={setRange} />
+      )}
       <TimesChart sessionId={sessionId} range={range} />
     </Card>
   );

@@ -32,7 +32,14 @@ function tickLabel(ms: number): string {
   return ms < 60_000 ? `${time} s` : time;
 }
 
-export function Chart({ description, axis, across, shapes, legend, note }: ChartProps): ReactElement {
+export function Chart({
+  description,
+  axis,
+  across,
+  shapes,
+  legend,
+  note,
+}: ChartProps): ReactElement {
   const { border } = usePalette();
   const [width, setWidth] = useState(0);
   const rules = axis.ticks.map((_, index): ChartShape => {
@@ -51,7 +58,12 @@ export function Chart({ description, axis, across, shapes, legend, note }: Chart
     </AppText>
   );
   return (
-    <Column gap="sm" accessible role="img" aria-label={note ? `${description} ${note}.` : description}>
+    <Column
+      gap="sm"
+      accessible
+      role="img"
+      aria-label={note ? `${description} ${note}.` : description}
+    >
       <View style={styles.frame}>
         <View style={styles.ticks}>{axis.ticks.map(tickLabel).map(label)}</View>
         <View style={styles.plotAndScale}>
@@ -64,16 +76,26 @@ export function Chart({ description, axis, across, shapes, legend, note }: Chart
             <Painting
               width={width}
               height={PLOT_HEIGHT}
-              shapes={[...rules, ...shapes].flatMap((shape) => placeShape(shape, width, PLOT_HEIGHT))}
+              shapes={[...rules, ...shapes].flatMap((shape) =>
+                placeShape(shape, width, PLOT_HEIGHT),
+              )}
             />
           </View>
-          <Inline spread style={across.length === 1 && styles.centred}>{across.map(label)}</Inline>
+          <Inline spread style={across.length === 1 && styles.centred}>
+            {across.map(label)}
+          </Inline>
         </View>
       </View>
       <Inline gap="xs" wrap style={styles.legend}>
         {legend.map((entry) => (
           <Inline key={entry.label} gap="xs">
-            <View style={[styles.swatch, entry.dashed && styles.dash, { backgroundColor: entry.colour }]} />
+            <View
+              style={[
+                styles.swatch,
+                entry.dashed && styles.dash,
+                { backgroundColor: entry.colour },
+              ]}
+            />
             <AppText variant="caption">{entry.label}</AppText>
           </Inline>
         ))}

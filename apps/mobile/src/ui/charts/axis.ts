@@ -44,7 +44,9 @@ export function readableTopMs(timesMs: readonly number[]): number {
   const fenceMs = Math.max(high + 3 * (high - low), 1.5 * high);
   const sustainedMs = timesMs
     .slice(NEIGHBOURS - 1)
-    .map((_, from) => ascending(timesMs.slice(from, from + NEIGHBOURS))[Math.floor(NEIGHBOURS / 2)]);
+    .map(
+      (_, from) => ascending(timesMs.slice(from, from + NEIGHBOURS))[Math.floor(NEIGHBOURS / 2)],
+    );
   const limitMs = Math.max(fenceMs, 1.5 * Math.max(...sustainedMs));
   return Math.max(...sorted.filter((ms) => ms <= limitMs));
 }
@@ -54,21 +56,31 @@ export function offScaleNote(axis: Axis, timesMs: readonly number[]): string | u
   const off = timesMs.filter((ms) => ms > axis.max);
   if (off.length === 0) return undefined;
   const slowest = formatTime(Math.max(...off));
-  return off.length === 1 ? `Off the scale: ${slowest}` : `${formatWhole(off.length)} off the scale, up to ${slowest}`;
+  return off.length === 1
+    ? `Off the scale: ${slowest}`
+    : `${formatWhole(off.length)} off the scale, up to ${slowest}`;
 }
 
 /** Labels for these moments: dates, or times of day when they all share one date. */
 export function dateLabels(momentsMs: readonly number[]): string[] {
-  const differ = (pattern: string): boolean => new Set(momentsMs.map((ms) => format(ms, pattern))).size > 1;
+  const differ = (pattern: string): boolean =>
+    new Set(momentsMs.map((ms) => format(ms, pattern))).size > 1;
   const pattern = differ('y') ? 'd MMM y' : differ('d M') ? 'd MMM' : 'HH:mm';
-  const labels = momentsMs.map((ms, index) => format(ms, pattern === 'HH:mm' && index === 0 ? 'd MMM, HH:mm' : pattern));
+  const labels = momentsMs.map((ms, index) =>
+    format(ms, pattern === 'HH:mm' && index === 0 ? 'd MMM, HH:mm' : pattern),
+  );
   return labels.map((label, index) => (label === labels[index - 1] ? '' : label));
 }
 
 /** Labels for the left, middle and right of a chart that spaces these solves evenly. */
 export function solveDateLabels(solves: readonly Pick<Solve, 'createdAt'>[]): string[] {
-  const places = solves.length < 3 ? [0, solves.length - 1] : [0, Math.floor(solves.length / 2), solves.length - 1];
+  const places =
+    solves.length < 3
+      ? [0, solves.length - 1]
+      : [0, Math.floor(solves.length / 2), solves.length - 1];
   const marks = places.map((place) => solves[place]);
   const dates = dateLabels(marks.filter(hasDate).map(({ createdAt }) => createdAt));
-  return marks.map((mark, index) => (hasDate(mark) ? (dates.shift() ?? '') : index === 0 ? 'No date' : ''));
+  return marks.map((mark, index) =>
+    hasDate(mark) ? (dates.shift() ?? '') : index === 0 ? 'No date' : '',
+  );
 }

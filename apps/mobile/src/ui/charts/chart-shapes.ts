@@ -22,11 +22,23 @@ function unbrokenRuns(points: readonly (Dot | null)[]): Dot[][] {
 }
 
 function disc({ x, y }: Dot, radius: number, colour: string): Shape {
-  return { kind: 'box', colour, x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius, radius };
+  return {
+    kind: 'box',
+    colour,
+    x: x - radius,
+    y: y - radius,
+    width: 2 * radius,
+    height: 2 * radius,
+    radius,
+  };
 }
 
 function arrow({ x, y }: Dot, colour: string): Shape {
-  const points = [{ x, y: y - INSET }, { x: x + INSET, y: y + 2 }, { x: x - INSET, y: y + 2 }];
+  const points = [
+    { x, y: y - INSET },
+    { x: x + INSET, y: y + 2 },
+    { x: x - INSET, y: y + 2 },
+  ];
   return { kind: 'polygon', colour, points };
 }
 
@@ -45,16 +57,27 @@ export function placeShape(shape: ChartShape, width: number, height: number): Sh
     case 'level': {
       const { x, y } = place({ x: 0, y: shape.y });
       return Array.from({ length: Math.floor((width - INSET) / (2 * DASH)) }, (_, index) => ({
-        kind: 'box', colour, x: x + 2 * DASH * index, y: y - 0.75, width: DASH, height: 1.5,
+        kind: 'box',
+        colour,
+        x: x + 2 * DASH * index,
+        y: y - 0.75,
+        width: DASH,
+        height: 1.5,
       }));
     }
     case 'dots':
       return shape.points.flatMap((point) =>
-        !point ? [] : point.y > 1 ? arrow(place(point), colour) : disc(place(point), shape.radius, colour),
+        !point
+          ? []
+          : point.y > 1
+            ? arrow(place(point), colour)
+            : disc(place(point), shape.radius, colour),
       );
     case 'line':
       return unbrokenRuns(shape.points).map((run) =>
-        run.length === 1 ? disc(place(run[0]), shape.thickness, colour) : { ...shape, points: run.map(place) },
+        run.length === 1
+          ? disc(place(run[0]), shape.thickness, colour)
+          : { ...shape, points: run.map(place) },
       );
   }
 }

@@ -20,7 +20,11 @@ it('breaks a line at a gap, and draws a point between two gaps as a dot', () => 
   const at = (x) => ({ x, y: 0.5 });
   const points = [at(0), at(0.2), null, at(0.5), null, null, at(0.9), at(1)];
   const shapes = placeShape({ kind: 'line', colour: '#000', thickness: 2, points }, 110, 110);
-  expect(shapes.map(({ kind, points }) => points?.map(({ x }) => x) ?? kind)).toEqual([[5, 25], 'box', [95, 105]]);
+  expect(shapes.map(({ kind, points }) => points?.map(({ x }) => x) ?? kind)).toEqual([
+    [5, 25],
+    'box',
+    [95, 105],
+  ]);
 });
 
 it('dates an axis as finely as its span needs, and never as 1970', () => {

@@ -1,6 +1,7 @@
 import { outlineOf, type Picture } from './shapes';
 
-const TYPEFACES = '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
+const TYPEFACES =
+  '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif';
 
 /** Paints with a browser's own canvas, which saves downloading Skia. It sizes the canvas too. */
 export function paintCanvas(

@@ -26,7 +26,11 @@ export function paintPicture(
     for (const paint of [fill, stroke]) paint.setColor(Skia.Color(shape.colour));
     if (shape.kind === 'text') {
       const fontFamily = Platform.OS === 'ios' ? 'Helvetica Neue' : 'sans-serif';
-      const font = matchFont({ fontFamily, fontSize: shape.size, fontWeight: shape.bold ? '700' : '400' });
+      const font = matchFont({
+        fontFamily,
+        fontSize: shape.size,
+        fontWeight: shape.bold ? '700' : '400',
+      });
       canvas.drawText(shape.text, shape.x, shape.y, fill, font);
       font.dispose();
       continue;

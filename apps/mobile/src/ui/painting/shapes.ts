@@ -18,7 +18,15 @@ export type Shape =
   | { kind: 'polygon'; colour: string; points: readonly Dot[]; rim?: number }
   | { kind: 'line'; colour: string; points: readonly Dot[]; thickness: number }
   /** One line in the system's plain typeface, from the left end of its baseline. */
-  | { kind: 'text'; colour: string; text: string; x: number; y: number; size: number; bold: boolean };
+  | {
+      kind: 'text';
+      colour: string;
+      text: string;
+      x: number;
+      y: number;
+      size: number;
+      bold: boolean;
+    };
 
 export interface Picture {
   width: number;
