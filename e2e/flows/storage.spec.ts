@@ -1,6 +1,7 @@
-import { sampleSolve } from '@cube-timer/core/testing';
-import { seedRecords } from '../support/seed';
+import { sampleHistory, sampleSolve } from '@cube-timer/core/testing';
+import { openSeeded, seedRecords } from '../support/seed';
 import { expect, test } from '../support/test';
+import { outlastStrayTouches, storedText, tapSolve } from '../support/timer';
 
 const solves = Array.from({ length: 8 }, (_, index) => sampleSolve(index));
 
@@ -73,4 +74,61 @@ test('a screen whose code fails to load offers to try again', async ({ page }) =
   await page.goto('/stats');
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByTestId('solve-count')).toHaveText('8');
+});
+
+test('a write that hangs shows “Not saved”, and Retry stores the solve once', async ({ page }) => {
+  await openSeeded(page, '/timer', { badges: true, device: { timerMode: 'tap' } });
+  await page.getByTestId('clock').tap();
+  // A transaction lasts while it has a request open, and writes queue behind it.
+  await page.evaluate(`{
+    window.holding = true;
+    indexedDB.open('voice-cube-timer').onsuccess = ({ target }) => {
+      const store = target.result.transaction('texts').objectStore('texts');
+      const hold = () => void (holding && (store.get('').onsuccess = hold));
+      hold();
+    };
+  }`);
+  await outlastStrayTouches(page);
+  await page.getByTestId('clock').tap();
+  await expect(page.getByText(/Not saved.*storage is not responding/)).toBeVisible();
+
+  await page.evaluate('holding = false');
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByTestId('result-time')).toBeVisible();
+  await page.goto('/stats');
+  await expect(page.getByTestId('solve-count')).toHaveText('1');
+});
+
+test('leaving the page aborts its reads, and coming back finishes them', async ({ page }) => {
+  await seedRecords(page, { solves: sampleHistory(2000) });
+  await page.addInitScript(`{
+    const get = IDBObjectStore.prototype.get;
+    let solveReads = 0;
+    IDBObjectStore.prototype.get = function (key) {
+      if (key.startsWith('solve.') && ++solveReads === 6) {
+        this.transaction.addEventListener('abort', () => (window.aborted = true));
+        queueMicrotask(() => dispatchEvent(new PageTransitionEvent('pagehide')));
+      }
+      return get.call(this, key);
+    };
+  }`);
+  await page.goto('/stats');
+  await page.waitForFunction(() => window.aborted);
+  await page.evaluate(() => dispatchEvent(new PageTransitionEvent('pageshow')));
+  await expect(page.getByTestId('solve-count')).toHaveText('2,000');
+});
+
+test('a session can be deleted on a full disk, which makes room', async ({ page, baseURL }) => {
+  const history = sampleHistory(5000).map((solve) => ({ ...solve, note: 'private' }));
+  await seedRecords(page, { solves: history, badges: true, device: { timerMode: 'tap' } });
+  const devtools = await page.context().newCDPSession(page);
+  const origin = { origin: baseURL };
+  const { usage } = await devtools.send('Storage.getUsageAndQuota', origin);
+  await devtools.send('Storage.overrideQuotaForOrigin', { ...origin, quotaSize: usage });
+  await page.goto('/sessions');
+  await page.getByRole('button', { name: 'Delete Main' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expect.poll(() => storedText(page)).not.toContain('private');
+  await page.goto('/timer');
+  await tapSolve(page);
 });

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { seedRecords } from '../support/seed';
 import { expect, test as base } from '../support/test';
+import { outlastStrayTouches } from '../support/timer';
 
 let release = 1;
 
@@ -47,6 +48,27 @@ test('an update waits for the solve, and then for the user', async ({ page }) =>
     page.waitForEvent('load'),
     page.getByRole('button', { name: 'Reload' }).click(),
   ]);
+  await page.getByRole('tab', { name: 'Stats' }).click();
+  await expect(page.getByTestId('solve-count')).toHaveText('1');
+});
+
+test('an update in one tab reloads another, once its solve is saved', async ({ page }) => {
+  await seedRecords(page, { device: { timerMode: 'tap' } });
+  await page.goto('/');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  const other = await page.context().newPage();
+  await other.goto('/');
+  await page.getByTestId('clock').tap();
+  await outlastStrayTouches(page);
+
+  release++;
+  await other.evaluate(async () => (await navigator.serviceWorker.ready).update().then(() => {}));
+  await Promise.all([
+    other.waitForEvent('load'),
+    other.getByRole('button', { name: 'Reload' }).click(),
+  ]);
+  await expect(page.getByText('Tap to stop')).toBeVisible();
+  await Promise.all([page.waitForEvent('load'), page.getByTestId('clock').tap()]);
   await page.getByRole('tab', { name: 'Stats' }).click();
   await expect(page.getByTestId('solve-count')).toHaveText('1');
 });

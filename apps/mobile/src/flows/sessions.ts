@@ -11,7 +11,7 @@ export async function deleteSessionWithSolves(id: string): Promise<void> {
 
 /** Also gives recovered solves a session again. */
 export function nameSession(id: string, name: string): Promise<void> {
-  const createdAt = records.find('session', id)?.createdAt ?? deviceClock.wallMs();
+  const createdAt = records.get('session', id)?.createdAt ?? deviceClock.wallMs();
   return records.save('session', { id, name, createdAt });
 }
 

@@ -1,19 +1,9 @@
-import type { KeyValueStore, KeyedText } from '../interfaces';
 import type { ChunkKey } from './chunk-keys';
 import { readChunk, writeChunk } from './chunk-text';
-import { STORAGE_FORMAT_VERSION } from './migrations';
+import type { Deadline } from './deadline';
+import { FORMAT_KEY, markerUpdate } from './format-marker';
 import type { Row } from './rows';
-
-const FORMAT_KEY = 'format';
-const COPY_BATCH_CHUNKS = 40;
-
-export class NewerFormatError extends Error {
-  constructor() {
-    super(
-      'Your data was saved by a newer version of the app. Update the app to open it. Nothing was changed.',
-    );
-  }
-}
+import { SpareCopy, type Disks } from './spare-copy';
 
 /**
  * `restored`: missing or damaged records came back from the second copy.
@@ -21,14 +11,9 @@ export class NewerFormatError extends Error {
  */
 export type Recovery = 'restored' | 'salvaged';
 
-export interface ChunkStoreOptions {
-  primary: KeyValueStore;
-  /** The second copy. AsyncStorage can empty itself after one failed open. */
-  spare: KeyValueStore;
+export interface ChunkStoreOptions extends Disks {
   newId: () => string;
   onRecovery: (recovery: Recovery) => void;
-  /** Told of errors that cost the user nothing, such as a failed write to the second copy. */
-  onError: (error: unknown) => void;
 }
 
 export interface ChunkRows {
@@ -39,6 +24,9 @@ export interface ChunkRows {
 }
 
 type UnsoundChunk = ChunkRows & { missing: boolean };
+
+/** As browsers, Android's SQLite and iOS each word it. */
+const DISK_FULL = /quota|full|space/i;
 
 /** One row for each id: the newest, and of equals the last given. */
 function newestRows(rows: readonly Row[]): Row[] {
@@ -52,62 +40,70 @@ function newestRows(rows: readonly Row[]): Row[] {
 
 /** Reads and writes whole chunks, keeps their second copy, and repairs one from the other. */
 export class ChunkStore {
-  private copying: Promise<void> = Promise.resolve();
-  private uncopiedKeys: string[] = [];
-  private copyHolds = 0;
+  readonly spare: SpareCopy;
+  private markerIsOld = false;
+  /** The second copy holds records that could not be put back into the first. */
+  private spareIsNeeded = false;
 
-  constructor(private readonly options: ChunkStoreOptions) {}
+  constructor(private readonly options: ChunkStoreOptions) {
+    this.spare = new SpareCopy(options);
+  }
 
   /** Checks the format, and lists the keys that either copy has. */
   async open(): Promise<string[]> {
-    const { primary, spare } = this.options;
-    const [keys, spareKeys, [format], [spareFormat]] = await Promise.all([
+    const { primary, onError } = this.options;
+    const [keys, spareKeys, markers, spareMarkers] = await Promise.all([
       primary.keys(),
-      spare.keys().catch(this.withoutSpare),
+      this.spare.keys(),
       primary.read([FORMAT_KEY]),
-      spare.read([FORMAT_KEY]).catch(this.withoutSpare),
+      this.spare.read([FORMAT_KEY]),
     ]);
-    if (Number(format ?? spareFormat) > STORAGE_FORMAT_VERSION) throw new NewerFormatError();
+    this.markerIsOld =
+      [...markers, ...spareMarkers].flatMap((marker) => (marker ? markerUpdate(marker) : []))
+        .length > 0;
+    // With a full disk the records are still shown, and the first write tries again.
+    await this.renewMarker().catch(onError);
     const copied = new Set(spareKeys);
-    this.uncopiedKeys = keys.filter((key) => !copied.has(key));
-    return this.uncopiedKeys.concat(spareKeys);
+    const uncopied = keys.filter((key) => !copied.has(key));
+    this.spare.lacks(uncopied);
+    return uncopied.concat(spareKeys);
   }
 
-  /** Fills the gaps in the second copy. */
-  completeSpare(): void {
-    this.copy(this.uncopiedKeys.splice(0));
-  }
-
-  async read(chunks: readonly ChunkKey[]): Promise<ChunkRows[]> {
+  /** Also repairs the chunks that are damaged, and stores those that a migration has changed. */
+  async read(chunks: readonly ChunkKey[], deadline: Deadline): Promise<ChunkRows[]> {
+    deadline.allowFor(chunks.length);
     const texts = await this.options.primary.read(chunks.map(({ key }) => key));
+    deadline.check();
     const sound: ChunkRows[] = [];
+    const outdated: ChunkRows[] = [];
     const unsound: UnsoundChunk[] = [];
     chunks.forEach((chunk, index) => {
       const text = texts[index];
-      const { rows, damaged } =
-        text === null ? { rows: [], damaged: true } : readChunk(chunk.type, text);
+      const { rows, damaged, migrated } = readChunk(chunk.type, text ?? '');
       if (damaged) unsound.push({ chunk, rows, missing: text === null });
       else sound.push({ chunk, rows });
+      if (migrated && !damaged) outdated.push({ chunk, rows: [] });
     });
-    return unsound.length === 0 ? sound : sound.concat(await this.repair(unsound));
+    if (outdated.length > 0) await this.write(outdated, deadline).catch(this.options.onError);
+    const repaired = unsound.length > 0 ? await this.repair(unsound, deadline) : [];
+    deadline.check();
+    return sound.concat(repaired);
   }
 
   /**
    * Merges rows into their chunks, so that what another tab has put there stays, and resolves with
    * all that each chunk then holds. Damaged text is set aside under a key of its own first.
    */
-  async write(chunks: readonly ChunkRows[]): Promise<ChunkRows[]> {
-    const keys = chunks.map(({ chunk }) => chunk.key);
+  async write(chunks: readonly ChunkRows[], deadline: Deadline): Promise<ChunkRows[]> {
+    deadline.allowFor(chunks.length);
+    await this.renewMarker();
     const storedKeys = chunks.filter(({ isNew }) => !isNew).map(({ chunk }) => chunk.key);
     const written: ChunkRows[] = [];
     const { primary, newId } = this.options;
     // One text at a time, so that a disk can be storing one while the next is packed.
-    await primary.update([FORMAT_KEY, ...storedKeys], function* ([format, ...texts]) {
-      if (Number(format) > STORAGE_FORMAT_VERSION) throw new NewerFormatError();
-      if (Number(format) !== STORAGE_FORMAT_VERSION) {
-        keys.unshift(FORMAT_KEY);
-        yield [FORMAT_KEY, String(STORAGE_FORMAT_VERSION)];
-      }
+    await primary.update([FORMAT_KEY, ...storedKeys], function* ([marker, ...texts]) {
+      deadline.check();
+      yield* markerUpdate(marker);
       for (const { chunk, rows, isNew } of chunks) {
         let merged = rows;
         if (!isNew) {
@@ -120,37 +116,49 @@ export class ChunkStore {
         yield [chunk.key, writeChunk(merged)];
       }
     });
-    this.copy(keys);
+    this.spare.copy(chunks.map(({ chunk }) => chunk.key));
     return written;
   }
 
-  /** Copies what `work` writes only when it has ended, so that the two don't compete for the disk. */
-  async copyingAfter(work: () => Promise<void>): Promise<void> {
-    this.copyHolds++;
+  /**
+   * The same, for a deletion. A full disk refuses even a write that frees space, so the second copy
+   * makes way for it, and is then made again. Every chunk must have been read first.
+   */
+  async writeMakingRoom(chunks: readonly ChunkRows[], deadline: Deadline): Promise<ChunkRows[]> {
     try {
-      await work();
-    } finally {
-      this.copyHolds--;
-      this.completeSpare();
+      return await this.write(chunks, deadline);
+    } catch (error) {
+      if (this.spareIsNeeded || !DISK_FULL.test(String(error))) throw error;
     }
-  }
-
-  /** Resolves when the second copy has caught up. */
-  copied(): Promise<void> {
-    return this.copying;
+    const keys = await this.options.primary.keys();
+    deadline.allowFor(keys.length);
+    await this.spare.clear();
+    this.spare.lacks(keys);
+    try {
+      return await this.write(chunks, deadline);
+    } finally {
+      this.spare.catchUp();
+    }
   }
 
   /** The second copy goes first: if it outlived the other, it would bring everything back. */
   async clear(): Promise<void> {
-    this.uncopiedKeys = [];
-    await this.copying;
-    await this.options.spare.clear();
+    await this.spare.clear();
     await this.options.primary.clear();
+    this.markerIsOld = this.spareIsNeeded = false;
   }
 
-  private async repair(unsound: UnsoundChunk[]): Promise<ChunkRows[]> {
-    const { spare, onRecovery, onError } = this.options;
-    const copies = await spare.read(unsound.map(({ chunk }) => chunk.key)).catch(this.withoutSpare);
+  /** An older app takes a newer row for damage, so both copies must turn it away before there is one. */
+  private async renewMarker(): Promise<void> {
+    if (!this.markerIsOld) return;
+    await this.options.primary.update([FORMAT_KEY], ([marker]) => markerUpdate(marker));
+    this.markerIsOld = false;
+    await this.spare.copyMarker();
+  }
+
+  private async repair(unsound: UnsoundChunk[], deadline: Deadline): Promise<ChunkRows[]> {
+    const { onRecovery, onError } = this.options;
+    const copies = await this.spare.read(unsound.map(({ chunk }) => chunk.key));
     let outcome: Recovery = 'restored';
     const repaired = unsound.flatMap(({ chunk, rows, missing }, index) => {
       // Gone from both copies since it was listed: another tab has erased everything.
@@ -161,34 +169,11 @@ export class ChunkStore {
     });
     if (repaired.length === 0) return [];
     // With a full disk the records are still shown, and the repair is tried again at the next start.
-    await this.write(repaired).catch(onError);
+    await this.write(repaired, deadline).catch((error: unknown) => {
+      this.spareIsNeeded = true;
+      onError(error);
+    });
     onRecovery(outcome);
     return repaired;
   }
-
-  /** Copies in the background, and reads afresh so that the latest text wins whichever tab wrote it. */
-  private copy(keys: string[]): void {
-    const { primary, spare, onError } = this.options;
-    if (this.copyHolds > 0) {
-      this.uncopiedKeys = this.uncopiedKeys.concat(keys);
-      return;
-    }
-    for (let start = 0; start < keys.length; start += COPY_BATCH_CHUNKS) {
-      const batch = keys.slice(start, start + COPY_BATCH_CHUNKS);
-      this.copying = this.copying
-        .then(async () => {
-          const texts = await primary.read(batch);
-          const entries = texts.flatMap((text, index): KeyedText[] =>
-            text === null ? [] : [[batch[index], text]],
-          );
-          await spare.update([], () => entries);
-        })
-        .catch(onError);
-    }
-  }
-
-  private readonly withoutSpare = (error: unknown): never[] => {
-    this.options.onError(error);
-    return [];
-  };
 }

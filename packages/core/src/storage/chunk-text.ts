@@ -1,10 +1,13 @@
+import { tombstoneOf } from '@cube-timer/shared/record-types';
 import type { RecordBase, Solve } from '@cube-timer/shared/records';
 import { STORAGE_FORMAT_VERSION, migratedRows } from './migrations';
 import type { RecordType, Row } from './rows';
+import { isTombstone } from './tombstones';
 
 // A chunk is a JSON array with one row a line, so that damage costs only the lines that it touches.
-// Its first line is its format, except in format 1. A row is `[unsent, record]`. Solves, being many,
-// are `[unsent, ...fields]` in this order.
+// Its first line is its format, except in format 1. Solves, being many, are packed into columns.
+type PackedRecord = [unsent: number, record: RecordBase];
+type PackedTombstone = [unsent: number, id: string, updatedAt: number, edits?: RecordBase['edits']];
 type PackedSolve = [
   unsent: number,
   id: string,
@@ -57,8 +60,12 @@ function packSolve(unsent: number, solve: Solve): PackedSolve {
   return packed;
 }
 
-function packRow(row: Row): PackedSolve | [number, RecordBase] {
+function packRow(row: Row): PackedRecord | PackedTombstone | PackedSolve {
   const unsent = +row.unsent;
+  if (isTombstone(row)) {
+    const { id, updatedAt, edits } = row.record;
+    return edits ? [unsent, id, updatedAt, edits] : [unsent, id, updatedAt];
+  }
   return row.type === 'solve' ? packSolve(unsent, row.record) : [unsent, row.record];
 }
 
@@ -86,8 +93,13 @@ function unpackSolve(packed: PackedSolve): Solve {
 }
 
 function unpackRecord(type: RecordType, packed: unknown[]): Partial<RecordBase> | null {
-  if (type !== 'solve') return packed.length === 2 ? (packed[1] as RecordBase | null) : null;
-  const whole = packed.length === SOLVE_COLUMNS || packed.length === SOLVE_COLUMNS + 1;
+  const { length } = packed;
+  if (length === 3 || length === 4) {
+    const [, id, updatedAt, edits] = packed as PackedTombstone;
+    return tombstoneOf(type, { id, updatedAt, edits });
+  }
+  if (type !== 'solve') return length === 2 ? (packed as PackedRecord)[1] : null;
+  const whole = length === SOLVE_COLUMNS || length === SOLVE_COLUMNS + 1;
   return whole ? unpackSolve(packed as PackedSolve) : null;
 }
 

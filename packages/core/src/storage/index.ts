@@ -6,4 +6,5 @@ export * from './record-store';
 export * from './rows';
 export * from './session-solves';
 export { STORAGE_FORMAT_VERSION } from './migrations';
-export { NewerFormatError, type Recovery } from './chunk-store';
+export type { Recovery } from './chunk-store';
+export { NewerFormatError } from './format-marker';

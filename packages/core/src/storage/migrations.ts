@@ -1,4 +1,5 @@
 import type { Row } from './rows';
+import { withoutDeletedContent } from './tombstones';
 
 /** Turns a row of one format into a row of the next. It returns the same row if nothing changes. */
 type Migration = (row: Row) => Row;
@@ -8,8 +9,8 @@ type Migration = (row: Row) => Row;
  * written whole. So a kill at any point leaves every chunk readable, and none is migrated twice.
  */
 const MIGRATIONS: readonly Migration[] = [
-  // Format 2 keeps unknown fields and which fields are unsent.
-  (row) => row,
+  // Format 2 keeps unknown fields and no content of deleted records.
+  withoutDeletedContent,
 ];
 
 export const STORAGE_FORMAT_VERSION = MIGRATIONS.length + 1;

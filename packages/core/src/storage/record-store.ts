@@ -1,6 +1,8 @@
 import { TypedEmitter } from '../events';
 import type { Clock } from '../interfaces';
 import { loadingSlices, parseChunkKey, type ChunkKey } from './chunk-keys';
+import { DiskTimeoutError, type Deadline } from './deadline';
+import { DiskQueue } from './disk-queue';
 import { RowTable } from './row-table';
 import {
   editedRow,
@@ -11,6 +13,7 @@ import {
   type StoredRecords,
 } from './rows';
 import { ChunkStore, type ChunkRows, type Recovery, type ChunkStoreOptions } from './chunk-store';
+import { isTombstone, withoutDeletedContent } from './tombstones';
 
 const ROWS_A_BATCH = 5000;
 
@@ -18,7 +21,7 @@ export interface RecordStoreOptions extends Pick<
   ChunkStoreOptions,
   'primary' | 'spare' | 'newId' | 'onError'
 > {
-  clock: Pick<Clock, 'wallMs'>;
+  clock: Pick<Clock, 'wallMs' | 'after'>;
 }
 
 export interface RecordEvents {
@@ -35,7 +38,7 @@ export interface RecordEvents {
 
 /**
  * Every record of the user's, held in memory and stored in chunks. Reads are instant. A write shows
- * in memory only once it is on disk, and writes run one at a time.
+ * in memory only once it is on disk, writes run one at a time, and one that hangs fails.
  */
 export class RecordStore {
   private readonly events = new TypedEmitter<RecordEvents>();
@@ -43,9 +46,12 @@ export class RecordStore {
   private table = new RowTable();
   private lists: { [T in RecordType]?: readonly StoredRecords[T][] } = {};
   private unloaded: ChunkKey[][] = [];
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly queue: DiskQueue;
+  /** What `edit` has deleted, by type and id. Nothing on disk holds it, so Undo ends with the app. */
+  private readonly undoable = new Map<string, Row['record']>();
 
   constructor(private readonly options: RecordStoreOptions) {
+    this.queue = new DiskQueue(options.clock);
     this.chunks = new ChunkStore({
       ...options,
       onRecovery: (recovery) => this.events.emit('repaired', recovery),
@@ -53,24 +59,29 @@ export class RecordStore {
   }
 
   /** Loads everything but the older solves and drill attempts, which `loadHistory` brings. */
-  open(): Promise<void> {
-    return this.inTurn(async () => {
+  async open(): Promise<void> {
+    await this.queue.run(async () => {
       this.unloaded = loadingSlices(await this.chunks.open());
-      await this.loadSlice();
     });
+    await this.loadSlice();
   }
 
   /** Loads the rest in slices, waiting for `pause` before each. Sync and import need it all. */
   async loadHistory(pause: () => Promise<void> = async () => {}): Promise<void> {
-    await this.queue;
+    await this.queue.idle();
     while (!this.isLoaded) {
       await pause();
-      await this.inTurn(() => this.loadSlice());
+      await this.loadSlice();
     }
   }
 
   get isLoaded(): boolean {
     return this.unloaded.length === 0;
+  }
+
+  /** Whether an import or another long write is part of the way through. */
+  get isWritingInBatches(): boolean {
+    return this.chunks.spare.isHeld;
   }
 
   /** An error in `handle` is reported, and can't undo the write that caused the event. */
@@ -87,7 +98,7 @@ export class RecordStore {
     });
   }
 
-  /** The record, even if it is deleted. */
+  /** The record, or the blank tombstone of one that is deleted. */
   find<T extends RecordType>(type: T, id: string): StoredRecords[T] | undefined {
     return this.table.row(type, id)?.record as StoredRecords[T] | undefined;
   }
@@ -131,9 +142,13 @@ export class RecordStore {
     fields: Partial<StoredRecords[T]>,
   ): Promise<void> {
     return this.commit(() => {
-      const record = this.find(type, id);
-      if (!record) throw new Error('It no longer exists.');
-      return [this.edited(type, { ...record, ...fields })];
+      const key = `${type}/${id}`;
+      const row = this.row(type, id);
+      const before = row && isTombstone(row) ? this.undoable.get(key) : row?.record;
+      if (!before) throw new Error('It no longer exists.');
+      const record = { ...before, deleted: row?.record.deleted, ...fields };
+      if (record.deleted) this.undoable.set(key, record as Row['record']);
+      return [this.edited(type, record as Draft<T> & { id: string })];
     });
   }
 
@@ -147,14 +162,18 @@ export class RecordStore {
    * is under way, so what it reads is current. A row older than the stored one is ignored.
    */
   commit(plan: () => readonly Row[]): Promise<void> {
-    return this.inTurn(async () => {
-      const chunks = this.table.place(plan(), this.options.newId);
-      if (chunks.length === 0) return;
-      this.absorb(await this.chunks.write(chunks));
-      this.events.emit(
-        'wrote',
-        chunks.map(({ chunk }) => chunk.key),
-      );
+    return this.queue.runInTime(async (deadline) => {
+      const rows = plan().map(withoutDeletedContent);
+      if (rows.length === 0) return;
+      const chunks = this.table.place(rows, this.options.newId);
+      const keys = chunks.map(({ chunk }) => chunk.key);
+      const written = await (this.isLoaded && rows.every(isTombstone)
+        ? this.chunks.writeMakingRoom(chunks, deadline)
+        : this.chunks.write(chunks, deadline));
+      // A write that was given up has landed after all. Others may have followed it.
+      if (deadline.hasPassed()) this.refresh(keys).catch(this.options.onError);
+      else this.absorb(written);
+      this.events.emit('wrote', keys);
     });
   }
 
@@ -164,7 +183,7 @@ export class RecordStore {
     rowsFor: (batch: Item[]) => Row[],
     pause: (share: number) => Promise<void>,
   ): Promise<void> {
-    return this.chunks.copyingAfter(async () => {
+    return this.chunks.spare.copyingAfter(async () => {
       for (let start = 0; start < items.length; start += ROWS_A_BATCH) {
         if (start > 0) await pause(start / items.length);
         await this.commit(() => rowsFor(items.slice(start, start + ROWS_A_BATCH)));
@@ -175,45 +194,54 @@ export class RecordStore {
   /** Takes in the keys that another tab has written. */
   refresh(keys: readonly string[]): Promise<void> {
     const chunks = keys.map(parseChunkKey).filter((chunk) => chunk !== null);
-    return this.inTurn(async () => this.absorb(await this.chunks.read(chunks)));
+    return this.readInTurn(async (deadline) => this.absorb(await this.chunks.read(chunks, deadline)));
   }
 
   /** Removes everything from the device. With `here` false, only follows another tab that has. */
   erase(here = true): Promise<void> {
-    return this.inTurn(async () => {
+    return this.queue.run(async () => {
       if (here) await this.chunks.clear();
       this.table = new RowTable();
       this.lists = {};
       this.unloaded = [];
+      this.undoable.clear();
       this.events.emit('erased', { here });
     });
   }
 
   /** Resolves when every write so far is in both copies. */
   async flushed(): Promise<void> {
-    await this.queue;
-    await this.chunks.copied();
+    await this.queue.idle();
+    await this.chunks.spare.copied();
   }
 
-  private async loadSlice(): Promise<void> {
-    if (this.isLoaded) return;
-    const chunks = await this.chunks.read(this.unloaded[0]);
-    this.unloaded.shift();
-    this.absorb(chunks);
-    if (!this.isLoaded) return;
-    this.chunks.completeSpare();
-    this.events.emit('loaded', undefined);
+  private loadSlice(): Promise<void> {
+    return this.readInTurn(async (deadline) => {
+      if (this.isLoaded) return;
+      const chunks = await this.chunks.read(this.unloaded[0], deadline);
+      this.unloaded.shift();
+      this.absorb(chunks);
+      if (!this.isLoaded) return;
+      this.chunks.spare.catchUp();
+      this.events.emit('loaded', undefined);
+    });
+  }
+
+  /** A read that hangs lets the writes behind it fail, and is tried again. */
+  private async readInTurn(read: (deadline: Deadline) => Promise<void>): Promise<void> {
+    for (;;) {
+      try {
+        return await this.queue.runInTime(read);
+      } catch (error) {
+        if (!(error instanceof DiskTimeoutError)) throw error;
+        this.options.onError(error);
+      }
+    }
   }
 
   private absorb(chunks: readonly ChunkRows[]): void {
     const changes = this.table.absorb(chunks);
     for (const { chunk } of chunks) delete this.lists[chunk.type];
     this.events.emit('changed', changes);
-  }
-
-  private inTurn(work: () => Promise<void>): Promise<void> {
-    const result = this.queue.then(work);
-    this.queue = Promise.allSettled([result]);
-    return result;
   }
 }

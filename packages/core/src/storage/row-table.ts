@@ -56,7 +56,7 @@ export class RowTable {
       return latest;
     };
     for (const row of rows) {
-      const home = this.held[row.type].get(row.record.id)?.home;
+      const home = this.homeOf(row);
       (home ? plan(home) : chunkWithRoom(row)).rows.push(row);
     }
     return [...planned.values()];
@@ -82,5 +82,12 @@ export class RowTable {
       }
     }
     return changes;
+  }
+
+  /** A tombstone from another device has no date, so a record that it gives way to moves to its week. */
+  private homeOf(row: Row): ChunkRows | undefined {
+    const held = this.held[row.type].get(row.record.id);
+    const revived = held?.row.record.deleted && !row.record.deleted;
+    return revived && held.home.chunk.week !== weekOf(row) ? undefined : held?.home;
   }
 }

@@ -2,3 +2,7 @@
 export function askBeforeClosing(_wouldLoseWork: () => boolean): () => void {
   return () => {};
 }
+
+export function closingWouldLoseWork(): boolean {
+  return false;
+}

@@ -1,19 +1,21 @@
 import { Workbox } from 'workbox-window';
 import { logError } from './errors';
+import type { UpdateHandlers } from './offline';
 
-/** Stores the whole app in the browser. A new version waits, so it can never replace a running one. */
-export function keepAvailableOffline(onUpdateReady: (update: () => void) => void): void {
+/** Stores the whole app in the browser. A new version waits until a tab installs it. */
+export function keepAvailableOffline({ onWaiting, onInstalled }: UpdateHandlers): void {
   // Only secure pages have service workers, and the development server builds none.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   const worker = new Workbox('/sw.js');
-  let replaced = false;
+  // The worker that takes control on a first visit holds the version that is running.
+  let nextIsUpdate = navigator.serviceWorker.controller !== null;
   worker.addEventListener('waiting', () => {
-    worker.addEventListener('controlling', () => (replaced = true));
-    onUpdateReady(() => {
-      if (replaced) return window.location.reload();
-      worker.addEventListener('controlling', () => window.location.reload());
-      worker.messageSkipWaiting();
-    });
+    nextIsUpdate = true;
+    onWaiting(() => worker.messageSkipWaiting());
+  });
+  navigator.serviceWorker.addEventListener('controllerchange', () => {
+    if (nextIsUpdate) onInstalled(() => window.location.reload());
+    nextIsUpdate = true;
   });
   worker.register().catch(logError);
 }

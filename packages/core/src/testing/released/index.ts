@@ -1,0 +1,1 @@
+export { default as RELEASED_DEVICE } from './device.json';
