@@ -194,7 +194,9 @@ export class RecordStore {
   /** Takes in the keys that another tab has written. */
   refresh(keys: readonly string[]): Promise<void> {
     const chunks = keys.map(parseChunkKey).filter((chunk) => chunk !== null);
-    return this.readInTurn(async (deadline) => this.absorb(await this.chunks.read(chunks, deadline)));
+    return this.readInTurn(async (deadline) =>
+      this.absorb(await this.chunks.read(chunks, deadline)),
+    );
   }
 
   /** Removes everything from the device. With `here` false, only follows another tab that has. */

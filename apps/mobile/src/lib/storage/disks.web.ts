@@ -49,7 +49,11 @@ function browserDisk(name: string, durability: IDBTransactionDurability): KeyVal
   ): Promise<T> {
     const opened = await database();
     await pageShown;
-    const { store, done } = opened.transaction(TEXTS, mode, mode === 'readwrite' ? { durability } : {});
+    const { store, done } = opened.transaction(
+      TEXTS,
+      mode,
+      mode === 'readwrite' ? { durability } : {},
+    );
     const { transaction } = unwrap(store);
     const workAndCommit = async (): Promise<T> => {
       uncommitted.add(transaction);

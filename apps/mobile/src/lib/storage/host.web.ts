@@ -12,7 +12,9 @@ export function attachToHost(records: RecordStore): void {
   records.on('wrote', (keys) => tell({ wrote: [], keys }));
   records.on('erased', ({ here }) => here && tell({ erased: true }));
   channel.onmessage = ({ data }: MessageEvent<TabNews>) => {
-    ('wrote' in data ? records.refresh(data.keys ?? data.wrote) : records.erase(false)).catch(logError);
+    ('wrote' in data ? records.refresh(data.keys ?? data.wrote) : records.erase(false)).catch(
+      logError,
+    );
   };
   const stopAsking = records.on('wrote', () => {
     stopAsking();
