@@ -12,7 +12,8 @@ jest.mock('./device-value', () => ({
 }));
 
 beforeAll(async () => {
-  for (const file of readdirSync(__dirname)) if (/^[a-z-]+\.ts$/.test(file)) require(`./${file}`);
+  for (const file of readdirSync(__dirname))
+    if (/^[a-z-]+\.ts$/.test(file)) jest.requireActual(`./${file}`);
   await primaryDisk.update([], () => Object.entries(released.texts));
   await records.open();
   await records.loadHistory();
