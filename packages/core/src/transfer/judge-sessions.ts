@@ -101,8 +101,13 @@ interface JudgedSession {
 function judgeSession(gathered: GatheredSession): JudgedSession {
   const { session, solves, unusual } = gathered;
   findTrainerScrambles(gathered);
-  const finished = solves.filter(({ penalty }) => penalty !== 'dnf');
-  const possible = finished.filter(({ timeMs }) => !isImpossible(timeMs));
+  const finished: Solve[] = [];
+  const possible: Solve[] = [];
+  for (const solve of solves) {
+    if (solve.penalty === 'dnf') continue;
+    finished.push(solve);
+    if (!isImpossible(solve.timeMs)) possible.push(solve);
+  }
   if (isPractice(gathered) || hasDrillTimes(finished, possible)) session.practice = true;
 
   const full = unusual.size === 0 ? possible : possible.filter((solve) => !unusual.has(solve));

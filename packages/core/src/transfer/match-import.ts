@@ -24,6 +24,9 @@ export function matchImport(records: RecordStore, file: ImportFile): ImportMatch
   if (file.source === OWN_SOURCE)
     return { homes, localSolve: ({ id }) => records.find('solve', id) };
 
+  // Most long histories arrive on a device with none, where looking each solve up only takes time.
+  if (records.rows('solve').length === 0) return { homes, localSolve: () => undefined };
+
   const byDate = new Map<number, Solve>();
   for (const solve of records.list('solve')) if (hasDate(solve)) byDate.set(solve.createdAt, solve);
   const localSolve = (solve: Solve): Solve | undefined => {
@@ -36,7 +39,7 @@ export function matchImport(records: RecordStore, file: ImportFile): ImportMatch
   // An earlier import may have given the session another id, and then its solves say where it is.
   const homeless = new Set([...homes.keys()].filter((id) => !records.find('session', id)));
   const taken = new Set(homes.keys());
-  for (const solve of records.list('solve').length > 0 ? file.solves : []) {
+  for (const solve of file.solves) {
     const local = homeless.has(solve.sessionId) ? localSolve(solve) : undefined;
     if (!local || local.deleted || taken.has(local.sessionId)) continue;
     homes.set(solve.sessionId, local.sessionId);

@@ -47,14 +47,12 @@ function restoredRows(records: RecordStore, row: Row): Row[] {
     : [{ type: row.type, record, unsent: isSyncedType(row.type) } as Row];
 }
 
-/** The sessions that these solves need. In a deleted one, nobody would find them. */
+/** Creates or revives sessions that solves are going to. In a deleted one, nobody would find them. */
 function missingSessionRows(
   records: RecordStore,
-  solves: readonly Solve[],
+  ids: ReadonlySet<string>,
   sessions: ReadonlyMap<string, Session>,
 ): Row[] {
-  const ids = new Set<string>();
-  for (const { sessionId } of solves) ids.add(sessionId);
   return [...ids].flatMap((id): Row[] => {
     const record = sessions.get(id);
     const local = records.find('session', id);
@@ -132,14 +130,14 @@ export async function mergeImport(
 
   const solveRows = (batch: Solve[]): Row[] => {
     const rows: Row[] = [];
-    const added: Solve[] = [];
+    const addedTo = new Set<string>();
     for (const saved of batch) {
       if (roles.get(saved.sessionId) === 'leftOut') continue;
       const sessionId = homes.get(saved.sessionId) ?? saved.sessionId;
       const record = sessionId === saved.sessionId ? saved : { ...saved, sessionId };
       const local = localSolve(saved);
       if (!local) {
-        added.push(record);
+        addedTo.add(sessionId);
         rows.push({ type: 'solve', record, unsent: true });
         outcome.addedBySession.set(sessionId, (outcome.addedBySession.get(sessionId) ?? 0) + 1);
       } else if (local.deleted) {
@@ -152,7 +150,7 @@ export async function mergeImport(
         rows.push(...updates);
       }
     }
-    return missingSessionRows(records, added, sessions).concat(rows);
+    return missingSessionRows(records, addedTo, sessions).concat(rows);
   };
 
   await records.commitInBatches(file.solves, solveRows, pause);
@@ -180,7 +178,8 @@ export function bringBackSolves(
     solves,
     (batch) => {
       const deleted = batch.filter(({ id }) => !records.get('solve', id));
-      return missingSessionRows(records, deleted, sessions).concat(
+      const sessionIds = new Set(deleted.map(({ sessionId }) => sessionId));
+      return missingSessionRows(records, sessionIds, sessions).concat(
         deleted.map((solve) => records.edited('solve', solve)),
       );
     },

@@ -208,12 +208,13 @@ describe('formats', () => {
         solves: [
           solve({ raw_time: 16.4, time: 18.4, plus_two: true, started_at: 2000, notes: 'ok' }),
           solve({ raw_time: 15.2, time: -1, dnf: true, started_at: '1000', notes: null }),
-          solve({ raw_time: 30, cube_type: '333oh', started_at: 3000 }),
+          solve({ raw_time: 30, cube_type: '333oh', started_at: 1_700_000_000 }),
           solve({ raw_time: 4, cube_type: '222', scramble: POCKET, started_at: 4000 }),
         ],
       }),
     );
     expect(file.solves.map(formatResult)).toEqual(['DNF (15.20)', '18.40', '30.00']);
+    expect(file.solves[2].createdAt).toBe(1_700_000_000_000);
     expect([practice(file), file.leftOut]).toEqual([
       ['Home (one-handed)'],
       [{ name: 'Home (222)', solveCount: 1 }],

@@ -17,6 +17,9 @@ const PUZZLE_NAMES: Record<string, string | undefined> = {
   '333mirror': 'mirror',
 };
 
+/** 1971. An earlier date is in seconds, as some converters to this format write it. */
+const FIRST_DATE_MS = 31_536_000_000;
+
 const text = z.string().nullish();
 const flag = z.boolean().nullish();
 const seconds = z.number().max(FOREIGN_DATE_MAX_MS / 1000);
@@ -49,12 +52,13 @@ function solveOf(value: unknown, where: () => string): ForeignSolve {
   const time = solve.raw_time ?? solve.time;
   if (time == null) throw unreadable(where(), 'its time is missing');
   const addedMs = solve.raw_time == null && solve.plus_two ? PLUS_TWO_MS : 0;
+  const at = solve.started_at || solve.ended_at || 0;
   return {
     timeMs: Math.max(0, Math.round(time * 1000) - addedMs),
     penalty: solve.dnf || time < 0 ? 'dnf' : solve.plus_two ? 'plus2' : 'none',
     splitsMs: null,
     note: solve.notes ?? '',
-    createdAt: solve.started_at || solve.ended_at || 0,
+    createdAt: at >= FIRST_DATE_MS ? at : at * 1000,
   };
 }
 
