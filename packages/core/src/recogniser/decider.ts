@@ -35,9 +35,9 @@ interface Decided extends Candidate {
 }
 
 /** A score under this is accepted, so it is where the confidence is 0.6. */
-const ACCEPT = 0.3;
+const ACCEPT = 0.32;
 /** A score under this is reported, so that a Stop that was nearly heard can be offered. */
-const NEAR_MISS = 0.36;
+const NEAR_MISS = 0.39;
 /** A candidate is decided when none has bettered it for this long. */
 const HOLD_MS = 40;
 const JUST_BEFORE_COST = 0.2;
@@ -60,7 +60,8 @@ const confidenceOf = (score: number): number =>
 
 /** Decides from a stream of frames which taught words were said, and which were only talk. */
 export class Decider {
-  private readonly matchers: [TaughtWord, Matcher][];
+  private readonly words: TaughtWord[];
+  private readonly matcher: Matcher;
   private readonly frames: Frame[] = [];
   private pending: (Candidate & { score: number }) | null = null;
   private decided: Decided[] = [];
@@ -70,7 +71,9 @@ export class Decider {
 
   constructor(voice: TaughtVoice) {
     const words = taughtWords(voice);
-    this.matchers = words.map(([word, takes]) => [word, new Matcher(templateOf(takes))]);
+    if (words.length === 0) throw new Error('No word has been taught to this recogniser.');
+    this.words = words.map(([word]) => word);
+    this.matcher = new Matcher(words.map(([, takes]) => templateOf(takes)));
     this.solverDb = mean(words.flatMap(([, takes]) => takes.map(({ peakDb }) => peakDb)));
   }
 
@@ -82,14 +85,14 @@ export class Decider {
   /** Returns the reading of every open word, if any of them has changed. */
   hear(frame: Frame): Reading[] | null {
     if (this.frames.push(frame) * FRAME_MS > REMEMBERED_MS) this.frames.shift();
-    for (const [word, matcher] of this.matchers) {
-      const { cost, length } = matcher.step(frame.embedding);
-      if (cost >= (this.pending?.score ?? NEAR_MISS)) continue;
+    this.matcher.step(frame.embedding).forEach(({ cost, length }, index) => {
+      if (cost >= (this.pending?.score ?? NEAR_MISS)) return;
+      const word = this.words[index];
       const frames = this.frames.slice(-length);
       const span = { startMs: frames[0].atMs, endMs: frame.atMs, peakDb: peakDbOf(frames) };
       const acts = this.acts(word, span);
       if (acts || !isCommand(word)) this.consider({ ...span, word, cost, acts });
-    }
+    });
 
     const isNew = this.pending !== null && frame.atMs - this.pending.endMs >= HOLD_MS;
     if (isNew) this.decide();

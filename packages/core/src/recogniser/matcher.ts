@@ -13,55 +13,66 @@ export interface Match {
 /** For each frame that is said at half or twice the taught pace. */
 const WARP_COST = 0.05;
 
-/** For each frame of a template: its distance now, and the cheapest path that has reached it. */
-interface Column {
-  distances: number[];
+/** For each frame of the templates, the cheapest path that has reached it. */
+interface Paths {
   totals: number[];
   lengths: number[];
 }
 
-const emptyColumn = (size: number): Column => ({
-  distances: zeros(size),
-  totals: zeros(size).fill(Infinity),
-  lengths: zeros(size),
-});
-
-/** Streaming dynamic time warping of one word, which may start at any frame. */
+/** Streaming dynamic time warping of some words, each of which may start at any frame. */
 export class Matcher {
-  private readonly template: Matrix;
-  private last: Column;
-  private beforeLast: Column;
+  /** The templates end to end. */
+  private readonly frames: Matrix;
+  private readonly sizes: number[];
+  private lastLikenesses: number[];
+  /** As they were three, two and one frames ago. The oldest is written over. */
+  private paths: Paths[];
 
-  constructor(template: Template) {
-    this.template = new Matrix(template);
-    this.last = emptyColumn(template.length);
-    this.beforeLast = emptyColumn(template.length);
+  constructor(templates: readonly Template[]) {
+    const frames = templates.flat();
+    this.frames = new Matrix(frames);
+    this.sizes = templates.map(({ length }) => length);
+    this.lastLikenesses = zeros(frames.length);
+    this.paths = zeros(3).map(() => ({
+      totals: zeros(frames.length).fill(Infinity),
+      lengths: zeros(frames.length),
+    }));
   }
 
-  step(embedding: readonly number[]): Match {
-    const { last, beforeLast } = this;
-    const distances = this.template.times(embedding).map((likeness) => 1 - likeness);
-    const totals = distances.slice();
-    const lengths = zeros(distances.length).fill(1);
-    for (let at = 1; at < distances.length; at++) {
-      const distance = distances[at];
-      const even = last.totals[at - 1] + distance;
-      const slow = beforeLast.totals[at - 1] + (last.distances[at] + distance) / 2 + WARP_COST;
-      const fast = (at > 1 ? last.totals[at - 2] : 0) + distances[at - 1] + distance + WARP_COST;
-      if (even <= slow && even <= fast) {
-        totals[at] = even;
-        lengths[at] += last.lengths[at - 1];
-      } else if (slow <= fast) {
-        totals[at] = slow;
-        lengths[at] += beforeLast.lengths[at - 1] + 1;
-      } else {
-        totals[at] = fast;
-        lengths[at] += at > 1 ? last.lengths[at - 2] : 0;
+  /** One match for each template. */
+  step(embedding: readonly number[]): Match[] {
+    const [now, beforeLast, last] = this.paths;
+    const { totals, lengths } = now;
+    const { lastLikenesses } = this;
+    const likenesses = this.frames.times(embedding);
+    this.paths = [beforeLast, last, now];
+    this.lastLikenesses = likenesses;
+
+    let end = 0;
+    return this.sizes.map((size) => {
+      const first = end;
+      end += size;
+      totals[first] = 1 - likenesses[first];
+      lengths[first] = 1;
+      for (let at = first + 1; at < end; at++) {
+        const distance = 1 - likenesses[at];
+        const skipsToStart = at === first + 1;
+        const even = last.totals[at - 1] + distance;
+        const slow = beforeLast.totals[at - 1] + (1 - lastLikenesses[at] + distance) / 2 + WARP_COST;
+        const fast =
+          (skipsToStart ? 0 : last.totals[at - 2]) + 1 - likenesses[at - 1] + distance + WARP_COST;
+        if (even <= slow && even <= fast) {
+          totals[at] = even;
+          lengths[at] = last.lengths[at - 1] + 1;
+        } else if (slow <= fast) {
+          totals[at] = slow;
+          lengths[at] = beforeLast.lengths[at - 1] + 2;
+        } else {
+          totals[at] = fast;
+          lengths[at] = skipsToStart ? 1 : last.lengths[at - 2] + 1;
+        }
       }
-    }
-    this.beforeLast = last;
-    this.last = { distances, totals, lengths };
-    const end = distances.length - 1;
-    return { cost: totals[end] / distances.length, length: lengths[end] };
+      return { cost: totals[end - 1] / size, length: lengths[end - 1] };
+    });
   }
 }

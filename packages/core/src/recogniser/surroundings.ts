@@ -22,8 +22,14 @@ const JUST_BEFORE_MS = 260;
 const WELL_BEFORE_MS = 900;
 export const AFTER_MS = 320;
 /** Speech this far under a word's peak is an echo or another voice. This near, it is the same. */
-const OTHER_VOICE_DB = 20;
-const SAME_VOICE_DB = 10;
+const OTHER_VOICE_DB = 13;
+const SAME_VOICE_DB = 6;
+
+function framesBetween(frames: readonly Frame[], fromMs: number, toMs: number): Frame[] {
+  const indexAfter = (ms: number): number =>
+    Math.max(0, Math.floor((ms - frames[0].atMs) / FRAME_MS) + 1);
+  return frames.slice(indexAfter(fromMs), indexAfter(toMs));
+}
 
 /** The talk around `word`. The sound of `keywords` is not talk: "Check, Check" is two of them. */
 export function talkAround(word: Span, frames: readonly Frame[], keywords: readonly Span[]): Talk {
@@ -34,8 +40,8 @@ export function talkAround(word: Span, frames: readonly Frame[], keywords: reado
 
   function shareBetween(fromMs: number, toMs: number): number {
     let talkMs = 0;
-    for (const { atMs, said, speechDb } of frames) {
-      if (atMs <= fromMs || atMs > toMs || isKeyword(atMs)) continue;
+    for (const { atMs, said, speechDb } of framesBetween(frames, fromMs, toMs)) {
+      if (isKeyword(atMs)) continue;
       talkMs += FRAME_MS * said * ramp(word.peakDb - speechDb, OTHER_VOICE_DB, SAME_VOICE_DB);
     }
     return talkMs / (toMs - fromMs);
