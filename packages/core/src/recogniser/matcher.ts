@@ -58,7 +58,8 @@ export class Matcher {
         const distance = 1 - likenesses[at];
         const skipsToStart = at === first + 1;
         const even = last.totals[at - 1] + distance;
-        const slow = beforeLast.totals[at - 1] + (1 - lastLikenesses[at] + distance) / 2 + WARP_COST;
+        const slow =
+          beforeLast.totals[at - 1] + (1 - lastLikenesses[at] + distance) / 2 + WARP_COST;
         const fast =
           (skipsToStart ? 0 : last.totals[at - 2]) + 1 - likenesses[at - 1] + distance + WARP_COST;
         if (even <= slow && even <= fast) {
