@@ -23,7 +23,7 @@ it('shows the figures, charts and badges, and opens every solve and the sessions
   expect(screen.getByLabelText(/^F2L: Ao12 \d.*, Spread ±\d/)).toBeOnTheScreen();
   expect(await screen.findByRole('img', { name: /^First solve: earned/ })).toBeOnTheScreen();
 
-  await press(/^Best Ao5/);
+  await press(/^Best Ao5:/);
   expect(await screen.findAllByRole('button', { name: /trimmed/ })).toHaveLength(2);
   await press('Back');
   await press('All solves');

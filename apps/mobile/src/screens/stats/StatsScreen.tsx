@@ -1,6 +1,7 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ExportReminder } from '../../components/import/ExportReminder';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { useStatsReady } from '../../flows/stats';
 import { useCurrentSession } from '../../store/current-session';
@@ -59,6 +60,8 @@ export function StatsScreen(): ReactElement {
   const session = useCurrentSession();
   // Behind another tab, the charts would be drawn again after every solve for nobody.
   const isOpenTab = useNavigationState(({ routes, index }) => routes[index].name === 'Stats');
+  // The navigator's state lags when another screen opens this tab, and its focus doesn't.
+  const shown = useIsFocused() || isOpenTab;
   const name = session?.name ?? 'Sessions';
   return (
     <Page
@@ -74,7 +77,8 @@ export function StatsScreen(): ReactElement {
         />
       }
     >
-      {isOpenTab && <SessionStats sessionId={session?.id ?? ''} />}
+      {shown && <ExportReminder />}
+      {shown && <SessionStats sessionId={session?.id ?? ''} />}
     </Page>
   );
 }

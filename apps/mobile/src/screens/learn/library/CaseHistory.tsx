@@ -1,5 +1,5 @@
 import { drillTimes } from '@cube-timer/core/cases';
-import { NO_TIME, formatTime, localDayOf } from '@cube-timer/core/results';
+import { NO_TIME, formatTime, formatWhole, localDayOf } from '@cube-timer/core/results';
 import { isDue, type CaseProgress } from '@cube-timer/core/training';
 import type { DrillAttempt } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
@@ -54,7 +54,7 @@ export function CaseHistory({ progress }: { progress: CaseProgress }): ReactElem
     );
   }
   const figures = {
-    Right: `${successes} of ${attempts}`,
+    Right: `${formatWhole(successes)} of ${formatWhole(attempts)}`,
     Best: formatTime(bestMs),
     Lately: formatTime(recentMs),
     Due: dueWords(progress, today),
