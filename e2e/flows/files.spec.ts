@@ -120,3 +120,13 @@ test('an export that can’t be written says so', async ({ page }) => {
   await button(page, 'Export').click();
   await expect(page.getByRole('alert')).toHaveText('The device’s storage is full.');
 });
+
+test('500 solves with no export bring one reminder, which an export ends', async ({ page }) => {
+  const solves = sampleHistory(500).map((solve, index) => ({ ...solve, order: index + 1 }));
+  await openSeeded(page, '/stats', { solves, badges: true });
+  await Promise.all([page.waitForEvent('download'), button(page, 'Export now').click()]);
+  await expect(button(page, 'Not now')).toBeHidden();
+  await page.reload();
+  await expect(page.getByTestId('solve-count')).toHaveText('500');
+  await expect(button(page, 'Not now')).toBeHidden();
+});
