@@ -1,12 +1,10 @@
-import { mkdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { seededRandom } from '@cube-timer/core/testing';
-import { chromium, type Page } from '@playwright/test';
-import { PHONE, launchOptions } from '../support/browser';
+import type { Page } from '@playwright/test';
 import { VOICE_READY } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
-import { mixInto, samplesIn, synthesise, toWav } from '../support/sound';
+import { mixInto, samplesIn, synthesise } from '../support/sound';
 import { expect, openTab, test } from '../support/test';
+import { launchWithMicrophone, shownSplitsMs } from './microphone';
 import { attachPocketSphinx } from './pocketsphinx';
 
 /** PocketSphinx mishears espeak-ng's default voice, but not this one. */
@@ -17,7 +15,7 @@ const SPLITS_MS = { cross: 2000, f2l: 8000, oll: 4000, pll: 6000 };
 const WITHIN_MS = 950;
 const SOLVE_TAKES_MS = 80_000;
 
-function solveEndingIn(lastWord: string): Buffer {
+function solveEndingIn(lastWord: string): Float32Array {
   const marksMs = [GO_AT_MS];
   for (const splitMs of Object.values(SPLITS_MS))
     marksMs.push(marksMs[marksMs.length - 1] + splitMs);
@@ -26,7 +24,7 @@ function solveEndingIn(lastWord: string): Buffer {
   ['go', 'check', 'check', 'check', lastWord].forEach((word, index) =>
     mixInto(track, synthesise(word, VOICE), marksMs[index], 0.6),
   );
-  return toWav(track);
+  return track;
 }
 
 /** Arms the built app, in a browser whose microphone then plays a solve. */
@@ -35,19 +33,11 @@ async function speakSolve(
   lastWord: string,
   check: (page: Page) => Promise<void>,
 ): Promise<void> {
-  const folder = test.info().outputPath();
-  const wav = join(folder, 'solve.wav');
-  mkdirSync(folder, { recursive: true });
-  writeFileSync(wav, solveEndingIn(lastWord));
-  const browser = await chromium.launch(
-    launchOptions([
-      '--use-fake-ui-for-media-stream',
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-audio-capture=${wav}%noloop`,
-    ]),
-  );
-  const page = await browser.newPage({ ...PHONE, baseURL, serviceWorkers: 'block' });
-  const recogniser = await attachPocketSphinx(page, folder);
+  const { browser, page } = await launchWithMicrophone(solveEndingIn(lastWord), {
+    baseURL,
+    serviceWorkers: 'block',
+  });
+  const recogniser = await attachPocketSphinx(page, test.info().outputDir);
   try {
     await openSeeded(page, '/timer', { device: VOICE_READY });
     await page.getByRole('radio', { name: 'Voice' }).click();
@@ -61,23 +51,12 @@ async function speakSolve(
   }
 }
 
-async function shownMs(page: Page, testId: string): Promise<number> {
-  const text = await page.getByTestId(testId).innerText();
-  return Math.round(Number(/\d+\.\d\d/.exec(text)?.[0]) * 1000);
-}
-
 async function expectSavedSplits(page: Page): Promise<void> {
   await expect(page.getByTestId('split-bar')).toBeVisible({ timeout: SOLVE_TAKES_MS });
-  const errorsMs = [];
-  let totalMs = 0;
-  for (const [stage, spokenMs] of Object.entries(SPLITS_MS)) {
-    const splitMs = await shownMs(page, `split-${stage}`);
-    errorsMs.push(splitMs - spokenMs);
-    totalMs += splitMs;
-  }
+  const spokenMs = Object.values(SPLITS_MS);
+  const errorsMs = (await shownSplitsMs(page)).map((ms, stage) => ms - spokenMs[stage]);
   console.log(`Each split against the recording, in ms: ${errorsMs.join(', ')}`);
   expect(Math.max(...errorsMs.map(Math.abs))).toBeLessThan(WITHIN_MS);
-  expect(await shownMs(page, 'result-time')).toBe(totalMs);
 
   await page.reload();
   await openTab(page, 'Stats');

@@ -30,6 +30,7 @@ export const SCREEN_PATHS = [
   '/cross',
   '/settings',
   '/keyword-test',
+  '/teach-voice',
   '/account',
 ];
 

@@ -53,6 +53,7 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
 
   it.each([
     'expo-speech-recognition',
+    'react-native-audio-api',
     'expo-camera',
     'expo-gl',
     'expo-image-manipulator',
@@ -62,6 +63,12 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     'async-storage',
   ])('uses %s', (name) => {
     expect(modulesMatching(new RegExp(`/${name}/(build|src|lib)/`))).not.toEqual([]);
+  });
+
+  it('has the built-in recogniser, on the phone’s microphone and in no worker', () => {
+    expect(modulesMatching(/listening\/analyser\.ts$/)).toHaveLength(1);
+    expect(modulesMatching(/voice\/phone-capture\.ts$/)).toHaveLength(1);
+    expect(modulesMatching(/voice\/(recogniser-worker|browser-capture)\.ts$/)).toEqual([]);
   });
 
   it('has no code that is meant for browsers or tests', () => {

@@ -94,6 +94,13 @@ describe('Android', () => {
     });
   });
 
+  it('downloads no codecs for the microphone library', () => {
+    expect(gradleProperties()).toMatchObject({
+      disableAudioapiFFmpeg: 'true',
+      disableAudioapiStaticExternalLibs: 'true',
+    });
+  });
+
   it('has our icon and splash', () => {
     expect(readdirSync(join(project, 'android/app/src/main/res/mipmap-xxhdpi'))).toContain(
       'ic_launcher_monochrome.webp',
@@ -126,6 +133,11 @@ describe('iOS', () => {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false },
       UIUserInterfaceStyle: 'Automatic',
     });
+  });
+
+  it('downloads no codecs for the microphone library', () => {
+    expect(read('ios/Podfile')).toContain("ENV['DISABLE_AUDIOAPI_FFMPEG'] = '1'");
+    expect(read('ios/Podfile')).toContain("ENV['DISABLE_AUDIOAPI_STATIC_EXTERNAL_LIBS'] = '1'");
   });
 
   it('links no barcode scanner', () => {

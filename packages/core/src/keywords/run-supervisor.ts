@@ -1,19 +1,19 @@
 import type {
   Clock,
   LostReason,
-  Recogniser,
   RecogniserRun,
+  RunEvents,
   RunRequest,
   Transcription,
 } from '../interfaces';
 
 export interface SupervisorEvents {
   started(): void;
-  heard(transcription: Transcription, forced: boolean): void;
-  runEnded(failure: LostReason | null): void;
+  heard?(transcription: Transcription, forced: boolean): void;
+  runEnded?(failure: LostReason | null): void;
   lost(reason: LostReason): void;
   /** Whether an interruption now would be the app's own doing. */
-  isOwnInterruption(): boolean;
+  isOwnInterruption?(): boolean;
 }
 
 interface Attempt {
@@ -36,7 +36,7 @@ const SHORTEST_QUIET_RUN_MS = 500;
 const HEALTHY_RUN_MS = 10_000;
 
 /** Keeps a recogniser running: each run that ends is followed by another, until that stops working. */
-export class RunSupervisor {
+export class RunSupervisor<Request = RunRequest> {
   private attempt: Attempt | null = null;
   private failures: LostReason[] = [];
   /** Since when no run has worked. */
@@ -46,9 +46,9 @@ export class RunSupervisor {
   private stopped = false;
 
   constructor(
-    private readonly recogniser: Recogniser,
+    private readonly recogniser: { beginRun(request: Request, events: RunEvents): RecogniserRun },
     private readonly clock: Clock,
-    private readonly request: RunRequest,
+    private readonly request: Request,
     private readonly events: SupervisorEvents,
   ) {}
 
@@ -80,7 +80,7 @@ export class RunSupervisor {
         // Android answers "no match" with an empty result, even when it is failing.
         attempt.heard ||= transcription.words.length > 0;
         started();
-        events.heard(transcription, attempt.forced);
+        events.heard?.(transcription, attempt.forced);
       },
       ended: (failure) => isCurrent() && this.follow(attempt, failure),
     });
@@ -117,7 +117,7 @@ export class RunSupervisor {
   private follow(attempt: Attempt, failure: LostReason | null): void {
     this.attempt = null;
     this.cancelWait();
-    this.events.runEnded(failure);
+    this.events.runEnded?.(failure);
     if (this.stopped) return;
 
     const nowMs = this.clock.monotonicMs();
@@ -129,7 +129,7 @@ export class RunSupervisor {
     const hopeless =
       failure === 'permission' ||
       failure === 'language' ||
-      (failure === 'interrupted' && !this.events.isOwnInterruption());
+      (failure === 'interrupted' && !this.events.isOwnInterruption?.());
 
     const waitMs = RETRY_AFTER_MS[this.failures.length - 1] ?? Infinity;
 

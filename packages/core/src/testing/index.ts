@@ -6,3 +6,4 @@ export * from './seeded-random';
 export * from './memory-device';
 export * from './face-pictures';
 export * from './lighting';
+export * from './synthetic-speech';

@@ -1,8 +1,7 @@
 import type { Keyword } from '@cube-timer/core/interfaces';
-import { keywordNames } from '@cube-timer/core/keywords';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUserProfile } from '../../store/user-profile';
+import { useKeywordNames } from '../../flows/voice/names';
 import { AppText } from '../../ui/AppText';
 import { Inline } from '../../ui/layout';
 
@@ -13,9 +12,9 @@ const COMMANDS: [Keyword, string][] = [
   ['stop', 'pause'],
 ];
 
-/** What to say to the viewer, in the user's voice language. */
+/** What to say to the viewer, in the user's own words. */
 export function CommandList(): ReactElement {
-  const names = keywordNames(useUserProfile().voiceLocale);
+  const names = useKeywordNames();
   return (
     <Inline wrap gap="xs">
       {COMMANDS.map(([word, effect]) => (

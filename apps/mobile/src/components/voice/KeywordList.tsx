@@ -1,24 +1,34 @@
-import type { Keyword } from '@cube-timer/core/interfaces';
 import { KEYWORDS, keywordNames } from '@cube-timer/core/keywords';
+import type { TaughtWord } from '@cube-timer/core/recogniser';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useRecogniserInUse } from '../../flows/voice/in-use';
+import { useWordNames } from '../../flows/voice/names';
 import { AppText } from '../../ui/AppText';
 import { Column, Inline } from '../../ui/layout';
 
-const MEANINGS: Record<Keyword, string> = {
+export const MEANINGS: Record<TaughtWord, string> = {
   go: 'Starts the clock',
   check: 'Ends Cross, F2L and OLL',
   stop: 'Stops the clock and saves',
   done: 'The same as Stop',
   cancel: 'Discards the solve',
+  plusTwo: 'Gives the last solve a +2',
+  dnf: 'Marks the last solve DNF',
+  delete: 'Deletes the last solve',
+  newScramble: 'Shows another scramble',
+  inspect: 'Starts the inspection',
 };
 
-/** The five words and what they do, with the language's own beside the English. */
-export function KeywordList({ locale }: { locale: string }): ReactElement {
+/** The five words and what they do, with the English beside them where that works too. */
+export function KeywordList(): ReactElement {
+  const recogniser = useRecogniserInUse();
+  const own = useWordNames(recogniser);
+  const also = recogniser === 'platform' ? keywordNames() : own;
   return (
     <Column gap="xs">
       {KEYWORDS.map((keyword) => {
-        const names = [...new Set([keywordNames(locale)[keyword], keywordNames()[keyword]])];
+        const names = [...new Set([own[keyword], also[keyword]])];
         return (
           <Inline key={keyword} accessible>
             <AppText bold style={names.length > 1 ? styles.meaning : styles.word}>

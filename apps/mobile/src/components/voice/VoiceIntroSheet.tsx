@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useUserProfile } from '../../store/user-profile';
+import { needsConsent, permissionFor } from '../../flows/voice/access';
+import { useRecogniserInUse } from '../../flows/voice/in-use';
 import { networkConsent } from '../../store/voice-setup';
 import { useVoiceStatus } from '../../store/voice-status';
+import { isReady, taught } from '../../store/voice-taught';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -9,11 +11,9 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/layout';
 import { KeywordList } from './KeywordList';
 import { OnDeviceOffer } from './OnDeviceOffer';
+import { NETWORK_WARNING } from './privacy';
 
-export type IntroAnswer = 'listen' | 'test' | 'refuse' | 'close';
-
-export const NETWORK_WARNING =
-  'This device’s recogniser may use a network service, which would receive your audio. This app never records it.';
+export type IntroAnswer = 'listen' | 'test' | 'built-in' | 'refuse' | 'close';
 
 export interface VoiceIntro {
   title: string;
@@ -29,41 +29,61 @@ interface VoiceIntroSheetProps {
   onAnswer: (answer: IntroAnswer, consents: boolean) => void;
 }
 
-/** The words, what happens to the audio, and the consent where that is needed. */
+const ON_DEVICE = 'Speech is recognised on this device. Audio is never recorded.';
+
+/** The words, the best recogniser that this device has, and the consent where that is needed. */
 export function VoiceIntroSheet({
   intro,
   offerTest,
   listensNext,
   onAnswer,
 }: VoiceIntroSheetProps): ReactElement {
-  const { voiceLocale } = useUserProfile();
   const access = useVoiceStatus((status) => status.access);
-  const onDevice = access?.place === 'device';
-  const asking = !networkConsent.useValue() && !onDevice;
+  const recogniser = useRecogniserInUse();
+  const isTaught = isReady(taught.useValue());
+  const consented = networkConsent.useValue();
+  const onDevice = recogniser === 'built-in' || access?.place === 'device';
+  const asking = access !== null && needsConsent(recogniser, access, consented);
+  const mustTeach = recogniser === 'built-in' && !isTaught;
   const answer = (chosen: IntroAnswer) => () => onAnswer(chosen, asking);
   const [allow, proceed] = listensNext
     ? ['Allow and listen', 'Start listening']
     : ['Allow', 'Continue'];
-  return (
-    <BottomSheet title={intro?.title ?? 'Time by voice'} onClose={answer('close')}>
-      {intro?.words ?? <KeywordList locale={voiceLocale} />}
+
+  const builtIn = (
+    <Column gap="sm">
+      <Banner
+        tone="success"
+        text={isTaught ? ON_DEVICE : `Teach the app your words, in under a minute. ${ON_DEVICE}`}
+      />
+      <Button
+        kind="primary"
+        icon="mic"
+        label={isTaught ? 'Use the built-in recogniser' : 'Teach it my words'}
+        onPress={() => onAnswer('built-in', false)}
+      />
+    </Column>
+  );
+  const asItIs = (
+    <>
       {onDevice ? (
-        <Banner
-          tone="success"
-          text="Speech is recognised on this device. Audio is never recorded."
-        />
+        <Banner tone="success" text={ON_DEVICE} />
       ) : (
         <Banner tone="warning" text={NETWORK_WARNING}>
           <OnDeviceOffer />
         </Banner>
       )}
-      {access?.permission !== 'granted' && (
+      {access && permissionFor(recogniser, access) !== 'granted' && (
         <AppText variant="label" tone="muted">
           Next, your device asks for the microphone.
         </AppText>
       )}
       <Column gap="sm">
-        <Button kind="primary" label={asking ? allow : proceed} onPress={answer('listen')} />
+        <Button
+          kind={asking ? 'outline' : 'primary'}
+          label={asking ? allow : proceed}
+          onPress={answer('listen')}
+        />
         {offerTest && (
           <Button
             label={asking ? 'Allow and test the words' : 'Test the words first'}
@@ -72,6 +92,19 @@ export function VoiceIntroSheet({
         )}
         {asking && <Button kind="quiet" label="Not now" onPress={answer('refuse')} />}
       </Column>
+    </>
+  );
+
+  return (
+    <BottomSheet title={intro?.title ?? 'Time by voice'} onClose={answer('close')}>
+      {intro?.words ?? <KeywordList />}
+      {(mustTeach || asking) && builtIn}
+      {asking && (
+        <AppText variant="label" bold>
+          Or use this device’s own recogniser
+        </AppText>
+      )}
+      {!mustTeach && asItIs}
     </BottomSheet>
   );
 }

@@ -1,6 +1,5 @@
 import type { LostReason } from '@cube-timer/core/interfaces';
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { openSystemSettings } from '../../lib/device/system-settings';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
@@ -9,14 +8,13 @@ import { Inline } from '../../ui/layout';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
 import { reportingFailure } from '../../flows/report-failure';
 import { askPermission, type VoiceBlock } from '../../flows/voice/access';
+import type { RecogniserKind } from '../../flows/voice/in-use';
+import { useVoiceStatus } from '../../store/voice-status';
+import { BuiltInOffer } from './BuiltInOffer';
 
 type Matter = VoiceBlock | LostReason | 'unheard';
 
 const TEXTS: Record<Matter, string> = {
-  missing:
-    Platform.OS === 'web'
-      ? 'This browser has no speech recogniser. Use Chrome, Edge or Safari for Voice. Tap mode works here.'
-      : 'This device has no speech recogniser. Install one to use Voice. Tap mode works without it.',
   insecure:
     'A browser gives the microphone only to HTTPS pages and localhost. Tap mode works here.',
   permission: 'Voice is off: it needs the microphone. Tap mode still works.',
@@ -29,7 +27,14 @@ const TEXTS: Record<Matter, string> = {
   failed: 'The recogniser isn’t working. Check that the device’s dictation is on, then try again.',
 };
 
-function PermissionActions(): ReactElement {
+const SPEECH_REFUSED =
+  'Voice is off: in this language, the device’s recogniser needs the Speech Recognition permission.';
+const BUILT_IN_FAILED = 'The built-in recogniser did not start. Reload the app, then try again.';
+
+/** What the built-in recogniser would not suffer from. */
+const PLATFORM_MATTERS: Matter[] = ['consent', 'language', 'network', 'failed', 'unheard'];
+
+function PermissionActions({ recogniser }: { recogniser: RecogniserKind }): ReactElement {
   const [showsDirections, setShowsDirections] = useState(false);
   const open = async (): Promise<void> => setShowsDirections(!(await openSystemSettings()));
   return (
@@ -45,7 +50,7 @@ function PermissionActions(): ReactElement {
           label="Open settings"
           onPress={() => void reportingFailure(open(), 'Settings did not open.')}
         />
-        <Button kind="quiet" label="Check again" onPress={() => void askPermission()} />
+        <Button kind="quiet" label="Check again" onPress={() => void askPermission(recogniser)} />
       </Inline>
     </>
   );
@@ -54,15 +59,24 @@ function PermissionActions(): ReactElement {
 /** Says why Voice isn't listening, with a way forward. */
 export function VoiceNotice({
   matter,
+  recogniser,
   onReview,
 }: {
+  recogniser: RecogniserKind;
   matter: Matter;
   onReview: () => void;
 }): ReactElement {
   const navigation = useAppNavigation();
+  const isSpeechDenied = useVoiceStatus(
+    ({ access }) => access?.microphone !== 'denied' && access?.permission === 'denied',
+  );
+  const lacksOnlySpeech = recogniser === 'platform' && matter === 'permission' && isSpeechDenied;
+  const offersOurs = recogniser === 'platform' && PLATFORM_MATTERS.includes(matter);
+  const text = recogniser === 'built-in' && matter === 'failed' ? BUILT_IN_FAILED : TEXTS[matter];
   return (
-    <Banner tone="warning" text={TEXTS[matter]}>
-      {matter === 'permission' && <PermissionActions />}
+    <Banner tone="warning" text={lacksOnlySpeech ? SPEECH_REFUSED : text}>
+      {(offersOurs || lacksOnlySpeech) && <BuiltInOffer />}
+      {matter === 'permission' && <PermissionActions recogniser={recogniser} />}
       {matter === 'consent' && <Button label="Review" onPress={onReview} />}
       {matter === 'language' && (
         <Button label="Voice settings" onPress={() => openTab(navigation, 'Settings')} />

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { logError } from '../../lib/device/errors';
-import type { VoiceAccess } from '../../lib/voice/access-types';
+import type { Permission, VoiceAccess } from '../../lib/voice/access-types';
 import { askForMicrophone, readVoiceAccess } from '../../lib/voice/platform';
 import { useUserProfile, userProfile } from '../../store/user-profile';
-import { networkConsent } from '../../store/voice-setup';
 import { useVoiceStatus, type VoiceStatus } from '../../store/voice-status';
+import type { RecogniserKind } from './in-use';
 
-export type VoiceBlock = 'missing' | 'insecure' | 'permission' | 'consent';
+export type VoiceBlock = 'insecure' | 'permission' | 'consent';
 
 const UNREADABLE: VoiceAccess = {
   recogniser: 'missing',
@@ -28,25 +28,39 @@ export async function refreshVoiceAccess(): Promise<VoiceAccess> {
   return access;
 }
 
-export async function askPermission(): Promise<boolean> {
-  const onDevice = useVoiceStatus.getState().access?.place === 'device';
+export async function askPermission(recogniser: RecogniserKind): Promise<boolean> {
+  const onDevice =
+    recogniser === 'built-in' || useVoiceStatus.getState().access?.place === 'device';
   const granted = (await askForMicrophone(onDevice).catch(logError)) === true;
   useVoiceStatus.setState({ refused: granted ? null : 'permission', failure: null });
   await refreshVoiceAccess();
   return granted;
 }
 
-export function needsConsent({ place }: VoiceAccess): boolean {
-  return place !== 'device' && !networkConsent.get();
+export function permissionFor(recogniser: RecogniserKind, access: VoiceAccess): Permission {
+  return recogniser === 'built-in' ? access.microphone : access.permission;
+}
+
+export function needsConsent(
+  recogniser: RecogniserKind,
+  { place }: VoiceAccess,
+  consented: boolean,
+): boolean {
+  return recogniser === 'platform' && place !== 'device' && !consented;
 }
 
 /** What stands in the way of Voice and can't be cleared just by arming. */
-export function blockOf({ access, refused }: VoiceStatus, consented: boolean): VoiceBlock | null {
+export function blockOf(
+  recogniser: RecogniserKind,
+  { access, refused }: VoiceStatus,
+  consented: boolean,
+): VoiceBlock | null {
   if (!access) return null;
-  if (access.recogniser !== 'present') return access.recogniser;
-  if (access.permission === 'denied') return 'permission';
-  if (refused === 'permission' && access.permission !== 'granted') return 'permission';
-  return refused === 'consent' && access.place !== 'device' && !consented ? 'consent' : null;
+  if (access.recogniser === 'insecure') return 'insecure';
+  const permission = permissionFor(recogniser, access);
+  if (permission === 'denied') return 'permission';
+  if (refused === 'permission' && permission !== 'granted') return 'permission';
+  return refused === 'consent' && needsConsent(recogniser, access, consented) ? 'consent' : null;
 }
 
 /** Asks the platform now, and again on return from the system's settings. */

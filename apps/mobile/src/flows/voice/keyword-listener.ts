@@ -2,9 +2,11 @@ import type {
   Expecting,
   HeardCommand,
   HeardKeyword,
+  KeywordListener,
   LostReason,
   WordReport,
 } from '@cube-timer/core/interfaces';
+import type { FoundTake } from '@cube-timer/core/recogniser';
 import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { logError } from '../../lib/device/errors';
@@ -12,16 +14,20 @@ import { useUserProfile } from '../../store/user-profile';
 import { adoptedWords, networkConsent, recogniserDelayMs } from '../../store/voice-setup';
 import { useMicrophoneLevel, useVoiceStatus } from '../../store/voice-status';
 import { refreshVoiceAccess } from './access';
-import { deviceListener } from './device-listener';
+import { builtInListener, platformListener } from './device-listener';
+import { useRecogniserInUse } from './in-use';
 
 export interface KeywordHandlers {
   active: boolean;
   expecting: Expecting;
+  /** For teaching: uses the built-in recogniser whichever is in use, to find words or takes. */
+  builtIn?: 'words' | 'takes';
   onKeyword?(heard: HeardKeyword): void;
   onRevised?(heard: HeardKeyword): void;
   onWithdrawn?(id: number): void;
   onCommand?(heard: HeardCommand): void;
   onWord?(report: WordReport): void;
+  onTake?(take: FoundTake): void;
   /** Listening has ended. To try again, set `active` to false and then to true. */
   onLost?(reason: LostReason): void;
 }
@@ -35,7 +41,9 @@ export interface KeywordListening {
 /** Ends the listening of whichever screen has the microphone. */
 let takeMicrophone: (() => void) | null = null;
 
-const settle = (): Promise<void> => deviceListener.settle();
+async function settle(): Promise<void> {
+  await Promise.all([platformListener.settle(), builtInListener.settle()]);
+}
 
 /** Listens while `active`. Pass the gate's `request` first. */
 export function useKeywordListener(handlers: KeywordHandlers): KeywordListening {
@@ -47,24 +55,27 @@ export function useKeywordListener(handlers: KeywordHandlers): KeywordListening 
   const onDevice = useVoiceStatus(
     ({ access }) => access?.locale === voiceLocale && access.place === 'device',
   );
-  const allowed = consented || onDevice;
+  const inUse = useRecogniserInUse();
+  const builtIn = handlers.builtIn ?? (inUse === 'built-in' ? 'words' : null);
+  const allowed = builtIn !== null || consented || onDevice;
   const latest = useRef({ handlers, adopted });
   // By its text, so that reloading the same words from storage doesn't restart the recogniser.
   const adoptedKey = JSON.stringify(adopted);
 
   useLayoutEffect(() => {
     latest.current = { handlers, adopted };
-    if (active) deviceListener.expecting = expecting;
+    if (active) platformListener.expecting = builtInListener.expecting = expecting;
   });
 
   useEffect(() => {
     if (!active) return;
     takeMicrophone?.();
+    const listener: KeywordListener = builtIn ? builtInListener : platformListener;
 
     const release = (): void => {
       if (takeMicrophone !== giveWay) return;
       takeMicrophone = null;
-      deviceListener.stop();
+      listener.stop();
       for (const unsubscribe of subscriptions) unsubscribe();
       appState.remove();
       useMicrophoneLevel.setState({ level: 0 });
@@ -79,13 +90,14 @@ export function useKeywordListener(handlers: KeywordHandlers): KeywordListening 
     const giveWay = (): void => lose('interrupted', null);
 
     const subscriptions = [
-      deviceListener.on('listening', () => setListening(true)),
-      deviceListener.on('keyword', (heard) => latest.current.handlers.onKeyword?.(heard)),
-      deviceListener.on('revised', (heard) => latest.current.handlers.onRevised?.(heard)),
-      deviceListener.on('withdrawn', ({ id }) => latest.current.handlers.onWithdrawn?.(id)),
-      deviceListener.on('command', (heard) => latest.current.handlers.onCommand?.(heard)),
-      deviceListener.on('word', (report) => latest.current.handlers.onWord?.(report)),
-      deviceListener.on('lost', ({ reason }) => lose(reason)),
+      listener.on('listening', () => setListening(true)),
+      listener.on('keyword', (heard) => latest.current.handlers.onKeyword?.(heard)),
+      listener.on('revised', (heard) => latest.current.handlers.onRevised?.(heard)),
+      listener.on('withdrawn', ({ id }) => latest.current.handlers.onWithdrawn?.(id)),
+      listener.on('command', (heard) => latest.current.handlers.onCommand?.(heard)),
+      listener.on('word', (report) => latest.current.handlers.onWord?.(report)),
+      builtInListener.on('take', (take) => latest.current.handlers.onTake?.(take)),
+      listener.on('lost', ({ reason }) => lose(reason)),
     ];
     const appState = AppState.addEventListener('change', (state) => {
       if (state === 'background') giveWay();
@@ -95,14 +107,16 @@ export function useKeywordListener(handlers: KeywordHandlers): KeywordListening 
     useVoiceStatus.setState({ failure: null });
     try {
       const tuning = { delayMs: recogniserDelayMs.get(), adopted: latest.current.adopted };
-      if (allowed) deviceListener.start(voiceLocale, tuning);
+      if (builtIn === 'takes') builtInListener.startTakes();
+      else if (builtIn) builtInListener.start();
+      else if (allowed) platformListener.start(voiceLocale, tuning);
       else lose('language');
     } catch (error) {
       logError(error);
       lose('failed');
     }
     return release;
-  }, [active, allowed, voiceLocale, adoptedKey]);
+  }, [active, builtIn, allowed, voiceLocale, adoptedKey]);
 
   return { listening, settle };
 }

@@ -14,6 +14,7 @@ import type {
   ExpoSpeechRecognitionResultEvent,
 } from 'expo-speech-recognition';
 import { AudioGaps } from './audio-gaps';
+import { SHARED_SESSION } from './audio-session';
 import { lostReasonOf } from './error-codes';
 
 export interface PhoneParts {
@@ -43,11 +44,10 @@ function optionsFor(
     recordingOptions: { persist: false },
     volumeChangeEventOptions: { enabled: true },
     iosTaskHint: 'confirmation',
-    // The library's own choice would stop the solver's music, and drop headphones to call quality.
     iosCategory: {
-      category: 'playAndRecord',
-      categoryOptions: ['defaultToSpeaker', 'mixWithOthers', 'allowBluetoothA2DP'],
-      mode: 'default',
+      category: SHARED_SESSION.category,
+      categoryOptions: [...SHARED_SESSION.options],
+      mode: SHARED_SESSION.mode,
     },
     androidIntentOptions: { EXTRA_LANGUAGE_MODEL: 'web_search' },
   };

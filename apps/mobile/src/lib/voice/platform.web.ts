@@ -1,7 +1,8 @@
 import type { Recogniser } from '@cube-timer/core/interfaces';
 import { logError } from '../device/errors';
 import type { DownloadOutcome, Permission, RecognitionPlace, VoiceAccess } from './access-types';
-import { openBrowserMeter, releaseMicrophone } from './browser-meter';
+import { isRefusal, releaseMicrophone } from './browser-capture';
+import { openBrowserMeter } from './browser-meter';
 import { browserRecogniser, type BrowserRecognition } from './browser-recogniser';
 
 interface LocalLanguages {
@@ -53,7 +54,7 @@ export async function askForMicrophone(): Promise<boolean> {
   } catch (error) {
     // A microphone that is missing or busy is reported by the recogniser when it starts.
     logError(error);
-    return !(error instanceof DOMException && error.name === 'NotAllowedError');
+    return !isRefusal(error);
   }
 }
 

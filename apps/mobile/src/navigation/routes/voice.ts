@@ -3,6 +3,7 @@ import { lazyScreen, type RouteTable } from '../lazy-screen';
 declare global {
   interface StackRoutes {
     KeywordTest: undefined;
+    TeachVoice: undefined;
   }
 }
 
@@ -12,6 +13,12 @@ export const VOICE_ROUTES: RouteTable = {
     component: lazyScreen(
       async () =>
         (await import('../../screens/settings/voice/KeywordTestScreen')).KeywordTestScreen,
+    ),
+  },
+  TeachVoice: {
+    path: 'teach-voice',
+    component: lazyScreen(
+      async () => (await import('../../screens/settings/voice/TeachVoiceScreen')).TeachVoiceScreen,
     ),
   },
 };

@@ -2,6 +2,7 @@ import { askedKeyword, keywordNames, mishearingOf } from '@cube-timer/core/keywo
 import type { ReactElement } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
 import { useKeywordTrial } from '../../../components/voice/keyword-trial';
+import { useRecogniserInUse } from '../../../flows/voice/in-use';
 import { useUserProfile } from '../../../store/user-profile';
 import { adoptWord, adoptedWords, recogniserDelayMs } from '../../../store/voice-setup';
 import { Banner } from '../../../ui/Banner';
@@ -11,6 +12,7 @@ import { Inline, TwoPanes } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
 import { AdoptedWordList } from './AdoptedWordList';
 import { HeardWordList } from './HeardWordList';
+import { TeachVoiceScreen } from './TeachVoiceScreen';
 import { TrialPrompt } from './TrialPrompt';
 
 function DelayCard({ finished }: { finished: boolean }): ReactElement {
@@ -35,7 +37,7 @@ function DelayCard({ finished }: { finished: boolean }): ReactElement {
   );
 }
 
-export function KeywordTestScreen(): ReactElement {
+function PlatformTest(): ReactElement {
   const { voiceLocale } = useUserProfile();
   const { gate, trial, phase, start, stop, skip } = useKeywordTrial();
   const names = keywordNames(voiceLocale);
@@ -90,4 +92,9 @@ export function KeywordTestScreen(): ReactElement {
       {gate.sheet}
     </Page>
   );
+}
+
+/** The built-in recogniser's test is its trial solve. */
+export function KeywordTestScreen(): ReactElement {
+  return useRecogniserInUse() === 'built-in' ? <TeachVoiceScreen /> : <PlatformTest />;
 }

@@ -1,14 +1,10 @@
 import type { Keyword } from '@cube-timer/core/interfaces';
 import { KEYWORDS, askedKeyword, passedKeywords, type Trial } from '@cube-timer/core/keywords';
-import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { KeywordTrial } from '../../../components/voice/keyword-trial';
 import { LevelMeter } from '../../../components/voice/LevelMeter';
-import { AppText } from '../../../ui/AppText';
-import { Card } from '../../../ui/Card';
-import { Chip } from '../../../ui/Chip';
-import { Inline } from '../../../ui/layout';
+import { Prompt } from './Prompt';
+import { WordChips } from './WordChips';
 
 interface TrialPromptProps {
   trial: Trial;
@@ -35,38 +31,11 @@ function wording({ trial, phase, names }: TrialPromptProps): [title: string, det
 export function TrialPrompt(props: TrialPromptProps): ReactElement {
   const [title, detail] = wording(props);
   const passed = passedKeywords(props.trial);
+  const words = KEYWORDS.map((word) => ({ name: props.names[word], heard: passed.includes(word) }));
   return (
-    <Card style={styles.card}>
-      <View role="status" aria-live="polite">
-        <AppText variant="hint" centred maxFontSizeMultiplier={1.5}>
-          {title}
-        </AppText>
-        <AppText variant="label" tone="muted" centred>
-          {detail}
-        </AppText>
-      </View>
+    <Prompt title={title} detail={detail}>
       <LevelMeter />
-      <Inline wrap gap="xs" style={styles.words}>
-        {KEYWORDS.map((keyword) => {
-          const name = props.names[keyword];
-          const heard = passed.includes(keyword);
-          return (
-            <View
-              key={keyword}
-              accessible
-              role="img"
-              aria-label={`${name}: ${heard ? 'heard' : 'not heard yet'}`}
-            >
-              <Chip label={name} inverted={heard} />
-            </View>
-          );
-        })}
-      </Inline>
-    </Card>
+      <WordChips words={words} />
+    </Prompt>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: SPACE.lg, paddingVertical: SPACE.xl },
-  words: { justifyContent: 'center' },
-});

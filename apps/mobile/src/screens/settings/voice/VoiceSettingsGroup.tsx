@@ -3,12 +3,14 @@ import { useState, type ReactElement } from 'react';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';
 import { useVoiceAccess } from '../../../flows/voice/access';
+import { useRecogniserInUse } from '../../../flows/voice/in-use';
 import { OnDeviceOffer } from '../../../components/voice/OnDeviceOffer';
-import { NETWORK_WARNING } from '../../../components/voice/VoiceIntroSheet';
+import { NETWORK_WARNING } from '../../../components/voice/privacy';
 import { useUserProfile } from '../../../store/user-profile';
 import { editVoiceOptions, useVoiceOptions, type VoiceOptions } from '../../../store/voice-options';
 import { networkConsent, recogniserDelayMs } from '../../../store/voice-setup';
 import { LinkRow, RowGroup, SwitchRow } from '../../../ui/rows';
+import { RecogniserRows } from './RecogniserRows';
 import { VoiceLanguageSheet } from './VoiceLanguageSheet';
 
 const OPTIONS: { name: keyof VoiceOptions; label: string; help: string }[] = [
@@ -25,25 +27,29 @@ export function VoiceSettingsGroup(): ReactElement {
   const consented = networkConsent.useValue();
   const delayMs = recogniserDelayMs.useValue();
   const [choosing, setChoosing] = useState(false);
-  const place = access?.recogniser === 'present' ? access.place : null;
+  const isPlatform = useRecogniserInUse() === 'platform';
+  const place = isPlatform && access?.recogniser === 'present' ? access.place : null;
 
   return (
     <RowGroup label="Voice">
+      <RecogniserRows access={access} />
       <LinkRow
         label="Voice language"
         help={voiceLocaleName(voiceLocale) + (place === 'device' ? ', on this device' : '')}
         onPress={() => setChoosing(true)}
       />
-      <OnDeviceOffer />
-      <LinkRow
-        label="Keyword test"
-        help={
-          delayMs === null
-            ? 'See how well you are heard, and measure this device’s delay.'
-            : `This device reports a word ${delayMs} ms late. Times allow for it.`
-        }
-        onPress={() => navigation.navigate('KeywordTest')}
-      />
+      {isPlatform && <OnDeviceOffer />}
+      {isPlatform && (
+        <LinkRow
+          label="Keyword test"
+          help={
+            delayMs === null
+              ? 'See how well you are heard, and measure this device’s delay.'
+              : `This device reports a word ${delayMs} ms late. Times allow for it.`
+          }
+          onPress={() => navigation.navigate('KeywordTest')}
+        />
+      )}
       {OPTIONS.map(({ name, ...words }) => (
         <SwitchRow
           key={name}
@@ -56,9 +62,9 @@ export function VoiceSettingsGroup(): ReactElement {
         <SwitchRow
           label="Allow network recognition"
           help={
-            place === 'device'
-              ? 'Used only for a language that is not on this device.'
-              : `${NETWORK_WARNING} Voice is off without this.`
+            place === 'device' || !isPlatform
+              ? 'Used only by the device’s recogniser, for a language that is not on the device.'
+              : `${NETWORK_WARNING} Without this, Voice needs the built-in recogniser.`
           }
           value={consented}
           onChange={(on) => void reportingFailure(networkConsent.set(on))}

@@ -1,11 +1,10 @@
-import { keywordNames } from '@cube-timer/core/keywords';
-import { useUserProfile } from '../../../store/user-profile';
+import { useKeywordNames } from '../../../flows/voice/names';
 
 export type VoiceWords = Record<'start' | 'finish' | 'inBrief' | 'inFull', string>;
 
-/** What a drill tells its user to say, in their voice language. */
+/** What a drill tells its user to say, in their own words. */
 export function useVoiceWords(): VoiceWords {
-  const { go, done, cancel, check } = keywordNames(useUserProfile().voiceLocale);
+  const { go, done, cancel, check } = useKeywordNames();
   return {
     start: `Say "${go}"`,
     finish: `Say "${done}" or "${cancel}"`,
