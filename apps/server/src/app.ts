@@ -1,4 +1,4 @@
-import { BODY_MAX_BYTES, ApiError } from '@cube-timer/shared/contract';
+import { ApiError } from '@cube-timer/shared/contract';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -12,11 +12,16 @@ import { SlowDown } from './accounts/failures';
 import { addApiRoutes } from './routes/api';
 import { CONTENT_POLICY, addWebApp } from './routes/web-app';
 import type { ServerSettings } from './settings';
+import { emptySqliteLog, isLockError } from './storage/database';
 import type { Store } from './storage/tables';
 import { sweepExpired } from './storage/sweep';
+import { blankTombstones } from './sync/tombstones';
 
 const SWEEP_EVERY_MS = 3_600_000;
+const SCRUB_EVERY_MS = 60_000;
 const SLOW_REQUEST_MS = 60_000;
+// Only a signed-in sync may send more.
+const SMALL_BODY_BYTES = 16_384;
 
 export interface AppParts {
   database: Store;
@@ -25,13 +30,14 @@ export interface AppParts {
   nowMs?: () => number;
 }
 
-function apiErrorFor(error: FastifyError | ApiError): ApiError {
+function apiErrorFor(error: FastifyError | ApiError, request: FastifyRequest): ApiError {
   if (error instanceof ApiError) return error;
+  if (isLockError(error)) return new ApiError('busy');
   const status = error.statusCode ?? 500;
   if (status === 413)
     return new ApiError(
       'too_large',
-      `The body is over ${BODY_MAX_BYTES} bytes. Send less at once.`,
+      `The body is over ${request.routeOptions.bodyLimit} bytes. Send less at once.`,
     );
   if (status === 415) return new ApiError('not_json');
   if (status === 403 || status === 404) return new ApiError('not_found');
@@ -39,11 +45,19 @@ function apiErrorFor(error: FastifyError | ApiError): ApiError {
 }
 
 function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const apiError = apiErrorFor(error);
+  const apiError = apiErrorFor(error, request);
   // Only the stack: a database error's other fields can quote the row, with its hashes.
   if (apiError.status >= 500) request.log.error(error.stack);
   if (apiError instanceof SlowDown) reply.header('retry-after', apiError.waitSeconds);
   reply.code(apiError.status).send(apiError.body);
+}
+
+/** Runs `work` now, and then every so often until the app closes. A failure waits for the next time. */
+async function repeat(app: FastifyInstance, everyMs: number, work: () => Promise<void>): Promise<void> {
+  const attempt = (): Promise<void> => work().catch((error: Error) => app.log.error(error.stack));
+  await attempt();
+  const timer = setInterval(attempt, everyMs).unref();
+  app.addHook('onClose', async () => clearInterval(timer));
 }
 
 export async function assembleApp({
@@ -53,7 +67,7 @@ export async function assembleApp({
   nowMs = Date.now,
 }: AppParts): Promise<FastifyInstance> {
   const app = Fastify({
-    bodyLimit: BODY_MAX_BYTES,
+    bodyLimit: SMALL_BODY_BYTES,
     requestTimeout: SLOW_REQUEST_MS,
     trustProxy: settings.TRUST_PROXY ?? false,
     logger: { level: settings.LOG_LEVEL, stream: process.stderr },
@@ -76,11 +90,10 @@ export async function assembleApp({
   addApiRoutes(app, { database, settings, nowMs });
   await addWebApp(app, webRoot);
 
-  await sweepExpired(database, nowMs());
-  const sweeper = setInterval(
-    () => sweepExpired(database, nowMs()).catch((error: Error) => app.log.error(error.stack)),
-    SWEEP_EVERY_MS,
-  ).unref();
-  app.addHook('onClose', async () => clearInterval(sweeper));
+  await repeat(app, SWEEP_EVERY_MS, () => sweepExpired(database, nowMs()));
+  await repeat(app, SCRUB_EVERY_MS, async () => {
+    await blankTombstones(database, nowMs());
+    await emptySqliteLog(database);
+  });
   return app;
 }

@@ -4,6 +4,7 @@ import { syncingDevice } from '@cube-timer/core/sync/testing';
 import { sampleSolve } from '@cube-timer/core/testing';
 import { sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
+import manifest from '../../../package.json';
 import { runCommand } from './command';
 import { scratchFolder, testServer, type Env } from './testing/harness.test.support';
 
@@ -24,6 +25,18 @@ it('lists the settings with their defaults', async () => {
   const { out, code } = await command({}, '--help');
   expect(code).toBe(0);
   expect(out).toMatch(/PORT .*8080[^]*HOST .*localhost[^]*DATA_DIR[^]*DATABASE_URL/);
+});
+
+it('gives the package’s version', async () => {
+  expect(await command({}, '--version')).toEqual({ out: manifest.version, error: '', code: 0 });
+});
+
+it.each([
+  [['--port', '3000'], 'There is no option --port. Set the environment variable PORT instead.'],
+  [['--data-dir=x'], 'There is no option --data-dir. Set the environment variable DATA_DIR instead.'],
+  [['-p'], 'There is no option -p. Settings are environment variables, which --help lists.'],
+])('points from %j to the settings', async (args, error) => {
+  expect(await command({}, ...args)).toEqual({ out: '', error, code: 1 });
 });
 
 it.each([

@@ -52,6 +52,7 @@ const settingsSchema = z.object({
     .default('open')
     .describe('closed refuses new accounts'),
   MAX_RECORDS: limit(ACCOUNT_MAX_RECORDS).describe('Records in one account'),
+  MAX_MEGABYTES: limit(400).describe('The size of one account’s records'),
   AUTH_PER_MINUTE: limit(60).describe('Sign-ups, sign-ins and deletions from one address'),
   ADDRESS_PER_MINUTE: limit(6000).describe('Other API requests from one address'),
   ACCOUNT_PER_MINUTE: limit(1200).describe('Requests by one signed-in account'),
@@ -72,6 +73,8 @@ export function readSettings(env: Environment): ServerSettings {
   const [{ path, message }] = error.issues;
   throw new Error(`${String(path[0])} ${message}.`);
 }
+
+export const SETTING_NAMES = Object.keys(settingsSchema.shape);
 
 export function describeSettings(): string {
   return Object.entries(settingsSchema.shape)

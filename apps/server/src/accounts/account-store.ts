@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { ApiError, type AccountCredentials, type Grant } from '@cube-timer/shared/contract';
+import { emptySqliteLog } from '../storage/database';
 import type { Store } from '../storage/tables';
+import { readAccount } from '../sync/account-rows';
 import { countAttempt, forgiveAttempts } from './failures';
 import { hashPassword, passwordMatches } from './passwords';
 import type { TokenStore } from './token-store';
@@ -42,6 +44,11 @@ export class AccountStore {
       await transaction.deleteFrom('accounts').where('id', '=', accountId).execute();
       await transaction.deleteFrom('failures').where('username', '=', username).execute();
     });
+    await emptySqliteLog(this.database);
+  }
+
+  async exists(accountId: string): Promise<boolean> {
+    return (await readAccount(this.database, accountId)) !== undefined;
   }
 
   /** The account's id, or null for a wrong password and an unknown name alike. */

@@ -1,4 +1,4 @@
-import { Migrator, type ColumnDefinitionBuilder, type Migration } from 'kysely';
+import { Migrator, sql, type ColumnDefinitionBuilder, type Migration } from 'kysely';
 import type { Store } from './tables';
 
 type Column = ColumnDefinitionBuilder;
@@ -56,12 +56,24 @@ const MIGRATIONS: Record<string, Migration> = {
         .execute();
     },
   },
+  '002-sizes-and-blank-tombstones': {
+    async up(db) {
+      await db.schema.alterTable('accounts').addColumn('size_bytes', 'bigint', counter).execute();
+      await db.schema.alterTable('records').addColumn('blank_at', 'bigint').execute();
+      await sql`create index records_to_blank on records (account_id, blank_at)
+        where blank_at is not null`.execute(db);
+      await sql`update accounts set size_bytes = (select coalesce(sum(octet_length(json)), 0)
+        from records where account_id = accounts.id)`.execute(db);
+      await sql`update records set blank_at = 0 where json like '%"deleted":true%'`.execute(db);
+    },
+  },
 };
 
-export async function migrate(db: Store): Promise<void> {
+/** Resolves with whether there was anything to do. */
+export async function migrate(db: Store): Promise<boolean> {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
-  const { error } = await migrator.migrateToLatest();
-  if (!error) return;
+  const { error, results = [] } = await migrator.migrateToLatest();
+  if (!error) return results.length > 0;
   const fromNewerServer = /previously executed migration .* is missing/.test(String(error));
   throw fromNewerServer ? new Error('It was written by a newer version of the server.') : error;
 }

@@ -9,6 +9,8 @@ export interface Tables {
     last_seq: Generated<number>;
     last_mark: string | null;
     record_count: Generated<number>;
+    /** Of its records' JSON. */
+    size_bytes: Generated<number>;
   };
   tokens: { hash: string; account_id: string; used_at: number };
   records: {
@@ -19,6 +21,8 @@ export interface Tables {
     seq: number;
     /** The whole record as it is sent, so that a reply needs no parsing. */
     json: string;
+    /** Set on a deleted record that still has content: when that is to be removed. */
+    blank_at: number | null;
   };
   /** The revisions of each account. They are called marks here and on the wire. */
   marks: { account_id: string; mark: string; made_at: number };

@@ -8,41 +8,28 @@ import {
   type SyncRequest,
 } from '@cube-timer/shared/contract';
 import type { Store } from '../storage/tables';
+import { bytesOf, holdAccount, readAccount, saveRows, type AccountHead } from './account-rows';
+import { blankingTime } from './tombstones';
 
 interface Exchange {
   accountId: string;
   request: SyncRequest;
   maxRecords: number;
+  maxBytes: number;
   nowMs: number;
 }
 
-interface AccountHead {
-  last_seq: number;
-  last_mark: string | null;
-  record_count: number;
-}
-
-/** Stores the request's newer records, and resolves with the reply as JSON. */
+/** Stores what the request's records add, and resolves with the reply as JSON. */
 export function exchangeRecords(database: Store, exchange: Exchange): Promise<string> {
   return database.transaction().execute(async (transaction) => {
-    const before = await holdAccount(transaction, exchange.accountId);
+    // A poll takes no lock, so it is answered even while something else holds one.
+    const isPoll = exchange.request.records.length === 0;
+    const before = await (isPoll ? readAccount : holdAccount)(transaction, exchange.accountId);
+    if (!before) throw new ApiError('signed_out');
     await checkRevision(transaction, exchange, before);
-    const after = await storeWinners(transaction, exchange, before);
+    const after = isPoll ? before : await storeWinners(transaction, exchange, before);
     return replyJson(transaction, exchange, after);
   });
-}
-
-/**
- * A write that changes nothing takes the row's lock on either database. An account's syncs then run
- * one at a time, so its sequence numbers commit in order. A database sequence's would not.
- */
-function holdAccount(transaction: Store, accountId: string): Promise<AccountHead> {
-  return transaction
-    .updateTable('accounts')
-    .set((row) => ({ last_seq: row.ref('last_seq') }))
-    .where('id', '=', accountId)
-    .returning(['last_seq', 'last_mark', 'record_count'])
-    .executeTakeFirstOrThrow(() => new ApiError('signed_out'));
 }
 
 async function checkRevision(
@@ -61,47 +48,48 @@ async function checkRevision(
 
 async function storeWinners(
   transaction: Store,
-  { accountId, request, maxRecords, nowMs }: Exchange,
+  { accountId, request, maxRecords, maxBytes, nowMs }: Exchange,
   head: AccountHead,
 ): Promise<AccountHead> {
-  if (request.records.length === 0) return head;
-  const stored = await transaction
+  const found = await transaction
     .selectFrom('records')
-    .select(['key', 'updated_at'])
+    .select(['key', 'json'])
     .where('account_id', '=', accountId)
     .where('key', 'in', request.records.map(recordKey))
     .execute();
-  const stamps = new Map(stored.map(({ key, updated_at }) => [key, updated_at]));
-  const winners = winningRecords(request.records, (key) => stamps.get(key));
+  const stored = new Map(found.map((row) => [row.key, row]));
+  const winners = winningRecords(request.records, (key) => {
+    const row = stored.get(key);
+    return row && JSON.parse(row.json);
+  });
   if (winners.length === 0) return head;
 
-  const added = winners.filter((record) => !stamps.has(recordKey(record))).length;
+  const rows = winners.map((record, index) => {
+    const json = JSON.stringify(record);
+    return {
+      account_id: accountId,
+      key: recordKey(record),
+      updated_at: record.updatedAt,
+      seq: head.last_seq + index + 1,
+      json,
+      blank_at: blankingTime(record, json, nowMs),
+    };
+  });
+  const replaced = rows.flatMap(({ key }) => stored.get(key) ?? []);
   const next = {
-    last_seq: head.last_seq + winners.length,
+    last_seq: head.last_seq + rows.length,
     last_mark: randomUUID(),
-    record_count: head.record_count + added,
+    record_count: head.record_count + rows.length - replaced.length,
+    size_bytes: head.size_bytes + bytesOf(rows) - bytesOf(replaced),
   };
-  if (added > 0 && next.record_count > maxRecords) throw new ApiError('account_full');
+  // An account that is over a limit may still shrink.
+  if (
+    next.record_count > Math.max(maxRecords, head.record_count) ||
+    next.size_bytes > Math.max(maxBytes, head.size_bytes)
+  )
+    throw new ApiError('account_full');
 
-  await transaction
-    .insertInto('records')
-    .values(
-      winners.map((record, index) => ({
-        account_id: accountId,
-        key: recordKey(record),
-        updated_at: record.updatedAt,
-        seq: head.last_seq + index + 1,
-        json: JSON.stringify(record),
-      })),
-    )
-    .onConflict((conflict) =>
-      conflict.columns(['account_id', 'key']).doUpdateSet(({ ref }) => ({
-        updated_at: ref('excluded.updated_at'),
-        seq: ref('excluded.seq'),
-        json: ref('excluded.json'),
-      })),
-    )
-    .execute();
+  await saveRows(transaction, rows);
   await transaction
     .insertInto('marks')
     .values({ account_id: accountId, mark: next.last_mark, made_at: nowMs })
@@ -120,6 +108,7 @@ async function replyJson(
     .select(['seq', 'json'])
     .where('account_id', '=', accountId)
     .where('seq', '>', request.cursor)
+    .where('seq', '<=', head.last_seq)
     .orderBy('seq')
     .limit(PAGE_MAX_RECORDS + 1)
     .execute();

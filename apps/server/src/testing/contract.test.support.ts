@@ -107,6 +107,48 @@ export function contractSuite(start: (maxRecords: number) => Promise<HttpTranspo
     expect(await account.download()).toEqual([b, tombstone, session]);
   });
 
+  it('keeps the keys that a winning record lacks', async () => {
+    const { account } = await withAccount();
+    await account.sync({ records: [wireSolve('a', { data: { penalty: 'none', later: [1] } })] });
+    await account.sync({ records: [wireSolve('a', { updatedAt: 2, data: { penalty: 'plus2' } })] });
+    expect(await account.download()).toEqual([
+      wireSolve('a', { updatedAt: 2, data: { penalty: 'plus2', later: [1] } }),
+    ]);
+  });
+
+  it('merges edits to different fields, and lets a client that notes none write over them', async () => {
+    const { account } = await withAccount();
+    const blank = { note: '', penalty: 'none' };
+    const edit = (updatedAt: number, field: string, value: string) => {
+      const edits = { baseAt: 1, fieldsAt: { [field]: updatedAt } };
+      return wireSolve('a', { updatedAt, data: { ...blank, [field]: value, edits } });
+    };
+    await account.sync({ records: [edit(9, 'penalty', 'plus2')] });
+    const merged = await account.sync({ records: [edit(5, 'note', 'mine')] });
+    expect(merged.records).toMatchObject([{ updatedAt: 10, data: { note: 'mine', penalty: 'plus2' } }]);
+
+    const whole = wireSolve('a', { updatedAt: 11, data: blank });
+    await account.sync({ records: [whole] });
+    await account.sync({ records: [edit(5, 'note', 'mine')] });
+    expect(await account.download()).toMatchObject([whole]);
+  });
+
+  it('never grows a record past its limit by keeping keys', async () => {
+    const { account } = await withAccount();
+    const large = (key: string, updatedAt: number) =>
+      wireSolve('a', { updatedAt, data: { [key]: 'x'.repeat(10_000) } });
+    await account.sync({ records: [large('first', 1), large('second', 2)] });
+    expect(await account.download()).toEqual([large('second', 2)]);
+  });
+
+  it('says whether an account still exists', async () => {
+    const backend = new Backend(await start(1));
+    const { token, accountId } = await backend.enter('signup', { username: freshUsername(), password });
+    expect(await backend.accountExists(accountId)).toBe(true);
+    await backend.deleteAccount(token, { password });
+    expect(await backend.accountExists(accountId)).toBe(false);
+  });
+
   it('returns any text exactly as it was sent', async () => {
     const { account } = await withAccount();
     const note = "'; drop table records; \0 \ud83d <b>\u{1f9ca}</b> \\u0000";
@@ -175,6 +217,7 @@ export function contractSuite(start: (maxRecords: number) => Promise<HttpTranspo
       [withRecord({ id: '\ud83d' }), /^records\.1\.id/],
       [withRecord({ updatedAt: 1.5 }), /^records\.1\.updatedAt/],
       [withRecord({ deleted: 'no' }), /^records\.1\.deleted/],
+      [withRecord({ data: { edits: 5 } }), /^records\.1\.data: .*edits/],
       [withRecord({ data: [] }), /^records\.1\.data/],
       [withRecord({ data: { note: 'x'.repeat(20_000) } }), /^records\.1\.data: .*16384/],
       [withRecord({ data: { deep: [[[[[[[[[]]]]]]]]] } }), /^records\.1\.data: .*deep/],

@@ -1,8 +1,13 @@
 import { Backend } from '@cube-timer/core/sync';
 import { SAMPLE_PASSWORD } from '@cube-timer/core/sync/testing';
+import { BLANKS } from '@cube-timer/shared/record-types';
+import { sql } from 'kysely';
 import { expect, it, vi } from 'vitest';
+import { openDatabase } from '../storage/database';
+import { readSettings } from '../settings';
 import { DAY_MS, sweepExpired } from '../storage/sweep';
 import type { Store } from '../storage/tables';
+import { UNDO_GRACE_MS, blankTombstones } from '../sync/tombstones';
 import { serverProcess, testServer, type Env } from './harness.test.support';
 import { WireAccount, freshUsername, wireSolve, wireSolves } from './wire-account';
 
@@ -15,6 +20,14 @@ async function everyRow(database: Store) {
       .execute(),
   );
   return (await Promise.all(rows)).flat().map((row) => JSON.stringify(row));
+}
+
+const bytesOf = (records: unknown[]) =>
+  Buffer.byteLength(records.map((record) => JSON.stringify(record)).join(''));
+
+async function sizeOf(database: Store, username: string) {
+  const accounts = database.selectFrom('accounts').select('size_bytes');
+  return (await accounts.where('username', '=', username).executeTakeFirstOrThrow()).size_bytes;
 }
 
 /** What the real server must do on either database. `place` gives the settings that name one. */
@@ -50,6 +63,69 @@ export function databaseSuite(place: () => Env) {
     expect((await everyRow(database)).length).toBeGreaterThan(before.length + 20);
     await new Backend(transport).deleteAccount(account.token, { password: SAMPLE_PASSWORD });
     expect((await everyRow(database)).sort()).toEqual(before.sort());
+  });
+
+  it('keeps a tombstone’s content only until Undo has passed', async () => {
+    const { database, clock, account } = await behindProxy();
+    const deleted = wireSolves('gone', 600).map((solve) => ({ ...solve, deleted: true, data: { note: 'private' } }));
+    for (const records of [deleted.slice(0, 300), deleted.slice(300)]) await account.sync({ records });
+    await blankTombstones(database, clock.nowMs + UNDO_GRACE_MS - 1);
+    expect(await account.download()).toEqual(deleted);
+
+    const undone = { ...deleted[0], updatedAt: 2, deleted: false };
+    await account.sync({ records: [undone] });
+    await blankTombstones(database, clock.nowMs + UNDO_GRACE_MS);
+    const blanked = deleted.slice(1).map((solve) => ({ ...solve, data: BLANKS.solve }));
+    expect(await account.download()).toEqual([...blanked, undone]);
+    expect(await sizeOf(database, account.username)).toBe(bytesOf([...blanked, undone]));
+  });
+
+  it('blanks the tombstones and counts the bytes that the first release stored', async () => {
+    const env = place();
+    const first = await testServer(env);
+    const account = await WireAccount.signUp(first.transport);
+    const gone = wireSolve('gone', { deleted: true, data: { note: 'private' } });
+    const kept = wireSolve('kept', { data: { note: 'é', later: { deleted: true } } });
+    await account.sync({ records: [gone, kept] });
+    for (const undoing of [
+      sql`drop index records_to_blank`,
+      sql`alter table records drop column blank_at`,
+      sql`alter table accounts drop column size_bytes`,
+      sql`delete from kysely_migration where name > '002'`,
+    ])
+      await undoing.execute(first.database);
+
+    const { database, transport } = await testServer(env);
+    const upgraded = [{ ...gone, data: BLANKS.solve }, kept];
+    expect(await account.via(transport).download()).toEqual(upgraded);
+    expect(await sizeOf(database, account.username)).toBe(bytesOf(upgraded));
+  });
+
+  it('refuses to grow an account past its size, but lets it shrink', async () => {
+    const { transport } = await testServer({ ...place(), MAX_MEGABYTES: '1' });
+    const account = await WireAccount.signUp(transport);
+    const large = wireSolves('large', 70).map((solve) => ({ ...solve, data: { note: 'é'.repeat(8000) } }));
+    await account.sync({ records: large.slice(0, 60) });
+    const grow = () => account.sync({ records: large.slice(60) });
+    await expect(grow()).rejects.toMatchObject({ code: 'account_full' });
+    const emptied = large.slice(0, 10).map((solve) => ({ ...solve, updatedAt: 2, data: { note: '' } }));
+    await account.sync({ records: emptied });
+    await grow();
+    expect(await account.download()).toHaveLength(70);
+  });
+
+  it('answers polls while another process holds a lock, and tells a writer that it is busy', async () => {
+    const env = place();
+    const account = await WireAccount.signUp((await testServer(env)).transport);
+    const write = () => account.sync({ records: [wireSolve('a')] });
+    const other = await openDatabase(readSettings(env));
+    await other.transaction().execute(async (transaction) => {
+      await transaction.updateTable('accounts').set({ last_seq: 0 }).where('username', '=', account.username).execute();
+      expect(await account.download()).toEqual([]);
+      await expect(write()).rejects.toMatchObject({ status: 503, code: 'busy' });
+    });
+    await other.destroy();
+    expect((await write()).records).toHaveLength(1);
   });
 
   it('keeps a token that is in use, and expires one after 90 idle days', async () => {

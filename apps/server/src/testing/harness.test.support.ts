@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
@@ -15,6 +15,11 @@ export function scratchFolder() {
   const folder = mkdtempSync(join(tmpdir(), 'cube-timer-'));
   onTestFinished(() => rmSync(folder, { recursive: true, force: true }));
   return folder;
+}
+
+/** All of the database's files, free pages and log included, as text. */
+export function sqliteBytes(folder: string) {
+  return readdirSync(folder).map((name) => readFileSync(join(folder, name), 'latin1')).join();
 }
 
 /** The server in this process, for the length of one test, with a clock that the test can move. */

@@ -3,13 +3,19 @@ import { Backend, isApiError, type Entrance } from './backend';
 import type { SyncParts } from './parts';
 import { serverAddressSchema } from './server-address';
 import { SignIn } from './sign-in';
-import { SIGNED_OUT, checkpointIn, storeSyncValue } from './state';
+import { SIGNED_OUT, checkpointIn, dismissEndedSignIn, storeSyncValue, type Checkpoint } from './state';
 
-/** The server has let the user in. Nothing on the device changes until `accept`. */
-export interface Admission {
-  username: string;
-  /** Set when this device's data belongs to another account, so that the user must be asked. */
+/** What the user must be told before this device's data is added to an account. */
+export interface JoinQuestion {
+  /** The account that the data was last synced with, if there is one. */
   otherOwner: string | null;
+  solves: number;
+}
+
+/** Nothing changes on the device, and no account is made that needs a question, until `accept`. */
+export interface PendingSignIn {
+  username: string;
+  question: JoinQuestion | null;
   accept(): Promise<void>;
   decline(): void;
 }
@@ -22,17 +28,27 @@ export class AccountClient {
     entrance: Entrance,
     address: string,
     credentials: AccountCredentials,
-  ): Promise<Admission> {
-    const { records, transportTo, onError } = this.parts;
+  ): Promise<PendingSignIn> {
+    const { records, transportTo, pause, onError } = this.parts;
+    const { username } = credentials;
     const serverUrl = serverAddressSchema.parse(address);
     const backend = new Backend(transportTo(serverUrl));
-    const grant = await backend.enter(entrance, credentials);
+    await records.loadHistory(pause);
     const owner = checkpointIn(records);
+    const isNewAccount = entrance === 'signup';
+    const request = (): Promise<Grant> => backend.enter(entrance, credentials);
+    const grant = isNewAccount && owner ? undefined : await request();
+
+    const solves = records.list('solve').length;
+    const hasHistory = solves > 0 || records.list('drillAttempt').length > 0;
+    // Whoever makes a first account on a device does so to back up what is on it.
+    const mustAsk = owner ? owner.accountId !== grant?.accountId : hasHistory && !isNewAccount;
+    const joining = isNewAccount ? undefined : owner ? 'otherOwner' : 'unowned';
     return {
-      username: credentials.username,
-      otherOwner: owner && owner.accountId !== grant.accountId ? owner.username : null,
-      accept: () => this.admit(grant, credentials.username, serverUrl),
-      decline: () => void backend.signOut(grant.token).catch(onError),
+      username,
+      question: mustAsk ? { otherOwner: owner?.username ?? null, solves } : null,
+      accept: async () => this.admit(grant ?? (await request()), { username, joining }, serverUrl),
+      decline: () => void (grant && backend.signOut(grant.token).catch(onError)),
     };
   }
 
@@ -51,15 +67,17 @@ export class AccountClient {
     try {
       await signIn.backend.deleteAccount(await signIn.token(), proof);
     } catch (error) {
-      if (isApiError(error, 'signed_out')) await signIn.expire();
-      throw error;
+      // An earlier request may have deleted it, and lost its reply.
+      if (!isApiError(error, 'signed_out') || (await signIn.expire()) !== 'deleted') throw error;
+      return dismissEndedSignIn(this.parts.records);
     }
+    await signIn.noteAccountGone();
     await signIn.end(SIGNED_OUT);
   }
 
   private async admit(
     { token, accountId }: Grant,
-    username: string,
+    { username, joining }: Pick<Checkpoint, 'username' | 'joining'>,
     serverUrl: string,
   ): Promise<void> {
     const { records, vault, newId } = this.parts;
@@ -74,6 +92,7 @@ export class AccountClient {
             cursor: 0,
             mark: null,
             resend: true,
+            joining,
             lastSyncAt: null,
             unreadable: 0,
           },

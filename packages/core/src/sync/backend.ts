@@ -1,5 +1,6 @@
 import {
   ApiError,
+  accountStatusSchema,
   grantSchema,
   apiErrorSchema,
   syncReplySchema,
@@ -45,6 +46,11 @@ export class Backend {
     await this.ask({ method: 'POST', path: '/auth/signout', token, body: {} }, doneSchema);
   }
 
+  async accountExists(accountId: string): Promise<boolean> {
+    const body = { accountId };
+    return (await this.ask({ method: 'POST', path: '/auth/status', body }, accountStatusSchema)).exists;
+  }
+
   async deleteAccount(token: string, body: PasswordProof): Promise<void> {
     await this.ask({ method: 'DELETE', path: '/account', token, body }, doneSchema);
   }
@@ -80,6 +86,7 @@ export function isPassingFailure(error: unknown): boolean {
   return (
     error instanceof Unreachable ||
     isApiError(error, 'slow_down') ||
+    isApiError(error, 'busy') ||
     isApiError(error, 'server_fault')
   );
 }

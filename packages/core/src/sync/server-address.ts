@@ -17,3 +17,8 @@ export const serverAddressSchema = z
     error: 'A password is sent only over HTTPS, or to this device. Use an https:// address.',
   })
   .transform(({ origin, pathname }) => origin + pathname.replace(/\/+$/, ''));
+
+/** For a build whose platform refuses plain HTTP even to the device itself. */
+export const httpsAddressSchema = serverAddressSchema.refine((url) => url.startsWith('https:'), {
+  error: 'This app connects only over HTTPS. Use an https:// address.',
+});

@@ -7,7 +7,7 @@ import {
   authStateIn,
   storeSyncValue,
   type Checkpoint,
-  type AuthState,
+  type AuthState, type EndedSignIn,
 } from './state';
 
 type SignedIn = Extract<AuthState, { phase: 'signedIn' }>;
@@ -54,8 +54,21 @@ export class SignIn {
     });
   }
 
-  expire(): Promise<void> {
-    return this.end({ phase: 'expired', username: this.signedIn.username });
+  /** The server refused the token. Resolves with the reason. */
+  async expire(): Promise<EndedSignIn['phase']> {
+    const { checkpoint, signedIn: { username } } = this;
+    // A server that can't say, as the first release's can't, leaves it at "expired".
+    const exists =
+      checkpoint && (await this.backend.accountExists(checkpoint.accountId).catch(this.parts.onError));
+    const phase = exists === false ? 'deleted' : 'expired';
+    if (phase === 'deleted') await this.noteAccountGone();
+    await this.end({ phase, username });
+    return phase;
+  }
+
+  /** No record is backed up any longer. */
+  noteAccountGone(): Promise<void> {
+    return this.moveCheckpoint(() => ({ resend: true }));
   }
 
   async end(next: AuthState): Promise<void> {

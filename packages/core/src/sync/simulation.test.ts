@@ -10,7 +10,7 @@ async function failures(count: number, tamper?) {
   return found;
 }
 
-it('loses no record and converges, in 200 random histories', async () => {
+it('loses no record or edit, and converges, in 200 random histories', async () => {
   expect(await failures(200)).toEqual([]);
 });
 

@@ -1,11 +1,19 @@
 // What a device remembers about its account. The Timer loads this folder, so it imports no schema.
-import type { RecordStore } from '../storage';
+import { deviceValueIn, parse, type RecordStore } from '../storage';
+
+/** The server refused the token: because the account is gone, or for any other reason. */
+export interface EndedSignIn {
+  phase: 'deleted' | 'expired';
+  username: string;
+}
 
 export type AuthState =
   | { phase: 'signedOut' }
-  /** The server refused the token. */
-  | { phase: 'expired'; username: string }
+  | EndedSignIn
   | { phase: 'signedIn'; username: string; serverUrl: string; signInId: string };
+
+/** Whose the device's data was when it signed in to an account for the first time. */
+export type Joining = 'unowned' | 'otherOwner';
 
 /** The account that this device's data belongs to, and how far they have synced. It outlasts a sign-out. */
 export interface Checkpoint {
@@ -16,11 +24,14 @@ export interface Checkpoint {
   mark: string | null;
   /** Every record must be flagged as unsent before the next request. */
   resend: boolean;
+  /** Nothing is sent until the whole account has been fetched. */
+  joining?: Joining;
   lastSyncAt: number | null;
   /** How many of the account's records this version of the app could not read. */
   unreadable: number;
 }
 
+/** By the ids that they are stored under. */
 interface SyncValues {
   membership: AuthState;
   bookmark: Checkpoint;
@@ -28,19 +39,45 @@ interface SyncValues {
 
 export const SIGNED_OUT: AuthState = { phase: 'signedOut' };
 
-function storedValue<K extends keyof SyncValues>(
-  records: RecordStore,
-  id: K,
-): SyncValues[K] | undefined {
-  return records.get('device', id)?.value as SyncValues[K] | undefined;
+const parseSignedIn = parse.object({
+  phase: parse.oneOf(['signedIn']),
+  username: parse.string,
+  serverUrl: parse.string,
+  signInId: parse.string,
+});
+
+const parseEnded = parse.object({ phase: parse.oneOf(['expired', 'deleted']), username: parse.string });
+
+function parseAuthState(stored: unknown): AuthState {
+  const { phase } = parse.object({ phase: parse.string })(stored);
+  if (phase === 'signedOut') return SIGNED_OUT;
+  return phase === 'signedIn' ? parseSignedIn(stored) : parseEnded(stored);
 }
 
+const parseCheckpoint = parse.object<Checkpoint>({
+  accountId: parse.string,
+  username: parse.string,
+  cursor: parse.number,
+  mark: parse.nullable(parse.string),
+  resend: parse.boolean,
+  joining: parse.optional(parse.oneOf(['unowned', 'otherOwner'])),
+  lastSyncAt: parse.nullable(parse.number),
+  unreadable: parse.number,
+});
+
 export function authStateIn(records: RecordStore): AuthState {
-  return storedValue(records, 'membership') ?? SIGNED_OUT;
+  return deviceValueIn(records, 'membership', parseAuthState) ?? SIGNED_OUT;
 }
 
 export function checkpointIn(records: RecordStore): Checkpoint | undefined {
-  return storedValue(records, 'bookmark');
+  return deviceValueIn(records, 'bookmark', parseCheckpoint);
+}
+
+/** The solves whose latest version is on no server. The whole history must be loaded. */
+export function unsentSolveCount(records: RecordStore): number {
+  if (checkpointIn(records)?.resend) return records.list('solve').length;
+  return records.unsentRows(Infinity).filter(({ type, record }) => type === 'solve' && !record.deleted)
+    .length;
 }
 
 /** `next` runs when no other write is under way. Nothing is stored if it returns undefined. */
@@ -53,6 +90,13 @@ export function storeSyncValue<K extends keyof SyncValues>(
     const value = next();
     return value ? [records.edited('device', { id, value })] : [];
   });
+}
+
+/** The user has read that the server ended their sign-in. */
+export function dismissEndedSignIn(records: RecordStore): Promise<void> {
+  return storeSyncValue(records, 'membership', () =>
+    authStateIn(records).phase === 'signedIn' ? undefined : SIGNED_OUT,
+  );
 }
 
 /** Makes the next sync download the whole account again. */

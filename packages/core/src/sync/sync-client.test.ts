@@ -1,43 +1,15 @@
 import { describe, expect, it, vi } from 'vitest';
-import { FIRST_SESSION_ID, PROFILE_ID, type Row } from '../storage';
-import { FakeClock, sampleHistory, sampleSolve } from '../testing';
+import { FIRST_SESSION_ID, PROFILE_ID } from '../storage';
+import { sampleHistory, sampleSolve } from '../testing';
 import { Unreachable, serverAddressSchema, type HttpTransport } from '.';
-import { checkpointIn, authStateIn, rewindCheckpoint } from './state';
+import { checkpointIn, authStateIn, rewindCheckpoint, unsentSolveCount } from './state';
 import {
   MemoryBackend,
   SAMPLE_ADDRESS,
   SAMPLE_PASSWORD,
   syncingDevice,
-  type SyncingDevice,
 } from './testing';
-
-/** Two devices on one account. `wire.transport` can be replaced, to interfere with the phone. */
-async function twoDevices(backend = new MemoryBackend()) {
-  const wire = { transport: backend.transport, pause: async () => {} };
-  const phone = await syncingDevice((request) => wire.transport(request), {
-    pause: () => wire.pause(),
-  });
-  const tablet = await syncingDevice(backend.transport, { clock: new FakeClock(1.9e12) });
-  await phone.join('signup', 'cuber');
-  await tablet.join('signin', 'cuber');
-  const syncBoth = async () => {
-    for (const device of [phone, tablet, phone]) await device.client.sync();
-  };
-  /** Runs `work` once, between the server's answer to the phone and its arrival. */
-  const beforeReply = (work: () => Promise<unknown>) => {
-    wire.transport = async (request) => {
-      wire.transport = backend.transport;
-      const reply = await backend.transport(request);
-      await work();
-      return reply;
-    };
-  };
-  return { backend, wire, phone, tablet, syncBoth, beforeReply };
-}
-
-const addSolves = ({ records }: SyncingDevice, solves) =>
-  records.commit(() => solves.map((record): Row => ({ type: 'solve', record, unsent: true })));
-const solveCount = ({ records }: SyncingDevice) => records.list('solve').length;
+import { addSolves, solveCount, twoDevices } from './testing/two-devices.test.support';
 
 describe('syncing', () => {
   it.each([0, 1])('adds 1,000 solves and 1 to make 1,001, device %i going first', async (first) => {
@@ -261,14 +233,32 @@ describe('accounts', () => {
     await syncBoth();
     await phone.accounts.signOut();
     const declined = await phone.accounts.enter('signup', SAMPLE_ADDRESS, credentials);
-    expect(declined.otherOwner).toBe('cuber');
+    expect(declined.question).toEqual({ otherOwner: 'cuber', solves: 1 });
     declined.decline();
     expect(await phone.client.sync()).toEqual({ kind: 'stopped' });
-    expect(backend.recordsOf('other')).toEqual([]);
+    await expect(phone.join('signin', 'other')).rejects.toThrow('Wrong username');
 
-    await phone.join('signin', 'other');
+    await phone.join('signup', 'other');
     await phone.client.sync();
     expect(backend.recordsOf('other')).toEqual(expect.arrayContaining(backend.recordsOf('cuber')));
+  });
+
+  it('counts a deletion whose reply was lost as done, when it is tried again', async () => {
+    const { phone, beforeReply } = await twoDevices();
+    beforeReply(() => Promise.reject(new Error('Timed out')));
+    await expect(phone.accounts.deleteAccount(credentials)).rejects.toThrow(Unreachable);
+    await phone.accounts.deleteAccount(credentials);
+    expect(authStateIn(phone.records)).toEqual({ phase: 'signedOut' });
+  });
+
+  it('counts the solves that no server has', async () => {
+    const { phone } = await twoDevices();
+    await addSolves(phone, [sampleSolve(1)]);
+    await phone.client.sync();
+    await addSolves(phone, [sampleSolve(2), sampleSolve(3), sampleSolve(4, { deleted: true })]);
+    expect(unsentSolveCount(phone.records)).toBe(2);
+    await phone.client.sync();
+    expect(unsentSolveCount(phone.records)).toBe(0);
   });
 
   it('signs out while offline', async () => {
@@ -295,6 +285,8 @@ describe('accounts', () => {
     wire.transport = backend.transport;
     await phone.accounts.deleteAccount(credentials);
     expect(await tablet.client.sync()).toEqual({ kind: 'expired' });
+    expect(authStateIn(tablet.records)).toEqual({ phase: 'deleted', username: 'cuber' });
+    expect([phone, tablet].map(({ records }) => unsentSolveCount(records))).toEqual([1, 1]);
     expect([backend.recordsOf('cuber'), solveCount(phone), solveCount(tablet)]).toEqual([[], 1, 1]);
   });
 

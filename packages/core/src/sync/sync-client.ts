@@ -87,8 +87,9 @@ class SyncPass {
     this.countUnsent();
     for (let more = true; ; await parts.pause()) {
       if (signIn.checkpoint?.resend) await this.flagEverything();
+      if (!more && signIn.checkpoint?.joining) await signIn.moveCheckpoint(() => ({ joining: undefined }));
       if (!signIn.checkpoint) return { kind: 'stopped' };
-      const page = this.accountFull ? [] : this.outbox.nextPage();
+      const page = this.accountFull || signIn.checkpoint.joining ? [] : this.outbox.nextPage();
       if (!more && page.length === 0) break;
       more = await this.exchange(token, page);
     }
@@ -148,7 +149,7 @@ class SyncPass {
     const readable = reply.records.map(fromWire).filter((row) => row !== null);
     let adopted = 0;
     await this.signIn.commit(() => {
-      const rows = rowsAfterReply(records, sent, readable);
+      const rows = rowsAfterReply(records, sent, readable, this.signIn.checkpoint?.joining);
       adopted = rows.filter(({ type, record }) => records.find(type, record.id) !== record).length;
       return rows;
     });

@@ -1,11 +1,10 @@
-import {
-  beatsServer,
-  recordKey,
-  wireRecordSchema,
-  type WireRecord,
-} from '@cube-timer/shared/contract';
+import { recordKey, unwrapped, wireRecordSchema, wrapped, type WireRecord } from '@cube-timer/shared/contract';
+import { fieldOf, isSameValue, mergeVersions } from '@cube-timer/shared/edits';
+import { tombstoneOf } from '@cube-timer/shared/record-types';
 import { RECORD_SCHEMAS, type RecordBase } from '@cube-timer/shared/records';
 import type { RecordStore, Row } from '../storage';
+import { joinedVersion } from './joining';
+import type { Joining } from './state';
 
 // `data` is checked by its own type's schema, which is stricter than the server's.
 const envelopeSchema = wireRecordSchema.omit({ data: true });
@@ -14,39 +13,39 @@ export function rowKey({ type, record }: Row): string {
   return recordKey({ type, id: record.id });
 }
 
+function parsed(type: WireRecord['type'], record: RecordBase): RecordBase | undefined {
+  return RECORD_SCHEMAS[type].safeParse(record.deleted ? tombstoneOf(type, record) : record).data;
+}
+
 /** Null for a record that the server would refuse, or that another device couldn't read. */
 export function toWire({ type, record }: Row): WireRecord | null {
-  const sound = type === 'device' ? undefined : RECORD_SCHEMAS[type].safeParse(record).data;
-  if (!sound) return null;
-  const { id, updatedAt, deleted, ...data } = sound;
-  const envelope = envelopeSchema.safeParse({ type, id, updatedAt, deleted }).data;
-  return envelope ? { ...envelope, data } : null;
+  const envelope = envelopeSchema.safeParse({ ...record, type }).data;
+  const sound = envelope && parsed(envelope.type, record);
+  return sound ? wrapped(envelope.type, sound) : null;
 }
 
 /** Null for a record that this version of the app can't read. */
 export function fromWire(wire: unknown): Row | null {
   const envelope = envelopeSchema.safeParse(wire).data;
-  if (!envelope) return null;
-  const { type, ...base } = envelope;
-  const record = RECORD_SCHEMAS[type].safeParse({ ...(wire as WireRecord).data, ...base }).data;
-  return record ? ({ type, record, unsent: false } as Row) : null;
+  const record = envelope && parsed(envelope.type, unwrapped(wire as WireRecord));
+  return record ? ({ type: envelope.type, record, unsent: false } as Row) : null;
 }
 
 function isSameVersion(local: RecordBase, other: RecordBase): boolean {
   if (local === other) return true;
   if (local.updatedAt !== other.updatedAt) return false;
-  return (Object.keys(other) as (keyof RecordBase)[]).every(
-    (field) =>
-      local[field] === other[field] ||
-      JSON.stringify(local[field]) === JSON.stringify(other[field]),
-  );
+  return Object.keys(other).every((field) => isSameValue(fieldOf(local, field), fieldOf(other, field)));
 }
 
-/** What to store after a reply: the sent rows that haven't changed since, and the server's winners. */
+/**
+ * What to store after a reply: the sent rows that haven't changed since, and each received record
+ * with the user's changes carried onto it. If there are any, it is unsent.
+ */
 export function rowsAfterReply(
   records: RecordStore,
   sent: readonly Row[],
   received: readonly Row[],
+  joining: Joining | undefined,
 ): Row[] {
   const rows = new Map<string, Row>();
   for (const row of sent) {
@@ -55,11 +54,19 @@ export function rowsAfterReply(
       rows.set(rowKey(row), { type: row.type, record: local, unsent: false } as Row);
   }
   for (const row of received) {
-    const local = records.find(row.type, row.record.id);
-    const keepsLocal =
-      local &&
-      (beatsServer(local.updatedAt, row.record.updatedAt) || isSameVersion(local, row.record));
-    if (!keepsLocal) rows.set(rowKey(row), row);
+    const { type, record: remote } = row;
+    const local = records.row(type, remote.id);
+    if (!local) {
+      rows.set(rowKey(row), row);
+      continue;
+    }
+    const merged = joining
+      ? joinedVersion(records, local, remote, joining)
+      : mergeVersions<RecordBase>(local.record, remote);
+    const record = isSameVersion(local.record, merged) ? local.record : merged;
+    const unsent = merged !== remote;
+    if (record === local.record && unsent === local.unsent) rows.delete(rowKey(row));
+    else rows.set(rowKey(row), { type, record, unsent } as Row);
   }
   return [...rows.values()];
 }

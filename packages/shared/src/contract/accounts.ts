@@ -30,6 +30,12 @@ export const signUpSchema = z.object({
 
 export const grantSchema = z.object({ token: z.string().min(1), accountId: z.string().min(1) });
 
+export const accountQuerySchema = z.object({
+  accountId: z.string().regex(/^[\w-]{1,64}$/, 'must be an id from an earlier reply'),
+});
+
+export const accountStatusSchema = z.object({ exists: z.boolean() });
+
 export type PasswordProof = z.infer<typeof passwordProofSchema>;
 export type AccountCredentials = z.infer<typeof signUpSchema>;
 export type Grant = z.infer<typeof grantSchema>;

@@ -16,6 +16,7 @@ const API_ERRORS = {
   not_json: [415, 'Send the body as application/json.'],
   slow_down: [429, 'Too many attempts. Try again soon.'],
   server_fault: [500, 'The server had an error. Try again soon.'],
+  busy: [503, 'The server is busy. Try again soon.'],
 } as const;
 
 export type ApiErrorCode = keyof typeof API_ERRORS;

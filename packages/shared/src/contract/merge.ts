@@ -1,27 +1,42 @@
-import type { WireRecord } from './sync';
-
-/**
- * The merge rule: the last write wins, and a tie goes to the version on the server. The server and
- * the app both ask this, so that they always agree.
- */
-export function beatsServer(deviceStamp: number, serverStamp: number | undefined): boolean {
-  return serverStamp === undefined || deviceStamp > serverStamp;
-}
+import { mergeVersions } from '../edits';
+import type { RecordBase } from '../records';
+import { DATA_MAX_CHARS, type WireRecord } from './sync';
 
 export function recordKey({ type, id }: { type: string; id: string }): string {
   return `${type}/${id}`;
 }
 
-/** The offered records that the server must store, one of each, given its stamps by `recordKey`. */
+export function unwrapped({ id, updatedAt, deleted, data }: WireRecord): RecordBase {
+  return { ...data, id, updatedAt, deleted };
+}
+
+export function wrapped(type: WireRecord['type'], record: RecordBase): WireRecord {
+  const { id, updatedAt, deleted, ...data } = record;
+  return { type, id, updatedAt, deleted, data };
+}
+
+/** Null if the offered version adds nothing to the stored one. */
+function winnerOf(offered: WireRecord, stored: WireRecord): WireRecord | null {
+  const held = unwrapped(stored);
+  const merged = mergeVersions(unwrapped(offered), held);
+  if (merged === held) return null;
+  const winner = wrapped(offered.type, merged);
+  // Keys that are kept from one version to the next must not grow a record past its limit.
+  const fits = JSON.stringify(winner.data).length <= DATA_MAX_CHARS;
+  return fits ? winner : { ...offered, updatedAt: winner.updatedAt };
+}
+
+/** What the server must store for these records, one of each, given its own by `recordKey`. */
 export function winningRecords(
   offered: readonly WireRecord[],
-  storedStamp: (key: string) => number | undefined,
+  storedRecord: (key: string) => WireRecord | undefined,
 ): WireRecord[] {
   const winners = new Map<string, WireRecord>();
   for (const record of offered) {
     const key = recordKey(record);
-    if (beatsServer(record.updatedAt, winners.get(key)?.updatedAt ?? storedStamp(key)))
-      winners.set(key, record);
+    const stored = winners.get(key) ?? storedRecord(key);
+    const winner = stored ? winnerOf(record, stored) : record;
+    if (winner) winners.set(key, winner);
   }
   return [...winners.values()];
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SYNCED_TYPES } from '../record-types';
-import { datetimeSchema, recordIdSchema } from '../records/fields';
+import { datetimeSchema, fieldEditsSchema, recordIdSchema } from '../records/fields';
 
 export const PAGE_MAX_RECORDS = 500;
 export const BODY_MAX_BYTES = 1024 * 1024;
@@ -19,7 +19,7 @@ function nestsWithin(value: unknown, depth: number): boolean {
   return depth > 0 && Object.values(value).every((inner) => nestsWithin(inner, depth - 1));
 }
 
-/** The server never looks inside `data`, so an app can gain a field without the server changing. */
+/** The server knows only `edits` in `data`, so an app can gain a field without the server changing. */
 export const wireRecordSchema = z.object({
   type: z.enum(SYNCED_TYPES),
   // PostgreSQL can't store a NUL, and neither database keeps half a surrogate pair.
@@ -34,6 +34,9 @@ export const wireRecordSchema = z.object({
     })
     .refine((data) => JSON.stringify(data).length <= DATA_MAX_CHARS, {
       error: `must be at most ${DATA_MAX_CHARS} characters of JSON`,
+    })
+    .refine(({ edits }) => edits === undefined || fieldEditsSchema.safeParse(edits).success, {
+      error: 'must have edits of the form { baseAt, fieldsAt }, or none',
     }),
 });
 

@@ -54,8 +54,12 @@ export const BLANKS: { [T in UserRecordType]?: Omit<UserRecords[T], keyof Record
   drillAttempt: { caseId: '-', correct: false, timeMs: null, at: 0, day: '1970-01-01' },
 };
 
-/** The record as it is kept once deleted: its id and its stamp, and nothing of its content. */
+/** The record as it is kept once deleted: its id and its stamps, and nothing of its content. */
 export function tombstoneOf<R extends Omit<RecordBase, 'deleted'>>(type: string, record: R): R {
-  const { id, updatedAt } = record;
-  return { ...(BLANKS[type as UserRecordType] ?? record), id, updatedAt, deleted: true } as never;
+  const { id, updatedAt, edits } = record;
+  const blank = BLANKS[type as UserRecordType];
+  if (!blank) return { ...record, deleted: true };
+  // A merge can leave the record's stamp later than its deletion.
+  const deletion = edits && edits.baseAt !== updatedAt && { edits: { ...edits, fieldsAt: {} } };
+  return { ...blank, id, updatedAt, deleted: true, ...deletion } as never;
 }

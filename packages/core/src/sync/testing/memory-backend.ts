@@ -2,6 +2,7 @@ import {
   ACCOUNT_MAX_RECORDS,
   PAGE_MAX_RECORDS,
   ApiError,
+  accountQuerySchema,
   firstPage,
   parseBody,
   passwordProofSchema,
@@ -119,6 +120,10 @@ export class MemoryBackend {
           throw new ApiError('wrong_credentials');
         return this.grant(account);
       }
+      case 'POST /auth/status': {
+        const { accountId } = parseBody(accountQuerySchema, body);
+        return { exists: [...this.accounts.values()].some(({ id }) => id === accountId) };
+      }
       case 'POST /auth/signout': {
         const [, account] = this.bearer(token);
         account.tokens = account.tokens.filter((other) => other !== token);
@@ -141,7 +146,7 @@ export class MemoryBackend {
   private sync({ revisions, log, latest }: HeldAccount, request: SyncRequest): SyncReply {
     if (request.mark !== null && !revisions.includes(request.mark))
       throw new ApiError('unknown_mark');
-    const winners = winningRecords(request.records, (key) => latest.get(key)?.updatedAt);
+    const winners = winningRecords(request.records, (key) => latest.get(key));
     const added = winners.filter((record) => !latest.has(recordKey(record))).length;
     if (added > 0 && latest.size + added > this.maxRecords) throw new ApiError('account_full');
     for (const record of winners) {

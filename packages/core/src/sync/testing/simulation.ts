@@ -1,8 +1,9 @@
-import { firstRows, isSyncedType } from '../../storage';
+import { firstRows, isSyncedType, type RecordChange } from '../../storage';
 import { FakeClock, seededRandom } from '../../testing';
 import { Unreachable, type HttpTransport } from '../backend';
-import { authStateIn } from '../state';
+import { authStateIn, checkpointIn } from '../state';
 import { rowKey } from '../wire';
+import { EditLog, outlastsJoining, type FieldEdit } from './edit-log';
 import { MemoryBackend } from './memory-backend';
 import {
   SAMPLE_ADDRESS,
@@ -30,6 +31,9 @@ class SimulatedDevice {
   device!: SyncingDevice;
   /** The newest version of everything that it has held since it was last erased. */
   held: Versions = new Map();
+  /** What its user has changed since then. */
+  edits: FieldEdit[] = [];
+  inUse = false;
   owner: string | null = null;
   online = true;
   activity: 'idle' | 'syncing' | 'dying' = 'idle';
@@ -43,6 +47,8 @@ class History {
   private readonly devices: SimulatedDevice[] = [];
   /** By username, what some device has been told is synced. */
   private promised = new Map<string, Versions>();
+  private promisedEdits = new Map<string, readonly FieldEdit[]>();
+  private readonly editLog = new EditLog();
   private restoreBackup = (): void => {};
   private restores = 0;
   private calm = true;
@@ -80,7 +86,7 @@ class History {
     const elapsedMs = dice.chance(0.5) ? 0 : dice.below(3_600_000);
     for (const { device } of this.devices) device.clock.advance(elapsedMs);
     await dice.weighted<() => unknown>([
-      [44, () => dice.weighted(USER_EDITS)(simulated.device, dice)],
+      [44, () => this.edit(simulated)],
       [32, () => this.sync(simulated)],
       [4, () => this.killDuringSync(simulated)],
       [6, () => (simulated.online = dice.chance(0.6))],
@@ -91,6 +97,20 @@ class History {
       [3, () => this.backUp()],
       [2, () => this.restoreBackup()],
     ])();
+  }
+
+  private async edit(simulated: SimulatedDevice): Promise<void> {
+    simulated.inUse = true;
+    await this.dice.weighted(USER_EDITS)(simulated.device, this.dice);
+    simulated.inUse = false;
+  }
+
+  private noteEdits(simulated: SimulatedDevice, change: RecordChange): void {
+    const joining = simulated.owner === null || checkpointIn(simulated.device.records)?.joining;
+    if (simulated.inUse) {
+      const edits = this.editLog.editsIn(change);
+      simulated.edits.push(...(joining ? edits.filter(outlastsJoining) : edits));
+    } else if (joining) this.editLog.noteJoined(change);
   }
 
   /** Anything can happen, on any device, while a request or its reply is on its way. */
@@ -114,7 +134,8 @@ class History {
     simulated.device = await syncingDevice(this.transportOf(simulated), earlier);
     simulated.device.records.on('changed', (changes) => {
       for (const row of changes.filter(({ type }) => isSyncedType(type))) {
-        keepNewest(simulated.held, rowKey(row), versionOf(row.record));
+        keepNewest(simulated.held, rowKey(row), versionOf(row.type, row.record));
+        this.noteEdits(simulated, row);
         if (!row.unsent && simulated.replyIsStale)
           this.blame('taken from a stale reply', [rowKey(row)]);
       }
@@ -127,7 +148,7 @@ class History {
   ): Promise<void> {
     const { owner } = simulated;
     if (simulated.activity !== 'idle' || owner === null) return;
-    const [held, restoresBefore] = [new Map(simulated.held), this.restores];
+    const [held, edits, restoresBefore] = [new Map(simulated.held), [...simulated.edits], this.restores];
     simulated.activity = activity;
     try {
       const { kind } = await simulated.device.client.sync();
@@ -136,6 +157,7 @@ class History {
       const promised = new Map(this.promised.get(owner));
       for (const [key, version] of held) keepNewest(promised, key, version);
       this.promised.set(owner, promised);
+      this.promisedEdits.set(owner, [...new Set([...(this.promisedEdits.get(owner) ?? []), ...edits])]);
     } catch (error) {
       const expected =
         error instanceof Unreachable ||
@@ -162,11 +184,12 @@ class History {
     const username = this.calm || this.dice.chance(0.6) ? usual : this.dice.pick(USERNAMES);
     const credentials = { username, password: SAMPLE_PASSWORD };
     await this.signOut(simulated);
-    const admission = await simulated.device.accounts.enter('signin', SAMPLE_ADDRESS, credentials);
+    const pending = await simulated.device.accounts.enter('signin', SAMPLE_ADDRESS, credentials);
     const otherOwner = simulated.owner === username ? null : simulated.owner;
-    if (admission.otherOwner !== otherOwner) this.errors.push('asked about the wrong account');
-    if (otherOwner !== null && this.dice.chance(0.3)) return admission.decline();
-    await admission.accept();
+    if ((pending.question?.otherOwner ?? null) !== otherOwner) this.errors.push('asked about the wrong account');
+    if (otherOwner !== null && this.dice.chance(0.3)) return pending.decline();
+    await pending.accept();
+    if (otherOwner !== null) simulated.edits = simulated.edits.filter(outlastsJoining);
     simulated.owner = username;
   }
 
@@ -180,14 +203,17 @@ class History {
     await this.signOut(simulated);
     await records.erase();
     simulated.held = new Map();
+    simulated.edits = [];
     simulated.owner = null;
     await records.commit(() => firstRows({ inspection: this.dice.chance(0.5) }, clock.wallMs()));
   }
 
   private backUp(): void {
     const [restore, promised] = [this.backend.backUp(), new Map(this.promised)];
+    const promisedEdits = new Map(this.promisedEdits);
     this.restoreBackup = () => {
       restore();
+      this.promisedEdits = new Map(promisedEdits);
       this.promised = new Map(promised);
       this.restores++;
     };
@@ -202,10 +228,12 @@ class History {
       await this.sync(simulated);
     }
     for (const simulated of this.devices) await this.sync(simulated);
-    for (const { device, owner, held } of this.devices) {
+    for (const { device, owner, held, edits } of this.devices) {
       const versions = deviceVersions(device.records);
       this.blame('lost', keysLacking(versions, held));
       this.blame('lost after syncing', keysLacking(versions, new Map(this.promised.get(owner!))));
+      const due = [...edits, ...(this.promisedEdits.get(owner!) ?? [])];
+      this.blame('edit lost', this.editLog.lost(due, device.records));
       this.blame('diverged', keysDiffering(versions, this.onServer(owner!)));
       this.blame('still unsent', device.records.unsentRows(1).map(rowKey));
     }

@@ -1,3 +1,4 @@
+import type { Solve } from '@cube-timer/shared/records';
 import type { Random } from '../../interfaces';
 import { deleteSessionRecords } from '../../sessions';
 import { FIRST_SESSION_ID, PROFILE_ID } from '../../storage';
@@ -50,8 +51,13 @@ function addSolves({ records, clock }: MemoryDevice, dice: Dice, count: number):
 
 const editSolve: UserEdit = async ({ records }, dice) => {
   // The first few are on every device, so that edits often clash.
-  const id = `solve-${1 + dice.below(dice.chance(0.6) ? 4 : 30)}`;
-  const change = dice.chance(0.3) ? { deleted: true } : { note: `note ${dice.nextNumber()}` };
+  const solves = [...records.list('solve')].sort((a, b) => (a.id < b.id ? -1 : 1));
+  const id = dice.pick(solves.slice(0, dice.chance(0.6) ? 2 : 30))?.id ?? '';
+  const change = dice.weighted<Partial<Solve>>([
+    [1, { deleted: true }],
+    [4, { note: `note ${dice.nextNumber()}` }],
+    [4, { inspectionMs: dice.nextNumber() }],
+  ]);
   if (records.get('solve', id)) await records.edit('solve', id, change);
 };
 
@@ -76,8 +82,11 @@ const drill: UserEdit = ({ records, clock }, dice) =>
     day: '2027-01-06',
   });
 
-const setGoal: UserEdit = ({ records }, dice) =>
-  records.edit('profile', PROFILE_ID, { goalMs: 5000 + dice.nextNumber() });
+const editProfile: UserEdit = ({ records }, dice) => {
+  const number = dice.nextNumber();
+  const change = dice.chance(0.5) ? { goalMs: 5000 + number } : { voiceLocale: `en-${number}` };
+  return records.edit('profile', PROFILE_ID, change);
+};
 
 const exportAll: UserEdit = async ({ records, clock }, dice) => {
   dice.exports.push(finishSteps(writeExport(records, clock.wallMs())).join(''));
@@ -97,7 +106,7 @@ export const USER_EDITS: [number, UserEdit][] = [
   [6, saveSession],
   [3, deleteSession],
   [4, drill],
-  [2, setGoal],
+  [6, editProfile],
   [4, exportAll],
   [6, importOne],
 ];

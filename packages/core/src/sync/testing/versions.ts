@@ -1,4 +1,6 @@
-import { SYNCED_TYPES, recordKey, type WireRecord } from '@cube-timer/shared/contract';
+import { SYNCED_TYPES, recordKey, unwrapped, type WireRecord } from '@cube-timer/shared/contract';
+import { tombstoneOf } from '@cube-timer/shared/record-types';
+import type { RecordBase } from '@cube-timer/shared/records';
 import type { RecordStore } from '../../storage';
 
 /** One version of a record, as text that is the same wherever it is held. */
@@ -9,23 +11,26 @@ export interface Version {
 
 export type Versions = Map<string, Version>;
 
-export function versionOf(record: { updatedAt: number }): Version {
-  return { updatedAt: record.updatedAt, text: JSON.stringify(record, Object.keys(record).sort()) };
+function sortedKeys(_key: string, value: unknown): unknown {
+  const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
+  return isObject ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value;
+}
+
+export function versionOf(type: string, record: RecordBase): Version {
+  const kept = record.deleted ? tombstoneOf(type, record) : record;
+  return { updatedAt: record.updatedAt, text: JSON.stringify(kept, sortedKeys) };
 }
 
 export function deviceVersions(records: RecordStore): Versions {
   const rows = SYNCED_TYPES.flatMap((type) => records.rows(type));
   return new Map(
-    rows.map(({ type, record }) => [recordKey({ type, id: record.id }), versionOf(record)]),
+    rows.map(({ type, record }) => [recordKey({ type, id: record.id }), versionOf(type, record)]),
   );
 }
 
 export function serverVersions(stored: readonly WireRecord[]): Versions {
   return new Map(
-    stored.map(({ type, data, ...base }) => [
-      recordKey({ type, id: base.id }),
-      versionOf({ ...data, ...base }),
-    ]),
+    stored.map((wire) => [recordKey(wire), versionOf(wire.type, unwrapped(wire))]),
   );
 }
 
