@@ -141,13 +141,12 @@ test('two tabs share one sign-in, and each sends its solves', async ({
   await expect(button(tab, 'Sign up')).toBeVisible();
 });
 
-test('an erased device gets its history and goal back from another server', async ({
+test('an erased device gets its history and goal back at onboarding, from another server', async ({
   page,
   username,
 }) => {
   const elsewhere = await startServer();
-  const useElsewhere = async () => {
-    await page.goto('/account');
+  const chooseElsewhere = async () => {
     await button(page, 'Change server').click();
     await page.getByLabel('Server address').fill(elsewhere.url);
     await button(page, 'Save').click();
@@ -155,7 +154,8 @@ test('an erased device gets its history and goal back from another server', asyn
   };
   try {
     await openSeeded(page, '/timer', { solves: sampleHistory(1200), profile: { goalMs: 18_000 } });
-    await useElsewhere();
+    await page.goto('/account');
+    await chooseElsewhere();
     await enter(page, 'Sign up', username);
     await button(page, 'Back').click();
     await openTab(page, 'Settings');
@@ -163,9 +163,12 @@ test('an erased device gets its history and goal back from another server', asyn
     await page.getByRole('button', { name: 'Erase', exact: true }).click();
     await expect(button(page, 'Continue')).toBeVisible();
 
-    await onboard(page);
-    await useElsewhere();
-    await enter(page, 'Sign in', username);
+    await button(page, 'Sign in').click();
+    await chooseElsewhere();
+    await page.getByLabel('Username').fill(username);
+    await page.getByLabel('Password').fill(PASSWORD);
+    await button(page, 'Sign in').last().click();
+    await expect(button(page, 'Continue')).toBeHidden();
     await expectSolves(page, '1,?200');
     await openTab(page, 'Settings');
     await expect(page.getByRole('textbox', { name: 'Goal time in seconds' })).toHaveValue('18');
@@ -190,6 +193,6 @@ test('deleting the account signs out another device, and both keep their solves'
   await button(page, 'Delete for good').click();
   await expect(page.getByText(/^Account deleted/)).toBeVisible();
   await otherDevice.reload();
-  await expect(otherDevice.getByText('The server signed you out.')).toBeVisible();
+  await expect(shown(otherDevice, `The account ${username} no longer exists.`)).toBeVisible();
   for (const device of [page, otherDevice]) await expectSolves(device, '5');
 });

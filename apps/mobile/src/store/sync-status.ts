@@ -6,6 +6,7 @@ import {
   rewindAfterRepairs,
   type Checkpoint,
   type AuthState,
+  type EndedSignIn,
 } from '@cube-timer/core/sync/state.ts';
 import { create } from 'zustand';
 import { builtInServerUrl } from '../lib/api/built-in-server';
@@ -42,6 +43,12 @@ export function useServerUrl(): string {
 
 export function useAuthState(): AuthState {
   return useFromRecords(() => authStateIn(records));
+}
+
+/** Set from when the server refuses the token until the user signs in or dismisses the notice. */
+export function useEndedSignIn(): EndedSignIn | undefined {
+  const auth = useAuthState();
+  return auth.phase === 'signedIn' || auth.phase === 'signedOut' ? undefined : auth;
 }
 
 export function useCheckpoint(): Checkpoint | undefined {

@@ -86,6 +86,8 @@ interface ConfirmSheetProps extends Pick<BottomSheetProps, 'title' | 'onClose'> 
   detail: string;
   confirmLabel: string;
   onConfirm: () => void;
+  /** A warning to show above the detail. */
+  children?: ReactNode;
 }
 
 /** Asks before something that can't be undone. */
@@ -95,9 +97,11 @@ export function ConfirmSheet({
   confirmLabel,
   onConfirm,
   onClose,
+  children,
 }: ConfirmSheetProps): ReactElement {
   return (
     <BottomSheet title={title} onClose={onClose}>
+      {children}
       <AppText>{detail}</AppText>
       <Inline>
         <Button grow label="Cancel" onPress={onClose} />

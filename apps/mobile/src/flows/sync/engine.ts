@@ -17,7 +17,6 @@ import { causeOf, logError } from '../../lib/device/errors';
 import { newId } from '../../lib/device/ids';
 import { records } from '../../store/records';
 import { NO_SYNC_YET, useSyncStatus } from '../../store/sync-status';
-import { showToast } from '../../ui/toasts';
 import { betweenSolves } from '../between-solves';
 
 const AFTER_CHANGE_MS = 1500;
@@ -44,7 +43,6 @@ async function syncOnce(): Promise<SyncOutcome> {
     const outcome = await syncClient.sync((progress) => useSyncStatus.setState({ progress }));
     const unsendable = outcome.kind === 'synced' ? outcome.unsendable : 0;
     useSyncStatus.setState({ ...NO_SYNC_YET, unsendable });
-    if (outcome.kind === 'expired') showToast('Signed out of sync. Sign in again in Settings.');
     return outcome;
   } catch (error) {
     useSyncStatus.setState({

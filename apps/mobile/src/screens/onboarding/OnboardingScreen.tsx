@@ -2,14 +2,20 @@ import { parseGoal } from '@cube-timer/core/results';
 import type { SolverLevel } from '@cube-timer/shared/records';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { finishOnboarding } from '../../flows/onboarding';
+import { logError } from '../../lib/device/errors';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
-import { Column } from '../../ui/layout';
+import { Column, Inline } from '../../ui/layout';
+import { lazyPart } from '../../ui/lazy-part';
 import { Page } from '../../ui/Page';
 import { themedStyles } from '../../ui/palette';
 import { TextField } from '../../ui/TextField';
+import { showToast } from '../../ui/toasts';
 import { Touchable } from '../../ui/Touchable';
+
+const SignInSheet = lazyPart(async () => (await import('./SignInSheet')).SignInSheet);
 
 const LEVELS: { level: SolverLevel; label: string; detail: string }[] = [
   { level: 'never', label: 'Never solved', detail: 'Learn in seven steps, on your own cube.' },
@@ -22,12 +28,18 @@ export function OnboardingScreen(): ReactElement {
   const [level, setLevel] = useState<SolverLevel | null>(null);
   const [goalText, setGoalText] = useState('');
   const [goalError, setGoalError] = useState<string>();
+  const [signingIn, setSigningIn] = useState(false);
   const asksForGoal = level === 'can' || level === 'subGoal';
 
   const finish = (): void => {
     const goal = parseGoal(asksForGoal ? goalText : '');
     setGoalError(goal.error);
     if (level && goal.error === undefined) void finishOnboarding(level, goal.goalMs);
+  };
+  const reportNotLoaded = (error: unknown): void => {
+    logError(error);
+    setSigningIn(false);
+    showToast('Sign in could not be opened. Check your connection.');
   };
 
   return (
@@ -86,7 +98,20 @@ export function OnboardingScreen(): ReactElement {
             error={goalError}
           />
         )}
+        <Column gap="sm">
+          <AppText variant="label" tone="muted">
+            Already have solves? Bring them from your account, a backup or another timer.
+          </AppText>
+          <Inline>
+            <Button grow icon="log-in-outline" label="Sign in" onPress={() => setSigningIn(true)} />
+          </Inline>
+        </Column>
       </Column>
+      {signingIn && (
+        <ErrorBoundary fallback={null} onError={reportNotLoaded}>
+          <SignInSheet onClose={() => setSigningIn(false)} />
+        </ErrorBoundary>
+      )}
     </Page>
   );
 }

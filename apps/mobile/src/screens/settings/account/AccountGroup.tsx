@@ -18,7 +18,7 @@ export function AccountGroup(): ReactElement {
         />
       ) : (
         <>
-          {authState.phase === 'signedOut' && (
+          {authState.phase !== 'expired' && (
             <LinkRow
               label="Sign up"
               help="Optional backup and sync, with no e-mail."

@@ -1,10 +1,12 @@
 import { MemoryBackend, SAMPLE_PASSWORD, syncingDevice } from '@cube-timer/core/sync/testing';
 import { sampleSolve } from '@cube-timer/core/testing';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { setConnected } from 'expo-network';
 import { keychain } from 'expo-secure-store';
 import { startApp } from '../../../../jest/start-app';
+import { reachableAddressSchema } from '../../../lib/api/server-address';
+import { chosenServerUrl } from '../../../store/sync-status';
 import { records } from '../../../store/records';
 
 const SERVER = 'https://cube.invalid';
@@ -92,7 +94,7 @@ it('queues changes offline, sends them on reconnecting, and signs out only of sy
 
   backend.failure = { kind: 'status', status: 401 };
   await press('Sync now');
-  await shown('The server signed you out. Your data is still here.');
+  await shown(/^The server signed you out/);
   expect(screen.getByLabelText('Username')).toHaveDisplayValue('cuber');
   expect([records.list('solve').length, keychain.size]).toEqual([2, 0]);
 });
@@ -101,10 +103,16 @@ it('asks before adding this device’s data to another account', async () => {
   await signedUp();
   await (await syncingDevice(backend.transport)).join('signup', 'other');
   await press('Sign out');
+  const before = requests.length;
+  await enter('Sign up', 'third');
+  await press('Cancel and keep them out');
+  expect(requests).toHaveLength(before);
   await enter('Sign up', 'other');
+  await press('Add and sync');
   await shown('That username is taken.');
   await enter('Sign in', 'other');
-  await press('Cancel');
+  await shown(/1 solve.*a different account, cuber/);
+  await press('Cancel and keep them out');
   expect(backend.recordsOf('other')).toEqual([]);
 
   await press('Sign in');
@@ -123,4 +131,75 @@ it('deletes the account with its password, and keeps the local data', async () =
   await press('Delete for good');
   await shown(/^Account deleted/);
   expect([backend.recordsOf('cuber'), records.list('solve').length]).toEqual([[], 1]);
+});
+
+it('says what became of a slow deletion whose sheet was closed', async () => {
+  await signedUp();
+  let reply;
+  backend.failure = { kind: 'delay', ms: 60_000, clock: { after: (_ms, task) => (reply = task) } };
+  await press('Delete account');
+  await type('Password', SAMPLE_PASSWORD);
+  fireEvent.press(screen.getByRole('button', { name: 'Delete for good' }));
+  await waitFor(() => expect(reply).toBeDefined());
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  await press('Close');
+  await shown(/^Still deleting/);
+  await act(async () => reply());
+  await shown(/may or may not be deleted/);
+
+  backend.failure = { kind: 'none' };
+  await press('Sync now');
+  await shown(/^The account cuber no longer exists/);
+  expect(screen.getByRole('button', { name: 'Sign up' })).toBeOnTheScreen();
+});
+
+it('warns of unsent solves before signing out or erasing', async () => {
+  await signedUp();
+  backend.failure = { kind: 'offline' };
+  await act(() => records.commit(() => [2, 3, 4].map((n) => records.edited('solve', sampleSolve(n)))));
+  await press('Sign out');
+  await shown('3 solves have not been backed up.');
+  await press('Sign out anyway');
+  await screen.findByLabelText('Username');
+  await press('Back');
+  await fireEventAsync.press(await screen.findByLabelText(/^Settings/));
+  await press('Erase all data');
+  await shown('3 solves have not been backed up.');
+});
+
+it.each([
+  ['expired', 'Signed out of sync'],
+  ['deleted', /^The account cuber no longer exists/],
+])('shows a sign-in that ended as %s until it is dismissed', async (phase, text) => {
+  const value = { phase, username: 'cuber' };
+  await startApp({ path: 'settings', rows: [records.edited('device', { id: 'membership', value })] });
+  await shown(text);
+  expect(screen.queryByRole('button', { name: 'Sign in again' }) !== null).toBe(phase === 'expired');
+  await press('Dismiss');
+  await waitFor(() => expect(screen.queryByText(text)).toBeNull());
+});
+
+it('refuses plain HTTP, even to the phone itself, in a release build', () => {
+  const problem = () => reachableAddressSchema().safeParse('http://localhost:8080').error?.issues[0].message;
+  expect(problem()).toBeUndefined();
+  const release = jest.replaceProperty(globalThis, '__DEV__', false);
+  expect(problem()).toMatch(/only over HTTPS/);
+  release.restore();
+});
+
+it('signs in at onboarding, which the account’s profile ends', async () => {
+  const home = await syncingDevice(backend.transport);
+  await home.records.edit('profile', 'profile', { goalMs: 20_000 });
+  await home.records.save('solve', sampleSolve(1));
+  await home.join('signup', 'cuber');
+  await home.client.sync();
+  await startApp({ profile: null });
+  await act(() => chosenServerUrl.set(SERVER));
+  await press('Sign in');
+  await screen.findByLabelText('Username');
+  await type('Username', 'cuber');
+  await type('Password', SAMPLE_PASSWORD);
+  await fireEventAsync(screen.getByLabelText('Password'), 'submitEditing');
+  expect(await screen.findByRole('heading', { name: 'Timer' })).toBeOnTheScreen();
+  expect([records.list('profile')[0].goalMs, records.list('solve').length]).toEqual([20_000, 1]);
 });

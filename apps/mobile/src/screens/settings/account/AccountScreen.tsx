@@ -1,11 +1,40 @@
-import { useEffect, type ReactElement } from 'react';
-import { useAuthState } from '../../../store/sync-status';
+import type { Entrance } from '@cube-timer/core/sync';
+import { useEffect, useState, type ReactElement } from 'react';
+import { endedText } from '../../../components/sync/sync-texts';
+import { useAuthState, useEndedSignIn } from '../../../store/sync-status';
 import type { ScreenProps } from '../../../types/routes';
+import { AppText } from '../../../ui/AppText';
+import { Banner } from '../../../ui/Banner';
 import { Page } from '../../../ui/Page';
+import { Selector } from '../../../ui/Selector';
 import { TwoPanes } from '../../../ui/layout';
-import { EntranceForm } from './EntranceForm';
+import { ENTRANCE_LABELS, EntranceForm } from './EntranceForm';
 import { ServerRow } from './ServerRow';
 import { SignedInPanes } from './SignedInPanes';
+
+const CHOICES = (['signin', 'signup'] as const).map((value) => ({ value, label: ENTRANCE_LABELS[value] }));
+
+function SignedOutPane({ asked }: { asked: string | undefined }): ReactElement {
+  const ended = useEndedSignIn();
+  const usual = ended?.phase === 'deleted' ? 'signup' : 'signin';
+  const [entrance, setEntrance] = useState<Entrance>(
+    CHOICES.find(({ value }) => value === asked)?.value ?? usual,
+  );
+  return (
+    <>
+      {ended ? (
+        <Banner tone="warning" text={endedText(ended)} />
+      ) : (
+        <AppText tone="muted">
+          An account backs up your solves and progress, and keeps your devices in step. The app
+          works fully without one.
+        </AppText>
+      )}
+      <Selector label="Sign in or sign up" choices={CHOICES} value={entrance} onChange={setEntrance} />
+      <EntranceForm entrance={entrance} firstUsername={ended?.phase === 'expired' ? ended.username : ''} />
+    </>
+  );
+}
 
 export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): ReactElement {
   const authState = useAuthState();
@@ -19,12 +48,7 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
         <SignedInPanes username={authState.username} serverUrl={authState.serverUrl} />
       ) : (
         <TwoPanes
-          first={
-            <EntranceForm
-              firstEntrance={route.params?.entrance === 'signup' ? 'signup' : 'signin'}
-              expiredUsername={authState.phase === 'expired' ? authState.username : undefined}
-            />
-          }
+          first={<SignedOutPane asked={route.params?.entrance} />}
           second={<ServerRow />}
         />
       )}

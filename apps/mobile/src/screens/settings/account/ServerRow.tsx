@@ -1,9 +1,9 @@
-import { serverAddressSchema } from '@cube-timer/core/sync';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { builtInServerUrl } from '../../../lib/api/built-in-server';
+import { reachableAddressSchema } from '../../../lib/api/server-address';
 import { causeOf } from '../../../lib/device/errors';
 import { chosenServerUrl, useServerUrl } from '../../../store/sync-status';
 import { BottomSheet } from '../../../ui/BottomSheet';
@@ -11,11 +11,9 @@ import { Button } from '../../../ui/Button';
 import { FormField } from '../../../ui/FormField';
 import { LinkRow, RowGroup } from '../../../ui/rows';
 
-const formSchema = z.object({ address: serverAddressSchema });
-
 function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(z.object({ address: reachableAddressSchema() })),
     defaultValues: { address: useServerUrl() },
   });
   const canReset = chosenServerUrl.useValue() !== null && builtInServerUrl() !== '';

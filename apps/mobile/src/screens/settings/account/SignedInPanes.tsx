@@ -1,76 +1,20 @@
-import { PAGE_MAX_RECORDS } from '@cube-timer/shared/contract';
-import type { SyncProgress } from '@cube-timer/core/sync';
-import { formatCount, formatWhole } from '@cube-timer/core/results';
 import { useState, type ReactElement } from 'react';
+import { BackupWarning } from '../../../components/sync/BackupWarning';
 import { reportingFailure } from '../../../flows/report-failure';
+import { backupWarning } from '../../../flows/sync/backup-warning';
 import { forgetAccount } from '../../../flows/sync/forget-account';
-import { loadSyncEngine } from '../../../flows/sync/load-engine';
-import { failureText } from '../../../components/sync/SyncBanner';
-import { useCheckpoint, useSyncStatus } from '../../../store/sync-status';
 import { AppText } from '../../../ui/AppText';
-import { Banner } from '../../../ui/Banner';
+import { ConfirmSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
 import { TwoPanes } from '../../../ui/layout';
-import { ProgressBar } from '../../../ui/ProgressBar';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { lastSyncText } from './last-sync';
+import { SyncCard, type SignedInProps } from './SyncCard';
 
-const recordCount = (count: number): string => formatCount(count, 'record');
-
-function ProgressLines({ sent, toSend, received }: SyncProgress): ReactElement {
-  if (toSend > PAGE_MAX_RECORDS && sent < toSend) {
-    return (
-      <>
-        <AppText tabular>{`Sent ${formatWhole(sent)} of ${recordCount(toSend)}…`}</AppText>
-        <ProgressBar label="Records sent" done={sent} total={toSend} />
-      </>
-    );
-  }
-  return (
-    <AppText tabular>{received > 0 ? `Received ${recordCount(received)}…` : 'Syncing…'}</AppText>
-  );
-}
-
-function SyncCard({ username, serverUrl }: SignedInProps): ReactElement {
-  const { progress, failure, unsendable } = useSyncStatus();
-  const { lastSyncAt, unreadable = 0 } = useCheckpoint() ?? {};
-  const syncNow = async (): Promise<void> => (await loadSyncEngine()).syncNow();
-  return (
-    <Card title={`Signed in as ${username}`} detail={serverUrl}>
-      {progress ? <ProgressLines {...progress} /> : <AppText>{lastSyncText(lastSyncAt)}</AppText>}
-      {failure && (
-        <Banner tone={failure.kind === 'offline' ? 'info' : 'danger'} text={failureText(failure)} />
-      )}
-      {unsendable > 0 && (
-        <Banner
-          tone="warning"
-          text={`Damaged, so kept only on this device: ${recordCount(unsendable)}.`}
-        />
-      )}
-      {unreadable > 0 && (
-        <Banner
-          tone="warning"
-          text={`This version could not read ${recordCount(unreadable)} in your account. Update the app, then press Sync now.`}
-        />
-      )}
-      <Button
-        kind="primary"
-        icon="sync"
-        label="Sync now"
-        onPress={() => reportingFailure(syncNow(), 'Not synced.')}
-      />
-    </Card>
-  );
-}
-
-interface SignedInProps {
-  username: string;
-  serverUrl: string;
-}
+const signOut = (): void => void reportingFailure(forgetAccount(), 'Not signed out.');
 
 export function SignedInPanes(props: SignedInProps): ReactElement {
-  const [deleting, setDeleting] = useState(false);
+  const [sheet, setSheet] = useState<'signOut' | 'delete' | null>(null);
+  const close = (): void => setSheet(null);
   return (
     <TwoPanes
       first={<SyncCard {...props} />}
@@ -79,14 +23,20 @@ export function SignedInPanes(props: SignedInProps): ReactElement {
           <AppText variant="label" tone="muted">
             Your solves and progress stay on this device if you sign out or delete the account.
           </AppText>
-          <Button
-            label="Sign out"
-            onPress={() => reportingFailure(forgetAccount(), 'Not signed out.')}
-          />
-          <Button kind="danger" label="Delete account" onPress={() => setDeleting(true)} />
-          {deleting && (
-            <DeleteAccountSheet username={props.username} onClose={() => setDeleting(false)} />
+          <Button label="Sign out" onPress={() => (backupWarning() ? setSheet('signOut') : signOut())} />
+          <Button kind="danger" label="Delete account" onPress={() => setSheet('delete')} />
+          {sheet === 'signOut' && (
+            <ConfirmSheet
+              title="Sign out?"
+              detail="Everything stays on this device, and syncs when you sign in to this account again."
+              confirmLabel="Sign out anyway"
+              onConfirm={signOut}
+              onClose={close}
+            >
+              <BackupWarning />
+            </ConfirmSheet>
           )}
+          {sheet === 'delete' && <DeleteAccountSheet username={props.username} onClose={close} />}
         </>
       }
     />
