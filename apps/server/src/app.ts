@@ -53,7 +53,11 @@ function answerError(error: FastifyError, request: FastifyRequest, reply: Fastif
 }
 
 /** Runs `work` now, and then every so often until the app closes. A failure waits for the next time. */
-async function repeat(app: FastifyInstance, everyMs: number, work: () => Promise<void>): Promise<void> {
+async function repeat(
+  app: FastifyInstance,
+  everyMs: number,
+  work: () => Promise<void>,
+): Promise<void> {
   const attempt = (): Promise<void> => work().catch((error: Error) => app.log.error(error.stack));
   await attempt();
   const timer = setInterval(attempt, everyMs).unref();

@@ -33,7 +33,10 @@ it('gives the package’s version', async () => {
 
 it.each([
   [['--port', '3000'], 'There is no option --port. Set the environment variable PORT instead.'],
-  [['--data-dir=x'], 'There is no option --data-dir. Set the environment variable DATA_DIR instead.'],
+  [
+    ['--data-dir=x'],
+    'There is no option --data-dir. Set the environment variable DATA_DIR instead.',
+  ],
   [['-p'], 'There is no option -p. Settings are environment variables, which --help lists.'],
 ])('points from %j to the settings', async (args, error) => {
   expect(await command({}, ...args)).toEqual({ out: '', error, code: 1 });

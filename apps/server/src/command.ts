@@ -14,7 +14,11 @@ Options:
 Settings, from the environment:
 ${describeSettings()}`;
 
-const OPTIONS = { help: { type: 'boolean', short: 'h' }, version: { type: 'boolean', short: 'v' }, backup: { type: 'string' } } as const;
+const OPTIONS = {
+  help: { type: 'boolean', short: 'h' },
+  version: { type: 'boolean', short: 'v' },
+  backup: { type: 'string' },
+} as const;
 
 const STOP_GRACE_MS = 5000;
 

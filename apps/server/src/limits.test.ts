@@ -3,12 +3,21 @@ import { request, type ClientRequest } from 'node:http';
 import { Backend } from '@cube-timer/core/sync';
 import { SAMPLE_PASSWORD } from '@cube-timer/core/sync/testing';
 import { expect, it, onTestFinished, vi } from 'vitest';
-import { scratchFolder, serverProcess, sqliteBytes, testServer } from './testing/harness.test.support';
+import {
+  scratchFolder,
+  serverProcess,
+  sqliteBytes,
+  testServer,
+} from './testing/harness.test.support';
 import { WireAccount, wireSolve } from './testing/wire-account';
 
 /** An upload that the server has begun on, and whose body never ends. */
 async function stalledUpload(url: string, { token }: WireAccount): Promise<ClientRequest> {
-  const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json', expect: '100-continue' };
+  const headers = {
+    authorization: `Bearer ${token}`,
+    'content-type': 'application/json',
+    expect: '100-continue',
+  };
   const upload = request(`${url}/sync`, { method: 'POST', headers, agent: false });
   // It can only end by being cut off.
   upload.on('error', () => {});
@@ -20,7 +29,10 @@ async function stalledUpload(url: string, { token }: WireAccount): Promise<Clien
 
 it('refuses an account’s 17th request at once, and no other account’s', async () => {
   const { url, transport } = await testServer();
-  const [account, other] = [await WireAccount.signUp(transport), await WireAccount.signUp(transport)];
+  const [account, other] = [
+    await WireAccount.signUp(transport),
+    await WireAccount.signUp(transport),
+  ];
   const uploads = [];
   while (uploads.length < 15) uploads.push(await stalledUpload(url, account));
   await account.sync();
@@ -55,7 +67,8 @@ it('leaves nothing of a deleted account in any of SQLite’s files', async () =>
   const { transport } = await testServer({ DATA_DIR: folder });
   const account = await WireAccount.signUp(transport);
   await account.sync({ records: [wireSolve('a', { data: { note: 'a private note' } })] });
-  const traces = () => ['a private note', account.username].filter((text) => sqliteBytes(folder).includes(text));
+  const traces = () =>
+    ['a private note', account.username].filter((text) => sqliteBytes(folder).includes(text));
   expect(traces()).toHaveLength(2);
   await new Backend(transport).deleteAccount(account.token, { password: SAMPLE_PASSWORD });
   expect(traces()).toEqual([]);

@@ -1,7 +1,15 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { CompiledQuery, Kysely, PostgresDialect, SqliteDialect, SqliteIntrospector, sql, type Dialect } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  SqliteDialect,
+  SqliteIntrospector,
+  sql,
+  type Dialect,
+} from 'kysely';
 import pg from 'pg';
 import type { ServerSettings } from '../settings';
 import { blankTombstones } from '../sync/tombstones';
@@ -93,8 +101,7 @@ export function isLockError({ code }: { code?: string }): boolean {
 
 /** SQLite's log keeps old copies of deleted rows. While another process is reading, this does nothing. */
 export async function emptySqliteLog(database: Store): Promise<void> {
-  if (isSqlite(database))
-    await sql`pragma wal_checkpoint(truncate)`.execute(database);
+  if (isSqlite(database)) await sql`pragma wal_checkpoint(truncate)`.execute(database);
 }
 
 export async function backUpSqlite(place: Place, file: string): Promise<void> {

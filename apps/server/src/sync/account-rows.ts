@@ -10,7 +10,11 @@ export interface AccountHead {
 }
 
 export function readAccount(database: Store, accountId: string): Promise<AccountHead | undefined> {
-  return database.selectFrom('accounts').select(HEAD).where('id', '=', accountId).executeTakeFirst();
+  return database
+    .selectFrom('accounts')
+    .select(HEAD)
+    .where('id', '=', accountId)
+    .executeTakeFirst();
 }
 
 /**

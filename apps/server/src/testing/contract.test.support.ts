@@ -125,7 +125,9 @@ export function contractSuite(start: (maxRecords: number) => Promise<HttpTranspo
     };
     await account.sync({ records: [edit(9, 'penalty', 'plus2')] });
     const merged = await account.sync({ records: [edit(5, 'note', 'mine')] });
-    expect(merged.records).toMatchObject([{ updatedAt: 10, data: { note: 'mine', penalty: 'plus2' } }]);
+    expect(merged.records).toMatchObject([
+      { updatedAt: 10, data: { note: 'mine', penalty: 'plus2' } },
+    ]);
 
     const whole = wireSolve('a', { updatedAt: 11, data: blank });
     await account.sync({ records: [whole] });
@@ -143,7 +145,10 @@ export function contractSuite(start: (maxRecords: number) => Promise<HttpTranspo
 
   it('says whether an account still exists', async () => {
     const backend = new Backend(await start(1));
-    const { token, accountId } = await backend.enter('signup', { username: freshUsername(), password });
+    const { token, accountId } = await backend.enter('signup', {
+      username: freshUsername(),
+      password,
+    });
     expect(await backend.accountExists(accountId)).toBe(true);
     await backend.deleteAccount(token, { password });
     expect(await backend.accountExists(accountId)).toBe(false);

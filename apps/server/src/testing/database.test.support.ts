@@ -67,8 +67,13 @@ export function databaseSuite(place: () => Env) {
 
   it('keeps a tombstone’s content only until Undo has passed', async () => {
     const { database, clock, account } = await behindProxy();
-    const deleted = wireSolves('gone', 600).map((solve) => ({ ...solve, deleted: true, data: { note: 'private' } }));
-    for (const records of [deleted.slice(0, 300), deleted.slice(300)]) await account.sync({ records });
+    const deleted = wireSolves('gone', 600).map((solve) => ({
+      ...solve,
+      deleted: true,
+      data: { note: 'private' },
+    }));
+    for (const records of [deleted.slice(0, 300), deleted.slice(300)])
+      await account.sync({ records });
     await blankTombstones(database, clock.nowMs + UNDO_GRACE_MS - 1);
     expect(await account.download()).toEqual(deleted);
 
@@ -104,11 +109,16 @@ export function databaseSuite(place: () => Env) {
   it('refuses to grow an account past its size, but lets it shrink', async () => {
     const { transport } = await testServer({ ...place(), MAX_MEGABYTES: '1' });
     const account = await WireAccount.signUp(transport);
-    const large = wireSolves('large', 70).map((solve) => ({ ...solve, data: { note: 'é'.repeat(8000) } }));
+    const large = wireSolves('large', 70).map((solve) => ({
+      ...solve,
+      data: { note: 'é'.repeat(8000) },
+    }));
     await account.sync({ records: large.slice(0, 60) });
     const grow = () => account.sync({ records: large.slice(60) });
     await expect(grow()).rejects.toMatchObject({ code: 'account_full' });
-    const emptied = large.slice(0, 10).map((solve) => ({ ...solve, updatedAt: 2, data: { note: '' } }));
+    const emptied = large
+      .slice(0, 10)
+      .map((solve) => ({ ...solve, updatedAt: 2, data: { note: '' } }));
     await account.sync({ records: emptied });
     await grow();
     expect(await account.download()).toHaveLength(70);
@@ -120,7 +130,11 @@ export function databaseSuite(place: () => Env) {
     const write = () => account.sync({ records: [wireSolve('a')] });
     const other = await openDatabase(readSettings(env));
     await other.transaction().execute(async (transaction) => {
-      await transaction.updateTable('accounts').set({ last_seq: 0 }).where('username', '=', account.username).execute();
+      await transaction
+        .updateTable('accounts')
+        .set({ last_seq: 0 })
+        .where('username', '=', account.username)
+        .execute();
       expect(await account.download()).toEqual([]);
       await expect(write()).rejects.toMatchObject({ status: 503, code: 'busy' });
     });

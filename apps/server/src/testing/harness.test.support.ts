@@ -19,7 +19,9 @@ export function scratchFolder() {
 
 /** All of the database's files, free pages and log included, as text. */
 export function sqliteBytes(folder: string) {
-  return readdirSync(folder).map((name) => readFileSync(join(folder, name), 'latin1')).join();
+  return readdirSync(folder)
+    .map((name) => readFileSync(join(folder, name), 'latin1'))
+    .join();
 }
 
 /** The server in this process, for the length of one test, with a clock that the test can move. */

@@ -3,7 +3,13 @@ import { Backend, isApiError, type Entrance } from './backend';
 import type { SyncParts } from './parts';
 import { serverAddressSchema } from './server-address';
 import { SignIn } from './sign-in';
-import { SIGNED_OUT, checkpointIn, dismissEndedSignIn, storeSyncValue, type Checkpoint } from './state';
+import {
+  SIGNED_OUT,
+  checkpointIn,
+  dismissEndedSignIn,
+  storeSyncValue,
+  type Checkpoint,
+} from './state';
 
 /** What the user must be told before this device's data is added to an account. */
 export interface JoinQuestion {

@@ -48,7 +48,8 @@ export class Backend {
 
   async accountExists(accountId: string): Promise<boolean> {
     const body = { accountId };
-    return (await this.ask({ method: 'POST', path: '/auth/status', body }, accountStatusSchema)).exists;
+    return (await this.ask({ method: 'POST', path: '/auth/status', body }, accountStatusSchema))
+      .exists;
   }
 
   async deleteAccount(token: string, body: PasswordProof): Promise<void> {

@@ -3,6 +3,7 @@ import { deleteSessionRecords, strandedSessionIds } from '../sessions';
 import { FIRST_SESSION_ID, PROFILE_ID, firstRows } from '../storage';
 import { FakeClock, sampleSolve } from '../testing';
 import { CaseProgressIndex } from '../training/case-progress-index';
+import { finishSteps, mergeImport, readImport, writeExport } from '../transfer';
 import { MemoryBackend, SAMPLE_ADDRESS, SAMPLE_PASSWORD, syncingDevice } from './testing';
 import { addSolves, solveCount, twoDevices } from './testing/two-devices.test.support';
 
@@ -81,7 +82,8 @@ describe.each([
     await b.client.sync();
     await editSolve(a, { deleted: false });
     const { updatedAt, ...content } = solve;
-    for (const records of await meet()) expect(records.get('solve', solve.id)).toMatchObject(content);
+    for (const records of await meet())
+      expect(records.get('solve', solve.id)).toMatchObject(content);
   });
 });
 
@@ -97,6 +99,22 @@ it('doesn’t repeat an edit whose reply was lost over a later one', async () =>
   await tablet.client.sync();
   await syncBoth();
   expect(phone.records.get('solve', solve.id).penalty).toBe('none');
+});
+
+it('keeps an unsent note when another device’s export is imported', async () => {
+  const { phone, tablet, syncBoth } = await twoDevices();
+  await addSolves(phone, [solve]);
+  await syncBoth();
+  await editSolve(phone, { note: 'PLL skip' });
+  await editSolve(tablet, { penalty: 'plus2' });
+  await mergeImport(
+    phone.records,
+    readImport(finishSteps(writeExport(tablet.records, 1)).join('')),
+  );
+  expect(phone.records.get('solve', solve.id)).toMatchObject({
+    note: 'PLL skip',
+    penalty: 'plus2',
+  });
 });
 
 describe('joining an account', () => {
@@ -116,7 +134,12 @@ describe('joining an account', () => {
       return [home, device];
     };
     const question = async (entrance = 'signin', username = 'cuber') =>
-      (await device.accounts.enter(entrance, SAMPLE_ADDRESS, { username, password: SAMPLE_PASSWORD })).question;
+      (
+        await device.accounts.enter(entrance, SAMPLE_ADDRESS, {
+          username,
+          password: SAMPLE_PASSWORD,
+        })
+      ).question;
     return { home, device, join, question };
   }
 
@@ -125,7 +148,9 @@ describe('joining an account', () => {
     await editProfile(device, { theme: 'dark' });
     await editProfile(device, { goalMs: 60_000 });
     for (const { records } of await join())
-      expect(records.list('profile')).toMatchObject([{ level: 'subGoal', goalMs: 20_000, theme: 'dark' }]);
+      expect(records.list('profile')).toMatchObject([
+        { level: 'subGoal', goalMs: 20_000, theme: 'dark' },
+      ]);
   });
 
   it('takes nothing from the account for what was done under another', async () => {
@@ -143,7 +168,9 @@ describe('joining an account', () => {
       expect(solveCount(each)).toBe(2);
       expect(each.records.list('session')).toMatchObject([{ name: 'Main' }]);
       expect(each.records.list('profile')).toMatchObject([{ goalMs: 20_000, theme: 'system' }]);
-      expect(each.records.list('algProgress')).toMatchObject([{ userAlg: 'R', setByHand: { status: 'known' } }]);
+      expect(each.records.list('algProgress')).toMatchObject([
+        { userAlg: 'R', setByHand: { status: 'known' } },
+      ]);
     }
   });
 
@@ -152,8 +179,13 @@ describe('joining an account', () => {
     await deleteMain(home);
     await addSolves(device, [sampleSolve(2)].slice(0, count));
     for (const each of await join()) {
-      expect(each.records.list('session').map(({ name }) => name)).toEqual(['Main'].slice(0, count));
-      expect([solveCount(each), strandedSessionIds(each.records, each.sessionSolves)]).toEqual([count, []]);
+      expect(each.records.list('session').map(({ name }) => name)).toEqual(
+        ['Main'].slice(0, count),
+      );
+      expect([solveCount(each), strandedSessionIds(each.records, each.sessionSolves)]).toEqual([
+        count,
+        [],
+      ]);
     }
   });
 

@@ -7,7 +7,8 @@ import {
   authStateIn,
   storeSyncValue,
   type Checkpoint,
-  type AuthState, type EndedSignIn,
+  type AuthState,
+  type EndedSignIn,
 } from './state';
 
 type SignedIn = Extract<AuthState, { phase: 'signedIn' }>;
@@ -56,10 +57,14 @@ export class SignIn {
 
   /** The server refused the token. Resolves with the reason. */
   async expire(): Promise<EndedSignIn['phase']> {
-    const { checkpoint, signedIn: { username } } = this;
+    const {
+      checkpoint,
+      signedIn: { username },
+    } = this;
     // A server that can't say, as the first release's can't, leaves it at "expired".
     const exists =
-      checkpoint && (await this.backend.accountExists(checkpoint.accountId).catch(this.parts.onError));
+      checkpoint &&
+      (await this.backend.accountExists(checkpoint.accountId).catch(this.parts.onError));
     const phase = exists === false ? 'deleted' : 'expired';
     if (phase === 'deleted') await this.noteAccountGone();
     await this.end({ phase, username });

@@ -46,7 +46,10 @@ const parseSignedIn = parse.object({
   signInId: parse.string,
 });
 
-const parseEnded = parse.object({ phase: parse.oneOf(['expired', 'deleted']), username: parse.string });
+const parseEnded = parse.object({
+  phase: parse.oneOf(['expired', 'deleted']),
+  username: parse.string,
+});
 
 function parseAuthState(stored: unknown): AuthState {
   const { phase } = parse.object({ phase: parse.string })(stored);
@@ -76,8 +79,9 @@ export function checkpointIn(records: RecordStore): Checkpoint | undefined {
 /** The solves whose latest version is on no server. The whole history must be loaded. */
 export function unsentSolveCount(records: RecordStore): number {
   if (checkpointIn(records)?.resend) return records.list('solve').length;
-  return records.unsentRows(Infinity).filter(({ type, record }) => type === 'solve' && !record.deleted)
-    .length;
+  return records
+    .unsentRows(Infinity)
+    .filter(({ type, record }) => type === 'solve' && !record.deleted).length;
 }
 
 /** `next` runs when no other write is under way. Nothing is stored if it returns undefined. */

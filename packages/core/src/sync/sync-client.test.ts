@@ -3,12 +3,7 @@ import { FIRST_SESSION_ID, PROFILE_ID } from '../storage';
 import { sampleHistory, sampleSolve } from '../testing';
 import { Unreachable, serverAddressSchema, type HttpTransport } from '.';
 import { checkpointIn, authStateIn, rewindCheckpoint, unsentSolveCount } from './state';
-import {
-  MemoryBackend,
-  SAMPLE_ADDRESS,
-  SAMPLE_PASSWORD,
-  syncingDevice,
-} from './testing';
+import { MemoryBackend, SAMPLE_ADDRESS, SAMPLE_PASSWORD, syncingDevice } from './testing';
 import { addSolves, solveCount, twoDevices } from './testing/two-devices.test.support';
 
 describe('syncing', () => {

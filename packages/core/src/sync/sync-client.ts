@@ -87,7 +87,8 @@ class SyncPass {
     this.countUnsent();
     for (let more = true; ; await parts.pause()) {
       if (signIn.checkpoint?.resend) await this.flagEverything();
-      if (!more && signIn.checkpoint?.joining) await signIn.moveCheckpoint(() => ({ joining: undefined }));
+      if (!more && signIn.checkpoint?.joining)
+        await signIn.moveCheckpoint(() => ({ joining: undefined }));
       if (!signIn.checkpoint) return { kind: 'stopped' };
       const page = this.accountFull || signIn.checkpoint.joining ? [] : this.outbox.nextPage();
       if (!more && page.length === 0) break;

@@ -1,4 +1,10 @@
-import { recordKey, unwrapped, wireRecordSchema, wrapped, type WireRecord } from '@cube-timer/shared/contract';
+import {
+  recordKey,
+  unwrapped,
+  wireRecordSchema,
+  wrapped,
+  type WireRecord,
+} from '@cube-timer/shared/contract';
 import { fieldOf, isSameValue, mergeVersions } from '@cube-timer/shared/edits';
 import { tombstoneOf } from '@cube-timer/shared/record-types';
 import { RECORD_SCHEMAS, type RecordBase } from '@cube-timer/shared/records';
@@ -34,7 +40,9 @@ export function fromWire(wire: unknown): Row | null {
 function isSameVersion(local: RecordBase, other: RecordBase): boolean {
   if (local === other) return true;
   if (local.updatedAt !== other.updatedAt) return false;
-  return Object.keys(other).every((field) => isSameValue(fieldOf(local, field), fieldOf(other, field)));
+  return Object.keys(other).every((field) =>
+    isSameValue(fieldOf(local, field), fieldOf(other, field)),
+  );
 }
 
 /**

@@ -1,4 +1,4 @@
-import { contentFields, fieldOf, isSameValue } from '@cube-timer/shared/edits';
+import { contentFields, fieldOf, isSameValue, mergeVersions } from '@cube-timer/shared/edits';
 import type { RecordBase, Session, Solve } from '@cube-timer/shared/records';
 import { isSyncedType, type RecordStore, type Row } from '../storage';
 import { OWN_SOURCE, type ImportFile } from './import-file';
@@ -35,7 +35,7 @@ function combined<R extends RecordBase>(saved: R, local: R | undefined): R {
   const differs = (field: string): boolean =>
     !isSameValue(fieldOf(saved, field), fieldOf(local, field));
   if (local.updatedAt === 0 && contentFields(saved).some(differs)) return saved;
-  return saved.updatedAt > local.updatedAt ? saved : local;
+  return mergeVersions(saved, local);
 }
 
 function restoredRows(records: RecordStore, row: Row): Row[] {

@@ -39,6 +39,9 @@ export function mergeVersions<R extends RecordBase>(offered: R, held: R): R {
     ...base,
     ...pick((field) => fieldOf(other, field)),
     updatedAt,
-    edits: { baseAt, fieldsAt: { ...fieldsAt, ...pick((field) => editsOf(other).fieldsAt[field]) } },
+    edits: {
+      baseAt,
+      fieldsAt: { ...fieldsAt, ...pick((field) => editsOf(other).fieldsAt[field]) },
+    },
   };
 }

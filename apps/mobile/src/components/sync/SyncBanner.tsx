@@ -5,7 +5,12 @@ import { useAppNavigation } from '../../flows/app-navigation';
 import { reportingFailure } from '../../flows/report-failure';
 import { records } from '../../store/records';
 import { useAnyClockRunning } from '../../store/running-clocks';
-import { useEndedSignIn, useHasUnsent, useSyncStatus, type SyncFailure } from '../../store/sync-status';
+import {
+  useEndedSignIn,
+  useHasUnsent,
+  useSyncStatus,
+  type SyncFailure,
+} from '../../store/sync-status';
 import { AppText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -36,8 +41,14 @@ function EndedNotice({ ended }: { ended: EndedSignIn }): ReactElement {
   const canSignIn = ended.phase === 'expired';
   return (
     <Strip text={canSignIn ? 'Signed out of sync' : endedText(ended)}>
-      {canSignIn && <Button kind="quiet" label="Sign in again" onPress={() => navigation.navigate('Account')} />}
-      <IconButton label="Dismiss" icon="close" onPress={() => reportingFailure(dismissEndedSignIn(records))} />
+      {canSignIn && (
+        <Button kind="quiet" label="Sign in again" onPress={() => navigation.navigate('Account')} />
+      )}
+      <IconButton
+        label="Dismiss"
+        icon="close"
+        onPress={() => reportingFailure(dismissEndedSignIn(records))}
+      />
     </Strip>
   );
 }

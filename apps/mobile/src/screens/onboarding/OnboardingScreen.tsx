@@ -3,6 +3,7 @@ import type { SolverLevel } from '@cube-timer/shared/records';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { ImportButton } from '../../components/import/ImportButton';
 import { finishOnboarding } from '../../flows/onboarding';
 import { logError } from '../../lib/device/errors';
 import { AppText } from '../../ui/AppText';
@@ -104,6 +105,7 @@ export function OnboardingScreen(): ReactElement {
           </AppText>
           <Inline>
             <Button grow icon="log-in-outline" label="Sign in" onPress={() => setSigningIn(true)} />
+            <ImportButton grow />
           </Inline>
         </Column>
       </Column>

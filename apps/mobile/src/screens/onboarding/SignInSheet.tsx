@@ -15,7 +15,9 @@ export function SignInSheet({ onClose }: { onClose: () => void }): ReactElement 
       {auth.phase === 'signedIn' ? (
         <>
           <SyncCard username={auth.username} serverUrl={auth.serverUrl} />
-          {hasSynced && <AppText>This account is empty. Close this, and choose your level.</AppText>}
+          {hasSynced && (
+            <AppText>This account is empty. Close this, and choose your level.</AppText>
+          )}
         </>
       ) : (
         <>

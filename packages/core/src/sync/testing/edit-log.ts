@@ -1,5 +1,10 @@
 import { fieldOf } from '@cube-timer/shared/edits';
-import { FIRST_SESSION_ID, type RecordChange, type RecordStore, type RecordType } from '../../storage';
+import {
+  FIRST_SESSION_ID,
+  type RecordChange,
+  type RecordStore,
+  type RecordType,
+} from '../../storage';
 import { rowKey } from '../wire';
 
 /** The simulated users never give one of these the same value twice. */
@@ -16,7 +21,9 @@ export interface FieldEdit {
 
 /** Whether the edit must outlast its device's joining an account that has its own such record. */
 export function outlastsJoining({ type, id, field }: FieldEdit): boolean {
-  return field !== 'deleted' && (type === 'solve' || (type === 'session' && id !== FIRST_SESSION_ID));
+  return (
+    field !== 'deleted' && (type === 'solve' || (type === 'session' && id !== FIRST_SESSION_ID))
+  );
 }
 
 /** Works out the users' edits from the values alone, and never reads a stamp. */

@@ -148,7 +148,11 @@ class History {
   ): Promise<void> {
     const { owner } = simulated;
     if (simulated.activity !== 'idle' || owner === null) return;
-    const [held, edits, restoresBefore] = [new Map(simulated.held), [...simulated.edits], this.restores];
+    const [held, edits, restoresBefore] = [
+      new Map(simulated.held),
+      [...simulated.edits],
+      this.restores,
+    ];
     simulated.activity = activity;
     try {
       const { kind } = await simulated.device.client.sync();
@@ -157,7 +161,9 @@ class History {
       const promised = new Map(this.promised.get(owner));
       for (const [key, version] of held) keepNewest(promised, key, version);
       this.promised.set(owner, promised);
-      this.promisedEdits.set(owner, [...new Set([...(this.promisedEdits.get(owner) ?? []), ...edits])]);
+      this.promisedEdits.set(owner, [
+        ...new Set([...(this.promisedEdits.get(owner) ?? []), ...edits]),
+      ]);
     } catch (error) {
       const expected =
         error instanceof Unreachable ||
@@ -186,7 +192,8 @@ class History {
     await this.signOut(simulated);
     const pending = await simulated.device.accounts.enter('signin', SAMPLE_ADDRESS, credentials);
     const otherOwner = simulated.owner === username ? null : simulated.owner;
-    if ((pending.question?.otherOwner ?? null) !== otherOwner) this.errors.push('asked about the wrong account');
+    if ((pending.question?.otherOwner ?? null) !== otherOwner)
+      this.errors.push('asked about the wrong account');
     if (otherOwner !== null && this.dice.chance(0.3)) return pending.decline();
     await pending.accept();
     if (otherOwner !== null) simulated.edits = simulated.edits.filter(outlastsJoining);

@@ -13,7 +13,9 @@ export type Versions = Map<string, Version>;
 
 function sortedKeys(_key: string, value: unknown): unknown {
   const isObject = typeof value === 'object' && value !== null && !Array.isArray(value);
-  return isObject ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))) : value;
+  return isObject
+    ? Object.fromEntries(Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1)))
+    : value;
 }
 
 export function versionOf(type: string, record: RecordBase): Version {
@@ -29,9 +31,7 @@ export function deviceVersions(records: RecordStore): Versions {
 }
 
 export function serverVersions(stored: readonly WireRecord[]): Versions {
-  return new Map(
-    stored.map((wire) => [recordKey(wire), versionOf(wire.type, unwrapped(wire))]),
-  );
+  return new Map(stored.map((wire) => [recordKey(wire), versionOf(wire.type, unwrapped(wire))]));
 }
 
 /** The keys for which `held` has neither the wanted version nor one as new. */

@@ -156,7 +156,9 @@ it('says what became of a slow deletion whose sheet was closed', async () => {
 it('warns of unsent solves before signing out or erasing', async () => {
   await signedUp();
   backend.failure = { kind: 'offline' };
-  await act(() => records.commit(() => [2, 3, 4].map((n) => records.edited('solve', sampleSolve(n)))));
+  await act(() =>
+    records.commit(() => [2, 3, 4].map((n) => records.edited('solve', sampleSolve(n)))),
+  );
   await press('Sign out');
   await shown('3 solves have not been backed up.');
   await press('Sign out anyway');
@@ -172,15 +174,21 @@ it.each([
   ['deleted', /^The account cuber no longer exists/],
 ])('shows a sign-in that ended as %s until it is dismissed', async (phase, text) => {
   const value = { phase, username: 'cuber' };
-  await startApp({ path: 'settings', rows: [records.edited('device', { id: 'membership', value })] });
+  await startApp({
+    path: 'settings',
+    rows: [records.edited('device', { id: 'membership', value })],
+  });
   await shown(text);
-  expect(screen.queryByRole('button', { name: 'Sign in again' }) !== null).toBe(phase === 'expired');
+  expect(screen.queryByRole('button', { name: 'Sign in again' }) !== null).toBe(
+    phase === 'expired',
+  );
   await press('Dismiss');
   await waitFor(() => expect(screen.queryByText(text)).toBeNull());
 });
 
 it('refuses plain HTTP, even to the phone itself, in a release build', () => {
-  const problem = () => reachableAddressSchema().safeParse('http://localhost:8080').error?.issues[0].message;
+  const problem = () =>
+    reachableAddressSchema().safeParse('http://localhost:8080').error?.issues[0].message;
   expect(problem()).toBeUndefined();
   const release = jest.replaceProperty(globalThis, '__DEV__', false);
   expect(problem()).toMatch(/only over HTTPS/);

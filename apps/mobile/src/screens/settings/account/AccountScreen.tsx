@@ -12,7 +12,10 @@ import { ENTRANCE_LABELS, EntranceForm } from './EntranceForm';
 import { ServerRow } from './ServerRow';
 import { SignedInPanes } from './SignedInPanes';
 
-const CHOICES = (['signin', 'signup'] as const).map((value) => ({ value, label: ENTRANCE_LABELS[value] }));
+const CHOICES = (['signin', 'signup'] as const).map((value) => ({
+  value,
+  label: ENTRANCE_LABELS[value],
+}));
 
 function SignedOutPane({ asked }: { asked: string | undefined }): ReactElement {
   const ended = useEndedSignIn();
@@ -30,8 +33,16 @@ function SignedOutPane({ asked }: { asked: string | undefined }): ReactElement {
           works fully without one.
         </AppText>
       )}
-      <Selector label="Sign in or sign up" choices={CHOICES} value={entrance} onChange={setEntrance} />
-      <EntranceForm entrance={entrance} firstUsername={ended?.phase === 'expired' ? ended.username : ''} />
+      <Selector
+        label="Sign in or sign up"
+        choices={CHOICES}
+        value={entrance}
+        onChange={setEntrance}
+      />
+      <EntranceForm
+        entrance={entrance}
+        firstUsername={ended?.phase === 'expired' ? ended.username : ''}
+      />
     </>
   );
 }
@@ -47,10 +58,7 @@ export function AccountScreen({ route, navigation }: ScreenProps<'Account'>): Re
       {authState.phase === 'signedIn' ? (
         <SignedInPanes username={authState.username} serverUrl={authState.serverUrl} />
       ) : (
-        <TwoPanes
-          first={<SignedOutPane asked={route.params?.entrance} />}
-          second={<ServerRow />}
-        />
+        <TwoPanes first={<SignedOutPane asked={route.params?.entrance} />} second={<ServerRow />} />
       )}
     </Page>
   );

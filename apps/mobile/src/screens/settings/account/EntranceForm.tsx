@@ -98,7 +98,12 @@ export function EntranceForm({ entrance, firstUsername = '' }: EntranceFormProps
         onPress={() => submit()}
       />
       {asking?.question && (
-        <JoinSheet username={asking.username} question={asking.question} onAdd={() => answer(asking, true)} onCancel={() => answer(asking, false)} />
+        <JoinSheet
+          username={asking.username}
+          question={asking.question}
+          onAdd={() => answer(asking, true)}
+          onCancel={() => answer(asking, false)}
+        />
       )}
     </>
   );

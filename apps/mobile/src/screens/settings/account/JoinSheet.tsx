@@ -15,15 +15,18 @@ interface JoinSheetProps {
 
 export function JoinSheet({ username, question, onAdd, onCancel }: JoinSheetProps): ReactElement {
   const { solves, otherOwner } = question;
-  const contents = solves > 0 ? `${formatCount(solves, 'solve')}, with notes and progress,` : 'progress';
-  const origin = otherOwner ? `last synced with a different account, ${otherOwner}` : 'never synced';
+  const contents =
+    solves > 0 ? `${formatCount(solves, 'solve')}, with notes and progress,` : 'progress';
+  const origin = otherOwner
+    ? `last synced with a different account, ${otherOwner}`
+    : 'never synced';
   return (
     <BottomSheet title={`Add this device’s data to ${username}?`} onClose={onCancel}>
       <AppText>{`This device has ${contents} ${origin}. Adding removes and replaces nothing in ${username}.`}</AppText>
       {otherOwner !== null && <BackupWarning />}
       <AppText variant="label" tone="muted">
-        If you keep them out, you stay signed out and nothing here changes. Their owner can save them
-        with Export in Settings.
+        If you keep them out, you stay signed out and nothing here changes. Their owner can save
+        them with Export in Settings.
       </AppText>
       <Button kind="primary" label="Add and sync" onPress={onAdd} />
       <Button label="Cancel and keep them out" onPress={onCancel} />

@@ -23,7 +23,10 @@ export function SignedInPanes(props: SignedInProps): ReactElement {
           <AppText variant="label" tone="muted">
             Your solves and progress stay on this device if you sign out or delete the account.
           </AppText>
-          <Button label="Sign out" onPress={() => (backupWarning() ? setSheet('signOut') : signOut())} />
+          <Button
+            label="Sign out"
+            onPress={() => (backupWarning() ? setSheet('signOut') : signOut())}
+          />
           <Button kind="danger" label="Delete account" onPress={() => setSheet('delete')} />
           {sheet === 'signOut' && (
             <ConfirmSheet

@@ -65,5 +65,3 @@ export function SyncCard({ username, serverUrl }: SignedInProps): ReactElement {
     </Card>
   );
 }
-
-

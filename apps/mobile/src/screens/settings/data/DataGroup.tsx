@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ImportButton } from '../../../components/import/ImportButton';
+import { BackupWarning } from '../../../components/sync/BackupWarning';
 import { openTab, useAppNavigation } from '../../../flows/app-navigation';
 import { eraseAllData } from '../../../flows/erase';
 import { exportEverything } from '../../../flows/file-export';
@@ -79,7 +80,9 @@ export function DataGroup(): ReactElement {
             void reportingFailure(eraseAllData(), 'Not erased.');
           }}
           onClose={() => setConfirming(false)}
-        />
+        >
+          <BackupWarning />
+        </ConfirmSheet>
       )}
     </RowGroup>
   );
