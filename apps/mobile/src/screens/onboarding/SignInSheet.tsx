@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useAuthState, useCheckpoint } from '../../store/sync-status';
 import { AppText } from '../../ui/AppText';
 import { BottomSheet } from '../../ui/BottomSheet';
-import { EntranceForm } from '../settings/account/EntranceForm';
-import { ServerRow } from '../settings/account/ServerRow';
-import { SyncCard } from '../settings/account/SyncCard';
+import { EntranceForm } from '../../components/sync/EntranceForm';
+import { ServerRow } from '../../components/sync/ServerRow';
+import { SyncCard } from '../../components/sync/SyncCard';
 
 /** Onboarding ends by itself when the account's profile arrives, and takes this with it. */
 export function SignInSheet({ onClose }: { onClose: () => void }): ReactElement {

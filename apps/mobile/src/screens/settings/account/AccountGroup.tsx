@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { useCheckpoint, useAuthState } from '../../../store/sync-status';
 import { LinkRow, RowGroup } from '../../../ui/rows';
-import { lastSyncText } from './last-sync';
+import { lastSyncText } from '../../../components/sync/last-sync';
 
 export function AccountGroup(): ReactElement {
   const navigation = useAppNavigation();

@@ -8,8 +8,8 @@ import { Banner } from '../../../ui/Banner';
 import { Page } from '../../../ui/Page';
 import { Selector } from '../../../ui/Selector';
 import { TwoPanes } from '../../../ui/layout';
-import { ENTRANCE_LABELS, EntranceForm } from './EntranceForm';
-import { ServerRow } from './ServerRow';
+import { ENTRANCE_LABELS, EntranceForm } from '../../../components/sync/EntranceForm';
+import { ServerRow } from '../../../components/sync/ServerRow';
 import { SignedInPanes } from './SignedInPanes';
 
 const CHOICES = (['signin', 'signup'] as const).map((value) => ({

@@ -8,7 +8,7 @@ import { ConfirmSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';
 import { TwoPanes } from '../../../ui/layout';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
-import { SyncCard, type SignedInProps } from './SyncCard';
+import { SyncCard, type SignedInProps } from '../../../components/sync/SyncCard';
 
 const signOut = (): void => void reportingFailure(forgetAccount(), 'Not signed out.');
 

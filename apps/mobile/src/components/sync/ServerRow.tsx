@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { builtInServerUrl } from '../../../lib/api/built-in-server';
-import { reachableAddressSchema } from '../../../lib/api/server-address';
-import { causeOf } from '../../../lib/device/errors';
-import { chosenServerUrl, useServerUrl } from '../../../store/sync-status';
-import { BottomSheet } from '../../../ui/BottomSheet';
-import { Button } from '../../../ui/Button';
-import { FormField } from '../../../ui/FormField';
-import { LinkRow, RowGroup } from '../../../ui/rows';
+import { builtInServerUrl } from '../../lib/api/built-in-server';
+import { reachableAddressSchema } from '../../lib/api/server-address';
+import { causeOf } from '../../lib/device/errors';
+import { chosenServerUrl, useServerUrl } from '../../store/sync-status';
+import { BottomSheet } from '../../ui/BottomSheet';
+import { Button } from '../../ui/Button';
+import { FormField } from '../../ui/FormField';
+import { LinkRow, RowGroup } from '../../ui/rows';
 
 function AddressSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({

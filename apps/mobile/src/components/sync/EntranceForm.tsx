@@ -3,14 +3,14 @@ import { PASSWORD_MIN_CHARS, signInSchema, signUpSchema } from '@cube-timer/shar
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { loadSyncEngine } from '../../../flows/sync/load-engine';
-import { reachableAddressSchema } from '../../../lib/api/server-address';
-import { causeOf } from '../../../lib/device/errors';
-import { useServerUrl } from '../../../store/sync-status';
-import { Banner } from '../../../ui/Banner';
-import { Button } from '../../../ui/Button';
-import { FormField } from '../../../ui/FormField';
-import { SwitchRow } from '../../../ui/rows';
+import { loadSyncEngine } from '../../flows/sync/load-engine';
+import { reachableAddressSchema } from '../../lib/api/server-address';
+import { causeOf } from '../../lib/device/errors';
+import { useServerUrl } from '../../store/sync-status';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { FormField } from '../../ui/FormField';
+import { SwitchRow } from '../../ui/rows';
 import { JoinSheet } from './JoinSheet';
 
 export const ENTRANCE_LABELS: Record<Entrance, string> = { signin: 'Sign in', signup: 'Sign up' };

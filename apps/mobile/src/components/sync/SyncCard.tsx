@@ -2,15 +2,15 @@ import { PAGE_MAX_RECORDS } from '@cube-timer/shared/contract';
 import type { SyncProgress } from '@cube-timer/core/sync';
 import { formatCount, formatWhole } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
-import { reportingFailure } from '../../../flows/report-failure';
-import { loadSyncEngine } from '../../../flows/sync/load-engine';
-import { failureText } from '../../../components/sync/sync-texts';
-import { useCheckpoint, useSyncStatus } from '../../../store/sync-status';
-import { AppText } from '../../../ui/AppText';
-import { Banner } from '../../../ui/Banner';
-import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
-import { ProgressBar } from '../../../ui/ProgressBar';
+import { reportingFailure } from '../../flows/report-failure';
+import { loadSyncEngine } from '../../flows/sync/load-engine';
+import { failureText } from './sync-texts';
+import { useCheckpoint, useSyncStatus } from '../../store/sync-status';
+import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { lastSyncText } from './last-sync';
 
 export interface SignedInProps {

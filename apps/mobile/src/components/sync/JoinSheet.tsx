@@ -1,10 +1,10 @@
 import { formatCount } from '@cube-timer/core/results';
 import type { JoinQuestion } from '@cube-timer/core/sync';
 import type { ReactElement } from 'react';
-import { BackupWarning } from '../../../components/sync/BackupWarning';
-import { AppText } from '../../../ui/AppText';
-import { BottomSheet } from '../../../ui/BottomSheet';
-import { Button } from '../../../ui/Button';
+import { BackupWarning } from './BackupWarning';
+import { AppText } from '../../ui/AppText';
+import { BottomSheet } from '../../ui/BottomSheet';
+import { Button } from '../../ui/Button';
 
 interface JoinSheetProps {
   username: string;
