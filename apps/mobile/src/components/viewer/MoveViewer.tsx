@@ -36,6 +36,8 @@ interface MoveViewerProps extends Pick<
   outcome?: string;
   /** The position to open at. */
   startAt?: number;
+  /** By default, only where there are moves. */
+  offerHandsFree?: boolean;
   onFinished?: () => void;
   /** Told how many moves have been made. */
   onPosition?: (position: number) => void;
@@ -72,6 +74,7 @@ export function CommandedViewer({
   narration,
   outcome = 'That is how the cube looks afterwards',
   startAt,
+  offerHandsFree,
   onFinished,
   onPosition,
   onPastEnd,
@@ -148,7 +151,7 @@ export function CommandedViewer({
           <SpeedSlider />
         </>
       )}
-      <VoiceOptions handsFree={handsFree} offerHandsFree={hasMoves} />
+      <VoiceOptions handsFree={handsFree} offerHandsFree={offerHandsFree ?? hasMoves} />
       {children}
     </ViewerPanes>
   );

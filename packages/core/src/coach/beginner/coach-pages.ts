@@ -1,5 +1,6 @@
-import { dimStickers, validateCube, type Colour } from '../../cube';
-import type { MoveGroup, Viewpoint } from '../../playback';
+import { dimStickers, validateCube } from '../../cube';
+import type { Viewpoint } from '../../playback';
+import { holdOf, type PlayerPage } from '../page';
 import type { StepNumber } from './find-step';
 import { centreOf, holdsWith, turned } from '../../cube/held-cube';
 import { planForStickers, type CoachInstruction } from './plan';
@@ -8,23 +9,8 @@ import { beginnerSteps } from './steps';
 import { listed } from './wording';
 
 /** One screenful of coaching: a piece to solve, or the warning before step 7. */
-export interface CoachPage {
-  kind: 'piece' | 'warning';
+export interface CoachPage extends PlayerPage {
   step: StepNumber;
-  title: string;
-  hold: { top: Colour; front: Colour; words: string };
-  why: string;
-  /** The actions in a line: "Moves: Line up, Righty × 3." */
-  recipe: string;
-  doing: string[];
-  outcome: string;
-  /** The cube in that hold, before and after. No two pages of a solve start alike. */
-  before: string;
-  after: string;
-  /** `before`, with what doesn't matter dimmed. */
-  shown: string;
-  groups: MoveGroup[];
-  view: Viewpoint;
 }
 
 const SEEN_FROM: Partial<Record<string, Viewpoint>> = {
@@ -37,14 +23,6 @@ const SEEN_FROM: Partial<Record<string, Viewpoint>> = {
   'yellow-line': 'above',
 };
 const FIRST_TWISTS = ['twist-twice', 'twist-four-times'];
-
-function holdOf(stickers: string, words: string): CoachPage['hold'] {
-  return {
-    top: centreOf(stickers, 'U') as Colour,
-    front: centreOf(stickers, 'F') as Colour,
-    words,
-  };
-}
 
 function recipeOf(actions: readonly Action[]): string {
   if (actions.length === 1) return actions[0].words;

@@ -5,8 +5,8 @@ import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import { AppText } from '../../../ui/AppText';
 import { EmptyNotice } from '../../../ui/EmptyNotice';
 import { Page } from '../../../ui/Page';
-import { Afterwards } from '../steps/parts';
-import { OnwardFooter } from './OnwardFooter';
+import { Afterwards } from '../../../components/coach/parts';
+import { OnwardFooter } from '../../../components/coach/OnwardFooter';
 
 const DIRECTIONS =
   'Start with a solved cube. Hold white on top and green in front, and make these moves.';

@@ -7,7 +7,7 @@ import { Icon } from '../../../ui/Icon';
 import { Column, Inline, useIsTablet } from '../../../ui/layout';
 import { themedStyles } from '../../../ui/palette';
 import { Touchable } from '../../../ui/Touchable';
-import { StillCube, SubHeading } from './parts';
+import { StillCube, SubHeading } from '../../../components/coach/parts';
 
 const PICTURE_SIZE = { phone: 96, tablet: 128 };
 

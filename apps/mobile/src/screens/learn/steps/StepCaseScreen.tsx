@@ -8,7 +8,8 @@ import type { ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Page } from '../../../ui/Page';
-import { Afterwards, NoSuchStep } from './parts';
+import { Afterwards } from '../../../components/coach/parts';
+import { NoSuchStep } from './NoSuchStep';
 
 export function StepCaseScreen({
   route: { params },

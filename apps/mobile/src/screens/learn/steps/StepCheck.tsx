@@ -6,7 +6,7 @@ import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';
 import { Cube3D } from '../../../ui/cube/Cube3D';
 import { Column } from '../../../ui/layout';
-import { SubHeading } from './parts';
+import { SubHeading } from '../../../components/coach/parts';
 
 export function StepCheck({
   step: { goal, done, mistakes },

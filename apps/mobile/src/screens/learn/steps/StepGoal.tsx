@@ -8,7 +8,7 @@ import { Card } from '../../../ui/Card';
 import { Cube3D } from '../../../ui/cube/Cube3D';
 import { Inline } from '../../../ui/layout';
 import { NumberedList } from '../../../ui/NumberedList';
-import { SubHeading } from './parts';
+import { SubHeading } from '../../../components/coach/parts';
 
 export function StepGoal({ step }: { step: BeginnerStep }): ReactElement {
   const { goal, hold, warning, method, sequences } = step;

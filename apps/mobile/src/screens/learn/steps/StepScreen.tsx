@@ -8,7 +8,8 @@ import { Chip } from '../../../ui/Chip';
 import { Page } from '../../../ui/Page';
 import { Selector } from '../../../ui/Selector';
 import { CasePicker } from './CasePicker';
-import { ChoiceOfWays, NoSuchStep } from './parts';
+import { ChoiceOfWays } from '../../../components/coach/parts';
+import { NoSuchStep } from './NoSuchStep';
 import { StepCheck } from './StepCheck';
 import { StepGoal } from './StepGoal';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ChoiceOfWays, type Way } from '../steps/parts';
+import { ChoiceOfWays, type Way } from './parts';
 
 interface OnwardFooterProps {
   /** Whether the cube on the screen has made all its moves. */

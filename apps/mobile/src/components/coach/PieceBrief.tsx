@@ -1,15 +1,15 @@
-import type { CoachPage } from '@cube-timer/core/coach/beginner';
+import type { PlayerPage } from '@cube-timer/core/coach/page.ts';
 import { RADII, SPACE, STICKER_FILLS } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../../ui/AppText';
-import { Banner } from '../../../ui/Banner';
-import { Column, Inline } from '../../../ui/layout';
-import { themedStyles } from '../../../ui/palette';
-import { SubHeading } from '../steps/parts';
+import { AppText } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
+import { Column, Inline } from '../../ui/layout';
+import { themedStyles } from '../../ui/palette';
+import { SubHeading } from './parts';
 
 /** Which piece, how to hold the cube, why, and what to do, in the least room. */
-export function PieceBrief({ page, news }: { page: CoachPage; news?: string }): ReactElement {
+export function PieceBrief({ page, news }: { page: PlayerPage; news?: string }): ReactElement {
   const styles = useStyles();
   const { kind, title, hold, why, recipe } = page;
   return (
@@ -30,7 +30,7 @@ export function PieceBrief({ page, news }: { page: CoachPage; news?: string }): 
         </AppText>
       </Inline>
       {kind === 'warning' ? <Banner tone="warning" text={why} /> : <AppText>{why}</AppText>}
-      {kind === 'piece' && <AppText bold>{recipe}</AppText>}
+      {kind === 'piece' && recipe !== '' && <AppText bold>{recipe}</AppText>}
     </Column>
   );
 }

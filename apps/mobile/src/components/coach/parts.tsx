@@ -2,14 +2,11 @@ import type { Viewpoint } from '@cube-timer/core/playback';
 import { SPACE } from '@cube-timer/shared/tokens';
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openTab, useAppNavigation } from '../../../flows/app-navigation';
-import { AppText } from '../../../ui/AppText';
-import { Button } from '../../../ui/Button';
-import { Card } from '../../../ui/Card';
-import { CubePicture } from '../../../ui/cube/CubePicture';
-import { EmptyNotice } from '../../../ui/EmptyNotice';
-import { Column, Inline } from '../../../ui/layout';
-import { Page } from '../../../ui/Page';
+import { AppText } from '../../ui/AppText';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { CubePicture } from '../../ui/cube/CubePicture';
+import { Column, Inline } from '../../ui/layout';
 
 const RESULT_PICTURE_SIZE = 96;
 
@@ -70,19 +67,6 @@ export function ChoiceOfWays({ main, other }: { main: Way; other: Way }): ReactE
       <Button {...other} style={styles.way} />
       <Button {...main} kind="primary" style={styles.way} />
     </Inline>
-  );
-}
-
-export function NoSuchStep(): ReactElement {
-  const navigation = useAppNavigation();
-  return (
-    <Page title="First solve">
-      <EmptyNotice
-        title="There is no such page"
-        detail="The seven steps are listed in Learn."
-        action={{ label: 'Go to Learn', onPress: () => openTab(navigation, 'Learn') }}
-      />
-    </Page>
   );
 }
 
