@@ -149,7 +149,8 @@ it('asks iOS for Speech Recognition only to use the network, and offers ours if 
 
 it('is left only by the edge of the screen, on iOS 26 too', async () => {
   await startApp({ path: 'teach-voice' });
-  const screens = screen.UNSAFE_root.findAll(({ props }) => props.stackPresentation === 'push');
-  expect(screens).not.toEqual([]);
-  for (const { props } of screens) expect(String(props.fullScreenSwipeEnabled)).toBe('false');
+  const pushed = screen.UNSAFE_root.findAll(
+    ({ type, props }) => type === 'RNSScreen' && props.stackPresentation === 'push',
+  );
+  expect(pushed.map(({ props }) => props.fullScreenSwipeEnabled)).toEqual(['false', 'false']);
 });
