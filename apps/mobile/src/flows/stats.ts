@@ -2,15 +2,12 @@ import { madeOn } from '@cube-timer/core/results';
 import {
   judgeSplits,
   newBestsOf,
-  usualStages,
   type JudgedSplits,
   type NewBest,
   type SolveStats,
-  type StageSummary,
 } from '@cube-timer/core/stats';
 import type { Solve } from '@cube-timer/shared/records';
 import { useEffect, useReducer } from 'react';
-import { useCurrentSession } from '../store/current-session';
 import { records, useFromRecords } from '../store/records';
 import { solveStats } from '../store/solve-stats';
 import { currentDay } from '../store/today';
@@ -56,12 +53,6 @@ export function useNewBests(solve: Solve): NewBest[] {
 
 export function useJudgedSplits(solve: Solve): JudgedSplits | null {
   return judgeSplits(useSolveStats(), solve);
-}
-
-/** The user's own stage averages, over their last 50 voice solves. */
-export function useUsualStages(): StageSummary {
-  const sessionId = useCurrentSession()?.id ?? '';
-  return usualStages(useSolveStats(), sessionId);
 }
 
 /** Whether today's recap has anything to show. */

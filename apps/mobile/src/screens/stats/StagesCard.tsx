@@ -5,6 +5,8 @@ import {
   stageFigures,
   stageTrend,
   type Period,
+  type StageFigures,
+  type StageTrend,
 } from '@cube-timer/core/stats/stage-report.ts';
 import { aimedGoalMs } from '@cube-timer/core/training';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
@@ -64,6 +66,35 @@ function StageTile({ stage, change, chosen, onPress }: StageTileProps): ReactEle
   );
 }
 
+interface StageTrendsProps {
+  trend: StageTrend;
+  figures: Record<Stage, StageFigures>;
+}
+
+/** Every stage's change, and the chart of one: at first, the one that has changed most. */
+function StageTrends({ trend, figures }: StageTrendsProps): ReactElement | null {
+  const [chosen, setStage] = useState<Stage>();
+  if (trend.points.length === 0) return null;
+  const changes = trend.comparison?.changes;
+  const stage = chosen ?? (changes && clearestChange(changes)) ?? 'f2l';
+  return (
+    <>
+      <Inline role="radiogroup" aria-label="Stage to chart" gap="xs" wrap>
+        {STAGES.map((each) => (
+          <StageTile
+            key={each}
+            stage={each}
+            change={changes?.[each]}
+            chosen={each === stage}
+            onPress={() => setStage(each)}
+          />
+        ))}
+      </Inline>
+      <StageChart stage={stage} trend={trend} targetMs={figures[stage].targetMs} />
+    </>
+  );
+}
+
 /** Empty until a solve counts for the stages. */
 export function StagesCard({ sessionId }: { sessionId: string }): ReactElement | null {
   const styles = useStyles();
@@ -71,7 +102,6 @@ export function StagesCard({ sessionId }: { sessionId: string }): ReactElement |
   const today = useToday();
   const goalMs = aimedGoalMs(useUserProfile(), stats);
   const [chosenPeriod, setPeriod] = useState<Period>();
-  const [chosenStage, setStage] = useState<Stage>();
   const sessionIds = stats.peersOf(sessionId);
   if (stats.recentSplitSolves(1, sessionIds).length === 0) return null;
 
@@ -80,8 +110,6 @@ export function StagesCard({ sessionId }: { sessionId: string }): ReactElement |
   const period = chosenPeriod ?? (asked.points.length > 0 ? 'month' : 'all');
   const trend =
     chosenPeriod || period === 'month' ? asked : stageTrend(stats, sessionIds, period, today);
-  const changes = trend.comparison?.changes;
-  const stage = chosenStage ?? (changes && clearestChange(changes)) ?? 'f2l';
   const figures = stageFigures(stats, sessionId, goalMs);
   return (
     <Card title="Stages" style={styles.card}>
@@ -89,22 +117,7 @@ export function StagesCard({ sessionId }: { sessionId: string }): ReactElement |
         {describeTrend(trend, period)}
       </AppText>
       <Selector label="Period" choices={PERIODS} value={period} onChange={setPeriod} />
-      {trend.points.length > 0 && (
-        <>
-          <Inline role="radiogroup" aria-label="Stage to chart" gap="xs" wrap>
-            {STAGES.map((each) => (
-              <StageTile
-                key={each}
-                stage={each}
-                change={changes?.[each]}
-                chosen={each === stage}
-                onPress={() => setStage(each)}
-              />
-            ))}
-          </Inline>
-          <StageChart stage={stage} trend={trend} targetMs={figures[stage].targetMs} />
-        </>
-      )}
+      <StageTrends trend={trend} figures={figures} />
       <StageTable figures={figures} goalMs={goalMs} />
     </Card>
   );
