@@ -5,7 +5,7 @@ import { Page } from '../../ui/Page';
 import { DrillSetup } from './DrillSetup';
 import { MinutesSetting, RoutineCard } from './routine/RoutineCard';
 import { GoalPrompt, RoutineReason } from './routine/RoutineReason';
-import { useTrainingDay } from './routine/use-training-day';
+import { useTrainingDay } from '../../flows/train/routine';
 
 export function TrainScreen(): ReactElement {
   const day = useTrainingDay();

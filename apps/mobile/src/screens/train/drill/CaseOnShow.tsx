@@ -10,7 +10,7 @@ import { AlgorithmText } from '../../../ui/cases/AlgorithmText';
 import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
 import { StatusChip } from '../../../ui/cases/StatusChip';
 import { Column, Inline, TwoPanes, useIsSideways, useIsTablet } from '../../../ui/layout';
-import type { Showing } from './use-drill';
+import type { Showing } from '../../../flows/train/drill';
 
 const DIAGRAM_SIZES = { short: 112, phone: 168, tablet: 300 };
 const SHORT_BELOW_HEIGHT = 720;

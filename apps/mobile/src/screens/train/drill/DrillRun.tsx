@@ -14,7 +14,7 @@ import { CaseOnShow } from './CaseOnShow';
 import { ClockPad, StopAnywhere } from './ClockPad';
 import { LastAnswer } from './LastAnswer';
 import { SummaryPage } from './SummaryPage';
-import { useDrill, type DrillControls } from './use-drill';
+import { useDrill, type DrillControls } from '../../../flows/train/drill';
 import { useDrillClock } from './use-drill-clock';
 import { useVoiceWords } from './voice-words';
 

@@ -8,7 +8,7 @@ import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
 import { Inline } from '../../../ui/layout';
-import type { Showing } from './use-drill';
+import type { Showing } from '../../../flows/train/drill';
 
 function verdictOn({ correct, timeMs }: Pick<DrillAttempt, 'correct' | 'timeMs'>): string {
   if (!correct) return 'missed';

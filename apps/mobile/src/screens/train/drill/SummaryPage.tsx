@@ -16,7 +16,7 @@ import { Inline } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
 import { LinkRow } from '../../../ui/rows';
 import { LastAnswer } from './LastAnswer';
-import type { Showing } from './use-drill';
+import type { Showing } from '../../../flows/train/drill';
 
 const DIAGRAM_SIZE = 44;
 

@@ -10,7 +10,7 @@ import { onSolveClock } from '../../../lib/device/solve-clock';
 import { listenToTimerKeys } from '../../../lib/device/timer-keys';
 import { useRunningClock } from '../../../store/running-clocks';
 import type { DrillTiming } from '../../../store/training';
-import type { DrillControls } from './use-drill';
+import type { DrillControls } from '../../../flows/train/drill';
 
 export interface DrillClockControls {
   clock: DrillClock;

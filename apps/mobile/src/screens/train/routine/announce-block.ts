@@ -3,7 +3,7 @@ import { betweenSolves } from '../../../flows/between-solves';
 import { records } from '../../../store/records';
 import type { AppNavigation } from '../../../types/routes';
 import { showToast } from '../../../ui/toasts';
-import { readToday } from './use-training-day';
+import { readToday } from '../../../flows/train/routine';
 
 let stopWatching = (): void => {};
 

@@ -3,13 +3,11 @@ import { STAGE_NAMES, formatCount } from '@cube-timer/core/results';
 import { remainderOf, timerModeFor, type TrainingDay } from '@cube-timer/core/training';
 import type { RoutineBlock } from '@cube-timer/shared/records';
 import { openTab } from '../../../flows/app-navigation';
-import { reportingFailure } from '../../../flows/report-failure';
-import { deviceClock } from '../../../lib/device/clock';
+import { noteOpened } from '../../../flows/train/routine';
 import { caseProgressIndex } from '../../../store/case-progress';
-import { records } from '../../../store/records';
 import type { AppNavigation } from '../../../types/routes';
 import { announceWhenDone } from './announce-block';
-import { FIRST_LESSONS, type FirstLesson } from './first-lessons';
+import { FIRST_LESSONS, type FirstLesson } from '../../../flows/train/first-lessons';
 
 const CASES_NAMED = 3;
 
@@ -50,12 +48,6 @@ export function blockWords(
         detail: timerModeFor(paceMs) === 'voice' ? `${solves} by voice, with splits` : solves,
       };
   }
-}
-
-function noteOpened({ plan }: TrainingDay, index: number): void {
-  const openedAt = deviceClock.wallMs();
-  const blocks = plan.blocks.map((block, at) => (at === index ? { ...block, openedAt } : block));
-  void reportingFailure(records.save('routinePlan', { ...plan, blocks }), 'Routine not saved.');
 }
 
 export function openBlock(navigation: AppNavigation, day: TrainingDay, index: number): void {

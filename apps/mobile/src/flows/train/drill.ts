@@ -1,10 +1,10 @@
 import { caseSetup, findCase, type AlgCase, type CaseSetup } from '@cube-timer/core/cases';
 import { answerDrill, startDrill, type Drill } from '@cube-timer/core/training';
 import { useRef, useState } from 'react';
-import { reportingFailure } from '../../../flows/report-failure';
-import { newId } from '../../../lib/device/ids';
-import { caseProgressIndex } from '../../../store/case-progress';
-import { records } from '../../../store/records';
+import { reportingFailure } from '../report-failure';
+import { newId } from '../../lib/device/ids';
+import { caseProgressIndex } from '../../store/case-progress';
+import { records } from '../../store/records';
 
 /** One showing of one case. */
 export interface Showing {

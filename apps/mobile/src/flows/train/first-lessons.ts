@@ -1,6 +1,6 @@
 import { basicsLessons } from '@cube-timer/core/lessons';
 import { beginnerSteps } from '@cube-timer/core/coach/beginner';
-import type { AppNavigation } from '../../../types/routes';
+import type { AppNavigation } from '../../types/routes';
 
 export interface FirstLesson {
   id: string;

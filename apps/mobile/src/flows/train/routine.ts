@@ -1,13 +1,14 @@
 import { readTrainingDay, type TrainingDay } from '@cube-timer/core/training';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { reportingFailure } from '../../../flows/report-failure';
-import { caseProgressIndex } from '../../../store/case-progress';
-import { records, sessionSolves } from '../../../store/records';
-import { solveStats } from '../../../store/solve-stats';
-import { currentDay, followDay } from '../../../store/today';
-import { crossesToday, routineMinutes } from '../../../store/training';
-import { userProfile } from '../../../store/user-profile';
+import { reportingFailure } from '../report-failure';
+import { deviceClock } from '../../lib/device/clock';
+import { caseProgressIndex } from '../../store/case-progress';
+import { records, sessionSolves } from '../../store/records';
+import { solveStats } from '../../store/solve-stats';
+import { currentDay, followDay } from '../../store/today';
+import { crossesToday, routineMinutes } from '../../store/training';
+import { userProfile } from '../../store/user-profile';
 import { FIRST_LESSONS } from './first-lessons';
 
 export function readToday(): TrainingDay | null {
@@ -50,4 +51,10 @@ export function useTrainingDay(): TrainingDay | null {
     }, []),
   );
   return day;
+}
+
+export function noteOpened({ plan }: TrainingDay, index: number): void {
+  const openedAt = deviceClock.wallMs();
+  const blocks = plan.blocks.map((block, at) => (at === index ? { ...block, openedAt } : block));
+  void reportingFailure(records.save('routinePlan', { ...plan, blocks }), 'Routine not saved.');
 }
