@@ -65,7 +65,10 @@ export const SolveRow = memo(function SolveRow({
     : [];
   const split = stage && splits[STAGES.indexOf(stage)];
   const detail = solve.note || (hasDate(solve) ? format(parseISO(solve.day), 'd MMM y') : '');
-  const words = [result, trimmed && 'trimmed', ...marks, detail, ...splits].filter(Boolean);
+  // What the row shows comes first and in order, so that voice control can name it.
+  const words = [
+    ...new Set([result, ...marks, split, detail, trimmed && 'trimmed', ...splits]),
+  ].filter(Boolean);
   return (
     <Touchable
       aria-label={`Solve ${formatWhole(number)}: ${words.join(', ')}`}
