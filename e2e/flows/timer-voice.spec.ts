@@ -1,4 +1,4 @@
-import { sampleSolve } from '@cube-timer/core/testing';
+import { sampleHistory, sampleSolve } from '@cube-timer/core/testing';
 import { expectAccessible } from '../support/access';
 import {
   VOICE_READY,
@@ -15,7 +15,7 @@ const STAGE_MS = 450;
 
 async function arm(page, solves = []) {
   await installFakeSpeech(page);
-  await openSeeded(page, '/timer', { device: VOICE_READY, solves });
+  await openSeeded(page, '/timer', { device: VOICE_READY, solves, badges: true });
   await page.getByRole('button', { name: 'Arm' }).click();
   await expect(page.getByText('Listening')).toBeVisible();
 }
@@ -146,9 +146,39 @@ test('the result marks the stage that cost most against the solver’s average',
   await arm(page, usual);
   await solveUpTo(page, 'PLL');
   await say(page, 'done');
+  await expect(page.getByText('Is this right?')).toBeVisible();
+  await expect(page.getByText('New best')).toBeHidden();
+  await page.getByRole('button', { name: 'Yes' }).click();
   await expect(page.getByText(/^OLL: \d+\.\d s over your average$/)).toBeVisible();
   await expect(page.getByText('New best')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Disarm' })).toBeInViewport({ ratio: 0.7 });
+  await expect(page.getByRole('button', { name: 'Disarm' })).toBeInViewport({ ratio: 1 });
+});
+
+test('armed, the Timer can be read from afar on any screen', async ({ page }) => {
+  const fontSize = (locator) =>
+    locator.evaluate((text) => parseFloat(getComputedStyle(text).fontSize));
+  const scramble = page.getByTestId('scramble');
+  await arm(page, sampleHistory(12));
+  await solveUpTo(page, 'PLL');
+  await say(page, 'done');
+  await page.getByRole('button', { name: 'Yes' }).click();
+  for (const [width, height] of [
+    [360, 640],
+    [390, 844],
+    [844, 430],
+    [1024, 768],
+  ]) {
+    await page.setViewportSize({ width, height });
+    const lineLengths = () =>
+      scramble.evaluate(({ children }) => [...children].map((line) => line.children.length));
+    await expect.poll(async () => Math.min(...(await lineLengths()))).toBeGreaterThanOrEqual(5);
+    await expect
+      .poll(() => fontSize(scramble.locator('div[dir]').first()))
+      .toBeGreaterThanOrEqual(26);
+    await expect.poll(() => fontSize(page.getByTestId('split-f2l'))).toBeGreaterThanOrEqual(24);
+    for (const testId of ['scramble', 'result-time', 'split-pll', 'last-times'])
+      await expect(page.getByTestId(testId)).toBeInViewport({ ratio: 0.9 });
+  }
 });
 
 test('axe finds nothing serious in a solve, its result or its detail', async ({ page }) => {
@@ -156,8 +186,7 @@ test('axe finds nothing serious in a solve, its result or its detail', async ({ 
   await solveUpTo(page, 'PLL');
   await expectAccessible(page);
   await say(page, 'done');
-  await page.getByText('New badges').waitFor();
-  await page.getByText('New badges').waitFor({ state: 'hidden' });
+  await expect(page.getByTestId('result-time')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Details' }).click();
   await expect(page.getByTestId('detail-time')).toBeVisible();

@@ -101,7 +101,10 @@ export function guardUnsavedSolves(): () => void {
 }
 
 export function saveSolve(solve: FinishedSolve): Promise<void> {
-  useLastSolve.setState(({ unsaved }) => ({ shown: solve.id, unsaved: [...unsaved, solve] }));
+  useLastSolve.setState(({ unsaved }) => ({
+    shown: solve.id,
+    unsaved: [...unsaved.filter(({ id }) => id !== solve.id), solve],
+  }));
   changeScrambles((scrambles) => markSolved(scrambles, solve.scramble));
   return writeUnsavedSolves();
 }

@@ -51,7 +51,7 @@ export function PreferencesScreen(): ReactElement {
               />
               <SwitchRow
                 label="Inspection"
-                help="15 seconds before a Tournament solve"
+                help={'15 seconds before a Tournament solve, or when you say "Inspect"'}
                 value={profile.inspection}
                 onChange={(inspection) => change({ inspection })}
               />

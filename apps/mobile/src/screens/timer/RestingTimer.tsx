@@ -14,7 +14,7 @@ import { MODES, MODE_NAMES } from './modes';
 import { RecapCard } from './RecapCard';
 import { RestingClock } from './RestingClock';
 import { ScrambleBlock } from './ScrambleBlock';
-import { SessionFigures, TimerTitle } from './session-parts';
+import { CurrentAverages, LastTimes, TimerTitle } from './session-parts';
 import { useTimerLook } from './timer-fit';
 import { UnsavedBanner } from './UnsavedBanner';
 
@@ -59,12 +59,13 @@ export function RestingTimer({
 }: RestingTimerProps): ReactElement {
   const styles = useStyles();
   const { edges } = useContext(PagePlaceContext);
-  const { fit, gap, twoColumns } = useTimerLook();
+  const { fit, far, gap, twoColumns } = useTimerLook();
   // Thumbs that drift during a long inspection must not become a scroll.
   const covered = useTimerState(isTiming);
   // Whatever has to scroll, the microphone and the last times stay in view.
   const pinned = useTimerState(modeOf) === 'voice' && !twoColumns;
   const recapping = useTimerState((state) => state.recapping);
+  const recapFills = recapping && pinned && fit === 'compact';
 
   const setup = (
     <Column gap={fit === 'roomy' ? 'xl' : 'sm'}>
@@ -75,13 +76,21 @@ export function RestingTimer({
   const readout = (
     <>
       <UnsavedBanner />
-      <RestingClock listening={listening} voiceBlocked={voiceBlocked} />
+      {!recapFills && <RestingClock listening={listening} voiceBlocked={voiceBlocked} />}
       {notice}
     </>
   );
+  // Armed on its side, a phone has height left only under the scramble.
+  const averagesLeft = far && fit === 'sideways';
+  const figures = (
+    <View>
+      <LastTimes />
+      {!averagesLeft && <CurrentAverages />}
+    </View>
+  );
   const foot = (
     <>
-      <SessionFigures />
+      {figures}
       {control}
     </>
   );
@@ -103,11 +112,14 @@ export function RestingTimer({
             >
               <Column gap={gap} style={styles.column}>
                 {setup}
-                {control}
+                <Column gap={gap}>
+                  {averagesLeft && <CurrentAverages />}
+                  {control}
+                </Column>
               </Column>
               <Column gap={gap} style={styles.column}>
                 {readout}
-                <SessionFigures />
+                {figures}
               </Column>
             </Inline>
           ) : (

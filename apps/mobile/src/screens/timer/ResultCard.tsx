@@ -1,4 +1,5 @@
 import { formatResult } from '@cube-timer/core/results';
+import type { JudgedSplits } from '@cube-timer/core/stats';
 import { checksOf, hasExtraChecks, questionOn } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
@@ -25,7 +26,13 @@ import { LARGE_TEXT_MAX_SCALE, useTimerLook } from './timer-fit';
 const SolveSheet = lazyPart(async () => (await import('./SolveSheet')).SolveSheet);
 
 /** What stands out about a solve. The verdict on its stages waits until nothing is in question. */
-function Remarks({ solve, verdict }: { solve: Solve; verdict?: string }): ReactElement | null {
+function Remarks({
+  solve,
+  splits,
+}: {
+  solve: Solve;
+  splits: JudgedSplits | null;
+}): ReactElement | null {
   const styles = useStyles();
   const { words } = useTimerLook();
   const [best, ...otherBests] = useNewBests(solve);
@@ -37,7 +44,9 @@ function Remarks({ solve, verdict }: { solve: Solve; verdict?: string }): ReactE
       : []),
   ];
   const reasons = remarksOn(solve);
-  const lines = reasons.length === 0 && question === null && verdict ? [verdict] : reasons;
+  // Beside a best, it needn't be said that no stage was slow.
+  const judged = splits && question === null && (splits.marked !== null || !best);
+  const lines = judged && reasons.length === 0 ? [splits.verdict] : reasons;
   if (!best && tags.length + lines.length === 0) return null;
   const text = { variant: words, maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE };
   return (
@@ -92,7 +101,7 @@ export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): 
           <SplitTimes {...splits} size={split} />
         </Column>
       )}
-      <Remarks solve={solve} verdict={splits?.verdict} />
+      <Remarks solve={solve} splits={splits} />
       {!asking && hint}
       <Column gap={gap} style={!asking && styles.controls}>
         <SolveQuestion solve={solve} words={words} onCorrect={() => setSheet('time')} />

@@ -65,13 +65,19 @@ export function VoiceRun(): ReactElement | null {
   const names = useKeywordNames();
   const unheard = useVoiceStatus((status) => status.unheard);
   const size = useClockSize('voice', 'running');
+  const countdownSize = useClockSize('voice', 'countdown');
   if (solve.phase === 'waiting') {
     if (fromMs === null) return null;
     return (
       <RunFrame
         above={<InspectionBar fromMs={fromMs} />}
         clock={
-          <RunningClock key="countdown" startedAtMs={fromMs} format={formatCountdown} size={size} />
+          <RunningClock
+            key="countdown"
+            startedAtMs={fromMs}
+            format={formatCountdown}
+            size={countdownSize}
+          />
         }
         hint={`Say "${names.go}"`}
       />

@@ -71,19 +71,17 @@ function useLatestSolves(): readonly LatestSolve[] {
 }
 
 /** The newest is last. One whose time is in question carries a question mark. */
-function LastTimes({
-  solves,
-  size,
-}: {
-  solves: readonly LatestSolve[];
-  size: number;
-}): ReactElement {
-  const times = solves
+export const LastTimes = memo(function LastTimes(): ReactElement | null {
+  const { border } = usePalette();
+  const { fit, far, recent } = useTimerLook();
+  const mode = useTimerState(modeOf);
+  const times = useLatestSolves()
     .slice(-LAST_TIMES)
     .map(
       (solve) =>
         formatTime(effectiveMs(solve)) + (solve.doubtful && solve.penalty !== 'dnf' ? '?' : ''),
     );
+  if (!far && (times.length === 0 || !ROOM_FOR_TIMES[fit].includes(mode))) return null;
   const places = [...Array<string>(LAST_TIMES - times.length).fill(NO_TIME), ...times];
   return (
     <Inline
@@ -92,49 +90,48 @@ function LastTimes({
       testID="last-times"
       aria-label={`Last times: ${times.join(', ') || 'none yet'}`}
       gap="xs"
-      style={[styles.ruled, { borderColor: usePalette().border }]}
+      style={[styles.ruled, { borderColor: border }]}
     >
       {places.map((text, index) => (
         <View key={index} style={styles.time}>
           <ClockDigits
             text={text}
             among={places}
-            size={size}
+            size={recent}
             tone={index === LAST_TIMES - 1 && text !== NO_TIME ? 'text' : 'muted'}
           />
         </View>
       ))}
     </Inline>
   );
-}
+});
 
-/** The session's last times and current averages. */
-export const SessionFigures = memo(function SessionFigures(): ReactElement {
+export const CurrentAverages = memo(function CurrentAverages(): ReactElement {
   const solves = useLatestSolves();
-  const { fit, far, recent } = useTimerLook();
-  const mode = useTimerState(modeOf);
+  const { fit, far } = useTimerLook();
   const variant = fit === 'roomy' ? 'title' : far ? 'heading' : 'body';
   // A first-timer has met no averages, so each appears once it has a value.
-  const sizes = SHOWN_AVERAGES.filter((size) => mode !== 'beginner' || solves.length >= size);
-  const showsTimes = far || (ROOM_FOR_TIMES[fit].includes(mode) && solves.length > 0);
+  const forBeginner = useTimerState(modeOf) === 'beginner';
+  const sizes = SHOWN_AVERAGES.filter((size) => !forBeginner || solves.length >= size);
   const text = { variant, maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE } as const;
   return (
-    <View>
-      {showsTimes && <LastTimes solves={solves} size={recent} />}
-      <Inline gap="sm" style={far ? styles.withSession : styles.averages}>
-        {far && <SessionLink />}
-        <Inline wrap gap="lg" style={styles.averages}>
-          {sizes.map((size) => (
-            <AppText key={size} {...text} tone="muted">
-              Ao{size}{' '}
-              <AppText testID={`timer-ao${size}`} {...text} bold tabular>
-                {formatTime(currentAverage(solves, size))}
-              </AppText>
+    <Inline style={far ? styles.withSession : styles.averages}>
+      {far && (
+        <View style={styles.leftOver}>
+          <SessionLink />
+        </View>
+      )}
+      <Inline wrap gap="lg" style={styles.averages}>
+        {sizes.map((size) => (
+          <AppText key={size} {...text} tone="muted">
+            Ao{size}{' '}
+            <AppText testID={`timer-ao${size}`} {...text} bold tabular>
+              {formatTime(currentAverage(solves, size))}
             </AppText>
-          ))}
-        </Inline>
+          </AppText>
+        ))}
       </Inline>
-    </View>
+    </Inline>
   );
 });
 
@@ -151,7 +148,8 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   ruled: { borderTopWidth: 1, paddingTop: SPACE.xs },
   time: { flex: 1 },
-  averages: { justifyContent: 'center', rowGap: 0 },
+  leftOver: { flex: 1, flexDirection: 'row', minWidth: SIZES.touchTarget },
+  averages: { flexShrink: 1, justifyContent: 'center', rowGap: 0 },
   // The link keeps its full touch area, and overlaps the empty space around the averages.
-  withSession: { justifyContent: 'space-between', marginTop: -SPACE.sm, marginBottom: -SPACE.sm },
+  withSession: { marginVertical: -SPACE.sm },
 });

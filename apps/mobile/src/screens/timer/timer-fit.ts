@@ -11,12 +11,19 @@ export type TimerFit = 'sideways' | 'compact' | 'regular' | 'roomy';
 const COMPACT_UNDER = 750;
 const ROOMY_FROM = { width: 600, height: 700 };
 
-export function useTimerFit(): TimerFit {
-  const { width, height, fontScale } = useWindowDimensions();
+/** The height clear of the system's bars, counted as less when text is large. */
+function useUsableHeight(): number {
+  const { height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  return (height - top - bottom) / Math.max(1, fontScale);
+}
+
+export function useTimerFit(): TimerFit {
+  const { width, height } = useWindowDimensions();
+  const usableHeight = useUsableHeight();
   if (useIsSideways()) return 'sideways';
   if (width >= ROOMY_FROM.width && height >= ROOMY_FROM.height) return 'roomy';
-  return (height - top - bottom) / Math.max(1, fontScale) < COMPACT_UNDER ? 'compact' : 'regular';
+  return usableHeight < COMPACT_UNDER ? 'compact' : 'regular';
 }
 
 /** For text that is large already. Grown further, it would push the clock off a small screen. */
@@ -44,7 +51,7 @@ const SIZES: Record<TimerFit, Record<'near' | 'far', Sizes>> = {
     far: { scramble: 28, split: 26, recent: 21, net: null },
   },
   regular: {
-    near: { scramble: 21, split: 20, recent: 18, net: 100 },
+    near: { scramble: 23, split: 20, recent: 18, net: 100 },
     far: { scramble: 36, split: 30, recent: 24, net: 96 },
   },
   roomy: {
@@ -90,16 +97,24 @@ export function useTimerLook(): TimerLook {
 
 const CLOCK = TYPE_SCALE.clock.fontSize;
 const BEGINNER_SCALE = 1.4;
+/** On a compact phone that is taller than this, the result grows by a share of the difference. */
+const SHORTEST = 600;
+const RESULT_GROWTH = 0.25;
 
-const CLOCK_SIZES: Record<TimerFit, { resting: number; result: number; running: number }> = {
-  sideways: { resting: CLOCK, result: 52, running: CLOCK },
-  compact: { resting: CLOCK, result: 56, running: CLOCK },
-  regular: { resting: CLOCK, result: CLOCK, running: CLOCK },
-  roomy: { resting: 160, result: 128, running: 200 },
+type ClockMoment = 'resting' | 'result' | 'countdown' | 'running';
+
+const CLOCK_SIZES: Record<TimerFit, Record<ClockMoment, number>> = {
+  sideways: { resting: CLOCK, result: 52, countdown: 128, running: CLOCK },
+  compact: { resting: CLOCK, result: 56, countdown: 160, running: CLOCK },
+  regular: { resting: CLOCK, result: CLOCK, countdown: 160, running: CLOCK },
+  roomy: { resting: 160, result: 128, countdown: 280, running: 200 },
 };
 
-export function useClockSize(mode: SolveMode, moment: 'resting' | 'result' | 'running'): number {
-  const sizes = CLOCK_SIZES[useTimerFit()];
+export function useClockSize(mode: SolveMode, moment: ClockMoment): number {
+  const fit = useTimerFit();
+  const spareHeight = Math.max(0, useUsableHeight() - SHORTEST);
+  const growth = fit === 'compact' ? Math.floor(spareHeight * RESULT_GROWTH) : 0;
+  const sizes = { ...CLOCK_SIZES[fit], result: CLOCK_SIZES[fit].result + growth };
   // Only Voice, with its splits and its Arm control, needs the room that a smaller result leaves.
   const size = sizes[moment === 'result' && mode !== 'voice' ? 'resting' : moment];
   return mode === 'beginner' ? size * BEGINNER_SCALE : size;
