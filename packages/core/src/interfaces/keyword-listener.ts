@@ -25,6 +25,18 @@ export interface HeardKeyword {
   undated?: boolean;
   /** It may have been talk, or another voice. The solve's other marks decide what comes of it. */
   doubtful?: boolean;
+  /** Its confidence is 0 because it was taken for talk, and not because it was misheard. */
+  talk?: boolean;
+  /** How loud it was, on the meter's own scale, where that could be measured. */
+  levelDb?: number;
+  /** For a Stop or Done: the solver said one unrecognised word this long before, perhaps the same. */
+  repeatsAfterMs?: number;
+}
+
+export interface Withdrawal {
+  id: number;
+  /** It was heard rightly, but was part of a sentence or another person's. */
+  talk?: boolean;
 }
 
 export type LostReason = 'permission' | 'busy' | 'interrupted' | 'language' | 'network' | 'failed';
@@ -32,7 +44,7 @@ export type LostReason = 'permission' | 'busy' | 'interrupted' | 'language' | 'n
 /** Commands count only between solves, while a Go is expected. */
 export type Expecting = 'go' | 'solve';
 
-export type IgnoredReason = 'other-word' | 'low-score' | 'in-sentence' | 'own-speech' | 'rewritten';
+export type IgnoredReason = 'other-word' | 'low-score' | 'in-sentence' | 'other-voice' | 'own-speech' | 'rewritten';
 
 /** What became of one word, keyword or not. */
 export interface WordReport {
@@ -54,8 +66,8 @@ export interface KeywordEvents {
   keyword: HeardKeyword;
   /** An earlier keyword has a better time, a real score, or has settled. */
   revised: HeardKeyword;
-  /** An earlier keyword was rewritten away, or its score was too low. */
-  withdrawn: { id: number };
+  /** An earlier keyword was rewritten away, scored too low, or turned out to be talk. */
+  withdrawn: Withdrawal;
   /** Sent once, when it is plain that it stood alone. It is never revised or withdrawn. */
   command: HeardCommand;
   /** For the keyword test. */
@@ -109,7 +121,6 @@ export interface RecogniserTraits {
   meterCanStarve: boolean;
   /** It can drop its transcript after a pause, with no final. */
   startsAfresh: boolean;
-  repeatsFinals: boolean;
 }
 
 export interface RunRequest {

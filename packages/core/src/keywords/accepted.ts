@@ -1,7 +1,12 @@
-import type { HeardKeyword } from '../interfaces';
+import type { HeardKeyword, Keyword } from '../interfaces';
 
 export const MIN_CONFIDENCE = 0.6;
 export const MIN_GAP_MS = 300;
+/** They end Cross, F2L and OLL. PLL runs to the stop. */
+export const CHECKS_A_SOLVE = 3;
+
+export const isStop = ({ word }: { word: Keyword | null }): boolean =>
+  word === 'stop' || word === 'done';
 
 /** The keywords that count, in the order in which they were said. */
 export function acceptedKeywords<T extends Pick<HeardKeyword, 'confidence' | 'atMs'>>(

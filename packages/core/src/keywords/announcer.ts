@@ -1,5 +1,6 @@
 import type { TypedEmitter } from '../events';
-import type { HeardKeyword, KeywordEvents, WordReport } from '../interfaces';
+import type { HeardKeyword, KeywordEvents, Withdrawal, WordReport } from '../interfaces';
+import { isStop } from './accepted';
 
 function sameKeyword(a: HeardKeyword | null, b: HeardKeyword | null): boolean {
   return (
@@ -8,6 +9,8 @@ function sameKeyword(a: HeardKeyword | null, b: HeardKeyword | null): boolean {
     a?.source === b?.source &&
     a?.confidence === b?.confidence &&
     a?.undated === b?.undated &&
+    a?.doubtful === b?.doubtful &&
+    a?.repeatsAfterMs === b?.repeatsAfterMs &&
     a?.settled === b?.settled
   );
 }
@@ -20,7 +23,7 @@ export class Announcer {
   private lastKeywordId = 0;
   private queue: (() => void)[] = [];
   /** A Go stands once a later keyword is accepted, so that keyword must be announced first. */
-  private withdrawnGos: number[] = [];
+  private withdrawnGos: Withdrawal[] = [];
 
   constructor(private readonly events: TypedEmitter<KeywordEvents>) {}
 
@@ -31,7 +34,7 @@ export class Announcer {
       if (!current.has(old.id)) this.compare({ ...old, refusal: 'rewritten', settled: true });
     }
     for (const report of reports) this.compare(report);
-    for (const id of this.withdrawnGos.splice(0)) this.send('withdrawn', { id });
+    for (const withdrawal of this.withdrawnGos.splice(0)) this.send('withdrawn', withdrawal);
     // A handler can stop or settle the listener, and what that announces must wait its turn.
     if (!idle) return;
     try {
@@ -48,12 +51,17 @@ export class Announcer {
 
     if (standing && (refusal !== null || heard?.word !== standing.word)) {
       const isReplaced = heard !== null && refusal === null;
-      if (standing.word === 'go' && !isReplaced) this.withdrawnGos.push(standing.id);
-      else this.send('withdrawn', { id: standing.id });
+      const talk = refusal === 'in-sentence' || refusal === 'other-voice';
+      const withdrawal = { id: standing.id, ...(talk && { talk }) };
+      if (standing.word === 'go' && !isReplaced) this.withdrawnGos.push(withdrawal);
+      else this.send('withdrawn', withdrawal);
       this.standing.delete(id);
       standing = undefined;
     } else if (heard && refusal === 'low-score' && !old) {
       this.send('keyword', { ...heard, id: ++this.lastKeywordId });
+    } else if (heard && refusal === 'in-sentence' && !old?.heard && isStop(heard)) {
+      // It may have been the solver's after all, and then its time is worth offering.
+      this.send('keyword', { ...heard, id: ++this.lastKeywordId, confidence: 0, talk: true });
     }
     if (heard && refusal === null && !sameKeyword(standing ?? null, heard)) {
       const keyword = { ...heard, id: standing?.id ?? ++this.lastKeywordId };

@@ -4,6 +4,8 @@ import { quantile, type LevelTrace } from './levels';
 export interface Burst {
   /** When its vowel began. */
   vowelMs: number;
+  /** How loud it stays. */
+  db: number;
   /** By how much it passes the level at which it would be taken for background. */
   marginDb: number;
   /** From 0 to 1: how surely it is speech, and not a run of clicks. */
@@ -51,8 +53,9 @@ const RULES: Record<MeterKind, BurstRule> = {
     vowelWithinDb: 4,
   },
 };
-/** Closer peaks are syllables of one word. */
+/** Closer peaks are one sound, unless both are plainly speech and there is a dip between them. */
 const WORD_MS = 250;
+const DIP_DB = 10;
 /** Judged close by, because a solve's clatter follows the quiet of inspection. */
 const BACKGROUND_WITHIN_MS = 1800;
 
@@ -61,6 +64,11 @@ const PLAINLY_SPEECH_DB = 8;
 
 export const isPlainlySpeech = (burst: Burst | null): boolean =>
   burst !== null && burst.marginDb >= PLAINLY_SPEECH_DB;
+
+/** The level under which a sound among these can't be told from the background. */
+export function hidingDb(kind: MeterKind, levels: readonly number[]): number {
+  return quantile(levels, RULES[kind].backgroundShare) + RULES[kind].clearDb;
+}
 
 /** The sounds that last as a vowel does. A cube's clicks are as loud, but die away. */
 export function findBursts({ kind, frames, periodMs }: LevelTrace): Burst[] {
@@ -77,20 +85,25 @@ export function findBursts({ kind, frames, periodMs }: LevelTrace): Burst[] {
 
   return stays.flatMap((stay, peak) => {
     if (stay <= stays[peak - 1] || stay < stays[peak + 1]) return [];
-    const from = Math.max(0, peak - reach);
-    const around = stays.slice(from, peak + reach + 1);
-    if (from + around.indexOf(Math.max(...around)) !== peak) return [];
-    const nearby = levels.slice(Math.max(0, peak - near), peak + near);
-    const thresholdDb = quantile(nearby, rule.backgroundShare) + rule.clearDb;
-    if (stay <= thresholdDb) return [];
+    const reachFrom = Math.max(0, peak - reach);
+    const loudestDb = Math.max(...stays.slice(reachFrom, peak + reach + 1));
+    let [from, to] = [peak, peak];
+    while (from > reachFrom && stays[from - 1] > stay - DIP_DB) from--;
+    while (to < peak + reach && stays[to + 1] > stay - DIP_DB) to++;
+    const own = stays.slice(from, to + 1);
+    if (from + own.indexOf(Math.max(...own)) !== peak || loudestDb - stay > DIP_DB) return [];
+    const thresholdDb = hidingDb(kind, levels.slice(Math.max(0, peak - near), peak + near));
+    const marginDb = stay - thresholdDb;
+    const isPlain = marginDb >= PLAINLY_SPEECH_DB;
+    if (marginDb <= 0 || (!isPlain && loudestDb > stay)) return [];
 
     const vowelDb = Math.max(stay - rule.vowelWithinDb, thresholdDb - rule.clearDb / 2);
-    let first = from + around.findIndex((other) => other >= vowelDb);
+    let first = isPlain ? from : reachFrom;
+    while (stays[first] < vowelDb) first++;
     while (first > 0 && stays[first - 1] >= vowelDb) first--;
     while (levels[first] < vowelDb) first++;
     // A coarse reading is loud wherever in its stretch the vowel began.
     const vowelMs = frames[first].atMs + periodMs / 2;
-    const marginDb = stay - thresholdDb;
-    return { vowelMs, marginDb, trust: Math.min(1, marginDb / rule.sureDb) };
+    return { vowelMs, db: stay, marginDb, trust: Math.min(1, marginDb / rule.sureDb) };
   });
 }

@@ -1,5 +1,6 @@
 export * from './accepted';
 export * from './listener';
+export * from './solver-voice';
 export { realScore } from './transcript';
 export * from './vocabulary';
 export * from './trial';

@@ -13,7 +13,8 @@ import { findBursts } from './bursts';
 import { LevelHistory } from './levels';
 import { OwnSpeech } from './own-speech';
 import { RunSupervisor } from './run-supervisor';
-import { KeywordSpotter } from './spotter';
+import { SolverVoice } from './solver-voice';
+import { COMMAND_WAIT_MS, KeywordSpotter } from './spotter';
 import { plainWords, vocabularyFor, type AdoptedWords, type Vocabulary } from './vocabulary';
 import { USUAL_DELAY_MS, WordTimer } from './word-timer';
 
@@ -30,7 +31,7 @@ interface Hearing {
   closeMeter(): void;
 }
 
-const RETIME_AFTER_MS = 350;
+const RETIME_AFTER_MS = [350, COMMAND_WAIT_MS];
 const FORCE_FINAL_AFTER_MS = 500;
 const SETTLE_WITHIN_MS = 1500;
 /** iOS 17 never closes a transcript by itself, and each result costs more as talk lengthens it. */
@@ -63,14 +64,17 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
     const { traits } = recogniser;
     const vocabulary = vocabularyFor(locale, adopted);
     const levels = new LevelHistory(traits.meter);
+    const solver = new SolverVoice();
     const spotter = new KeywordSpotter({
       clock,
       traits,
       vocabulary,
       ownSpeech,
-      timer: new WordTimer(levels, delayMs ?? USUAL_DELAY_MS),
+      solver,
+      timer: new WordTimer(levels, solver, delayMs ?? USUAL_DELAY_MS),
       expecting: () => this.expecting,
       newId: () => ++this.lastWordId,
+      command: (heard) => this.emit('command', heard),
       report: (words) => {
         this.announcer.announce(words);
         if (words.every(({ settled }) => settled))
@@ -93,7 +97,8 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
         heard: (transcription, forced) => {
           hasHeard = true;
           this.cancelRetime();
-          this.cancelRetime = clock.after(RETIME_AFTER_MS, () => spotter.retime());
+          const waits = RETIME_AFTER_MS.map((ms) => clock.after(ms, () => spotter.retime()));
+          this.cancelRetime = () => waits.forEach((cancel) => cancel());
           spotter.hear(transcription, forced);
           const isLong = spotter.openWords > LONGEST_UTTERANCE_WORDS;
           if (isLong && this.settling.length === 0) void this.settle();

@@ -1,10 +1,14 @@
-import type { Burst } from './bursts';
+import { isPlainlySpeech, type Burst } from './bursts';
 
 /** Where a word's vowel can lie, and where it most likely does. */
 export interface SearchWindow {
   fromMs: number;
   toMs: number;
   expectedMs: number;
+  /** Of several loud sounds in a row, the one that the transcript says it is. */
+  place: 'first' | 'last' | null;
+  /** It wins a burst from a word that isn't. */
+  likely: boolean;
 }
 
 interface Fit {
@@ -15,7 +19,39 @@ interface Fit {
 
 /** What a burst loses for lying a second from where it was expected. It grows with the square. */
 const OFF_BY_A_SECOND_DB = 12;
-const CLOSEST_VOWELS_MS = 250;
+export const CLOSEST_VOWELS_MS = 250;
+const LIKELY_DB = 12;
+/** A keyword is said by itself, so a sound with none near it is the likelier. */
+const SOLITARY_DB = 8;
+const IN_A_ROW_MS = 700;
+/** A shout can be this much louder than the word before it. */
+const SHOUT_DB = 14;
+
+/** The other sounds that are plainly speech, perhaps by the same voice, and close to this one. */
+export function neighboursOf(burst: Burst, bursts: readonly Burst[]): Burst[] {
+  return bursts.filter(
+    (other) =>
+      other !== burst &&
+      isPlainlySpeech(other) &&
+      other.db > burst.db - SHOUT_DB &&
+      Math.abs(other.vowelMs - burst.vowelMs) < IN_A_ROW_MS,
+  );
+}
+
+/** Whether the word must rather be one of the burst's neighbours, however loud the burst is. */
+function isOutOfPlace(
+  { vowelMs }: Burst,
+  neighbours: readonly Burst[],
+  { place, fromMs, toMs }: SearchWindow,
+  lastMs: number,
+): boolean {
+  const earliestMs = Math.max(fromMs, lastMs + CLOSEST_VOWELS_MS);
+  return neighbours.some(({ vowelMs: otherMs }) =>
+    otherMs < vowelMs
+      ? place === 'first' && otherMs >= earliestMs
+      : place === 'last' && otherMs <= toMs,
+  );
+}
 
 function bestOf(fits: readonly Fit[]): Fit | undefined {
   return fits.reduce<Fit | undefined>(
@@ -31,14 +67,23 @@ export function matchBursts(
   afterMs: number,
 ): (Burst | null)[] {
   let fits: Fit[] = [{ score: 0, lastMs: afterMs, matched: [] }];
-  for (const { fromMs, toMs, expectedMs } of windows) {
+  for (const window of windows) {
+    const { fromMs, toMs, expectedMs, likely } = window;
     const earlier = fits;
     const taking = bursts.flatMap((burst) => {
       const { vowelMs, marginDb } = burst;
-      const fit = bestOf(earlier.filter(({ lastMs }) => vowelMs - lastMs >= CLOSEST_VOWELS_MS));
-      if (!fit || vowelMs < fromMs || vowelMs > toMs) return [];
+      if (vowelMs < fromMs || vowelMs > toMs) return [];
+      const neighbours = neighboursOf(burst, bursts);
+      const fit = bestOf(
+        earlier.filter(
+          ({ lastMs }) =>
+            vowelMs - lastMs >= CLOSEST_VOWELS_MS && !isOutOfPlace(burst, neighbours, window, lastMs),
+        ),
+      );
+      if (!fit) return [];
       const offDb = ((vowelMs - expectedMs) / 1000) ** 2 * OFF_BY_A_SECOND_DB;
-      const score = fit.score + marginDb - offDb;
+      const bonusDb = (likely ? LIKELY_DB : 0) + (neighbours.length === 0 ? SOLITARY_DB : 0);
+      const score = fit.score + marginDb - offDb + (isPlainlySpeech(burst) ? bonusDb : 0);
       return { score, lastMs: vowelMs, matched: [...fit.matched, burst] };
     });
     fits = [...earlier.map((fit) => ({ ...fit, matched: [...fit.matched, null] })), ...taking];
@@ -48,7 +93,7 @@ export function matchBursts(
 
 /** Gives each word the latest burst that it can have, or gives up if one would go without. */
 export function latestBursts(
-  windows: readonly Omit<SearchWindow, 'expectedMs'>[],
+  windows: readonly Pick<SearchWindow, 'fromMs' | 'toMs'>[],
   bursts: readonly Burst[],
   afterMs: number,
 ): Burst[] | null {

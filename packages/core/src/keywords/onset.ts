@@ -1,4 +1,4 @@
-import type { Burst } from './bursts';
+import { isPlainlySpeech, type Burst } from './bursts';
 import { quantile, type LevelFrame, type LevelTrace } from './levels';
 
 interface Lead {
@@ -16,6 +16,8 @@ const VOICED_LEAD: Lead = { usualMs: 10, pauseMs: 0 };
 const LEAD_SPREAD_MS = 32;
 const LONGEST_LEAD_MS = 400;
 const LONGEST_TAIL_MS = 450;
+/** After a vowel so recent, the walk back would run into the word before. */
+const WORD_BEFORE_MS = 600;
 /** A coarse meter finds the vowel late, and takes part of a consonant for it. */
 const COARSE_LAG_MS = 50;
 const COARSE_LEAD_SHARE = 0.65;
@@ -64,7 +66,11 @@ export function wordStartMs(
       (burst) => atMs < burst.vowelMs - LONGEST_LEAD_MS || atMs > burst.vowelMs + LONGEST_TAIL_MS,
     ),
   );
-  if (background.length === 0) return vowelMs - usualMs;
+  const followsSpeech = bursts.some(
+    (burst) =>
+      isPlainlySpeech(burst) && burst.vowelMs < vowelMs && vowelMs - burst.vowelMs < WORD_BEFORE_MS,
+  );
+  if (background.length === 0 || followsSpeech) return vowelMs - usualMs;
 
   // Each frame's weight as the start is the odds that all from it to the vowel is speech, times how
   // usual such a lead is. The answer is the weighted median.

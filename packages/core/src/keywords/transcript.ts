@@ -1,45 +1,72 @@
-import type { Keyword, RecogniserTraits, TranscribedWord } from '../interfaces';
+import type { Command, Keyword, RecogniserTraits, TranscribedWord } from '../interfaces';
 import { MIN_GAP_MS } from './accepted';
 import { plainWords, type Vocabulary } from './vocabulary';
 
 export interface Token extends TranscribedWord {
   keyword: Keyword | null;
+  /** A command's words make one token. */
+  command: Command | null;
 }
 
 const SAME_START_MS = 150;
 const FRESH_START_PAUSE_MS = 1200;
 const SAME_TEXT_PAUSE_MS = 2000;
 const LOST_FINAL_PAUSE_MS = 3000;
-const REPEATED_FINAL_MS = 1500;
+const LONGEST_COMMAND_WORDS = 3;
 
 /** Platforms send 0, −1, NaN or nothing to mean "no score". */
 export function realScore(score: number | undefined): number | null {
   return score !== undefined && score > 0 ? Math.min(1, score) : null;
 }
 
+function withCommands(tokens: readonly Token[], { commands }: Vocabulary): Token[] {
+  const joined: Token[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    let token = tokens[index];
+    for (let length = LONGEST_COMMAND_WORDS; length > 0; length--) {
+      const parts = tokens.slice(index, index + length);
+      const text = parts.map((part) => part.text).join(' ');
+      const command = commands.get(text);
+      if (!command || token.keyword) continue;
+      const scores = parts.flatMap(({ score }) => score ?? []);
+      token = { ...token, text, command, score: scores.length > 0 ? Math.min(...scores) : null };
+      index += parts.length - 1;
+      break;
+    }
+    joined.push(token);
+  }
+  return joined;
+}
+
 export function tokensOf(words: readonly TranscribedWord[], vocabulary: Vocabulary): Token[] {
-  return words.flatMap(({ text, startMs, score }) =>
+  const tokens = words.flatMap(({ text, startMs, score }) =>
     plainWords(text).map((plain, index) => ({
       text: plain,
       keyword: vocabulary.keywords.get(plain) ?? null,
+      command: null,
       // One segment can hold several words, and its time is the first one's.
       startMs: index === 0 ? startMs : null,
       score,
     })),
   );
+  return withCommands(tokens, vocabulary);
 }
+
+/** The keyword or command that a token spells, if any. */
+export const meaningOf = ({ keyword, command }: Token): Keyword | Command | null =>
+  keyword ?? command;
 
 export function alike(a: Token, b: Token): boolean {
-  return a.keyword ? a.keyword === b.keyword : a.text === b.text;
+  return meaningOf(a) ? meaningOf(a) === meaningOf(b) : a.text === b.text;
 }
 
-function sharedStart(a: readonly Token[], b: readonly Token[]): number {
+export function sharedStart(a: readonly Token[], b: readonly Token[]): number {
   let length = 0;
   while (length < a.length && length < b.length && alike(a[length], b[length])) length++;
   return length;
 }
 
-function startsApart(a: Token, b: Token): boolean | null {
+export function startsApart(a: Token, b: Token): boolean | null {
   if (a.startMs === null || b.startMs === null) return null;
   return Math.abs(a.startMs - b.startMs) > SAME_START_MS;
 }
@@ -67,26 +94,6 @@ export function beginsAfresh(
   if (shared === open.length) return traits.startsAfresh && pauseMs >= SAME_TEXT_PAUSE_MS;
   if (shared > 0 && incoming.length > 1) return false;
   return pauseMs >= (traits.startsAfresh ? FRESH_START_PAUSE_MS : LOST_FINAL_PAUSE_MS);
-}
-
-/** Whether a final with no interim before it only says again what has already been closed. */
-export function repeatsClosed(
-  closed: readonly Token[],
-  incoming: readonly Token[],
-  { pauseMs, forced, traits }: { pauseMs: number; forced: boolean; traits: RecogniserTraits },
-): boolean {
-  if (incoming.length !== closed.length || sharedStart(closed, incoming) < closed.length) {
-    return false;
-  }
-  if (closed.some((token, index) => startsApart(token, incoming[index]))) return false;
-  return forced || pauseMs < (traits.repeatsFinals ? REPEATED_FINAL_MS : MIN_GAP_MS);
-}
-
-/** Drops words that were closed earlier in the run and have come again with the same times. */
-export function withoutClosed(closed: readonly Token[], incoming: readonly Token[]): Token[] {
-  return incoming.filter(
-    (token) => !closed.some((old) => alike(old, token) && startsApart(old, token) === false),
-  );
 }
 
 /**

@@ -7,8 +7,14 @@ interface Language {
   heardAs: Record<Keyword, string[]>;
   /** Each command as it is shown, and then as recognisers also spell it. */
   commands: Record<Command, string[]>;
-  /** What people say just before a "go" that they mean. */
+  /** What people say just before a keyword that they mean. */
   leadIns: string[];
+  /** The last word of a count-in. A Go after one counts whatever came before. */
+  countIns: string[];
+  /** Phrases that end in a keyword, and are said as often in talk as to the timer. */
+  looseForms: string[];
+  /** What people say just after a Stop or Done that they mean. */
+  exclamations: string[];
 }
 
 /** Words that a user has told the app to take as keywords, by their plain spelling. */
@@ -16,7 +22,12 @@ export type AdoptedWords = Record<string, Keyword>;
 
 export interface Vocabulary {
   keywords: Map<string, Keyword>;
+  /** By their plain words, joined with spaces. */
+  commands: Map<string, Command>;
   leadIns: Set<string>;
+  countIns: Set<string>;
+  looseForms: string[][];
+  exclamations: Set<string>;
   hints: string[];
 }
 
@@ -59,7 +70,8 @@ export function commandName(command: Command, locale = 'en'): string {
 /** Whole words, in lower case and without accents or punctuation. */
 export function plainWords(text: string): string[] {
   const unaccented = text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
-  return unaccented.toLowerCase().match(/[a-z0-9ßœ]+/g) ?? [];
+  // Recognisers write "plus two" as "+2".
+  return unaccented.toLowerCase().replace(/\+/g, ' plus ').match(/[a-z0-9ßœ]+/g) ?? [];
 }
 
 export function vocabularyFor(locale: string, adopted: AdoptedWords = {}): Vocabulary {
@@ -72,9 +84,24 @@ export function vocabularyFor(locale: string, adopted: AdoptedWords = {}): Vocab
       }
     }
   }
+  const setOf = (list: 'leadIns' | 'countIns' | 'exclamations'): Set<string> =>
+    new Set(languages.flatMap((language) => language[list].flatMap(plainWords)));
+  const spellings = languages.flatMap(({ commands }) =>
+    COMMANDS.flatMap((command) =>
+      commands[command].map((text): [string, Command] => [plainWords(text).join(' '), command]),
+    ),
+  );
+  const hints = languages.flatMap(({ words, commands }) => [
+    ...Object.values(words),
+    ...Object.values(commands).map(([shown]) => shown),
+  ]);
   return {
     keywords,
-    leadIns: new Set(languages.flatMap(({ leadIns }) => leadIns.flatMap(plainWords))),
-    hints: [...new Set(languages.flatMap(({ words }) => Object.values(words)))],
+    commands: new Map(spellings),
+    leadIns: setOf('leadIns'),
+    countIns: setOf('countIns'),
+    looseForms: languages.flatMap(({ looseForms }) => looseForms.map(plainWords)),
+    exclamations: setOf('exclamations'),
+    hints: [...new Set(hints)],
   };
 }

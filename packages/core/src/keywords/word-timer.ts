@@ -1,21 +1,45 @@
 import type { TimeSource } from '@cube-timer/shared/records';
 import { MIN_GAP_MS } from './accepted';
-import { findBursts, isPlainlySpeech } from './bursts';
+import { findBursts, hidingDb, isPlainlySpeech, type Burst } from './bursts';
 import type { SoundEvidence } from './confidence';
-import { KEPT_MS, type LevelHistory } from './levels';
-import { latestBursts, matchBursts } from './matching';
+import { KEPT_MS, type LevelHistory, type LevelTrace } from './levels';
+import { CLOSEST_VOWELS_MS, latestBursts, matchBursts, neighboursOf, type SearchWindow } from './matching';
 import { wordStartMs } from './onset';
+import { isInSentence, type Setting } from './sentence';
+import type { Loudness, SolverVoice } from './solver-voice';
 import { cameWithLater, type SpokenWord } from './utterance';
+import { voicingOf, type Company, type Spoken } from './voicing';
+
+/** A word that spells a keyword or a command, and may or may not have been meant as one. */
+export interface Candidate extends SpokenWord {
+  setting: Setting;
+  /** It is what the solver would say next. */
+  due: boolean;
+}
 
 export interface WordTime {
   atMs: number;
   source: TimeSource;
   sound: SoundEvidence;
+  /** The sound that it was matched to, if that is surely speech. */
+  burst?: Burst;
+  /** Absent where the levels can't tell. */
+  loudness?: Loudness;
+  company?: Company;
+  /** When the solver last said a single word that is no keyword's, since the keyword before. */
+  strayAtMs?: number;
 }
 
 export interface TimedWord {
   word: SpokenWord;
   time: WordTime;
+}
+
+interface Sounds {
+  trace: LevelTrace;
+  all: Burst[];
+  /** Those loud enough to be the solver's. */
+  near: Burst[];
 }
 
 export const USUAL_DELAY_MS = 700;
@@ -32,6 +56,8 @@ const OPEN_TO_CHANGE_MS = 2500;
 const LEARNING_RATE = 0.04;
 /** For a word so late that the delay in use must be far too short. */
 const SURPRISE_RATE = 0.5;
+/** A meter that sent less than this share of its readings may have missed the word. */
+const COVERED_SHARE = 0.8;
 
 /** The recogniser's own time for the word, unless it can't be true. */
 export function claimedStartMs({ startMs, seenMs, followers }: SpokenWord): number | null {
@@ -47,45 +73,43 @@ export function measuredDelayMs(word: SpokenWord, time: WordTime): number | null
   return time.source === 'delay' || word.followers > 0 ? null : Math.round(word.seenMs - time.atMs);
 }
 
-/** A doubtful burst moves the time only part of the way, so that a wrong one does little harm. */
-function towards(guess: WordTime, burstMs: number, trust: number): WordTime {
-  return trust === 1
-    ? { atMs: burstMs, source: 'burst', sound: 'burst' }
-    : { ...guess, atMs: guess.atMs + (burstMs - guess.atMs) * trust };
+/** Keeps distinct words apart, unless it was the recogniser that put both so close. */
+export function spacedAfter(previous: WordTime | null, time: WordTime): WordTime {
+  const certain = time.source === 'word' && previous?.source === 'word';
+  const earliestMs = previous && !certain ? previous.atMs + MIN_GAP_MS : -Infinity;
+  return { ...time, atMs: Math.max(Math.round(time.atMs), earliestMs) };
 }
 
-/** Works out when keywords were said: by the recogniser's word time, a burst, or the delay. */
+/** Works out when keywords were said, and how they sounded. */
 export class WordTimer {
+  lastClosed: WordTime | null = null;
   private estimates = new Map<number, WordTime>();
-  private lastClosed: WordTime | null = null;
   private meterHasMatched = false;
 
   constructor(
     private readonly levels: LevelHistory,
+    private readonly solver: SolverVoice,
     public delayMs: number,
   ) {}
 
-  /** The times of an utterance's keywords, in order. */
-  time(words: readonly SpokenWord[], nowMs: number): WordTime[] {
-    const isOpen = (word: SpokenWord): boolean =>
-      !this.estimates.has(word.id) || nowMs - word.seenMs < OPEN_TO_CHANGE_MS;
-    const firstOpen = words.findIndex(isOpen);
-    if (firstOpen >= 0) {
-      const earlier = this.estimates.get(words[firstOpen - 1]?.id) ?? this.lastClosed;
-      this.estimate(words.filter(isOpen), earlier?.atMs ?? -Infinity);
+  /**
+   * Times an utterance's candidates by the recogniser's word time, a burst, or the delay.
+   * `accepted` are those that counted when it was last read, and so own their sounds.
+   */
+  time(words: readonly Candidate[], accepted: readonly TimedWord[], nowMs: number): WordTime[] {
+    const open = words.filter(
+      ({ id, seenMs }) => !this.estimates.has(id) || nowMs - seenMs < OPEN_TO_CHANGE_MS,
+    );
+    if (open.length > 0) {
+      const before = words.slice(0, words.indexOf(open[0])).map(({ id }) => id);
+      const earlier =
+        accepted.filter(({ word }) => before.includes(word.id)).pop()?.time ?? this.lastClosed;
+      this.estimate(open, earlier?.burst?.vowelMs ?? earlier?.atMs ?? -Infinity);
     }
-
-    let previous = this.lastClosed;
     return words.map((word) => {
-      const estimate = this.estimates.get(word.id) ?? this.byDelay(word, 'unknown');
+      const estimate = this.estimates.get(word.id) ?? this.byDelay(word);
       const claimedMs = claimedStartMs(word);
-      const time: WordTime =
-        claimedMs === null ? estimate : { ...estimate, atMs: claimedMs, source: 'word' };
-      // Only two times that the recogniser gave may be so close that the second word is ignored.
-      const certain = time.source === 'word' && previous?.source === 'word';
-      const earliestMs = previous && !certain ? previous.atMs + MIN_GAP_MS : -Infinity;
-      previous = { ...time, atMs: Math.max(Math.round(time.atMs), earliestMs) };
-      return previous;
+      return claimedMs === null ? estimate : { ...estimate, atMs: claimedMs, source: 'word' };
     });
   }
 
@@ -106,52 +130,111 @@ export class WordTimer {
     return Math.max(LONGEST_DELAY_MS, this.delayMs * 1.75);
   }
 
-  private byDelay(word: SpokenWord, sound: SoundEvidence): WordTime {
+  private byDelay({ seenMs, followers }: SpokenWord): WordTime {
+    const atMs = seenMs - this.delayMs - followers * WORD_PACE_MS;
+    return { atMs, source: 'delay', sound: 'unknown' };
+  }
+
+  private windowOf(word: Candidate): SearchWindow {
+    const { seenMs, followers, setting, due, keyword } = word;
+    const opensPhrase = !setting.talkBefore && (keyword !== 'go' || setting.syllables > 1);
     return {
-      atMs: word.seenMs - this.delayMs - word.followers * WORD_PACE_MS,
-      source: 'delay',
-      sound,
+      expectedMs: claimedStartMs(word) ?? this.byDelay(word).atMs,
+      fromMs: seenMs - this.longestDelayMs - followers * LONGEST_PAUSE_IN_RESULT_MS,
+      toMs: seenMs - SHORTEST_DELAY_MS,
+      place: setting.ledIn ? 'last' : opensPhrase || setting.exclaimed ? 'first' : null,
+      likely: due || !isInSentence(setting),
     };
   }
 
-  private estimate(words: readonly SpokenWord[], afterMs: number): void {
-    const trace = this.levels.trace();
-    const bursts = findBursts(trace);
-    const windows = words.map((word) => ({
-      expectedMs: this.byDelay(word, 'unknown').atMs,
-      fromMs: word.seenMs - this.longestDelayMs - word.followers * LONGEST_PAUSE_IN_RESULT_MS,
-      toMs: word.seenMs - SHORTEST_DELAY_MS,
-    }));
-    const matched = matchBursts(windows, bursts, afterMs);
-    const isAmiss = words.some((word, index) =>
-      cameWithLater(word, words) ? !isPlainlySpeech(matched[index]) : !matched[index],
+  private listen(spanMs?: number): Sounds {
+    const trace = this.levels.trace(spanMs);
+    const all = findBursts(trace);
+    return { trace, all, near: all.filter(({ db }) => this.solver.judge(db) !== 'other') };
+  }
+
+  private estimate(words: readonly Candidate[], afterMs: number): void {
+    let sounds = this.listen();
+    let matched = matchBursts(
+      words.map((word) => this.windowOf(word)),
+      sounds.near,
+      afterMs,
     );
-    if (isAmiss && this.estimateLate(words, afterMs)) return;
-    const silent = this.meterHasMatched && trace.kind === 'fine' && bursts.length === 0;
+    const lone = words.filter(({ setting }) => !isInSentence(setting));
+    const isAmiss = lone.some((word) => {
+      const burst = matched[words.indexOf(word)];
+      return cameWithLater(word, words) ? !isPlainlySpeech(burst) : !burst;
+    });
+    if (isAmiss) {
+      // Looks further back, for words that were very late or were held until the next was said.
+      const further = this.listen(KEPT_MS);
+      const windows = lone.map((word) => ({
+        fromMs: word.seenMs - (cameWithLater(word, words) ? KEPT_MS : LONGEST_SLOW_DELAY_MS),
+        toMs: word.seenMs - SHORTEST_DELAY_MS,
+      }));
+      const late = latestBursts(windows, further.near.filter(isPlainlySpeech), afterMs);
+      if (late) [sounds, matched] = [further, words.map((word) => late[lone.indexOf(word)] ?? null)];
+    }
+
+    const spoken = words.flatMap((word, index) => {
+      const burst = matched[index];
+      return burst ? { burst, setting: word.setting } : [];
+    });
+    let lastMs = afterMs;
     words.forEach((word, index) => {
       const burst = matched[index];
-      const guess = this.byDelay(word, silent ? 'silence' : 'unknown');
-      this.estimates.set(
-        word.id,
-        burst ? towards(guess, wordStartMs(word.text, burst, bursts, trace), burst.trust) : guess,
-      );
+      const time = burst ? this.byBurst(word, burst, sounds, spoken) : this.unmatched(word, sounds);
+      const strayAtMs = burst ? this.strayBefore(word, burst, sounds, lastMs) : undefined;
+      this.estimates.set(word.id, { ...time, strayAtMs });
+      lastMs = burst?.vowelMs ?? lastMs;
     });
   }
 
-  /** Looks further back, for words that were very late or were held until the next was said. */
-  private estimateLate(words: readonly SpokenWord[], afterMs: number): boolean {
-    const trace = this.levels.trace(KEPT_MS);
-    const bursts = findBursts(trace);
-    const windows = words.map((word) => ({
-      fromMs: word.seenMs - (cameWithLater(word, words) ? KEPT_MS : LONGEST_SLOW_DELAY_MS),
-      toMs: word.seenMs - SHORTEST_DELAY_MS,
-    }));
-    const matched = latestBursts(windows, bursts.filter(isPlainlySpeech), afterMs);
-    matched?.forEach((burst, index) => {
-      const { id, text } = words[index];
-      const atMs = wordStartMs(text, burst, bursts, trace);
-      this.estimates.set(id, { atMs, source: 'burst', sound: 'burst' });
-    });
-    return matched !== null;
+  private byBurst(word: Candidate, burst: Burst, { trace, all }: Sounds, spoken: Spoken[]): WordTime {
+    const { company, vowelMs } = voicingOf({ burst, setting: word.setting }, spoken, trace);
+    const atMs = wordStartMs(word.text, { ...burst, vowelMs }, all, trace);
+    if (burst.trust === 1) {
+      const loudness = this.solver.judge(burst.db, word.id);
+      return { atMs, source: 'burst', sound: 'burst', burst, loudness, company };
+    }
+    // A doubtful burst moves the time only part of the way, so that a wrong one does little harm.
+    const guess = this.byDelay(word);
+    return { ...guess, atMs: guess.atMs + (atMs - guess.atMs) * burst.trust };
+  }
+
+  /** With no sound of the solver's for it, it was another voice, unless noise could have hidden one. */
+  private unmatched(word: Candidate, { trace, all }: Sounds): WordTime {
+    const { kind, frames, periodMs } = trace;
+    const fromMs = word.seenMs - this.longestDelayMs;
+    const levels = frames
+      .filter(({ atMs }) => atMs >= fromMs && atMs < word.seenMs)
+      .map(({ db }) => db);
+    const covered = levels.length * periodMs >= this.longestDelayMs * COVERED_SHARE;
+    const isOther = covered && this.solver.judge(hidingDb(kind, levels), word.id) === 'other';
+    const silent = this.meterHasMatched && kind === 'fine' && all.length === 0;
+    return {
+      ...this.byDelay(word),
+      sound: silent ? 'silence' : 'unknown',
+      loudness: isOther ? 'other' : undefined,
+    };
+  }
+
+  private strayBefore(
+    word: Candidate,
+    { vowelMs }: Burst,
+    { trace, all, near }: Sounds,
+    afterMs: number,
+  ): number | undefined {
+    const stray = near
+      .filter(
+        (burst) =>
+          burst.vowelMs >= afterMs + CLOSEST_VOWELS_MS &&
+          burst.vowelMs < vowelMs &&
+          isPlainlySpeech(burst) &&
+          this.solver.judge(burst.db) === 'solver' &&
+          neighboursOf(burst, near).length === 0,
+      )
+      .pop();
+    return stray && wordStartMs(word.text, stray, all, trace);
   }
 }

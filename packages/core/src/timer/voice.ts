@@ -1,6 +1,8 @@
-import type { HeardKeyword } from '../interfaces';
+import type { HeardKeyword, Withdrawal } from '../interfaces';
+import { MIN_CONFIDENCE, isStop } from '../keywords';
 import { leavesPadClear, type PadEvent } from './solve-timing';
-import { marksFromStart, readVoiceSolve, type VoiceMarks } from './voice-solve';
+import { checksIn, courseOf, type Mark, type VoiceMarks } from './voice-marks';
+import { readVoiceSolve } from './voice-solve';
 
 export const HOLD_TO_STOP_MS = 1000;
 export const IDLE_DISARM_MS = 10 * 60_000;
@@ -8,7 +10,7 @@ export const IDLE_DISARM_MS = 10 * 60_000;
 export type VoiceEvent =
   | PadEvent
   | { type: 'keyword' | 'revised'; heard: HeardKeyword }
-  | { type: 'withdrawn'; id: number }
+  | ({ type: 'withdrawn' } & Withdrawal)
   | { type: 'lost' }
   /** "Hold to stop" was held for a second, from `atMs`. */
   | { type: 'held'; atMs: number }
@@ -22,17 +24,54 @@ export const NO_MARKS: VoiceMarks = {
   touchStopAtMs: null,
   lost: false,
   hand: null,
+  closed: null,
+  habit: { saysChecks: false, endWord: 'done' },
 };
 
-function amend(marks: VoiceMarks, id: number, fields: Partial<HeardKeyword>): VoiceMarks {
-  const [start, ...later] = marksFromStart(marks);
-  // Once a solve is plainly under way, no second thought about its Go can take it back.
-  const stands = start?.id === id && (later.length > 0 || marks.lost);
-  const heard = marks.heard.map((mark) => {
-    if (mark.id !== id) return mark;
-    return { ...mark, ...fields, ...(stands && { word: mark.word, confidence: mark.confidence }) };
+type Heard = VoiceMarks['heard'][number];
+
+const RESTORED = { confidence: MIN_CONFIDENCE, doubtful: true, restored: true, settled: true };
+
+function amend(marks: VoiceMarks, id: number, amended: (mark: Heard) => Heard): VoiceMarks {
+  const old = marks.heard.find((mark) => mark.id === id);
+  if (!old) return marks;
+  const next = amended(old);
+  const replacing = (mark: Heard): VoiceMarks => ({
+    ...marks,
+    heard: marks.heard.map((other) => (other === old ? mark : other)),
   });
+  const course = courseOf(marks);
+  if (course?.start !== old || next.confidence >= MIN_CONFIDENCE) return replacing(next);
+
+  // Once a solve is plainly under way, no second thought about its Go can take it back.
+  if (marks.lost || course.end || course.between.some(({ word }) => word !== 'go')) {
+    const doubtful = old.doubtful || next.talk;
+    return replacing({ ...next, confidence: old.confidence, doubtful, talk: false });
+  }
+  // Nor can one about the whole solve, which is kept and marked as doubtful.
+  const wentWithIt = ({ word, atMs, confidence, talk }: Mark): boolean =>
+    word !== 'go' && atMs > old.atMs && confidence === 0 && !talk;
+  if (next.talk || !marks.heard.some(wentWithIt)) return replacing(next);
+  const heard = marks.heard.map((mark) =>
+    mark === old || wentWithIt(mark) ? { ...mark, ...RESTORED } : mark,
+  );
   return { ...marks, heard };
+}
+
+function close(marks: VoiceMarks): VoiceMarks {
+  const course = courseOf(marks);
+  if (!course?.end) return marks;
+  const { end, between, earlyStop } = course;
+  // The word that ended the solve stays for the 300 ms rule, and a Go said since then counts.
+  const heard = marks.lost ? [] : marks.heard.filter(({ atMs }) => atMs >= end.atMs);
+  const next = { ...NO_MARKS, heard, notBeforeMs: end.atMs, habit: marks.habit };
+  if (marks.lost || !isStop(end)) return next;
+  const habit = (earlyStop && marks.closed?.habit) ?? marks.habit;
+  return {
+    ...next,
+    closed: { course: { ...course, end }, habit },
+    habit: { saysChecks: checksIn(between).length > 0, endWord: end.word },
+  };
 }
 
 function reducePad(marks: VoiceMarks, event: PadEvent): VoiceMarks {
@@ -53,21 +92,17 @@ export function reduceVoice(marks: VoiceMarks, event: VoiceEvent): VoiceMarks {
     case 'keyword':
       return { ...marks, heard: [...marks.heard, event.heard] };
     case 'revised':
-      return amend(marks, event.heard.id, event.heard);
+      return amend(marks, event.heard.id, () => event.heard);
     case 'withdrawn':
-      return amend(marks, event.id, { confidence: 0, settled: true });
+      return amend(marks, event.id, (mark) => ({ ...mark, confidence: 0, settled: true, talk: event.talk }));
     case 'lost':
       return solve.phase === 'waiting' ? NO_MARKS : { ...marks, lost: true };
     case 'held':
       return solve.phase === 'solving'
         ? { ...marks, lost: true, touchStopAtMs: event.atMs }
         : marks;
-    case 'closed': {
-      if (!('endedAtMs' in solve)) return marks;
-      // The word that ended the solve stays for the 300 ms rule, and a Go said since then counts.
-      const heard = marks.lost ? [] : marks.heard.filter(({ atMs }) => atMs >= solve.endedAtMs);
-      return { ...NO_MARKS, heard, notBeforeMs: solve.endedAtMs };
-    }
+    case 'closed':
+      return close(marks);
     default:
       return reducePad(marks, event);
   }

@@ -22,7 +22,11 @@ export function reduceDrillClock(
 ): VoiceMarks {
   const solve = readVoiceSolve(marks);
   const running = solve.phase === 'solving';
-  if (event.type === 'reset') return running ? NO_MARKS : reduceVoice(marks, { type: 'closed' });
+  if (event.type === 'reset') {
+    // An answer is final, and a Check here ends no stage, so nothing carries over to the next case.
+    const { closed, habit } = NO_MARKS;
+    return running ? NO_MARKS : { ...reduceVoice(marks, { type: 'closed' }), closed, habit };
+  }
   const stopping = running && event.type === 'down' && !isStrayTouch(event.atMs, solve.startedAtMs);
   return reduceVoice(stopping ? reduceVoice(marks, { type: 'lost' }) : marks, event);
 }

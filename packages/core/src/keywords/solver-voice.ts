@@ -1,0 +1,33 @@
+import { quantile } from './levels';
+
+/** Whose voice a sound is, by how loud it is. */
+export type Loudness = 'solver' | 'unsure' | 'other';
+
+const WORDS_KEPT = 7;
+/** One person's keywords differ by several dB, with the vowel and with how they face the phone. */
+const UNSURE_UNDER_DB = 9;
+const OTHER_UNDER_DB = 13;
+
+/** How loud the solver's keywords are. Anyone else in the room is further away, and so quieter. */
+export class SolverVoice {
+  private words: { db: number; id?: number }[] = [];
+
+  /** With an `id`, the word can be forgotten again, and is not judged against itself. */
+  learn(db: number, id?: number): void {
+    this.words = [...this.words, { db, id }].slice(-WORDS_KEPT);
+  }
+
+  forget(id: number): void {
+    this.words = this.words.filter((word) => word.id !== id);
+  }
+
+  /** Undefined until a keyword has been heard. */
+  judge(db: number, id?: number): Loudness | undefined {
+    const others = this.words.filter((word) => id === undefined || word.id !== id);
+    if (others.length === 0) return undefined;
+    // Of two middle values this takes the lower, so that one shout shuts nothing out.
+    const underDb = -quantile(others.map((word) => db - word.db), 0.5);
+    if (underDb > OTHER_UNDER_DB) return 'other';
+    return underDb > UNSURE_UNDER_DB ? 'unsure' : 'solver';
+  }
+}
