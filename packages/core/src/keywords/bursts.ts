@@ -1,13 +1,15 @@
-import type { MeterKind } from '../interfaces';
+import type { LevelReading, MeterKind } from '../interfaces';
 import { quantile, type LevelTrace } from './levels';
 
 export interface Burst {
   /** When its vowel began. */
   vowelMs: number;
-  /** How loud it stays. */
+  /** How loud it is at its loudest. */
   db: number;
   /** By how much it passes the level at which it would be taken for background. */
   marginDb: number;
+  /** The same, with no allowance against a short word once it is surely speech. */
+  strengthDb: number;
   /** From 0 to 1: how surely it is speech, and not a run of clicks. */
   trust: number;
 }
@@ -65,13 +67,31 @@ const PLAINLY_SPEECH_DB = 8;
 export const isPlainlySpeech = (burst: Burst | null): boolean =>
   burst !== null && burst.marginDb >= PLAINLY_SPEECH_DB;
 
-/** The level under which a sound among these can't be told from the background. */
-export function hidingDb(kind: MeterKind, levels: readonly number[]): number {
-  return quantile(levels, RULES[kind].backgroundShare) + RULES[kind].clearDb;
+/** A short word such as "check" is loud for only this long, though longer than a click. */
+const LOUD_FOR = { vowelMs: 40, hissMs: 60, leastFrames: 2 };
+/** By this much a short sound must be louder than one that stays, to count as much. */
+const SHORT_SOUND_DB = 15;
+
+function heldFor(ms: number, band: keyof LevelReading, { frames, periodMs }: LevelTrace): number[] {
+  const span = Math.max(LOUD_FOR.leastFrames, Math.round(ms / periodMs));
+  return frames.map((_, from) => {
+    let db = Infinity;
+    for (let at = from; at < from + span; at++) db = Math.min(db, frames[at]?.[band] ?? -Infinity);
+    return db;
+  });
+}
+
+/** For each frame, how loud the sound that begins there is, whether it is a vowel or a hiss. */
+export function loudnessOf(trace: LevelTrace): number[] {
+  const hisses = heldFor(LOUD_FOR.hissMs, 'hissDb', trace);
+  return heldFor(LOUD_FOR.vowelMs, 'db', trace).map((db, at) => Math.max(db, hisses[at]));
 }
 
 /** The sounds that last as a vowel does. A cube's clicks are as loud, but die away. */
-export function findBursts({ kind, frames, periodMs }: LevelTrace): Burst[] {
+export function findBursts(trace: LevelTrace): Burst[] {
+  const { kind, frames, periodMs } = trace;
+  const loudness = loudnessOf(trace);
+  const vowels = heldFor(LOUD_FOR.vowelMs, 'db', trace);
   const rule = RULES[kind];
   const span = Math.max(2, Math.round(rule.stayMs / periodMs));
   const reach = Math.round(WORD_MS / periodMs);
@@ -79,7 +99,8 @@ export function findBursts({ kind, frames, periodMs }: LevelTrace): Burst[] {
   const stays = levels.slice(span - 1).map((_, index) => {
     const stretch = levels.slice(index, index + span);
     const mean = stretch.reduce((sum, db) => sum + db) / span;
-    return mean + (Math.min(...stretch) - mean) * rule.quietestWeight;
+    const stay = mean + (Math.min(...stretch) - mean) * rule.quietestWeight;
+    return Math.max(stay, vowels[index] - SHORT_SOUND_DB);
   });
   const near = Math.round(BACKGROUND_WITHIN_MS / periodMs);
 
@@ -92,7 +113,8 @@ export function findBursts({ kind, frames, periodMs }: LevelTrace): Burst[] {
     while (to < peak + reach && stays[to + 1] > stay - DIP_DB) to++;
     const own = stays.slice(from, to + 1);
     if (from + own.indexOf(Math.max(...own)) !== peak || loudestDb - stay > DIP_DB) return [];
-    const thresholdDb = hidingDb(kind, levels.slice(Math.max(0, peak - near), peak + near));
+    const nearby = levels.slice(Math.max(0, peak - near), peak + near);
+    const thresholdDb = quantile(nearby, rule.backgroundShare) + rule.clearDb;
     const marginDb = stay - thresholdDb;
     const isPlain = marginDb >= PLAINLY_SPEECH_DB;
     if (marginDb <= 0 || (!isPlain && loudestDb > stay)) return [];
@@ -101,9 +123,14 @@ export function findBursts({ kind, frames, periodMs }: LevelTrace): Burst[] {
     let first = isPlain ? from : reachFrom;
     while (stays[first] < vowelDb) first++;
     while (first > 0 && stays[first - 1] >= vowelDb) first--;
-    while (levels[first] < vowelDb) first++;
+    const db = Math.max(...loudness.slice(Math.max(0, peak - span), peak + 2 * span));
+    const floorDb = Math.max(vowelDb, Math.max(...vowels.slice(peak, peak + span)) - SHORT_SOUND_DB);
+    // A quieter voice can run into the word, and stay as loud as a short word does.
+    while (levels[first] < floorDb) first++;
     // A coarse reading is loud wherever in its stretch the vowel began.
     const vowelMs = frames[first].atMs + periodMs / 2;
-    return { vowelMs, db: stay, marginDb, trust: Math.min(1, marginDb / rule.sureDb) };
+    const trust = Math.min(1, marginDb / rule.sureDb);
+    const strengthDb = trust === 1 && kind === 'fine' ? db - thresholdDb : marginDb;
+    return { vowelMs, db, marginDb, strengthDb, trust };
   });
 }

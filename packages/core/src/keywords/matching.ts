@@ -7,8 +7,8 @@ export interface SearchWindow {
   expectedMs: number;
   /** Of several loud sounds in a row, the one that the transcript says it is. */
   place: 'first' | 'last' | null;
-  /** It wins a burst from a word that isn't. */
-  likely: boolean;
+  /** From 0 to 1: how likely it is that the solver said it. The likelier word wins a burst. */
+  likelihood: number;
 }
 
 interface Fit {
@@ -20,7 +20,9 @@ interface Fit {
 /** What a burst loses for lying a second from where it was expected. It grows with the square. */
 const OFF_BY_A_SECOND_DB = 12;
 export const CLOSEST_VOWELS_MS = 250;
-const LIKELY_DB = 12;
+/** A sound this soon after a word's vowel may be the end of that word. */
+export const WORD_TAIL_MS = 450;
+const LIKELY_DB = 30;
 /** A keyword is said by itself, so a sound with none near it is the likelier. */
 const SOLITARY_DB = 8;
 const IN_A_ROW_MS = 700;
@@ -45,7 +47,7 @@ function isOutOfPlace(
   { place, fromMs, toMs }: SearchWindow,
   lastMs: number,
 ): boolean {
-  const earliestMs = Math.max(fromMs, lastMs + CLOSEST_VOWELS_MS);
+  const earliestMs = Math.max(fromMs, lastMs + WORD_TAIL_MS);
   return neighbours.some(({ vowelMs: otherMs }) =>
     otherMs < vowelMs
       ? place === 'first' && otherMs >= earliestMs
@@ -67,11 +69,12 @@ export function matchBursts(
   afterMs: number,
 ): (Burst | null)[] {
   let fits: Fit[] = [{ score: 0, lastMs: afterMs, matched: [] }];
+  const leastLikely = Math.min(...windows.map(({ likelihood }) => likelihood));
   for (const window of windows) {
-    const { fromMs, toMs, expectedMs, likely } = window;
+    const { fromMs, toMs, expectedMs, likelihood } = window;
     const earlier = fits;
     const taking = bursts.flatMap((burst) => {
-      const { vowelMs, marginDb } = burst;
+      const { vowelMs, strengthDb } = burst;
       if (vowelMs < fromMs || vowelMs > toMs) return [];
       const neighbours = neighboursOf(burst, bursts);
       const fit = bestOf(
@@ -82,8 +85,9 @@ export function matchBursts(
       );
       if (!fit) return [];
       const offDb = ((vowelMs - expectedMs) / 1000) ** 2 * OFF_BY_A_SECOND_DB;
-      const bonusDb = (likely ? LIKELY_DB : 0) + (neighbours.length === 0 ? SOLITARY_DB : 0);
-      const score = fit.score + marginDb - offDb + (isPlainlySpeech(burst) ? bonusDb : 0);
+      const likelyDb = (likelihood - leastLikely) * LIKELY_DB * burst.trust;
+      const solitaryDb = neighbours.length === 0 && isPlainlySpeech(burst) ? SOLITARY_DB : 0;
+      const score = fit.score + strengthDb - offDb + likelyDb + solitaryDb;
       return { score, lastMs: vowelMs, matched: [...fit.matched, burst] };
     });
     fits = [...earlier.map((fit) => ({ ...fit, matched: [...fit.matched, null] })), ...taking];

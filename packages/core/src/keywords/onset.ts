@@ -1,5 +1,6 @@
 import { isPlainlySpeech, type Burst } from './bursts';
 import { quantile, type LevelFrame, type LevelTrace } from './levels';
+import type { Setting } from './sentence';
 
 interface Lead {
   /** How long before its vowel such a word usually begins. */
@@ -16,8 +17,8 @@ const VOICED_LEAD: Lead = { usualMs: 10, pauseMs: 0 };
 const LEAD_SPREAD_MS = 32;
 const LONGEST_LEAD_MS = 400;
 const LONGEST_TAIL_MS = 450;
-/** After a vowel so recent, the walk back would run into the word before. */
-const WORD_BEFORE_MS = 600;
+/** While others talk, a walk back any further is more likely in their words than in this one. */
+const EXTRA_LEAD_IN_TALK_MS = 120;
 /** A coarse meter finds the vowel late, and takes part of a consonant for it. */
 const COARSE_LAG_MS = 50;
 const COARSE_LEAD_SHARE = 0.65;
@@ -54,7 +55,7 @@ function speechOdds(background: readonly LevelFrame[]): (frame: LevelFrame) => n
  * long, since the vowel comes far later in "stop" than in "go".
  */
 export function wordStartMs(
-  text: string,
+  { text, setting }: { text: string; setting: Setting },
   { vowelMs }: Burst,
   bursts: readonly Burst[],
   { kind, frames }: LevelTrace,
@@ -66,17 +67,20 @@ export function wordStartMs(
       (burst) => atMs < burst.vowelMs - LONGEST_LEAD_MS || atMs > burst.vowelMs + LONGEST_TAIL_MS,
     ),
   );
-  const followsSpeech = bursts.some(
-    (burst) =>
-      isPlainlySpeech(burst) && burst.vowelMs < vowelMs && vowelMs - burst.vowelMs < WORD_BEFORE_MS,
-  );
+  const earlierEndsMs = bursts
+    .filter((burst) => isPlainlySpeech(burst) && burst.vowelMs < vowelMs)
+    .map((burst) => burst.vowelMs + LONGEST_TAIL_MS);
+  const longestMs = setting.talkNearby === 'none' ? LONGEST_LEAD_MS : usualMs + EXTRA_LEAD_IN_TALK_MS;
+  const earliestMs = Math.max(vowelMs - longestMs, ...earlierEndsMs);
+  // The walk back would run into the word before.
+  const followsSpeech = setting.talkBefore || earliestMs >= vowelMs - usualMs;
   if (background.length === 0 || followsSpeech) return vowelMs - usualMs;
 
   // Each frame's weight as the start is the odds that all from it to the vowel is speech, times how
   // usual such a lead is. The answer is the weighted median.
   const oddsOf = speechOdds(background);
   const starts = frames
-    .filter(({ atMs }) => atMs < vowelMs && atMs >= vowelMs - LONGEST_LEAD_MS)
+    .filter(({ atMs }) => atMs < vowelMs && atMs >= earliestMs)
     .reverse();
   let odds = 1;
   let total = 0;

@@ -72,12 +72,14 @@ export class RunTranscript {
     const { last } = this;
     if (!last || !sameWords(last.words, incoming)) return false;
     if (last.words.some((token, index) => startsApart(token, incoming[index]))) return false;
-    // A word that was really said again would have had an interim too. Where there are none, only
-    // "Check, Check" is worth saying twice, and the Go before it has shown what finals do here.
+    // A word that was really said again would have had an interim too, and a score of its own.
+    // Where there are no interims, the Go has shown what this recogniser does with its finals.
+    const scores = [last.words[0].score, incoming[0].score];
     const looksRepeated =
-      last.hadInterims ||
-      (this.sendsTwice && !last.repeated) ||
-      incoming.some(({ keyword }) => keyword !== 'check');
+      (scores.includes(null) || scores[0] === scores[1]) &&
+      (last.hadInterims ||
+        (this.sendsTwice && !last.repeated) ||
+        incoming.some(({ keyword }) => keyword === null || keyword === 'go'));
     const repeated = forced || pauseMs < (looksRepeated ? REPEATED_FINAL_MS : MIN_GAP_MS);
     last.repeated ||= repeated;
     return repeated;

@@ -8,8 +8,8 @@ export interface Setting {
   /** Talk runs up to it with no pause, or up to the keywords and lead-ins that it is said with. */
   talkBefore: boolean;
   talkAfter: boolean;
-  /** How many words of talk there are within a few seconds, pause or no pause. */
-  talkNearby: number;
+  /** The talk within a few seconds, pause or no pause. `word` is one short one, as in "stop it". */
+  talkNearby: 'none' | 'word' | 'more';
   /** As in "okay, go". */
   ledIn: boolean;
   /** As in "let's go", which is as often talk as not. */
@@ -24,9 +24,13 @@ export interface Setting {
 // word times and each word is late by its own amount.
 const BREATH_BEFORE_MS = 900;
 const BREATH_AFTER_MS = 600;
+const TIMED_BREATH_MS = 700;
+/** A command is several words long, and is acted on for good. */
+const COMMAND_BREATH_MS = 1200;
 const NEARBY_MS = 2000;
 const TALKING_PACE_MS = 300;
 const FINAL_WAITS_MS = 500;
+const SHORT_WORD_LETTERS = 4;
 
 export const isInSentence = ({ talkBefore, talkAfter }: Setting): boolean => talkBefore || talkAfter;
 
@@ -41,16 +45,26 @@ function syllablesOf({ text }: SpokenWord): number {
   return text.replace(/^(.{3})e$/, '$1').match(/[aeiouy]+/g)?.length ?? text.length;
 }
 
+function breathMs(earlier: SpokenWord, later: SpokenWord, step: 1 | -1): number {
+  if ((step > 0 ? earlier : later).command) return COMMAND_BREATH_MS;
+  if (step > 0 || meaningOf(earlier)) return BREATH_AFTER_MS;
+  return earlier.startMs === null ? BREATH_BEFORE_MS : TIMED_BREATH_MS;
+}
+
 /** The words that run on from the one at `index` with no pause, nearest first. */
 function runFrom(words: readonly SpokenWord[], index: number, step: 1 | -1): SpokenWord[] {
   const run: SpokenWord[] = [];
   for (let at = index + step; words[at] && !words[at].ownSpeech; at += step) {
     const [earlier, later] = step > 0 ? [words[at - 1], words[at]] : [words[at], words[at + 1]];
-    const breathMs = step > 0 || meaningOf(earlier) ? BREATH_AFTER_MS : BREATH_BEFORE_MS;
-    if (gapMs(earlier, later) >= breathMs) break;
+    if (gapMs(earlier, later) >= breathMs(earlier, later, step)) break;
     run.push(words[at]);
   }
   return run;
+}
+
+function amountOf([first, second]: readonly SpokenWord[]): Setting['talkNearby'] {
+  if (!first) return 'none';
+  return !second && first.text.length <= SHORT_WORD_LETTERS ? 'word' : 'more';
 }
 
 function takeWhile<T>(items: readonly T[], holds: (item: T) => boolean): T[] {
@@ -101,7 +115,7 @@ export function settingOf(
   return {
     talkBefore: !counted && hasTalk(before),
     talkAfter: exclamation.length === 0 && hasTalk(after),
-    talkNearby: counted || exclamation.length > 0 ? 0 : nearby.length,
+    talkNearby: counted || exclamation.length > 0 ? 'none' : amountOf(nearby),
     ledIn: lead.length > 0,
     loose: form !== undefined,
     exclaimed: exclamation.length > 0,

@@ -45,8 +45,10 @@ interface SpotterParts {
 export const COMMAND_WAIT_MS = 1200;
 const KEYWORDS_REMEMBERED = 10;
 
+/** Those that show how far the solve has got. A doubtful Go or Stop may well have come to nothing. */
 const keywordsOf = (timed: readonly TimedWord[]): Keyword[] =>
-  timed.flatMap(({ word }) => word.keyword ?? []);
+  timed.flatMap(({ word: { keyword, expecting }, doubtful }) =>
+ keyword && (!doubtful || keyword === 'check' || (keyword === 'go' && expecting === 'go')) ? keyword : []);
 
 /** Follows a recogniser's transcripts, and says which words are keywords and when they were said. */
 export class KeywordSpotter {
@@ -121,7 +123,9 @@ export class KeywordSpotter {
   private accept(words: TimedWord[]): void {
     const { solver } = this.parts;
     for (const { word } of this.accepted) solver.forget(word.id);
-    for (const { word, time } of words) if (time.burst) solver.learn(time.burst.db, word.id);
+    for (const { word, time, doubtful } of words) {
+ if (time.burst && !(doubtful && time.loudness === 'other')) solver.learn(time.burst.db, word.id);
+}
     this.accepted = words;
   }
 
@@ -148,7 +152,7 @@ export class KeywordSpotter {
       const confidence = confidenceOf(score, stability, time.sound);
       const isTalk = verdict === 'in-sentence' || verdict === 'other-voice';
       const refusal = isTalk ? verdict : confidence < MIN_CONFIDENCE ? 'low-score' : null;
-      if (!refusal) accepted.push({ word, time });
+      if (!refusal) accepted.push({ word, time, doubtful: verdict === 'doubtful' });
 
       const isRipe = settled || nowMs - word.seenMs >= COMMAND_WAIT_MS;
       if (word.command && word.due && verdict === 'meant' && !refusal && isRipe) {

@@ -25,19 +25,23 @@ export class WordJudge {
   verdictOn(word: Candidate, { loudness, company }: WordTime): Verdict {
     const { setting, keyword, due } = word;
     const inSentence = isInSentence(setting);
-    if (loudness === 'other') return !inSentence && this.isSaidAgain(word) ? 'meant' : 'other-voice';
+    if (loudness === 'other') {
+      if (inSentence) return 'other-voice';
+      if (this.isSaidAgain(word)) return 'meant';
+      // A clipped "check" can all but escape the meter, and one too many changes no time.
+      return keyword === 'check' && setting.talkNearby === 'none' ? 'doubtful' : 'other-voice';
+    }
     // "Okay, go" is meant, but people also say it to each other.
     const loose = setting.loose || (keyword === 'go' && setting.ledIn);
 
     if (!inSentence) {
-      if (company === 'crowded' && setting.talkNearby > 0) return 'in-sentence';
+      if (company === 'crowded' && setting.talkNearby !== 'none') return 'in-sentence';
       return loose || loudness === 'unsure' ? 'doubtful' : 'meant';
     }
     // The rest of the sentence is someone else's only if the solver can be heard to say one word.
     if (company === undefined || company === 'crowded') return 'in-sentence';
-    if (loudness === 'unsure') return 'other-voice';
-    // One short word beside it, such as the "it" of "stop it", can be too soft to show.
-    const isClear = company === 'alone' && loudness === 'solver' && setting.talkNearby > 1;
+    if (loudness === 'unsure' && !(due && keyword === 'check')) return 'other-voice';
+    const isClear = company === 'alone' && loudness === 'solver';
     return isClear && due && !loose ? 'meant' : 'doubtful';
   }
 

@@ -2,7 +2,7 @@ import type { Burst } from './bursts';
 import type { LevelTrace } from './levels';
 import type { Setting } from './sentence';
 
-/** What else the voice that said a word said: nothing, something after a short pause, or a sentence. */
+/** What else the voice that said a word said: nothing, perhaps a little, or a sentence. */
 export type Company = 'alone' | 'near' | 'crowded';
 
 /** A keyword's sound, and what the transcript says went with it. */
@@ -17,12 +17,13 @@ interface Syllable {
   db: number;
 }
 
-/** A sound this far under a word is another voice, or the room. */
-const SAME_VOICE_DB = 10;
+/** A sound this far under a word is another voice, or on a phone's meter the cube. */
+const SAME_VOICE_DB = { fine: 11, coarse: 5, peak: 5 };
 const SHORTEST_SYLLABLE_MS = 60;
 const SYLLABLE_MS = 280;
 /** How much longer a word is drawn out when it is said by itself. */
 const DRAWN_OUT_MS = 300;
+const CONSONANT_MS = 160;
 const PAUSE_MS = 250;
 const CLEAR_PAUSE_MS = 450;
 /** What follows a word this much louder is a shout, and not the rest of its sentence. */
@@ -56,11 +57,18 @@ function isExplained(phrase: readonly Syllable[], spoken: readonly Spoken[]): bo
   const within = spoken.filter(({ burst }) => phrase.some((part) => holds(part, burst)));
   const syllables = within.reduce((sum, { setting }) => sum + setting.syllables, 0);
   const soundMs = phrase.reduce((sum, { fromMs, toMs }) => sum + toMs - fromMs, 0);
-  return phrase.length <= syllables && soundMs <= syllables * SYLLABLE_MS + DRAWN_OUT_MS;
+  if (phrase.length <= syllables) return soundMs <= syllables * SYLLABLE_MS + DRAWN_OUT_MS;
+  // One more can be a consonant, such as the "k" of "check", unless a short word would explain it.
+  const spanMs = phrase[phrase.length - 1].toMs - phrase[0].fromMs;
+  return (
+    phrase.length === syllables + 1 &&
+    spanMs <= syllables * SYLLABLE_MS + CONSONANT_MS &&
+    within.every(({ setting }) => setting.talkNearby !== 'word')
+  );
 }
 
 const holds = ({ fromMs, toMs }: Syllable, { vowelMs }: Burst): boolean =>
-  vowelMs >= fromMs - SHORTEST_SYLLABLE_MS && vowelMs < toMs;
+  vowelMs >= fromMs - SYLLABLE_MS / 2 && vowelMs < toMs;
 
 /**
  * Listens to the word's own voice alone. A transcript mixes everyone's words, so only the levels
@@ -70,15 +78,23 @@ export function voicingOf(
   { burst, setting }: Spoken,
   spoken: readonly Spoken[],
   trace: LevelTrace,
-): { company?: Company; vowelMs: number } {
+): { company: Company; vowelMs: number } {
   const { vowelMs } = burst;
-  const syllables = syllablesAbove(trace, burst.db - SAME_VOICE_DB);
-  const index = syllables.findIndex((syllable) => holds(syllable, burst));
-  if (index < 0) return { vowelMs };
+  const found = syllablesAbove(trace, burst.db - SAME_VOICE_DB[trace.kind]);
+  // A word that is mostly hiss can be too short to show.
+  const own = found.find((syllable) => holds(syllable, burst)) ?? {
+    fromMs: vowelMs,
+    toMs: vowelMs + SHORTEST_SYLLABLE_MS,
+    db: burst.db,
+  };
+  const syllables = [...new Set([...found, own])].sort((a, b) => a.fromMs - b.fromMs);
+  const index = syllables.indexOf(own);
 
   const phrase = phraseAround(syllables, index, PAUSE_MS);
   if (!isExplained(phrase, spoken)) return { company: 'crowded', vowelMs };
-  const isClear = isExplained(phraseAround(syllables, index, CLEAR_PAUSE_MS), spoken);
+  // A short word can run into it with no dip, unless the whole sound is too brief for two.
+  const mayHideWord = setting.talkNearby === 'word' && own.toMs - own.fromMs > SYLLABLE_MS;
+  const isClear = !mayHideWord && isExplained(phraseAround(syllables, index, CLEAR_PAUSE_MS), spoken);
   // A lead-in can run into its keyword with no dip, and the keyword is then the end of the sound.
   const isSlurred = setting.ledIn && phrase.length === 1 && trace.kind === 'fine';
   const lastSyllableMs = phrase[0].toMs - SYLLABLE_MS;

@@ -1,9 +1,9 @@
 import type { TimeSource } from '@cube-timer/shared/records';
 import { MIN_GAP_MS } from './accepted';
-import { findBursts, hidingDb, isPlainlySpeech, type Burst } from './bursts';
+import { findBursts, isPlainlySpeech, loudnessOf, type Burst } from './bursts';
 import type { SoundEvidence } from './confidence';
 import { KEPT_MS, type LevelHistory, type LevelTrace } from './levels';
-import { CLOSEST_VOWELS_MS, latestBursts, matchBursts, neighboursOf, type SearchWindow } from './matching';
+import { CLOSEST_VOWELS_MS, WORD_TAIL_MS, latestBursts, matchBursts, neighboursOf, type SearchWindow } from './matching';
 import { wordStartMs } from './onset';
 import { isInSentence, type Setting } from './sentence';
 import type { Loudness, SolverVoice } from './solver-voice';
@@ -33,6 +33,7 @@ export interface WordTime {
 export interface TimedWord {
   word: SpokenWord;
   time: WordTime;
+  doubtful: boolean;
 }
 
 interface Sounds {
@@ -71,6 +72,19 @@ export function claimedStartMs({ startMs, seenMs, followers }: SpokenWord): numb
 /** How late the word was first reported, where that is known and tells of the recogniser. */
 export function measuredDelayMs(word: SpokenWord, time: WordTime): number | null {
   return time.source === 'delay' || word.followers > 0 ? null : Math.round(word.seenMs - time.atMs);
+}
+
+function placeOf({ keyword, setting }: Candidate): SearchWindow['place'] {
+  if (setting.talkBefore) return setting.exclaimed ? 'first' : null;
+  if (setting.ledIn) return 'last';
+  // Recognisers often leave out the "okay" before a Go.
+  return keyword === 'go' && setting.syllables === 1 ? null : 'first';
+}
+
+/** A due Go comes first, since a Check after it is due only for as long as the Go counts. */
+function likelihoodOf({ keyword, due, setting }: Candidate): number {
+  const dueShare = keyword === 'go' ? 0.8 : 0.5;
+  return (due ? dueShare : 0) + (isInSentence(setting) ? 0 : 0.2);
 }
 
 /** Keeps distinct words apart, unless it was the recogniser that put both so close. */
@@ -136,14 +150,13 @@ export class WordTimer {
   }
 
   private windowOf(word: Candidate): SearchWindow {
-    const { seenMs, followers, setting, due, keyword } = word;
-    const opensPhrase = !setting.talkBefore && (keyword !== 'go' || setting.syllables > 1);
+    const { seenMs, followers } = word;
     return {
       expectedMs: claimedStartMs(word) ?? this.byDelay(word).atMs,
       fromMs: seenMs - this.longestDelayMs - followers * LONGEST_PAUSE_IN_RESULT_MS,
       toMs: seenMs - SHORTEST_DELAY_MS,
-      place: setting.ledIn ? 'last' : opensPhrase || setting.exclaimed ? 'first' : null,
-      likely: due || !isInSentence(setting),
+      place: placeOf(word),
+      likelihood: likelihoodOf(word),
     };
   }
 
@@ -176,14 +189,20 @@ export class WordTimer {
       if (late) [sounds, matched] = [further, words.map((word) => late[lone.indexOf(word)] ?? null)];
     }
 
+    if (words.length === 1 && !matched[0] && words[0].setting.talkNearby === 'none') {
+      // With nobody else talking, a quiet sound still dates the word, whoever said it.
+      matched = matchBursts([this.windowOf(words[0])], sounds.all, afterMs);
+    }
+
     const spoken = words.flatMap((word, index) => {
       const burst = matched[index];
       return burst ? { burst, setting: word.setting } : [];
     });
+    const takenMs = [afterMs, ...spoken.map(({ burst }) => burst.vowelMs)];
     let lastMs = afterMs;
     words.forEach((word, index) => {
       const burst = matched[index];
-      const time = burst ? this.byBurst(word, burst, sounds, spoken) : this.unmatched(word, sounds);
+      const time = burst ? this.byBurst(word, burst, sounds, spoken) : this.unmatched(word, sounds, takenMs);
       const strayAtMs = burst ? this.strayBefore(word, burst, sounds, lastMs) : undefined;
       this.estimates.set(word.id, { ...time, strayAtMs });
       lastMs = burst?.vowelMs ?? lastMs;
@@ -191,8 +210,9 @@ export class WordTimer {
   }
 
   private byBurst(word: Candidate, burst: Burst, { trace, all }: Sounds, spoken: Spoken[]): WordTime {
-    const { company, vowelMs } = voicingOf({ burst, setting: word.setting }, spoken, trace);
-    const atMs = wordStartMs(word.text, { ...burst, vowelMs }, all, trace);
+    const own = { burst, setting: word.setting };
+    const { company, vowelMs } = voicingOf(own, word.command ? [own] : spoken, trace);
+    const atMs = wordStartMs(word, { ...burst, vowelMs }, all, trace);
     if (burst.trust === 1) {
       const loudness = this.solver.judge(burst.db, word.id);
       return { atMs, source: 'burst', sound: 'burst', burst, loudness, company };
@@ -202,20 +222,23 @@ export class WordTimer {
     return { ...guess, atMs: guess.atMs + (atMs - guess.atMs) * burst.trust };
   }
 
-  /** With no sound of the solver's for it, it was another voice, unless noise could have hidden one. */
-  private unmatched(word: Candidate, { trace, all }: Sounds): WordTime {
+  /** If nothing as loud as the solver can be its sound, it was another voice. */
+  private unmatched(word: Candidate, { trace, all }: Sounds, takenMs: readonly number[]): WordTime {
     const { kind, frames, periodMs } = trace;
-    const fromMs = word.seenMs - this.longestDelayMs;
-    const levels = frames
-      .filter(({ atMs }) => atMs >= fromMs && atMs < word.seenMs)
-      .map(({ db }) => db);
-    const covered = levels.length * periodMs >= this.longestDelayMs * COVERED_SHARE;
-    const isOther = covered && this.solver.judge(hidingDb(kind, levels), word.id) === 'other';
+    const { fromMs, toMs } = this.windowOf(word);
+    const within = loudnessOf(trace)
+      .map((db, index) => ({ db, atMs: frames[index].atMs }))
+      .filter(({ atMs }) => atMs >= fromMs && atMs < toMs);
+    const free = within.filter(({ atMs }) =>
+      takenMs.every((vowelMs) => atMs < vowelMs - CLOSEST_VOWELS_MS || atMs > vowelMs + WORD_TAIL_MS),
+    );
+    const covered = within.length * periodMs >= this.longestDelayMs * COVERED_SHARE;
+    const loudestDb = Math.max(...free.map(({ db }) => db));
     const silent = this.meterHasMatched && kind === 'fine' && all.length === 0;
     return {
       ...this.byDelay(word),
       sound: silent ? 'silence' : 'unknown',
-      loudness: isOther ? 'other' : undefined,
+      loudness: covered && free.length > 0 ? this.solver.judge(loudestDb, word.id) : undefined,
     };
   }
 
@@ -228,13 +251,13 @@ export class WordTimer {
     const stray = near
       .filter(
         (burst) =>
-          burst.vowelMs >= afterMs + CLOSEST_VOWELS_MS &&
+          burst.vowelMs >= afterMs + WORD_TAIL_MS &&
           burst.vowelMs < vowelMs &&
           isPlainlySpeech(burst) &&
           this.solver.judge(burst.db) === 'solver' &&
           neighboursOf(burst, near).length === 0,
       )
       .pop();
-    return stray && wordStartMs(word.text, stray, all, trace);
+    return stray && wordStartMs(word, stray, all, trace);
   }
 }

@@ -28,6 +28,7 @@ export interface Course {
 export interface Habit {
   saysChecks: boolean;
   endWord: Keyword;
+  timeMs: number;
 }
 
 /** Everything that has been heard or touched since the last solve. */
@@ -80,10 +81,13 @@ function courseFrom(start: Mark, accepted: readonly Mark[], marks: VoiceMarks): 
   const later = accepted.filter(
     (mark) => mark.atMs > start.atMs && mark.atMs <= (touchStopAtMs ?? Infinity) && !shadowed(mark),
   );
-  // A doubtful word never discards a solve, nor stops one that is plainly unfinished.
+  // A doubtful word never discards a solve, nor stops one that is plainly unfinished,
+  // which it is if more than one Check has yet to come.
+  const mayBeOver = (before: readonly Mark[]): boolean =>
+    isStopDue(before, habit) || checksIn(before).length === CHECKS_A_SOLVE - 1;
   const endAt = later.findIndex((mark, index) =>
     mark.doubtful
-      ? isStop(mark) && isStopDue(later.slice(0, index), habit)
+      ? isStop(mark) && mayBeOver(later.slice(0, index))
       : isStop(mark) || mark.word === 'cancel',
   );
   if (endAt >= 0) return { start, between: later.slice(0, endAt), end: later[endAt] };

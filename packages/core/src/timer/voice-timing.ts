@@ -13,7 +13,11 @@ import {
 } from './voice-marks';
 
 /** A cross that takes more of a solve than this suggests that the clock started too soon. */
-const LONGEST_CROSS_SHARE = 0.4;
+const LONGEST_CROSS_SHARE = 0.45;
+/** A solve that carried on this much longer than the one before may be two solves. */
+const LONGEST_RESUMED = 1.5;
+/** An unrecognised word any nearer to the end is too late to be the Check that was missed. */
+const SHORTEST_PLL_SHARE = 0.15;
 /** A solver whose Done was not heard says it again within this time. */
 const SAID_AGAIN_MS = 8000;
 
@@ -37,12 +41,13 @@ export function missedStops({ start, between, end }: Course, { heard, habit }: V
   const unheard: Mark[] = end?.repeatsAfterMs
     ? [{ word: end.word, atMs: endMs - end.repeatsAfterMs, source: 'burst', talk: true }]
     : [];
+  const mayBeEnd = ({ atMs }: Mark): boolean =>
+    isStopDue(between, habit)
+      ? !end || endMs - atMs <= SAID_AGAIN_MS
+      : end !== null && endMs - atMs < (endMs - start.atMs) * SHORTEST_PLL_SHARE;
   return [...heard, ...unheard]
     .filter((mark) => isStop(mark) && mark.atMs > stageFromMs && mark.atMs < endMs)
-    .filter(
-      ({ talk, atMs }) =>
-        !talk || (isStopDue(between, habit) && (!end || endMs - atMs <= SAID_AGAIN_MS)),
-    )
+    .filter((mark) => !mark.talk || mayBeEnd(mark))
     .sort((a, b) => a.atMs - b.atMs);
 }
 
@@ -56,6 +61,8 @@ function isTimeInDoubt(course: Course, end: Mark, checks: readonly Mark[], marks
   const crossFits = crossEndMs - start.atMs <= (end.atMs - start.atMs) * LONGEST_CROSS_SHARE;
   if (earlyStop) {
     const wentOn = checks.some(({ atMs }) => atMs > earlyStop.atMs);
+    const usualMs = marks.closed?.habit.timeMs ?? Infinity;
+    if (end.atMs - start.atMs > usualMs * LONGEST_RESUMED) return true;
     // After a Stop in the cross, three Checks could also be the next solve with its Go missed.
     return !isWhole || !wentOn || (crossEndMs > earlyStop.atMs && !crossFits);
   }

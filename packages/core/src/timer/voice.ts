@@ -1,6 +1,7 @@
 import type { HeardKeyword, Withdrawal } from '../interfaces';
 import { MIN_CONFIDENCE, isStop } from '../keywords';
 import { leavesPadClear, type PadEvent } from './solve-timing';
+import { isStrayTouch } from './stray-touch';
 import { checksIn, courseOf, type Mark, type VoiceMarks } from './voice-marks';
 import { readVoiceSolve } from './voice-solve';
 
@@ -25,7 +26,7 @@ export const NO_MARKS: VoiceMarks = {
   lost: false,
   hand: null,
   closed: null,
-  habit: { saysChecks: false, endWord: 'done' },
+  habit: { saysChecks: false, endWord: 'done', timeMs: Infinity },
 };
 
 type Heard = VoiceMarks['heard'][number];
@@ -61,7 +62,7 @@ function amend(marks: VoiceMarks, id: number, amended: (mark: Heard) => Heard): 
 function close(marks: VoiceMarks): VoiceMarks {
   const course = courseOf(marks);
   if (!course?.end) return marks;
-  const { end, between, earlyStop } = course;
+  const { start, between, end, earlyStop } = course;
   // The word that ended the solve stays for the 300 ms rule, and a Go said since then counts.
   const heard = marks.lost ? [] : marks.heard.filter(({ atMs }) => atMs >= end.atMs);
   const next = { ...NO_MARKS, heard, notBeforeMs: end.atMs, habit: marks.habit };
@@ -70,15 +71,18 @@ function close(marks: VoiceMarks): VoiceMarks {
   return {
     ...next,
     closed: { course: { ...course, end }, habit },
-    habit: { saysChecks: checksIn(between).length > 0, endWord: end.word },
+    habit: { saysChecks: checksIn(between).length > 0, endWord: end.word, timeMs: end.atMs - start.atMs },
   };
 }
 
 function reducePad(marks: VoiceMarks, event: PadEvent): VoiceMarks {
   const solve = readVoiceSolve(marks);
   if (event.type === 'down') {
-    if (solve.phase === 'waiting') return { ...marks, hand: 'starting' };
-    const stops = solve.phase === 'solving' && solve.lost;
+    if (solve.phase === 'waiting') {
+      return isStrayTouch(event.atMs, marks.notBeforeMs) ? marks : { ...marks, hand: 'starting' };
+    }
+    const stops =
+      solve.phase === 'solving' && solve.lost && !isStrayTouch(event.atMs, solve.startedAtMs);
     return stops ? { ...marks, hand: 'stopping', touchStopAtMs: event.atMs } : marks;
   }
   if (marks.hand === null || !leavesPadClear(event)) return marks;

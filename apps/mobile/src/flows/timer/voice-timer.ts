@@ -2,6 +2,7 @@ import {
   IDLE_DISARM_MS,
   formatSpokenResult,
   readVoiceSolve,
+  type SolveTiming,
   type VoiceSolve,
 } from '@cube-timer/core/timer';
 import type { HeardKeyword } from '@cube-timer/core/interfaces';
@@ -46,18 +47,28 @@ function endingOf({ voice }: TimerState): string | null {
   return 'endId' in solve ? `${solve.endId} ${voice.hand}` : null;
 }
 
+/** The solve that was saved last, for the solver who carries on with it. */
+let lastSaved: FinishedSolve | null = null;
+
+/** `timing` for the solve that `first` stands for, with nothing left of an earlier timing. */
+function retimed(first: FinishedSolve, timing: SolveTiming): FinishedSolve {
+  const { id, mode, scramble, retry, createdAt, sessionId } = first;
+  return { ...timing, id, mode, scramble, createdAt, sessionId, ...(retry && { retry }) };
+}
+
 function closeSolve(draft: FinishedSolve): void {
   const solve = currentSolve();
   if (!('timing' in solve)) return;
-  const settled = { ...draft, ...solve.timing };
+  const settled = retimed(draft, solve.timing);
   if (solve.phase === 'cancelled') {
     useLastSolve.setState({ shown: null });
     showToast('Solve cancelled', { label: 'Undo', onPress: () => void saveSolve(settled) });
   } else {
-    void saveSolve({ ...settled, earlierMs: solve.earlier?.timeMs });
+    lastSaved = settled;
+    void saveSolve(settled);
     if (voiceOptions().readResult) void speak(formatSpokenResult(settled));
   }
-  drawScramble();
+  if (!solve.resumed) drawScramble();
   sendVoice({ type: 'closed' });
 }
 
@@ -65,7 +76,8 @@ function closeSolve(draft: FinishedSolve): void {
 function awaitFinal(settle: () => Promise<void>): (() => void) | undefined {
   const solve = currentSolve();
   if (!('timing' in solve)) return;
-  const draft = finishedSolve(solve.timing);
+  const draft =
+    solve.resumed && lastSaved ? retimed(lastSaved, solve.timing) : finishedSolve(solve.timing);
   if (solve.phase === 'stopped') keepUnsettledSolve(draft);
   let waiting = true;
   const close = (): void => {
@@ -96,7 +108,7 @@ export function useVoiceTimer(): { listening: boolean } {
     expecting: waiting ? 'go' : 'solve',
     onKeyword: hear,
     onRevised: (heard) => sendVoice({ type: 'revised', heard: onSolveClock(heard) }),
-    onWithdrawn: (id) => sendVoice({ type: 'withdrawn', id }),
+    onWithdrawn: (withdrawal) => sendVoice({ type: 'withdrawn', ...withdrawal }),
     onCommand: ({ command, atMs }) => void obey(command, solveClock.fromMonotonic(atMs)),
     onLost: disarm,
   });

@@ -4,6 +4,7 @@ import type {
   HeardKeyword,
   KeywordListener,
   LostReason,
+  Withdrawal,
   WordReport,
 } from '@cube-timer/core/interfaces';
 import type { FoundTake } from '@cube-timer/core/recogniser';
@@ -24,7 +25,7 @@ export interface KeywordHandlers {
   builtIn?: 'words' | 'takes';
   onKeyword?(heard: HeardKeyword): void;
   onRevised?(heard: HeardKeyword): void;
-  onWithdrawn?(id: number): void;
+  onWithdrawn?(withdrawal: Withdrawal): void;
   onCommand?(heard: HeardCommand): void;
   onWord?(report: WordReport): void;
   onTake?(take: FoundTake): void;
@@ -93,7 +94,7 @@ export function useKeywordListener(handlers: KeywordHandlers): KeywordListening 
       listener.on('listening', () => setListening(true)),
       listener.on('keyword', (heard) => latest.current.handlers.onKeyword?.(heard)),
       listener.on('revised', (heard) => latest.current.handlers.onRevised?.(heard)),
-      listener.on('withdrawn', ({ id }) => latest.current.handlers.onWithdrawn?.(id)),
+      listener.on('withdrawn', (word) => latest.current.handlers.onWithdrawn?.(word)),
       listener.on('command', (heard) => latest.current.handlers.onCommand?.(heard)),
       listener.on('word', (report) => latest.current.handlers.onWord?.(report)),
       builtInListener.on('take', (take) => latest.current.handlers.onTake?.(take)),

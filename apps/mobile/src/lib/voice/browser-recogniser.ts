@@ -47,7 +47,6 @@ export function browserRecogniser(parts: BrowserParts): Recogniser {
       meter: 'fine',
       meterCanStarve: /Android|iPhone|iPad/.test(parts.userAgent),
       startsAfresh: isAndroid,
-      repeatsFinals: isAndroid,
     },
     openMeter: parts.openMeter,
 

@@ -170,7 +170,6 @@ export function phoneRecogniser({ speech, isIos, clock, staysOnDevice }: PhonePa
       meter: isIos ? 'peak' : 'coarse',
       meterCanStarve: false,
       startsAfresh: isIos,
-      repeatsFinals: false,
     },
 
     beginRun(request, events) {

@@ -22,6 +22,7 @@ const REASONS: Record<Exclude<Verdict, 'accepted'>, string> = {
   'other-word': 'Not a keyword',
   'low-score': `Not accepted: confidence under ${MIN_CONFIDENCE}`,
   'in-sentence': 'Not accepted: part of a sentence',
+  'other-voice': 'Not accepted: much quieter than your voice',
   'own-speech': 'Ignored: the app was speaking',
   rewritten: 'Not accepted: the recogniser took it back',
 };

@@ -40,7 +40,7 @@ export function useDrillClock(
     expecting: waiting ? 'go' : 'solve',
     onKeyword: (heard) => send({ type: 'keyword', heard: onSolveClock(heard) }),
     onRevised: (heard) => send({ type: 'revised', heard: onSolveClock(heard) }),
-    onWithdrawn: (id) => send({ type: 'withdrawn', id }),
+    onWithdrawn: (withdrawal) => send({ type: 'withdrawn', ...withdrawal }),
     onLost: () => setArmed(false),
   });
   useRunningClock(focused && clock.phase === 'running');
