@@ -44,7 +44,8 @@ export type LostReason = 'permission' | 'busy' | 'interrupted' | 'language' | 'n
 /** Commands count only between solves, while a Go is expected. */
 export type Expecting = 'go' | 'solve';
 
-export type IgnoredReason = 'other-word' | 'low-score' | 'in-sentence' | 'other-voice' | 'own-speech' | 'rewritten';
+export type IgnoredReason =
+  'other-word' | 'low-score' | 'in-sentence' | 'other-voice' | 'own-speech' | 'rewritten';
 
 /** What became of one word, keyword or not. */
 export interface WordReport {

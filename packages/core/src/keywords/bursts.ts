@@ -124,7 +124,10 @@ export function findBursts(trace: LevelTrace): Burst[] {
     while (stays[first] < vowelDb) first++;
     while (first > 0 && stays[first - 1] >= vowelDb) first--;
     const db = Math.max(...loudness.slice(Math.max(0, peak - span), peak + 2 * span));
-    const floorDb = Math.max(vowelDb, Math.max(...vowels.slice(peak, peak + span)) - SHORT_SOUND_DB);
+    const floorDb = Math.max(
+      vowelDb,
+      Math.max(...vowels.slice(peak, peak + span)) - SHORT_SOUND_DB,
+    );
     // A quieter voice can run into the word, and stay as loud as a short word does.
     while (levels[first] < floorDb) first++;
     // A coarse reading is loud wherever in its stretch the vowel began.

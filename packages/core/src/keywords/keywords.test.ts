@@ -167,16 +167,16 @@ describe('words', () => {
         maxLength: 6,
       },
     );
-    const keywords = fc.array(fc.constantFrom('check', 'czech', 'done', 'cancel'), { minLength: 1 });
+    const keywords = fc.array(fc.constantFrom('check', 'czech', 'done', 'cancel'), {
+      minLength: 1,
+    });
     fc.assert(
       fc.property(fc.array(fc.tuple(fc.nat(1500), sentence)), keywords, (interims, final) => {
         const app = listening();
         let ms = 5000;
         for (const [gapMs, words] of interims) app.hear((ms += gapMs), words.join(' '));
         app.hear(ms + 100, final.join(' '), FINAL);
-        expect(app.words()).toEqual(
-          final.map((word) => word.replace('czech', 'check')),
-        );
+        expect(app.words()).toEqual(final.map((word) => word.replace('czech', 'check')));
         expect(app.accepted().every(({ settled }) => settled)).toBe(true);
       }),
     );

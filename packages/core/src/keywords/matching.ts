@@ -80,7 +80,8 @@ export function matchBursts(
       const fit = bestOf(
         earlier.filter(
           ({ lastMs }) =>
-            vowelMs - lastMs >= CLOSEST_VOWELS_MS && !isOutOfPlace(burst, neighbours, window, lastMs),
+            vowelMs - lastMs >= CLOSEST_VOWELS_MS &&
+            !isOutOfPlace(burst, neighbours, window, lastMs),
         ),
       );
       if (!fit) return [];

@@ -70,7 +70,8 @@ export function wordStartMs(
   const earlierEndsMs = bursts
     .filter((burst) => isPlainlySpeech(burst) && burst.vowelMs < vowelMs)
     .map((burst) => burst.vowelMs + LONGEST_TAIL_MS);
-  const longestMs = setting.talkNearby === 'none' ? LONGEST_LEAD_MS : usualMs + EXTRA_LEAD_IN_TALK_MS;
+  const longestMs =
+    setting.talkNearby === 'none' ? LONGEST_LEAD_MS : usualMs + EXTRA_LEAD_IN_TALK_MS;
   const earliestMs = Math.max(vowelMs - longestMs, ...earlierEndsMs);
   // The walk back would run into the word before.
   const followsSpeech = setting.talkBefore || earliestMs >= vowelMs - usualMs;
@@ -79,9 +80,7 @@ export function wordStartMs(
   // Each frame's weight as the start is the odds that all from it to the vowel is speech, times how
   // usual such a lead is. The answer is the weighted median.
   const oddsOf = speechOdds(background);
-  const starts = frames
-    .filter(({ atMs }) => atMs < vowelMs && atMs >= earliestMs)
-    .reverse();
+  const starts = frames.filter(({ atMs }) => atMs < vowelMs && atMs >= earliestMs).reverse();
   let odds = 1;
   let total = 0;
   const totals = starts.map((frame) => {

@@ -97,13 +97,20 @@ export class RunTranscript {
       if (same.length >= whole.length * RESENT_SHARE) return whole;
     }
     // Chrome on Android marks its interims final, and gives them no score.
-    const isGrowing = last?.words[0].score === null && pauseMs < REPEATED_FINAL_MS && open.length === 0;
+    const isGrowing =
+      last?.words[0].score === null && pauseMs < REPEATED_FINAL_MS && open.length === 0;
     const isResent = (closed: readonly Token[]): boolean => {
       const rest = incoming.slice(closed.length);
       // "Check" and then "Check, Check" is a new utterance growing, which only looks like the last.
       const growsOpen = open.length > 0 && this.resent.length === 0 && beginsWith(incoming, open);
-      return rest.length > 0 && beginsWith(incoming, closed) && (!growsOpen || (final && sameWords(rest, open)));
+      return (
+        rest.length > 0 &&
+        beginsWith(incoming, closed) &&
+        (!growsOpen || (final && sameWords(rest, open)))
+      );
     };
-    return [whole, isGrowing ? last.words : null].find((closed) => closed && isResent(closed)) ?? [];
+    return (
+      [whole, isGrowing ? last.words : null].find((closed) => closed && isResent(closed)) ?? []
+    );
   }
 }

@@ -32,7 +32,8 @@ const TALKING_PACE_MS = 300;
 const FINAL_WAITS_MS = 500;
 const SHORT_WORD_LETTERS = 4;
 
-export const isInSentence = ({ talkBefore, talkAfter }: Setting): boolean => talkBefore || talkAfter;
+export const isInSentence = ({ talkBefore, talkAfter }: Setting): boolean =>
+  talkBefore || talkAfter;
 
 function gapMs(earlier: SpokenWord, later: SpokenWord): number {
   if (earlier.startMs !== null && later.startMs !== null) return later.startMs - earlier.startMs;
@@ -87,7 +88,9 @@ export function settingOf(
   const lead = takeWhile(
     before,
     (other) =>
-      leadIns.has(other.text) || before.indexOf(other) < (form?.length ?? 0) - 1 || (counted && other === before[0]),
+      leadIns.has(other.text) ||
+      before.indexOf(other) < (form?.length ?? 0) - 1 ||
+      (counted && other === before[0]),
   );
   const exclamation = isStop({ word: word.keyword })
     ? takeWhile(after, ({ text }) => exclamations.has(text))

@@ -26,7 +26,10 @@ export class SolverVoice {
     const others = this.words.filter((word) => id === undefined || word.id !== id);
     if (others.length === 0) return undefined;
     // Of two middle values this takes the lower, so that one shout shuts nothing out.
-    const underDb = -quantile(others.map((word) => db - word.db), 0.5);
+    const underDb = -quantile(
+      others.map((word) => db - word.db),
+      0.5,
+    );
     if (underDb > OTHER_UNDER_DB) return 'other';
     return underDb > UNSURE_UNDER_DB ? 'unsure' : 'solver';
   }

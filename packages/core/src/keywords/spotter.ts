@@ -48,7 +48,10 @@ const KEYWORDS_REMEMBERED = 10;
 /** Those that show how far the solve has got. A doubtful Go or Stop may well have come to nothing. */
 const keywordsOf = (timed: readonly TimedWord[]): Keyword[] =>
   timed.flatMap(({ word: { keyword, expecting }, doubtful }) =>
- keyword && (!doubtful || keyword === 'check' || (keyword === 'go' && expecting === 'go')) ? keyword : []);
+    keyword && (!doubtful || keyword === 'check' || (keyword === 'go' && expecting === 'go'))
+      ? keyword
+      : [],
+  );
 
 /** Follows a recogniser's transcripts, and says which words are keywords and when they were said. */
 export class KeywordSpotter {
@@ -124,8 +127,9 @@ export class KeywordSpotter {
     const { solver } = this.parts;
     for (const { word } of this.accepted) solver.forget(word.id);
     for (const { word, time, doubtful } of words) {
- if (time.burst && !(doubtful && time.loudness === 'other')) solver.learn(time.burst.db, word.id);
-}
+      if (time.burst && !(doubtful && time.loudness === 'other'))
+        solver.learn(time.burst.db, word.id);
+    }
     this.accepted = words;
   }
 
@@ -141,12 +145,22 @@ export class KeywordSpotter {
     const accepted: TimedWord[] = [];
     const commands: HeardCommand[] = [];
     const reports = words.map(({ id, text, score, ownSpeech }): WordReport => {
-      const facts = { id, text, settled, score: settled ? score : null, heard: null, delayMs: null };
+      const facts = {
+        id,
+        text,
+        settled,
+        score: settled ? score : null,
+        heard: null,
+        delayMs: null,
+      };
       const index = candidates.findIndex((candidate) => candidate.id === id);
       if (index < 0) return { ...facts, refusal: ownSpeech ? 'own-speech' : 'other-word' };
 
       const word = candidates[index];
-      const time = spacedAfter(accepted[accepted.length - 1]?.time ?? timer.lastClosed, times[index]);
+      const time = spacedAfter(
+        accepted[accepted.length - 1]?.time ?? timer.lastClosed,
+        times[index],
+      );
       const { atMs, source, burst, strayAtMs } = time;
       const verdict = this.judge.verdictOn(word, time);
       const confidence = confidenceOf(score, stability, time.sound);
@@ -162,7 +176,15 @@ export class KeywordSpotter {
       if (!word.keyword) return { ...facts, refusal: 'other-word' };
 
       const undated = source === 'delay' && cameWithLater(word, candidates);
-      const heard: HeardKeyword = { id, word: word.keyword, confidence, atMs, source, settled, undated };
+      const heard: HeardKeyword = {
+        id,
+        word: word.keyword,
+        confidence,
+        atMs,
+        source,
+        settled,
+        undated,
+      };
       if (verdict === 'doubtful') heard.doubtful = true;
       if (burst) heard.levelDb = burst.db;
       if (isStop(heard) && strayAtMs !== undefined) heard.repeatsAfterMs = atMs - strayAtMs;
@@ -172,8 +194,13 @@ export class KeywordSpotter {
     this.accept(accepted);
     if (settled) {
       timer.close(accepted);
-      this.run.close(words, words.filter((word) => claimedStartMs(word) !== null));
-      this.closedKeywords = [...this.closedKeywords, ...keywordsOf(accepted)].slice(-KEYWORDS_REMEMBERED);
+      this.run.close(
+        words,
+        words.filter((word) => claimedStartMs(word) !== null),
+      );
+      this.closedKeywords = [...this.closedKeywords, ...keywordsOf(accepted)].slice(
+        -KEYWORDS_REMEMBERED,
+      );
       this.open = [];
       this.accepted = [];
     }

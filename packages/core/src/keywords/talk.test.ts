@@ -42,7 +42,11 @@ function room({ levels = true, locale = 'en-US' } = {}) {
     );
   /** One utterance of [word, when it is said, dB under the solver], delivered word by word. */
   const utter = (words) => {
-    const textOf = (count) => words.slice(0, count).map(([text]) => text).join(' ');
+    const textOf = (count) =>
+      words
+        .slice(0, count)
+        .map(([text]) => text)
+        .join(' ');
     words.forEach(([, atMs, underDb], index) => {
       sound(atMs, underDb);
       result(atMs + DELAY_MS, textOf(index + 1));
@@ -63,7 +67,8 @@ function room({ levels = true, locale = 'en-US' } = {}) {
         const ms = clock.monotonicMs();
         const heard = sounds.filter(({ fromMs, toMs }) => ms >= fromMs && ms < toMs);
         clock.advance(10);
-        if (levels) platform.meter({ db: Math.max(-70, ...heard.map(({ db }) => db)), hissDb: -75 });
+        if (levels)
+          platform.meter({ db: Math.max(-70, ...heard.map(({ db }) => db)), hissDb: -75 });
       }
       return readVoiceSolve(marks);
     },
@@ -106,11 +111,14 @@ describe.each([true, false])('talk, with levels: %s', (levels) => {
     expectWhole(app.at(22_000));
   });
 
-  it.each(['I have to go', 'go check the oven', 'we pack up and go'])('"%s" starts nothing', (text) => {
-    const app = room({ levels });
-    app.say(2000, text);
-    expect(app.at(6000).phase).toBe('waiting');
-  });
+  it.each(['I have to go', 'go check the oven', 'we pack up and go'])(
+    '"%s" starts nothing',
+    (text) => {
+      const app = room({ levels });
+      app.say(2000, text);
+      expect(app.at(6000).phase).toBe('waiting');
+    },
+  );
 
   it('times a solve from its Go, and not from a "let’s go" before it', () => {
     const app = room({ levels });
@@ -122,7 +130,12 @@ describe.each([true, false])('talk, with levels: %s', (levels) => {
   it('takes keywords that are said together, or with a lead-in or a cheer', () => {
     const app = room({ levels });
     app.script({ 1100: 'three two one go', 5000: 'okay check' });
-    app.utter([['check', 9000], ['check', 9500], ['done', 10_000], ['yes', 10_400]]);
+    app.utter([
+      ['check', 9000],
+      ['check', 9500],
+      ['done', 10_000],
+      ['yes', 10_400],
+    ]);
     expectWhole(app.at(12_000), [3300, 3700, 500, 500]);
   });
 
@@ -219,7 +232,9 @@ describe('a recogniser’s habits', () => {
   const arrivals = Object.entries(SOLVE).map(([atMs, word], index) => ({
     atMs: Number(atMs) + DELAY_MS,
     word,
-    soFar: Object.values(SOLVE).slice(0, index + 1).join(' '),
+    soFar: Object.values(SOLVE)
+      .slice(0, index + 1)
+      .join(' '),
   }));
 
   it('keeps a whole solve whose one final scores under 0.6, and doubts it', () => {
@@ -240,16 +255,55 @@ describe('a recogniser’s habits', () => {
 
   // Each result is [ms after the word's first, text, score].
   it.each([
-    ['each final twice', ({ word }) => [[0, word], [400, word, 0.9], [740, word, 0.9]]],
-    ['only finals, each twice', ({ word }) => [[0, word, 0.9], [340, word, 0.9]]],
-    ['each final again a second later', ({ word }) => [[0, word], [300, word, 0.9], [1500, word, 0.9]]],
-    ['all the words so far', ({ soFar }) => [[0, soFar], [400, soFar, 0.9]]],
-    ['all the words, only in finals', ({ word, soFar }) => [[0, word], [400, soFar, 0.9]]],
-    ['only finals of all the words, twice', ({ soFar }) => [[0, soFar, 0.9], [500, soFar, 0.9]]],
+    [
+      'each final twice',
+      ({ word }) => [
+        [0, word],
+        [400, word, 0.9],
+        [740, word, 0.9],
+      ],
+    ],
+    [
+      'only finals, each twice',
+      ({ word }) => [
+        [0, word, 0.9],
+        [340, word, 0.9],
+      ],
+    ],
+    [
+      'each final again a second later',
+      ({ word }) => [
+        [0, word],
+        [300, word, 0.9],
+        [1500, word, 0.9],
+      ],
+    ],
+    [
+      'all the words so far',
+      ({ soFar }) => [
+        [0, soFar],
+        [400, soFar, 0.9],
+      ],
+    ],
+    [
+      'all the words, only in finals',
+      ({ word, soFar }) => [
+        [0, word],
+        [400, soFar, 0.9],
+      ],
+    ],
+    [
+      'only finals of all the words, twice',
+      ({ soFar }) => [
+        [0, soFar, 0.9],
+        [500, soFar, 0.9],
+      ],
+    ],
   ])('gives the right splits and no phantom solve for %s', (_, resultsOf) => {
     const app = room({ levels: false });
     for (const arrival of arrivals) {
-      for (const [afterMs, ...result] of resultsOf(arrival)) app.result(arrival.atMs + afterMs, ...result);
+      for (const [afterMs, ...result] of resultsOf(arrival))
+        app.result(arrival.atMs + afterMs, ...result);
     }
     expect(app.at(23_000).timing.splitsMs).toEqual(SPLITS_MS);
     app.send({ type: 'closed' });
@@ -258,7 +312,12 @@ describe('a recogniser’s habits', () => {
 
   it('takes two quick Checks from one that sends only finals', () => {
     const app = room({ levels: false });
-    for (const [atMs, word] of [[2000, 'go'], [4000, 'check'], [4450, 'check']]) app.result(atMs, word, 0.9);
+    for (const [atMs, word] of [
+      [2000, 'go'],
+      [4000, 'check'],
+      [4450, 'check'],
+    ])
+      app.result(atMs, word, 0.9);
     expect(app.at(6000).splitsMs).toEqual([2000, 450]);
   });
 });
@@ -266,7 +325,9 @@ describe('a recogniser’s habits', () => {
 describe('commands', () => {
   it.each(VOICE_LOCALES)('are heard in $name, and in English', ({ locale }) => {
     const app = room({ levels: false, locale });
-    const names = [locale, 'en'].flatMap((each) => COMMANDS.map((command) => commandName(command, each)));
+    const names = [locale, 'en'].flatMap((each) =>
+      COMMANDS.map((command) => commandName(command, each)),
+    );
     names.forEach((name, index) => app.say(3000 * (index + 1), name));
     app.at(35_000);
     expect(app.commands).toEqual([...COMMANDS, ...COMMANDS]);

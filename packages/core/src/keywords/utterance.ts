@@ -41,7 +41,11 @@ export function followWords(
     next =
       origin && !isDisplaced(origin, token, final, nowMs)
         ? { ...origin, ...token, startMs: token.startMs ?? origin.startMs }
-        : newWord(token, { seenMs: next?.seenMs ?? nowMs, followers: next ? next.followers + 1 : 0, seenInFinal: next?.seenInFinal ?? final });
+        : newWord(token, {
+            seenMs: next?.seenMs ?? nowMs,
+            followers: next ? next.followers + 1 : 0,
+            seenInFinal: next?.seenInFinal ?? final,
+          });
     words.push(next);
   }
   return words.reverse();

@@ -71,7 +71,12 @@ export function commandName(command: Command, locale = 'en'): string {
 export function plainWords(text: string): string[] {
   const unaccented = text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '');
   // Recognisers write "plus two" as "+2".
-  return unaccented.toLowerCase().replace(/\+/g, ' plus ').match(/[a-z0-9ßœ]+/g) ?? [];
+  return (
+    unaccented
+      .toLowerCase()
+      .replace(/\+/g, ' plus ')
+      .match(/[a-z0-9ßœ]+/g) ?? []
+  );
 }
 
 export function vocabularyFor(locale: string, adopted: AdoptedWords = {}): Vocabulary {

@@ -35,7 +35,8 @@ function syllablesAbove({ frames, periodMs }: LevelTrace, floorDb: number): Syll
   const stretches: Syllable[] = [];
   frames.forEach(({ atMs, db }, index) => {
     if (db < floorDb) return;
-    if (index === 0 || frames[index - 1].db < floorDb) stretches.push({ fromMs: atMs, toMs: atMs, db });
+    if (index === 0 || frames[index - 1].db < floorDb)
+      stretches.push({ fromMs: atMs, toMs: atMs, db });
     const stretch = stretches[stretches.length - 1];
     stretch.toMs = atMs + periodMs;
     stretch.db = Math.max(stretch.db, db);
@@ -94,7 +95,8 @@ export function voicingOf(
   if (!isExplained(phrase, spoken)) return { company: 'crowded', vowelMs };
   // A short word can run into it with no dip, unless the whole sound is too brief for two.
   const mayHideWord = setting.talkNearby === 'word' && own.toMs - own.fromMs > SYLLABLE_MS;
-  const isClear = !mayHideWord && isExplained(phraseAround(syllables, index, CLEAR_PAUSE_MS), spoken);
+  const isClear =
+    !mayHideWord && isExplained(phraseAround(syllables, index, CLEAR_PAUSE_MS), spoken);
   // A lead-in can run into its keyword with no dip, and the keyword is then the end of the sound.
   const isSlurred = setting.ledIn && phrase.length === 1 && trace.kind === 'fine';
   const lastSyllableMs = phrase[0].toMs - SYLLABLE_MS;

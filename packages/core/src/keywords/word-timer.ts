@@ -3,7 +3,14 @@ import { MIN_GAP_MS } from './accepted';
 import { findBursts, isPlainlySpeech, loudnessOf, type Burst } from './bursts';
 import type { SoundEvidence } from './confidence';
 import { KEPT_MS, type LevelHistory, type LevelTrace } from './levels';
-import { CLOSEST_VOWELS_MS, WORD_TAIL_MS, latestBursts, matchBursts, neighboursOf, type SearchWindow } from './matching';
+import {
+  CLOSEST_VOWELS_MS,
+  WORD_TAIL_MS,
+  latestBursts,
+  matchBursts,
+  neighboursOf,
+  type SearchWindow,
+} from './matching';
 import { wordStartMs } from './onset';
 import { isInSentence, type Setting } from './sentence';
 import type { Loudness, SolverVoice } from './solver-voice';
@@ -186,7 +193,8 @@ export class WordTimer {
         toMs: word.seenMs - SHORTEST_DELAY_MS,
       }));
       const late = latestBursts(windows, further.near.filter(isPlainlySpeech), afterMs);
-      if (late) [sounds, matched] = [further, words.map((word) => late[lone.indexOf(word)] ?? null)];
+      if (late)
+        [sounds, matched] = [further, words.map((word) => late[lone.indexOf(word)] ?? null)];
     }
 
     if (words.length === 1 && !matched[0] && words[0].setting.talkNearby === 'none') {
@@ -202,14 +210,21 @@ export class WordTimer {
     let lastMs = afterMs;
     words.forEach((word, index) => {
       const burst = matched[index];
-      const time = burst ? this.byBurst(word, burst, sounds, spoken) : this.unmatched(word, sounds, takenMs);
+      const time = burst
+        ? this.byBurst(word, burst, sounds, spoken)
+        : this.unmatched(word, sounds, takenMs);
       const strayAtMs = burst ? this.strayBefore(word, burst, sounds, lastMs) : undefined;
       this.estimates.set(word.id, { ...time, strayAtMs });
       lastMs = burst?.vowelMs ?? lastMs;
     });
   }
 
-  private byBurst(word: Candidate, burst: Burst, { trace, all }: Sounds, spoken: Spoken[]): WordTime {
+  private byBurst(
+    word: Candidate,
+    burst: Burst,
+    { trace, all }: Sounds,
+    spoken: Spoken[],
+  ): WordTime {
     const own = { burst, setting: word.setting };
     const { company, vowelMs } = voicingOf(own, word.command ? [own] : spoken, trace);
     const atMs = wordStartMs(word, { ...burst, vowelMs }, all, trace);
@@ -230,7 +245,9 @@ export class WordTimer {
       .map((db, index) => ({ db, atMs: frames[index].atMs }))
       .filter(({ atMs }) => atMs >= fromMs && atMs < toMs);
     const free = within.filter(({ atMs }) =>
-      takenMs.every((vowelMs) => atMs < vowelMs - CLOSEST_VOWELS_MS || atMs > vowelMs + WORD_TAIL_MS),
+      takenMs.every(
+        (vowelMs) => atMs < vowelMs - CLOSEST_VOWELS_MS || atMs > vowelMs + WORD_TAIL_MS,
+      ),
     );
     const covered = within.length * periodMs >= this.longestDelayMs * COVERED_SHARE;
     const loudestDb = Math.max(...free.map(({ db }) => db));

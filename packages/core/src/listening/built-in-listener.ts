@@ -151,7 +151,7 @@ export class BuiltInListener extends TypedEmitter<BuiltInEvents> implements Keyw
     const earlier = name === 'command' ? undefined : unsettled.get(detail.id);
     if (name === 'withdrawn') {
       unsettled.delete(detail.id);
-      if (earlier) this.emit('withdrawn', { id: earlier.id });
+      if (earlier) this.emit('withdrawn', { ...detail, id: earlier.id });
       return;
     }
     const atMs = Math.round(samples.monotonicMs(detail.atMs));

@@ -39,7 +39,7 @@ export function learnKeywords(
 
 function voiceEventOf({ name, detail }: SpotterEvent): VoiceEvent | null {
   if (name === 'keyword' || name === 'revised') return { type: name, heard: detail };
-  return name === 'withdrawn' ? { type: name, id: detail.id } : null;
+  return name === 'withdrawn' ? { type: name, ...detail } : null;
 }
 
 /** The keywords that the Timer would accept, had it been armed as the audio began. */

@@ -52,7 +52,12 @@ export function missedStops({ start, between, end }: Course, { heard, habit }: V
 }
 
 /** Whether the marks leave it open that the solve began or ended at another time. */
-function isTimeInDoubt(course: Course, end: Mark, checks: readonly Mark[], marks: VoiceMarks): boolean {
+function isTimeInDoubt(
+  course: Course,
+  end: Mark,
+  checks: readonly Mark[],
+  marks: VoiceMarks,
+): boolean {
   const { start, between, restarted, earlyStop } = course;
   if (start.restored || end.undated || (restarted && start.doubtful)) return true;
 

@@ -171,7 +171,10 @@ describe('what is saved', () => {
 
   it('doubts the splits after an extra Check, unless that one ends PLL or was itself doubtful', () => {
     const withExtra = (...extra) => after(...IN_PLL, said('check', ...extra), DONE).timing;
-    expect(withExtra(9000)).toMatchObject({ splitsDoubtful: true, splitsMs: [3100, 4900, 7120, 8290] });
+    expect(withExtra(9000)).toMatchObject({
+      splitsDoubtful: true,
+      splitsMs: [3100, 4900, 7120, 8290],
+    });
     for (const timing of [withExtra(23_900), withExtra(9000, DOUBTFUL)]) {
       expect([timing.splitsMs, timing.splitsDoubtful]).toEqual([SPLITS_MS, undefined]);
       expect(timing.marks).toHaveLength(6);
@@ -227,7 +230,10 @@ describe('an early Stop', () => {
   it('is the same solve if the solver carries on, with the earlier time on offer', () => {
     expect(after(...STOPPED, F2L, OLL).phase).toBe('waiting');
     const solve = after(...STOPPED, F2L, OLL, DONE);
-    expect(solve).toMatchObject({ resumed: true, timing: { splitsMs: SPLITS_MS, earlierMs: 8000 } });
+    expect(solve).toMatchObject({
+      resumed: true,
+      timing: { splitsMs: SPLITS_MS, earlierMs: 8000 },
+    });
     expect(solve.timing.doubtful).toBeUndefined();
     expect(after(...STOPPED, F2L, OLL, DONE, CLOSED).phase).toBe('waiting');
   });

@@ -71,7 +71,11 @@ function close(marks: VoiceMarks): VoiceMarks {
   return {
     ...next,
     closed: { course: { ...course, end }, habit },
-    habit: { saysChecks: checksIn(between).length > 0, endWord: end.word, timeMs: end.atMs - start.atMs },
+    habit: {
+      saysChecks: checksIn(between).length > 0,
+      endWord: end.word,
+      timeMs: end.atMs - start.atMs,
+    },
   };
 }
 
@@ -98,7 +102,12 @@ export function reduceVoice(marks: VoiceMarks, event: VoiceEvent): VoiceMarks {
     case 'revised':
       return amend(marks, event.heard.id, () => event.heard);
     case 'withdrawn':
-      return amend(marks, event.id, (mark) => ({ ...mark, confidence: 0, settled: true, talk: event.talk }));
+      return amend(marks, event.id, (mark) => ({
+        ...mark,
+        confidence: 0,
+        settled: true,
+        talk: event.talk,
+      }));
     case 'lost':
       return solve.phase === 'waiting' ? NO_MARKS : { ...marks, lost: true };
     case 'held':
