@@ -1,5 +1,3 @@
-import { quantile } from './levels';
-
 /** Whose voice a sound is, by how loud it is. */
 export type Loudness = 'solver' | 'unsure' | 'other';
 
@@ -22,15 +20,16 @@ export class SolverVoice {
   }
 
   /** Undefined until a keyword has been heard. */
-  judge(db: number, id?: number): Loudness | undefined {
-    const others = this.words.filter((word) => id === undefined || word.id !== id);
-    if (others.length === 0) return undefined;
+  usualDb(exceptId?: number): number | undefined {
+    const others = this.words.filter(({ id }) => exceptId === undefined || id !== exceptId);
     // Of two middle values this takes the lower, so that one shout shuts nothing out.
-    const underDb = -quantile(
-      others.map((word) => db - word.db),
-      0.5,
-    );
-    if (underDb > OTHER_UNDER_DB) return 'other';
-    return underDb > UNSURE_UNDER_DB ? 'unsure' : 'solver';
+    return others.map(({ db }) => db).sort((a, b) => a - b)[Math.floor((others.length - 1) / 2)];
+  }
+
+  judge(db: number, id?: number): Loudness | undefined {
+    const usualDb = this.usualDb(id);
+    if (usualDb === undefined) return undefined;
+    if (usualDb - db > OTHER_UNDER_DB) return 'other';
+    return usualDb - db > UNSURE_UNDER_DB ? 'unsure' : 'solver';
   }
 }

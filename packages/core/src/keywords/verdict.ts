@@ -38,9 +38,12 @@ export class WordJudge {
       if (company === 'crowded' && setting.talkNearby !== 'none') return 'in-sentence';
       return loose || loudness === 'unsure' ? 'doubtful' : 'meant';
     }
+    // A clipped "check" can be too faint to date or to pick out, and one too many changes no time.
+    const isFaint = loudness === 'unsure' || (loudness === 'solver' && company === undefined);
+    if (isFaint && due && keyword === 'check') return 'doubtful';
     // The rest of the sentence is someone else's only if the solver can be heard to say one word.
     if (company === undefined || company === 'crowded') return 'in-sentence';
-    if (loudness === 'unsure' && !(due && keyword === 'check')) return 'other-voice';
+    if (loudness === 'unsure') return 'other-voice';
     const isClear = company === 'alone' && loudness === 'solver';
     return isClear && due && !loose ? 'meant' : 'doubtful';
   }

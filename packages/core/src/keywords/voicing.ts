@@ -19,6 +19,8 @@ interface Syllable {
 
 /** A sound this far under a word is another voice, or on a phone's meter the cube. */
 const SAME_VOICE_DB = { fine: 11, coarse: 5, peak: 5 };
+/** A word softer than the solver's usual by more than this doesn't let other voices in. */
+const SOFT_WORD_DB = 3;
 const SHORTEST_SYLLABLE_MS = 60;
 const SYLLABLE_MS = 280;
 /** How much longer a word is drawn out when it is said by itself. */
@@ -79,9 +81,11 @@ export function voicingOf(
   { burst, setting }: Spoken,
   spoken: readonly Spoken[],
   trace: LevelTrace,
+  solverDb = -Infinity,
 ): { company: Company; vowelMs: number } {
   const { vowelMs } = burst;
-  const found = syllablesAbove(trace, burst.db - SAME_VOICE_DB[trace.kind]);
+  const voiceDb = Math.max(burst.db, solverDb - SOFT_WORD_DB);
+  const found = syllablesAbove(trace, voiceDb - SAME_VOICE_DB[trace.kind]);
   // A word that is mostly hiss can be too short to show.
   const own = found.find((syllable) => holds(syllable, burst)) ?? {
     fromMs: vowelMs,

@@ -226,7 +226,12 @@ export class WordTimer {
     spoken: Spoken[],
   ): WordTime {
     const own = { burst, setting: word.setting };
-    const { company, vowelMs } = voicingOf(own, word.command ? [own] : spoken, trace);
+    const { company, vowelMs } = voicingOf(
+      own,
+      word.command ? [own] : spoken,
+      trace,
+      this.solver.usualDb(),
+    );
     const atMs = wordStartMs(word, { ...burst, vowelMs }, all, trace);
     if (burst.trust === 1) {
       const loudness = this.solver.judge(burst.db, word.id);

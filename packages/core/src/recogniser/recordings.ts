@@ -1,7 +1,8 @@
 // The recogniser on whole recordings, by the same code that listens live.
 import type { Keyword } from '../interfaces';
 import { NO_MARKS, reduceVoice, type VoiceEvent } from '../timer/voice';
-import { marksFromStart, readVoiceSolve, type VoiceMarks } from '../timer/voice-solve';
+import { courseOf } from '../timer/voice-marks';
+import { readVoiceSolve, type VoiceMarks } from '../timer/voice-solve';
 import { HOP } from './features';
 import { Spotter, type SpotterEvent } from './spotter';
 import type { Take } from './take';
@@ -50,7 +51,8 @@ export function spotKeywords(voice: TaughtVoice, audio: Float32Array): SpottedKe
   let marks: VoiceMarks = NO_MARKS;
 
   function keepMarks(untilMs: number): void {
-    const ids = marksFromStart(marks).map(({ id }) => id);
+    const course = courseOf(marks);
+    const ids = course ? [course.start, ...course.between, course.end].map((mark) => mark?.id) : [];
     for (const { id, word, atMs, doubtful = false } of marks.heard) {
       if (!ids.includes(id) || atMs > untilMs) continue;
       accepted.set(id, { word, atMs, decidedAtMs: decidedAtMs.get(id)!, doubtful });

@@ -19,7 +19,7 @@ const LONGEST_RESUMED = 1.5;
 /** An unrecognised word any nearer to the end is too late to be the Check that was missed. */
 const SHORTEST_PLL_SHARE = 0.15;
 /** A solver whose Done was not heard says it again within this time. */
-const SAID_AGAIN_MS = 8000;
+const SAID_AGAIN_MS = { least: 1800, usual: 3500, most: 8000 };
 
 export function splitsOf(start: Mark, ends: readonly Mark[]): number[] {
   return splitsBetween(
@@ -41,10 +41,13 @@ export function missedStops({ start, between, end }: Course, { heard, habit }: V
   const unheard: Mark[] = end?.repeatsAfterMs
     ? [{ word: end.word, atMs: endMs - end.repeatsAfterMs, source: 'burst', talk: true }]
     : [];
-  const mayBeEnd = ({ atMs }: Mark): boolean =>
-    isStopDue(between, habit)
-      ? !end || endMs - atMs <= SAID_AGAIN_MS
-      : end !== null && endMs - atMs < (endMs - start.atMs) * SHORTEST_PLL_SHARE;
+  const mayBeEnd = ({ atMs }: Mark): boolean => {
+    const { least, usual, most } = SAID_AGAIN_MS;
+    const gapMs = endMs - atMs;
+    if (isStopDue(between, habit)) return !end || gapMs <= most;
+    const isTooLateForCheck = gapMs < (endMs - start.atMs) * SHORTEST_PLL_SHARE;
+    return isTooLateForCheck || (gapMs >= least && gapMs <= usual);
+  };
   return [...heard, ...unheard]
     .filter((mark) => isStop(mark) && mark.atMs > stageFromMs && mark.atMs < endMs)
     .filter((mark) => !mark.talk || mayBeEnd(mark))
@@ -114,7 +117,8 @@ export function timingOf(course: Course, end: Mark, marks: VoiceMarks): SolveTim
   };
   if (earlier) timing.earlierMs = elapsedMs(start.atMs, earlier.atMs);
   if (isTimeInDoubt(course, end, called, marks)) timing.doubtful = true;
-  if (hasSplits && called.length > CHECKS_A_SOLVE) timing.splitsDoubtful = true;
+  const isGuessed = checks.some(({ doubtful, source }) => doubtful && source === 'delay');
+  if (hasSplits && (called.length > CHECKS_A_SOLVE || isGuessed)) timing.splitsDoubtful = true;
 
   // A solve cancelled before PLL was probably unfinished, and must not become a false best.
   // Nor may one whose start is unknown.
