@@ -100,7 +100,10 @@ test('signed out, the app asks only for its own files, and not for its network c
   server,
 }) => {
   const requests: string[] = [];
-  page.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
+  page.on('request', (request) => {
+    const isSeeding = request.isNavigationRequest() && request.url() === `${server.url}/health`;
+    if (!isSeeding) requests.push(`${request.method()} ${request.url()}`);
+  });
   await openSeeded(page, '/timer', { badges: true });
   await chooseMode(page, 'Tap');
   await tapSolve(page);

@@ -15,14 +15,13 @@ interface JoinSheetProps {
 
 export function JoinSheet({ username, question, onAdd, onCancel }: JoinSheetProps): ReactElement {
   const { solves, otherOwner } = question;
-  const contents =
-    solves > 0 ? `${formatCount(solves, 'solve')}, with notes and progress,` : 'progress';
+  const contents = solves > 0 ? formatCount(solves, 'solve') : 'progress';
   const origin = otherOwner
     ? `last synced with a different account, ${otherOwner}`
-    : 'never synced';
+    : 'has never synced';
   return (
     <BottomSheet title={`Add this device’s data to ${username}?`} onClose={onCancel}>
-      <AppText>{`This device has ${contents} ${origin}. Adding removes and replaces nothing in ${username}.`}</AppText>
+      <AppText>{`This device has ${contents}, and ${origin}. Notes and progress are added too. Nothing in ${username} is removed or replaced.`}</AppText>
       {otherOwner !== null && <BackupWarning />}
       <AppText variant="label" tone="muted">
         If you keep them out, you stay signed out and nothing here changes. Their owner can save

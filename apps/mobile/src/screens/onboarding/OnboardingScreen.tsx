@@ -55,7 +55,7 @@ export function OnboardingScreen(): ReactElement {
         />
       }
     >
-      <Column gap="xxl" style={[styles.measure, styles.sheet]}>
+      <Column gap="lg" style={[styles.measure, styles.sheet]}>
         <Column gap="sm">
           <AppText role="heading" variant="hint" maxFontSizeMultiplier={1.3}>
             Voice Cube Timer
