@@ -77,7 +77,8 @@ export function bandPowers(samples: ArrayLike<number>): number[] {
       atEdges[edge + 1] += upper;
     }
   }
-  return atEdges.slice(1, -1);
+  // A sample that is not a number silences its window, and spoils nothing after it.
+  return atEdges.slice(1, -1).map((power) => power || 0);
 }
 
 export const featuresOf = (powers: readonly number[]): number[] =>

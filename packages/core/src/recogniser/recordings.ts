@@ -1,7 +1,7 @@
 // The recogniser on whole recordings, by the same code that listens live.
 import type { Keyword } from '../interfaces';
 import { NO_MARKS, reduceVoice, type VoiceEvent } from '../timer/voice';
-import { courseOf } from '../timer/voice-marks';
+import { checksIn, courseOf } from '../timer/voice-marks';
 import { readVoiceSolve, type VoiceMarks } from '../timer/voice-solve';
 import { HOP } from './features';
 import { Spotter, type SpotterEvent } from './spotter';
@@ -52,7 +52,8 @@ export function spotKeywords(voice: TaughtVoice, audio: Float32Array): SpottedKe
 
   function keepMarks(untilMs: number): void {
     const course = courseOf(marks);
-    const ids = course ? [course.start, ...course.between, course.end].map((mark) => mark?.id) : [];
+    if (!course) return;
+    const ids = [course.start, ...checksIn(course.between), course.end].map((mark) => mark?.id);
     for (const { id, word, atMs, doubtful = false } of marks.heard) {
       if (!ids.includes(id) || atMs > untilMs) continue;
       accepted.set(id, { word, atMs, decidedAtMs: decidedAtMs.get(id)!, doubtful });

@@ -1,6 +1,5 @@
 import { TypedEmitter } from '../events';
-import type { Expecting, IgnoredReason, KeywordEvents, WordReport } from '../interfaces';
-import { MIN_CONFIDENCE } from '../keywords/accepted';
+import type { Expecting, KeywordEvents, WordReport } from '../interfaces';
 import { Announcer } from '../keywords/announcer';
 import { Decider, type Reading } from './decider';
 import type { Frame } from './frame';
@@ -14,11 +13,6 @@ type EventName = (typeof EVENT_NAMES)[number];
 export type SpotterEvent = {
   [Name in EventName]: { name: Name; detail: KeywordEvents[Name]; decidedAtMs: number };
 }[EventName];
-
-function refusalOf({ confidence, likeness }: Reading): IgnoredReason | null {
-  if (confidence >= MIN_CONFIDENCE) return null;
-  return likeness >= MIN_CONFIDENCE ? 'in-sentence' : 'low-score';
-}
 
 /** Listens to a stream of sound for the words of a taught voice. */
 export class Spotter {
@@ -67,13 +61,17 @@ export class Spotter {
     if (readings) this.announce(readings);
   }
 
-  private announce(readings: readonly Reading[]): void {
+  private announce(open: readonly Reading[]): void {
+    // Half a word is often a near miss of another, so a miss is told only once it has settled.
+    const readings = open.filter(
+      ({ id, refusal, settled }) => refusal === null || settled || this.delaysMs.has(id),
+    );
     this.delaysMs = new Map(
       readings.map(({ id, atMs }) => [id, this.delaysMs.get(id) ?? this.stream.heardMs - atMs]),
     );
     this.announcer.announce(readings.map((reading) => this.reportOf(reading)));
-    for (const { word, atMs, confidence, doubtful, settled } of readings) {
-      const stands = settled && !doubtful && confidence >= MIN_CONFIDENCE;
+    for (const { word, atMs, refusal, doubtful, settled } of readings) {
+      const stands = settled && !doubtful && refusal === null;
       if (stands && isCommand(word)) {
         this.emitter.emit('command', { command: word, atMs });
       }
@@ -81,14 +79,14 @@ export class Spotter {
   }
 
   private reportOf(reading: Reading): WordReport {
-    const { id, word, atMs, confidence, doubtful, settled } = reading;
+    const { id, word, atMs, peakDb, confidence, refusal, doubtful, settled } = reading;
     return {
       id,
       text: word,
       heard: isCommand(word)
         ? null
-        : { id, word, confidence, atMs, source: 'word', settled, doubtful },
-      refusal: refusalOf(reading),
+        : { id, word, confidence, atMs, source: 'word', settled, doubtful, levelDb: peakDb },
+      refusal,
       score: confidence,
       delayMs: this.delaysMs.get(id) ?? null,
       settled,

@@ -8,22 +8,38 @@ export interface Span {
   peakDb: number;
 }
 
-/** How much of the time beside a word is speech about as loud as it, from 0 to 1. */
-export interface Talk {
-  justBefore: number;
-  wellBefore: number;
+/** What the speech around a word says of it, as amounts to add to the cost of its match. */
+export interface Surroundings {
+  /** For speech as loud as the word that leads up to it. */
+  before: number;
+  /** For speech as loud as the word that runs on from it. */
   after: number;
+  /** For any such speech close by, even after a pause: amid talk, chance matches are common. */
+  nearby: number;
+  /** Taken off for a quieter voice behind the word, which blurs even a true one. */
+  allowance: number;
 }
 
 /** The match may miss a little of the word's own start and end. */
 const OWN_START_MS = 40;
 const OWN_END_MS = 60;
-const JUST_BEFORE_MS = 260;
-const WELL_BEFORE_MS = 900;
-export const AFTER_MS = 320;
+/** Speech this near a word, with no pause, is of one breath with it. */
+export const NEAR_MS = 260;
+/** A lead-in such as "okay" is over sooner than this. A sentence is not. */
+const SENTENCE_MS = 900;
 /** Speech this far under a word's peak is an echo or another voice. This near, it is the same. */
-const OTHER_VOICE_DB = 13;
+const OTHER_VOICE_DB = 14;
 const SAME_VOICE_DB = 6;
+/** Further under it than this, a voice does it no harm. */
+const HARMLESS_DB = 32;
+const LEAD_IN_COST = 0.1;
+const SENTENCE_COST = 0.5;
+const RUN_ON_COST = 0.25;
+const NEARBY_MS = 2000;
+export const NEARBY_AFTER_MS = 600;
+const NEARBY_SHARE = 0.4;
+export const NEARBY_COST = 0.13;
+const BLUR_ALLOWANCE = 0.12;
 
 function framesBetween(frames: readonly Frame[], fromMs: number, toMs: number): Frame[] {
   const indexAfter = (ms: number): number =>
@@ -31,31 +47,43 @@ function framesBetween(frames: readonly Frame[], fromMs: number, toMs: number): 
   return frames.slice(indexAfter(fromMs), indexAfter(toMs));
 }
 
-/** The talk around `word`. The sound of `keywords` is not talk: "Check, Check" is two of them. */
-export function talkAround(word: Span, frames: readonly Frame[], keywords: readonly Span[]): Talk {
+/** The sound of `keywords` is not talk: "Check, Check" is two of them. */
+export function surroundingsOf(
+  { startMs, endMs, peakDb }: Span,
+  frames: readonly Frame[],
+  keywords: readonly Span[],
+): Surroundings {
   const isKeyword = (atMs: number): boolean =>
-    keywords.some(
-      ({ startMs, endMs }) => atMs >= startMs - OWN_START_MS && atMs <= endMs + OWN_END_MS,
-    );
+    keywords.some((word) => atMs >= word.startMs - OWN_START_MS && atMs <= word.endMs + OWN_END_MS);
+  const sameVoice = (underDb: number): number => ramp(underDb, OTHER_VOICE_DB, SAME_VOICE_DB);
+  const otherVoice = (underDb: number): number =>
+    ramp(underDb, HARMLESS_DB, HARMLESS_DB - 10) - sameVoice(underDb);
 
-  function shareBetween(fromMs: number, toMs: number): number {
-    let talkMs = 0;
+  /** The share of a stretch of time that is speech in this voice. */
+  function share(fromMs: number, toMs: number, voice = sameVoice): number {
+    let speechMs = 0;
     for (const { atMs, said, speechDb } of framesBetween(frames, fromMs, toMs)) {
-      if (isKeyword(atMs)) continue;
-      talkMs += FRAME_MS * said * ramp(word.peakDb - speechDb, OTHER_VOICE_DB, SAME_VOICE_DB);
+      if (!isKeyword(atMs)) speechMs += FRAME_MS * said * voice(peakDb - speechDb);
     }
-    return talkMs / (toMs - fromMs);
+    return speechMs / (toMs - fromMs);
   }
 
-  const { startMs, endMs } = word;
+  const justBefore = share(startMs - NEAR_MS, startMs - OWN_START_MS);
+  const wellBefore = share(startMs - SENTENCE_MS, startMs - NEAR_MS);
+  const justAfter = share(endMs + OWN_END_MS, endMs + NEAR_MS);
+  const wellAfter = share(endMs + NEAR_MS, endMs + SENTENCE_MS);
+  const earlier = share(startMs - NEARBY_MS, startMs - OWN_START_MS);
+  const nearby = ramp(earlier + share(endMs + OWN_END_MS, endMs + NEARBY_AFTER_MS), 0, NEARBY_SHARE);
+  const behind = share(startMs - SENTENCE_MS, startMs - OWN_START_MS, otherVoice);
   return {
-    justBefore: shareBetween(startMs - JUST_BEFORE_MS, startMs - OWN_START_MS),
-    wellBefore: shareBetween(startMs - WELL_BEFORE_MS, startMs - JUST_BEFORE_MS),
-    after: shareBetween(endMs + OWN_END_MS, endMs + AFTER_MS),
+    before: justBefore * (LEAD_IN_COST + wellBefore * SENTENCE_COST),
+    after: justAfter * (RUN_ON_COST + wellAfter * SENTENCE_COST),
+    nearby: nearby * NEARBY_COST,
+    allowance: behind * (1 - nearby) * BLUR_ALLOWANCE,
   };
 }
 
-/** How far a match's first frame is typically from the word's start. */
+/** How far a match's first frame typically is from the word's start. */
 const START_SPREAD_MS = 60;
 /** With no likelier onset than this, as in "okay go", the match's own start stands. */
 const LEAST_ONSET = 0.02;

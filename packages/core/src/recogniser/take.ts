@@ -26,22 +26,24 @@ function embeddingsOf({ embeddings }: Take): Template {
 
 /** Pairs the frames of two sayings by dynamic time warping. The distance is 0 for the same sound. */
 function warp(a: Template, b: Template): { distance: number; pairs: [number, number][] } {
-  const totals = a.map(() => zeros(b.length));
-  const cheapestBefore = (i: number, j: number): [number, number] => {
-    if (i === 0 || j === 0) return [Math.max(0, i - 1), Math.max(0, j - 1)];
-    const least = Math.min(totals[i - 1][j - 1], totals[i - 1][j], totals[i][j - 1]);
-    if (totals[i - 1][j - 1] === least) return [i - 1, j - 1];
-    return totals[i - 1][j] === least ? [i - 1, j] : [i, j - 1];
-  };
+  // By how many frames of each have been paired.
+  const totals = zeros(a.length + 1).map(() => zeros(b.length + 1).fill(Infinity));
+  totals[0][0] = 0;
   for (let i = 0; i < a.length; i++) {
     for (let j = 0; j < b.length; j++) {
-      const [fromI, fromJ] = cheapestBefore(i, j);
-      totals[i][j] = totals[fromI][fromJ] + 1 - dot(a[i], b[j]);
+      const before = Math.min(totals[i][j], totals[i][j + 1], totals[i + 1][j]);
+      totals[i + 1][j + 1] = before + 1 - dot(a[i], b[j]);
     }
   }
-  const pairs: [number, number][] = [[a.length - 1, b.length - 1]];
-  while (pairs[0][0] + pairs[0][1] > 0) pairs.unshift(cheapestBefore(...pairs[0]));
-  return { distance: totals[a.length - 1][b.length - 1] / pairs.length, pairs };
+  const pairs: [number, number][] = [];
+  for (let i = a.length - 1, j = b.length - 1; i >= 0; ) {
+    pairs.push([i, j]);
+    const [both, onlyA, onlyB] = [totals[i][j], totals[i][j + 1], totals[i + 1][j]];
+    const least = Math.min(both, onlyA, onlyB);
+    if (least === both || least === onlyA) i--;
+    if (least === both || least !== onlyA) j--;
+  }
+  return { distance: totals[a.length][b.length] / pairs.length, pairs };
 }
 
 export const distanceBetween = (a: Template, b: Template): number => warp(a, b).distance;
