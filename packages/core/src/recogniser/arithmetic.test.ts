@@ -12,17 +12,25 @@ describe('a packed matrix', () => {
   it('agrees with plain multiplication, whatever its shape and the size of its inputs', () => {
     const size = fc.integer({ min: 1, max: 100 });
     fc.assert(
-      fc.property(size, size, fc.integer({ min: -6, max: 6 }), fc.nat(), (outs, ins, power, seed) => {
-        const random = seededRandom(seed);
-        const rows = zeros(outs).map(() => zeros(ins).map(() => random() - 0.5));
-        const inputs = zeros(ins).map(() => (random() < 0.5 ? 0 : (random() - 0.5) * 10 ** power));
-        const outputs = new Matrix(rows).times(inputs);
-        rows.forEach((row, at) =>
-          expect(Math.abs(outputs[at] - dot(row, inputs))).toBeLessThanOrEqual(
-            0.03 * lengthOf(row) * lengthOf(inputs),
-          ),
-        );
-      }),
+      fc.property(
+        size,
+        size,
+        fc.integer({ min: -6, max: 6 }),
+        fc.nat(),
+        (outs, ins, power, seed) => {
+          const random = seededRandom(seed);
+          const rows = zeros(outs).map(() => zeros(ins).map(() => random() - 0.5));
+          const inputs = zeros(ins).map(() =>
+            random() < 0.5 ? 0 : (random() - 0.5) * 10 ** power,
+          );
+          const outputs = new Matrix(rows).times(inputs);
+          rows.forEach((row, at) =>
+            expect(Math.abs(outputs[at] - dot(row, inputs))).toBeLessThanOrEqual(
+              0.03 * lengthOf(row) * lengthOf(inputs),
+            ),
+          );
+        },
+      ),
       { numRuns: 40 },
     );
   });
@@ -39,7 +47,9 @@ describe('the features', () => {
 
   it('are those that the training tool computes', () => {
     const features = featuresOf(bandPowers(chirp));
-    [-0.5931, 0.1490, 0.8077, 1.3345, 1.7586, 2.0857, 2.2754, 2.1895].forEach((expected, at) => expect(features[4 * at]).toBeCloseTo(expected, 3));
+    [-0.5931, 0.149, 0.8077, 1.3345, 1.7586, 2.0857, 2.2754, 2.1895].forEach((expected, at) =>
+      expect(features[4 * at]).toBeCloseTo(expected, 3),
+    );
   });
 
   it('give a level in dB under full scale', () => {
@@ -50,7 +60,12 @@ describe('the features', () => {
 describe('matching', () => {
   const sound = (which) => zeros(8).map((_, at) => Number(at === which));
   const matchOf = (said) => {
-    const matcher = new Matcher([[7, 7], [1, 1, 2, 2, 3, 3]].map((word) => word.map(sound)));
+    const matcher = new Matcher(
+      [
+        [7, 7],
+        [1, 1, 2, 2, 3, 3],
+      ].map((word) => word.map(sound)),
+    );
     return said.map((which) => matcher.step(sound(which))).at(-1)[1];
   };
 

@@ -4,7 +4,14 @@ import { SolverVoice } from '../keywords/solver-voice';
 import { FRAME_MS, peakDbOf, type Frame } from './frame';
 import { Matcher } from './matcher';
 import { mean } from './numbers';
-import { NEARBY_AFTER_MS, NEARBY_COST, NEAR_MS, onsetOf, surroundingsOf, type Span } from './surroundings';
+import {
+  NEARBY_AFTER_MS,
+  NEARBY_COST,
+  NEAR_MS,
+  onsetOf,
+  surroundingsOf,
+  type Span,
+} from './surroundings';
 import { templateOf } from './take';
 import { isCommand, taughtWords, type TaughtVoice, type TaughtWord } from './taught-voice';
 

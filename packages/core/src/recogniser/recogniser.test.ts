@@ -58,19 +58,31 @@ describe('spotting', () => {
 
   it('gives only what the Timer would act on, over several solves', () => {
     const said = ['check', 'go', 'go', 'stop', 'go', 'cancel', 'done'];
-    expect(wordsIn(spaced(...said.map((word) => say(word))))).toEqual(['go', 'stop', 'go', 'cancel']);
+    expect(wordsIn(spaced(...said.map((word) => say(word))))).toEqual([
+      'go',
+      'stop',
+      'go',
+      'cancel',
+    ]);
   });
 
   it('hears a word that the audio begins or ends with', () => {
     const lengthMs = 2000 + say('stop').length / 16;
-    expect(wordsIn(roomWith(lengthMs, [[0, say('go')], [2000, say('stop')]]))).toEqual(['go', 'stop']);
+    expect(
+      wordsIn(
+        roomWith(lengthMs, [
+          [0, say('go')],
+          [2000, say('stop')],
+        ]),
+      ),
+    ).toEqual(['go', 'stop']);
   });
 
   it('gives the same events however the sound is cut into chunks', () => {
     const audio = spaced(say('go'), say('check'));
     const [spotter, random] = [new Spotter(VOICE), seededRandom(1)];
     const events = [];
-    for (let at = 0; at < audio.length; ) {
+    for (let at = 0; at < audio.length;) {
       events.push(...spotter.push(audio.subarray(at, (at += Math.floor(random() * 900)))));
     }
     expect(events).not.toEqual([]);
@@ -92,7 +104,11 @@ describe('spotting', () => {
 
 describe('telling a keyword from talk', () => {
   it('takes "Check, Check" at a speaking pace as two', () => {
-    expect(wordsIn(spaced(say('go'), run(say('check'), say('check'))))).toEqual(['go', 'check', 'check']);
+    expect(wordsIn(spaced(say('go'), run(say('check'), say('check'))))).toEqual([
+      'go',
+      'check',
+      'check',
+    ]);
   });
 
   it.each([

@@ -73,7 +73,11 @@ export function surroundingsOf(
   const justAfter = share(endMs + OWN_END_MS, endMs + NEAR_MS);
   const wellAfter = share(endMs + NEAR_MS, endMs + SENTENCE_MS);
   const earlier = share(startMs - NEARBY_MS, startMs - OWN_START_MS);
-  const nearby = ramp(earlier + share(endMs + OWN_END_MS, endMs + NEARBY_AFTER_MS), 0, NEARBY_SHARE);
+  const nearby = ramp(
+    earlier + share(endMs + OWN_END_MS, endMs + NEARBY_AFTER_MS),
+    0,
+    NEARBY_SHARE,
+  );
   const behind = share(startMs - SENTENCE_MS, startMs - OWN_START_MS, otherVoice);
   return {
     before: justBefore * (LEAD_IN_COST + wellBefore * SENTENCE_COST),

@@ -36,7 +36,7 @@ function warp(a: Template, b: Template): { distance: number; pairs: [number, num
     }
   }
   const pairs: [number, number][] = [];
-  for (let i = a.length - 1, j = b.length - 1; i >= 0; ) {
+  for (let i = a.length - 1, j = b.length - 1; i >= 0;) {
     pairs.push([i, j]);
     const [both, onlyA, onlyB] = [totals[i][j], totals[i][j + 1], totals[i + 1][j]];
     const least = Math.min(both, onlyA, onlyB);
