@@ -43,7 +43,6 @@ export function bundleWeb(app) {
     },
     worker: { format: 'es' },
     build: {
-      sourcemap: Boolean(process.env.MAPS),
       reportCompressedSize: false,
       assetsInlineLimit: 0,
       modulePreload: { polyfill: false },
