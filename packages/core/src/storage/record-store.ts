@@ -15,7 +15,8 @@ import {
 import { ChunkStore, type ChunkRows, type Recovery, type ChunkStoreOptions } from './chunk-store';
 import { isTombstone, withoutDeletedContent } from './tombstones';
 
-const ROWS_A_BATCH = 5000;
+/** Each batch waits for the disk, so they grow for as long as one doesn't hold the screen up. */
+const BATCH = { firstRows: 5000, mostRows: 20_000, quickMs: 60 };
 
 export interface RecordStoreOptions extends Pick<
   ChunkStoreOptions,
@@ -184,9 +185,13 @@ export class RecordStore {
     pause: (share: number) => Promise<void>,
   ): Promise<void> {
     return this.chunks.spare.copyingAfter(async () => {
-      for (let start = 0; start < items.length; start += ROWS_A_BATCH) {
+      const { clock } = this.options;
+      for (let start = 0, size = BATCH.firstRows; start < items.length;) {
         if (start > 0) await pause(start / items.length);
-        await this.commit(() => rowsFor(items.slice(start, start + ROWS_A_BATCH)));
+        const batch = items.slice(start, (start += size));
+        const startedMs = clock.wallMs();
+        await this.commit(() => rowsFor(batch));
+        if (clock.wallMs() - startedMs < BATCH.quickMs) size = Math.min(2 * size, BATCH.mostRows);
       }
     });
   }
