@@ -52,6 +52,8 @@ interface Sounds {
 
 export const USUAL_DELAY_MS = 700;
 const SHORTEST_DELAY_MS = 50;
+/** A quick recogniser can guess a word from its first consonants. */
+const REPORTED_BEFORE_VOWEL_MS = 150;
 const LONGEST_DELAY_MS = 1400;
 /** A recogniser that sends only finals must first wait for the pause after the word. */
 const LONGEST_SLOW_DELAY_MS = 2500;
@@ -190,7 +192,7 @@ export class WordTimer {
       const further = this.listen(KEPT_MS);
       const windows = lone.map((word) => ({
         fromMs: word.seenMs - (cameWithLater(word, words) ? KEPT_MS : LONGEST_SLOW_DELAY_MS),
-        toMs: word.seenMs - SHORTEST_DELAY_MS,
+        toMs: word.seenMs + REPORTED_BEFORE_VOWEL_MS,
       }));
       const late = latestBursts(windows, further.near.filter(isPlainlySpeech), afterMs);
       if (late)
