@@ -181,6 +181,27 @@ test('armed, the Timer can be read from afar on any screen', async ({ page }) =>
   }
 });
 
+test('an extra Check is picked out, and the commands work with no touch', async ({ page }) => {
+  await arm(page);
+  await solveUpTo(page, 'PLL');
+  await say(page, 'check');
+  // A Check just before Done only ends PLL.
+  await page.waitForTimeout(3000);
+  await say(page, 'done');
+  await expect(page.getByText('Heard 4 checks. Pick the right three.')).toBeVisible();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(3);
+  await expectAccessible(page);
+
+  await say(page, 'DNF');
+  await expect(page.getByTestId('result-time')).toContainText('DNF');
+  await expect(page.getByText('Marked DNF')).toBeVisible();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByRole('button', { name: 'Use these' }).click();
+  await page.getByRole('button', { name: 'Details' }).click();
+  await expect(page.getByRole('list', { name: 'Marks' }).getByRole('listitem')).toHaveCount(6);
+  await expect(page.getByRole('listitem', { name: /not counted$/ })).toHaveCount(1);
+});
+
 test('axe finds nothing serious in a solve, its result or its detail', async ({ page }) => {
   await arm(page);
   await solveUpTo(page, 'PLL');

@@ -1,5 +1,6 @@
 import { sampleSolve } from '@cube-timer/core/testing';
 import { fireEvent, screen } from '@testing-library/react-native';
+import * as Speech from 'expo-speech';
 import { recogniser } from 'expo-speech-recognition';
 import {
   TO_PLL,
@@ -56,6 +57,29 @@ describe('a doubtful time', () => {
     expect(last().doubtful).toBe(false);
     await choose('Undo');
     expect(last()).toMatchObject({ timeMs: 1200, doubtful: true });
+  });
+});
+
+describe('a misheard solve', () => {
+  it('has the likeliest three Checks picked, and takes them in one tap', async () => {
+    await armVoice({ rows: USUAL });
+    await say([1000, 'go'], [3000, 'check'], [4000, 'check'], [5000, 'check'], [3400, 'check']);
+    await say([4600, 'done']);
+    expect(last()).toMatchObject({ splitsMs: [3000, 4000, 5000, 8000], splitsDoubtful: true });
+    await choose('Use these');
+    expect(last()).toMatchObject({ splitsMs: [3000, 9000, 3400, 4600], splitsDoubtful: false });
+  });
+
+  it('is saved whole when the solver carries on after a Stop, and offers the earlier time', async () => {
+    await armVoice({ rows: USUAL });
+    const scramble = scrambleShown();
+    await say([1000, 'go'], [3000, 'check'], [4000, 'stop']);
+    await say([5000, 'check'], [3400, 'check'], [4600, 'done']);
+    expect(solves()).toHaveLength(USUAL.length + 1);
+    expect(last()).toMatchObject({ scramble, timeMs: 20_000, splitsMs: [3000, 9000, 3400, 4600] });
+    expect(last().retry).toBeUndefined();
+    await choose('Use 7.00');
+    expect(last()).toMatchObject({ timeMs: 7000, splitsMs: null, doubtful: false });
   });
 });
 
@@ -143,4 +167,69 @@ it('keeps the last five times in view while armed, and sums up the day on Disarm
   expect(await screen.findByTestId('recap-count')).toHaveTextContent('1');
   await choose('Close recap');
   expect(screen.getByTestId('scramble')).toBeOnTheScreen();
+});
+
+describe('spoken commands', () => {
+  const command = async (words) => {
+    await say([3000, words]);
+    await wait(1500);
+  };
+
+  it.each([
+    ['plus two', 'Marked +2', { penalty: 'plus2' }],
+    ['DNF', 'Marked DNF', { penalty: 'dnf' }],
+    ['delete that', 'Solve deleted', undefined],
+  ])('"%s" is confirmed, and can be undone long after', async (words, confirmed, changed) => {
+    await armVoice();
+    await say(...TO_PLL, [1680, 'done']);
+    await command(words);
+    expect(last()).toEqual(changed && expect.objectContaining(changed));
+    await wait(30_000);
+    expect(screen.getByText(confirmed)).toBeOnTheScreen();
+    await choose('Undo');
+    expect(solves()).toMatchObject([{ timeMs: 11_410, penalty: 'none' }]);
+  });
+
+  it('never reaches a solve that isn’t on screen', async () => {
+    await armVoice({ rows: USUAL });
+    await command('delete that');
+    expect(screen.getByText('No result to change')).toBeOnTheScreen();
+    expect(solves()).toHaveLength(USUAL.length);
+  });
+
+  it('"New scramble" can be undone', async () => {
+    await armVoice();
+    const scramble = scrambleShown();
+    await command('new scramble');
+    expect(scrambleShown()).not.toBe(scramble);
+    await choose('Undo');
+    expect(scrambleShown()).toBe(scramble);
+  });
+
+  it('"Inspect" counts down with its warnings, and a late Go is penalised once', async () => {
+    await armVoice();
+    await say([1000, 'inspect']);
+    await wait(13_000);
+    expect(screen.getByTestId('clock')).toHaveTextContent(/^[23]$/);
+    expect(Speech.speak.mock.calls.map(([text]) => text)).toEqual(['8 seconds', '12 seconds']);
+    await say([3000, 'go'], [9000, 'done'], [5000, 'go'], [9000, 'done']);
+    expect(solves()).toMatchObject([
+      { timeMs: 9000, penalty: 'plus2', inspectionMs: 16_000 },
+      { timeMs: 9000, penalty: 'none', inspectionMs: null },
+    ]);
+  });
+
+  it('"Cancel" abandons an inspection', async () => {
+    await armVoice();
+    await command('inspect');
+    expect(screen.getByText('Inspection')).toBeOnTheScreen();
+    await say([3000, 'cancel'], [20_000, 'go'], [9000, 'done']);
+    expect(solves()).toMatchObject([{ penalty: 'none', inspectionMs: null }]);
+  });
+
+  it('"Inspect" says so when inspection is off', async () => {
+    await armVoice({ profile: { inspection: false } });
+    await command('inspect');
+    expect(screen.getByText('Inspection is off')).toBeOnTheScreen();
+  });
 });
