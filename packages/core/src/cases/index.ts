@@ -2,6 +2,7 @@ export * from './catalogue';
 export * from './demonstration';
 export * from './diagram';
 export * from './history';
+export * from './naming';
 export * from './own-algorithm';
 export * from './patterns';
 export * from './search';

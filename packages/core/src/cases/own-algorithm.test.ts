@@ -30,6 +30,16 @@ describe('an algorithm of the user’s own', () => {
     ['F2L-3', "R' U' R", "y' R' U' R"],
     ['F2L-1', "R U' R'", "U (R U' R')"],
     ['OLL-21', "F (R U R' U')3 F'", "U F (R U R' U') (R U R' U') (R U R' U') F'"],
+    ['OLL-21', "F (R U R' U')x3 F'", "U F (R U R' U') (R U R' U') (R U R' U') F'"],
+    ['OLL-48', "F (R U R' U') x2 F'", "F (R U R' U') (R U R' U') F'"],
+    ['OLL-48', "F (R U R' U')X2 F'", "F (R U R' U') (R U R' U') F'"],
+    ['OLL-45', "F (R U R' U') x2 B' x2", "F (R U R' U') x2 B' x2"],
+    ['OLL-45', 'F R U Ri Ui Fi', "F (R U R' U') F'"],
+    [
+      'PLL-Ga',
+      "(R2 U R' U) (R' U' R U') R2 D+U' (R' U R) D'+U",
+      "(R2 U R' U) (R' U' R U') R2 D U' (R' U R) D' U",
+    ],
     ['PLL-Aa', "R' U R' D2 R U' R' D2 R2", "x R' U R' D2 (R U' R') D2 R2 x'"],
   ])('is read for %s from %s', (id, typed, algorithm) => {
     expect(check(id, typed)).toMatchObject({ ok: true, algorithm });
@@ -37,6 +47,8 @@ describe('an algorithm of the user’s own', () => {
 
   it.each([
     ['OLL-26', "R U R' U R U2 R'", 'That solves OLL 27, not OLL 26.'],
+    ['OLL-48', "F (R U R' U')x3 F'", 'That solves OLL 21, not OLL 48.'],
+    ['OLL-21', "F (R U R' U') x2 F'", 'That solves OLL 48, not OLL 21.'],
     ['PLL-Ub', "M2 U M U2 M' U M2", 'That solves Ua perm, not Ub perm.'],
     ['OLL-27', "R U R' U R U2", 'That breaks the first two layers.'],
     ['F2L-4', 'R U', 'That breaks the cross or another pair.'],
@@ -64,7 +76,7 @@ describe('an algorithm of the user’s own', () => {
   });
 
   it('never throws, whatever is typed', () => {
-    const typed = fc.string({ unit: fc.constantFrom(..."RUFrMxy'’2()[] 3w*") });
+    const typed = fc.string({ unit: fc.constantFrom(..."RUFrMxy'’2()[] 3w*i+") });
     fc.assert(
       fc.property(fc.constantFrom(...algCases), typed, (algCase, text) => {
         const own = checkOwnAlgorithm(algCase, text);

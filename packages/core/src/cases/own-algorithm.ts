@@ -5,7 +5,6 @@ import {
   STICKER_PLACES,
   applyMoves,
   centreIndex,
-  parseMoves,
   permutationOf,
   permute,
   type Permutation,
@@ -21,6 +20,9 @@ interface Fit {
 }
 
 export type OwnAlgorithm = ({ ok: true; algorithm: string } & Fit) | { ok: false; reason: string };
+
+/** Each doubles the readings to try. */
+const MOST_DOUBTFUL_MARKS = 3;
 
 const joined = (...parts: string[]): string => parts.filter((part) => part !== '').join(' ');
 
@@ -48,18 +50,23 @@ function fitOf(algCase: AlgCase, moves: Permutation, leadIns: readonly string[])
   return undefined;
 }
 
-function whyNot(algCase: AlgCase, moves: Permutation): string {
-  const isF2l = algCase.set === 'F2L';
+/** The lead-ins after which the moves leave the earlier stages whole. */
+function harmlessLeadIns(algCase: AlgCase, moves: Permutation): string[] {
   const inSlot = (index: number): boolean =>
     STICKER_PLACES[index].position[0] === 1 && STICKER_PLACES[index].position[2] === 1;
-  const alreadyDone = (index: number): boolean => !inTopLayer(index) && !(isF2l && inSlot(index));
-  const harmless = UPRIGHT_LEAD_INS.filter((before) =>
-    isHome(resultOf(algCase, before, moves), alreadyDone),
-  );
-  if (harmless.length === 0) {
-    const broken = isF2l ? 'the cross or another pair' : 'the first two layers';
+  const alreadyDone = (index: number): boolean =>
+    !inTopLayer(index) && !(algCase.set === 'F2L' && inSlot(index));
+  return UPRIGHT_LEAD_INS.filter((before) => isHome(resultOf(algCase, before, moves), alreadyDone));
+}
+
+/** A reading that breaks nothing is the one that was meant, so the reason is about that one. */
+function whyNot(algCase: AlgCase, readings: readonly Permutation[]): string {
+  const moves = readings.find((reading) => harmlessLeadIns(algCase, reading).length > 0);
+  if (!moves) {
+    const broken = algCase.set === 'F2L' ? 'the cross or another pair' : 'the first two layers';
     return `That breaks ${broken}. Look for a missing move or prime mark.`;
   }
+  const harmless = harmlessLeadIns(algCase, moves);
   const other = casesOfSet(algCase.set).find((rival) => fitOf(rival, moves, harmless));
   if (other) return `That solves ${caseTitle(other)}, not ${caseTitle(algCase)}.`;
   return {
@@ -69,6 +76,15 @@ function whyNot(algCase: AlgCase, moves: Permutation): string {
   }[algCase.set];
 }
 
+/** After a bracket, `x2` means either a rotation or "twice". Rotations are tried first. */
+function readingsOf(typed: string, choicesLeft = MOST_DOUBTFUL_MARKS): string[] {
+  const mark = /([)\]]\s*)x2/i.exec(typed);
+  if (!mark || choicesLeft === 0) return [typed];
+  const head = typed.slice(0, mark.index) + mark[1];
+  const tails = readingsOf(typed.slice(mark.index + mark[0].length), choicesLeft - 1);
+  return ['x2', '*2'].flatMap((meaning) => tails.map((tail) => head + meaning + tail));
+}
+
 /**
  * Reads an algorithm as people type it and tries it on the case. One that is written for another
  * angle comes back with the turns that make it solve the case as pictured.
@@ -76,19 +92,24 @@ function whyNot(algCase: AlgCase, moves: Permutation): string {
 export function checkOwnAlgorithm(algCase: AlgCase, typed: string): OwnAlgorithm {
   const tooLong = { ok: false, reason: 'That is too long to be an algorithm.' } as const;
   if (typed.length > USER_ALG_MAX_CHARS) return tooLong;
+  let readings: string[];
   try {
-    if (parseMoves(typed).length === 0) return { ok: false, reason: 'Type the moves first.' };
+    readings = readingsOf(typed).map((reading) => formatGroups(groupAlgorithm(reading)));
   } catch (error) {
     if (error instanceof NotationError) return { ok: false, reason: error.message };
     throw error;
   }
-  const moves = formatGroups(groupAlgorithm(typed));
-  if (moves.length > USER_ALG_MAX_CHARS) return tooLong;
-  const permutation = permutationOf(moves);
-  const fit = fitOf(algCase, permutation, LEAD_INS);
-  if (!fit) return { ok: false, reason: whyNot(algCase, permutation) };
-  const algorithm = joined(fit.before, moves, fit.after);
-  return algorithm.length > USER_ALG_MAX_CHARS ? tooLong : { ok: true, algorithm, ...fit };
+  if (readings[0] === '') return { ok: false, reason: 'Type the moves first.' };
+  readings = readings.filter((moves) => moves.length <= USER_ALG_MAX_CHARS);
+  if (readings.length === 0) return tooLong;
+  const permutations = readings.map((moves) => permutationOf(moves));
+  for (const [index, moves] of readings.entries()) {
+    const fit = fitOf(algCase, permutations[index], LEAD_INS);
+    if (!fit) continue;
+    const algorithm = joined(fit.before, moves, fit.after);
+    return algorithm.length > USER_ALG_MAX_CHARS ? tooLong : { ok: true, algorithm, ...fit };
+  }
+  return { ok: false, reason: whyNot(algCase, permutations) };
 }
 
 /** The user's algorithm or else ours. Theirs may have come by import or sync, so it is checked again. */

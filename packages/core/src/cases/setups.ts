@@ -4,11 +4,12 @@ import {
   YELLOW_ON_TOP,
   applyMoves,
   formatMoves,
-  invertMoves,
+  netTurn,
   paintFacelets,
   parseMoves,
   pickOne,
 } from '../cube';
+import { undone } from '../cube/held-cube';
 import type { Random } from '../interfaces';
 import type { AlgCase } from './catalogue';
 import { TOP_TURNS, patternOf } from './patterns';
@@ -35,11 +36,9 @@ export function setupsOf({ id }: AlgCase): readonly string[] {
 export function joinAtTopTurn(first: string, second: string): string {
   const [, head, ending = ''] = /^(.*?)\s*(U2?'?)?$/.exec(first) ?? [];
   const [, opening = '', tail] = /^(U2?'?)?\s*(.*)$/.exec(second) ?? [];
-  const quarters = parseMoves(ending + opening).reduce((sum, { turns }) => sum + turns, 4);
-  return [head, ['', 'U', 'U2', "U'"][quarters % 4], tail].filter(Boolean).join(' ');
+  const turn = formatMoves(netTurn(parseMoves(ending + opening), 'U'));
+  return [head, turn, tail].filter(Boolean).join(' ');
 }
-
-const undone = (turn: string): string => formatMoves(invertMoves(parseMoves(turn)));
 
 /** One of the case's setups at any of four angles, and for a PLL in any of four colourings. */
 export function caseSetup(algCase: AlgCase, random: Random): CaseSetup {

@@ -1,4 +1,4 @@
-import { formatMoves, parseMoves, type Move } from '../cube';
+import { formatMoves, parseMoves, plainNotation, type Move } from '../cube';
 
 /** Longest first, since the first that fits is the one taken. */
 const TRIGGER_NAMES = new Map([
@@ -56,7 +56,8 @@ function findTriggers(moves: readonly Move[]): TriggerGroup[] {
 }
 
 /** Keeps the writer's own plain brackets, and finds the triggers in any other algorithm. */
-export function groupAlgorithm(algorithm: string): TriggerGroup[] {
+export function groupAlgorithm(typed: string): TriggerGroup[] {
+  const algorithm = plainNotation(typed);
   const moves = parseMoves(algorithm);
   const hasPlainBrackets = /^[^()[\]]*(\([^()[\]]*\)(?!\s*[^\sa-z(])[^()[\]]*)+$/i.test(algorithm);
   if (!hasPlainBrackets) return findTriggers(moves);

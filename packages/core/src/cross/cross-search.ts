@@ -7,13 +7,15 @@ const PAIRS = PLACES * PLACES;
 const BOTTOM_EDGES = [4, 5, 6, 7];
 /** No cross needs more than 8 turns, so a table of 4 leaves at most 4 to search for. */
 const TABLE_TURNS = 4;
-const SEARCH_TURNS = 4;
+const LONGEST_CROSS = 8;
 
 export type CrossState = number;
 
 export const FACE_TURNS: readonly Move[] = FACES.flatMap((layer) =>
   ([1, -1, 2] as const).map((turns) => ({ layer, turns })),
 );
+
+const ALL_TURNS = FACE_TURNS.map((_, turn) => turn);
 
 /** `placeOf` gives the edge facelet, from 0 to 23, that holds this slot's first sticker. */
 export function crossStateOf(placeOf: (homeSlot: number) => number): CrossState {
@@ -27,6 +29,8 @@ interface Tables {
   pairsAfter: Uint16Array[];
   /** One more than the turns from solved, for the 11,377 nearest states, and 0 for the rest. */
   nearness: Uint8Array;
+  /** For each face turn, those that may come next. */
+  turnsAfter: number[][];
 }
 
 let built: Tables | undefined;
@@ -60,7 +64,8 @@ function tables(): Tables {
       queue.push(next);
     }
   }
-  return (built = { pairsAfter, nearness });
+  const turnsAfter = ALL_TURNS.map((last) => ALL_TURNS.filter((turn) => canFollow(turn, last)));
+  return (built = { pairsAfter, nearness, turnsAfter });
 }
 
 /** The moves must be face turns. */
@@ -75,39 +80,42 @@ export function crossAfter(state: CrossState, moves: readonly Move[]): CrossStat
   }, state);
 }
 
-/** Exactly `depth` turns that reach the table, or null if there are none. */
-function turnsIntoTable(
-  { pairsAfter, nearness }: Tables,
-  start: CrossState,
-  depth: number,
-): Move[] | null {
-  const search = (state: CrossState, left: number, lastFace: number): Move[] | null => {
-    if (left === 0) return nearness[state] > 0 ? [] : null;
-    for (let turn = 0; turn < pairsAfter.length; turn++) {
-      const face = (turn / 3) | 0;
-      // Opposite faces commute, so only one of their two orders is tried.
-      if (face === lastFace || face === lastFace - 3) continue;
-      const rest = search(moved(state, pairsAfter[turn]), left - 1, face);
-      if (rest) return [FACE_TURNS[turn], ...rest];
-    }
-    return null;
-  };
-  return search(start, depth, -1);
+/** Opposite faces commute, so only one of their two orders is tried. */
+function canFollow(turn: number, lastTurn: number): boolean {
+  const [face, lastFace] = [Math.floor(turn / 3), Math.floor(lastTurn / 3)];
+  return face !== lastFace && face !== lastFace - 3;
 }
 
-/** The first depth that reaches the table reaches its rim, so the whole path is a shortest one. */
-export function shortestCross(start: CrossState): Move[] {
-  const { pairsAfter, nearness } = tables();
-  for (let depth = 0; depth <= SEARCH_TURNS; depth++) {
-    const moves = turnsIntoTable(tables(), start, depth);
-    if (!moves) continue;
-    for (let state = crossAfter(start, moves); state !== SOLVED_CROSS;) {
-      const closer = nearness[state] - 1;
-      const turn = pairsAfter.findIndex((pairs) => nearness[moved(state, pairs)] === closer);
-      moves.push(FACE_TURNS[turn]);
-      state = moved(state, pairsAfter[turn]);
+/** Up to `most` of the solutions that have exactly `length` turns. */
+function crossesOfLength(start: CrossState, length: number, most: number): Move[][] {
+  const { pairsAfter, nearness, turnsAfter } = tables();
+  const found: Move[][] = [];
+  const path: Move[] = [];
+  const search = (state: CrossState, left: number, turns: readonly number[]): void => {
+    if (left === 0) found.push([...path]);
+    for (let at = 0; left > 0 && at < turns.length && found.length < most; at++) {
+      const next = moved(state, pairsAfter[turns[at]]);
+      // The table holds each distance plus one.
+      if (left - 1 <= TABLE_TURNS && nearness[next] !== left) continue;
+      path[length - left] = FACE_TURNS[turns[at]];
+      search(next, left - 1, turnsAfter[turns[at]]);
     }
-    return moves;
+  };
+  search(start, length, ALL_TURNS);
+  return found;
+}
+
+/** Up to `most` different solutions, none longer than it has to be. */
+export function shortestCrosses(start: CrossState, most: number): Move[][] {
+  const { nearness } = tables();
+  const least = nearness[start] > 0 ? nearness[start] - 1 : TABLE_TURNS + 1;
+  for (let length = least; length <= LONGEST_CROSS; length++) {
+    const found = crossesOfLength(start, length, most);
+    if (found.length > 0) return found;
   }
   throw new RangeError('No cube has its bottom edges in those places.');
+}
+
+export function shortestCross(start: CrossState): Move[] {
+  return shortestCrosses(start, 1)[0];
 }

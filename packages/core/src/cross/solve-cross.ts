@@ -11,11 +11,12 @@ import {
   paintFacelets,
   pieceShowing,
   stickersAt,
+  type Move,
 } from '../cube';
-import { crossStateOf, shortestCross } from './cross-search';
+import { crossStateOf, shortestCrosses } from './cross-search';
 
-/** A shortest solution of the cross on D, in face turns. It is empty if the cross is solved. */
-export function solveCross(facelets: string): string {
+/** Up to `most` shortest solutions of the cross on D, in face turns. */
+export function crossSolutions(facelets: string, most: number): Move[][] {
   if (facelets.length !== 54) {
     throw new RangeError(`A cube has 54 stickers, not ${facelets.length}.`);
   }
@@ -27,7 +28,12 @@ export function solveCross(facelets: string): string {
     if (!edge) throw new RangeError('One of the four cross edges is missing.');
     return slot * 2 + edge.twist;
   });
-  return formatMoves(shortestCross(state));
+  return shortestCrosses(state, most);
+}
+
+/** A shortest solution of the cross on D. It is empty if the cross is solved. */
+export function solveCross(facelets: string): string {
+  return formatMoves(crossSolutions(facelets, 1)[0]);
 }
 
 export interface WhiteCross {

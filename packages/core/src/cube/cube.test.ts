@@ -26,6 +26,9 @@ describe('notation', () => {
     ["(R U)' [F2]", "U' R' F2"],
     ['(R) x2 (U)*2', 'R x2 U U'],
     ['R3', "R'"],
+    ['(R U)x3 (F) x 2', 'R U R U R U F F'],
+    ["RiUi Rwi D+U'", "R' U' r' D U'"],
+    ['Rʹ U＇ Fʻ D‛ L´ B⁻¹', "R' U' F' D' L' B'"],
   ])('reads %s as %s', (typed, moves) => {
     expect(formatMoves(parseMoves(typed))).toBe(moves);
   });

@@ -4,6 +4,9 @@ import {
   FACES,
   ORIENTATIONS,
   centreIndex,
+  formatMoves,
+  invertMoves,
+  parseMoves,
   permutationOf,
   permute,
   type Face,
@@ -35,6 +38,10 @@ export function tableOf(moves: string): Permutation {
 /** `applyMoves` for the few short sequences that the coach tries over and over. */
 export function turned(cube: string, moves: string): string {
   return moves === '' ? cube : permute(cube, tableOf(moves));
+}
+
+export function undone(moves: string): string {
+  return formatMoves(invertMoves(parseMoves(moves)));
 }
 
 /** The four ways to leave a layer, or the whole cube, with the least effort first. */
@@ -80,6 +87,18 @@ export function carries(cube: string, slot: Slot, colour: string): boolean {
 /** Whether the piece in `slot` belongs in `home`, whichever way round it is. */
 export function belongsIn(cube: string, slot: Slot, home: Slot): boolean {
   return home.every((index) => carries(cube, slot, cube[centreBeside(index)]));
+}
+
+/** Where the piece that belongs in `home` is now. Plain loops, since planners ask it most. */
+export function slotHolding(cube: string, home: Slot): Slot {
+  let colours = '';
+  for (const index of home) colours += cube[centreBeside(index)];
+  for (const slot of home.length === 3 ? CORNER_SLOTS : EDGE_SLOTS) {
+    let matched = 0;
+    while (matched < slot.length && colours.includes(cube[slot[matched]])) matched++;
+    if (matched === slot.length) return slot;
+  }
+  throw new RangeError('A piece of this cube is missing.');
 }
 
 export function isPetal(cube: string, topEdge: Slot): boolean {

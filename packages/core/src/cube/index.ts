@@ -4,4 +4,5 @@ export * from './moves';
 export * from './notation';
 export * from './pieces';
 export * from './scramble';
+export * from './turn-count';
 export * from './validity';

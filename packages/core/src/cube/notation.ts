@@ -12,9 +12,14 @@ export class NotationError extends Error {}
 
 export const SEQUENCE_MAX_MOVES = 10_000;
 
-const PRIME_MARKS = /[’‘′`´ʼ]/g;
+/** Keyboards, word processors and web pages each have their own look-alike of the prime. */
+const PRIME_MARKS = /[’‘‛′‵`´ʼʻʽʹˈˊˋ΄᾽՚׳ꞌ＇｀]|\u0301|\u0374|\u1FFD|⁻¹/g;
+/** `Ri`, for "inverted", as in the leaflet that comes with a cube. */
+const INVERTED = /([URFDLBurfdlbMESxyz]w?2?)i(?![a-z])/g;
+/** `x3` after a bracket. `x2` is left alone, since that is also a rotation. */
+const TIMES = /([)\]]\s*)x(?=\s+\d|[3-9]|\d\d)/gi;
 const TOKEN =
-  /[\s,.·]+|([([])|[)\]](?:\s*[*×]\s*(?=\d))?(\d*)('?)|([URFDLB]w|[URFDLBurfdlbMESxyzXYZ])('?)(\d*)('?)/y;
+  /[\s,.·+\u200B]+|([([])|[)\]](?:\s*[*×]\s*(?=\d))?(\d*)('?)|([URFDLB]w|[URFDLBurfdlbMESxyzXYZ])('?)(\d*)('?)/y;
 
 function layerOf(letters: string): Layer {
   const isWideOrRotation = letters.length === 2 || 'XYZ'.includes(letters);
@@ -38,9 +43,14 @@ function tooLong(): NotationError {
   return new NotationError(`A sequence can have at most ${SEQUENCE_MAX_MOVES} moves.`);
 }
 
-/** Reads `R2'`, `U'2`, `Rw`, `r`, `(R U R' U')3`, curly apostrophes and missing spaces. */
+/** The text with one way to write a prime, and one to write a repeat. */
+export function plainNotation(typed: string): string {
+  return typed.replace(PRIME_MARKS, "'").replace(INVERTED, "$1'").replace(TIMES, '$1*');
+}
+
+/** Reads `R2'`, `U'2`, `Rw`, `r`, `Ri`, `D+U'`, `(R U)3`, `(R U)x3`, curly apostrophes and missing spaces. */
 export function parseMoves(typed: string): Move[] {
-  const text = typed.replace(PRIME_MARKS, "'");
+  const text = plainNotation(typed);
   // [R, U] and [R: U] mean more than their moves in a row, so guessing would give a wrong cube.
   if (/\[[^\]]*[,:]/.test(text)) {
     throw new NotationError('Commutators such as [R, U] are not read. Write out the moves.');

@@ -6,7 +6,7 @@ import { centreOf, holdsWith, turned } from '../../cube/held-cube';
 import { planForStickers, type CoachInstruction } from './plan';
 import { groupsOfActions, movesOfActions, type Action } from './sequences';
 import { beginnerSteps } from './steps';
-import { listed } from './wording';
+import { listed } from '../wording';
 
 /** One screenful of coaching: a piece to solve, or the warning before step 7. */
 export interface CoachPage extends PlayerPage {

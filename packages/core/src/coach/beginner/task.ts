@@ -1,6 +1,7 @@
 import type { Slot } from '../../cube/held-cube';
 import type { Action } from './sequences';
-import { capitalised, pieceName, placeName, type ColourNames } from './wording';
+import { capitalised, placeName } from '../wording';
+import { pieceName, type ColourNames } from './wording';
 
 /** What to do for one piece, from one hold. */
 export interface Task {

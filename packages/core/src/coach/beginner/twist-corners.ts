@@ -21,7 +21,8 @@ import {
   type Hand,
 } from './sequences';
 import type { Task } from './task';
-import { capitalised, pieceName, placeName, type ColourNames } from './wording';
+import { capitalised, placeName } from '../wording';
+import { pieceName, type ColourNames } from './wording';
 
 // Everything here has the cube upside down: yellow on the bottom.
 

@@ -1,28 +1,11 @@
-import { FACES, STICKER_PLACES, type Face } from '../../cube';
+import { FACES, type Face } from '../../cube';
 import { centreOf, turned, type Slot } from '../../cube/held-cube';
+import { SIDES, listed } from '../wording';
 
 /** The colour that each letter stands for. Facelets tell only white and yellow. */
 export type ColourNames = Partial<Record<string, string>>;
 
-const SIDES: Record<Face, string> = {
-  U: 'top',
-  R: 'right',
-  F: 'front',
-  D: 'bottom',
-  L: 'left',
-  B: 'back',
-};
-const LAYERS = ['bottom', 'middle', 'top'];
 const LEADING_COLOURS = ['white', 'yellow'];
-
-export function capitalised(text: string): string {
-  return text[0].toUpperCase() + text.slice(1);
-}
-
-/** "red", "red and blue", "red, blue and white" */
-export function listed(words: readonly string[]): string {
-  return [...words.slice(0, -2), words.slice(-2).join(' and ')].join(', ');
-}
 
 /** "white, green and red corner", or just "white corner" when the side colours aren't known. */
 export function pieceName(cube: string, slot: Slot, names: ColourNames): string {
@@ -32,14 +15,6 @@ export function pieceName(cube: string, slot: Slot, names: ColourNames): string 
   const leading = known.filter((name) => LEADING_COLOURS.includes(name));
   const others = known.filter((name) => !leading.includes(name)).sort();
   return `${listed([...leading, ...others])} ${kind}`;
-}
-
-/** "in the top layer, at the back right" */
-export function placeName(slot: Slot): string {
-  const faces = slot.map((index) => STICKER_PLACES[index].face);
-  const sides = (['F', 'B', 'R', 'L'] as const).filter((face) => faces.includes(face));
-  const layer = LAYERS[STICKER_PLACES[slot[0]].position[1] + 1];
-  return `in the ${layer} layer, at the ${sides.map((face) => SIDES[face]).join(' ')}`;
 }
 
 /** A centre's colour if it is known, or else its side: "green", or "front". */

@@ -1,7 +1,6 @@
-import { randomScramble } from '@cube-timer/core/cube';
-import { beginnerSteps, practiceCube, type CoachPlace } from '@cube-timer/core/coach/beginner';
-import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { beginnerSteps, type CoachPlace } from '@cube-timer/core/coach/beginner';
+import type { ReactElement } from 'react';
+import { ScrambleForm } from '../../../components/coach/ScrambleForm';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { useCoachPlace } from '../../../store/coach-place';
 import { AppText } from '../../../ui/AppText';
@@ -9,8 +8,7 @@ import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { CubePicture } from '../../../ui/cube/CubePicture';
-import { FormField } from '../../../ui/FormField';
-import { Inline, TwoPanes } from '../../../ui/layout';
+import { TwoPanes } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
 import { LinkRow } from '../../../ui/rows';
 
@@ -20,42 +18,6 @@ interface ChooseCubeProps {
   problem?: string;
   onResume: (place: CoachPlace) => void;
   onScramble: (scramble: string) => void;
-}
-
-function ScrambleForm({ onScramble }: Pick<ChooseCubeProps, 'onScramble'>): ReactElement {
-  const [offered] = useState(() => randomScramble(Math.random));
-  const { control, handleSubmit, reset, setError } = useForm({
-    defaultValues: { scramble: offered },
-  });
-  const submit = handleSubmit(({ scramble }) => {
-    const { error } = practiceCube(scramble);
-    if (error === undefined) onScramble(scramble);
-    else setError('scramble', { message: error });
-  });
-  return (
-    <Card
-      title="Practise from a scramble"
-      detail="A scramble is a list of moves that mixes up a solved cube. Use this one, or type your own."
-    >
-      <FormField
-        control={control}
-        name="scramble"
-        label="Scramble"
-        multiline
-        numberOfLines={3}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <Inline>
-        <Button
-          grow
-          label="New scramble"
-          onPress={() => reset({ scramble: randomScramble(Math.random) })}
-        />
-        <Button grow label="Practise" onPress={() => void submit()} />
-      </Inline>
-    </Card>
-  );
 }
 
 export function ChooseCube({ problem, onResume, onScramble }: ChooseCubeProps): ReactElement {
@@ -87,7 +49,12 @@ export function ChooseCube({ problem, onResume, onScramble }: ChooseCubeProps): 
             />
           </Card>
         }
-        second={<ScrambleForm onScramble={onScramble} />}
+        second={
+          <ScrambleForm
+            detail="A scramble is a list of moves that mixes up a solved cube. Use this one, or type your own."
+            onScramble={onScramble}
+          />
+        }
       />
     </Page>
   );
