@@ -8,4 +8,5 @@ export { learnKeywords, spotKeywords } from './recogniser/recordings';
 export { readStickers } from './scan';
 export { averageOf } from './stats';
 export { findBeginnerStep, planBeginnerSolve } from './coach/beginner';
+export { planCfopSolve } from './coach/cfop';
 export { readImport } from './transfer';

@@ -10,7 +10,7 @@ import {
   type Colour,
   type FaceColours,
 } from '../cube';
-import { capitalised } from '../coach/beginner/wording';
+import { capitalised } from '../coach/wording';
 
 /** One of the six ways that the cube is shown to the camera. */
 export interface ScanView {
