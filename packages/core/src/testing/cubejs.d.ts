@@ -7,6 +7,7 @@ declare module 'cubejs' {
     eo: number[];
     static random(): Cube;
     static fromString(facelets: string): Cube;
+    clone(): Cube;
     asString(): string;
     move(moves: string): Cube;
     isSolved(): boolean;
