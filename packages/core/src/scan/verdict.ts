@@ -6,7 +6,8 @@ import {
   type Colour,
   type CubeFault,
 } from '../cube';
-import { listed, pieceName } from '../coach/wording';
+import { pieceName } from '../coach/beginner/wording';
+import { listed } from '../coach/wording';
 import { CENTRES } from './assignments';
 import { COLOURS } from './colour-names';
 import { BLANK } from './draft';

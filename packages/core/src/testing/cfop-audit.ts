@@ -101,7 +101,7 @@ export function auditCfopPlan(
   let cube = Cube.fromString(facelets);
   plan.forEach(({ stage, caseId, moves, instruction }, index) => {
     // The first entry begins by turning the cross face down.
-    const [, hold, rest] =
+    const [, hold = '', rest = ''] =
       index === 0 ? (/^((?:[xyz]\S* ?)*)(.*)$/.exec(moves) ?? []) : ['', '', moves];
     const before = heldAfter(cube, hold, crossFace);
     const next = after(after(cube, hold), rest);
