@@ -72,7 +72,10 @@ async function clearSpeaker() {
 
 /** How the next solve ended, or null if its splits are not those of the recording. */
 async function nextWholeSolve(page) {
-  const [stage, undo] = [page.getByTestId('stage-label'), page.getByRole('button', { name: 'Undo' })];
+  const [stage, undo] = [
+    page.getByTestId('stage-label'),
+    page.getByRole('button', { name: 'Undo' }),
+  ];
   await stage.waitFor();
   await stage.waitFor({ state: 'hidden', timeout: 3 * SOLVE_EVERY_MS });
   await undo.or(page.getByTestId('result-time')).first().waitFor();
@@ -91,8 +94,13 @@ test('a real voice is taught, and times solves with no recogniser or network', a
   test.skip(!process.env.REFERENCE_DIR, 'REFERENCE_DIR must name the reference data.');
   test.setTimeout(420_000);
   const { takes, track } = await clearSpeaker();
-  const playings = new Float32Array(track.length * PLAYINGS).map((_, at) => track[at % track.length]);
-  const { browser, page } = await launchWithMicrophone(playings, { baseURL, serviceWorkers: 'allow' });
+  const playings = new Float32Array(track.length * PLAYINGS).map(
+    (_, at) => track[at % track.length],
+  );
+  const { browser, page } = await launchWithMicrophone(playings, {
+    baseURL,
+    serviceWorkers: 'allow',
+  });
   try {
     await removeSpeechRecognition(page);
     // Takes are said when they are asked for. The solves then come from the browser's own device.

@@ -79,4 +79,10 @@ export async function teachFromFirstArm(page: Page, speaker: Speaker): Promise<v
   await expect(page.getByText('Keep turning your cube')).toBeVisible();
   for (const word of ['go', 'check', 'check', 'check', 'done'] as const)
     await play(page, speaker(word));
+  // If torn audio has spoilt the last word, the trial is ended by hand.
+  await expect(async () => {
+    const end = button(page, 'I have said them all');
+    if (await end.isVisible()) await end.click({ timeout: 1000 });
+    await expect(page.getByText(/^Heard \d of 5$/)).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
 }

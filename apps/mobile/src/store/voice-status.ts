@@ -9,7 +9,7 @@ export interface VoiceStatus {
   refused: 'permission' | 'consent' | null;
   /** Why listening last ended by itself. */
   failure: LostReason | null;
-  /** The microphone hears speech, but the platform's recogniser gives no words. */
+  /** It is listening, but speech brings no words, or the microphone gives no sound. */
   unheard: boolean;
 }
 

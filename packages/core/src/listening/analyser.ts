@@ -13,6 +13,7 @@ export class AudioAnalyser {
   private readonly finder: Spotter | TakeFinder;
   private resampler = new Resampler(SAMPLE_RATE, SAMPLE_RATE);
   private audioMs = 0;
+  private isMute = true;
   private reportedMs = -Infinity;
 
   constructor(
@@ -32,12 +33,13 @@ export class AudioAnalyser {
     if (sampleRate !== this.resampler.fromRate) {
       this.resampler = new Resampler(sampleRate, SAMPLE_RATE);
     }
+    this.isMute &&= samples.every((sample) => sample === 0);
     const resampled = this.resampler.push(samples);
     const events = finder instanceof Spotter ? finder.push(resampled) : [];
     const takes = finder instanceof TakeFinder ? finder.push(resampled) : [];
     const audioMs = (this.audioMs += (resampled.length * 1000) / SAMPLE_RATE);
     if (events.length + takes.length === 0 && audioMs - this.reportedMs < REPORT_EVERY_MS) return;
     this.reportedMs = audioMs;
-    this.report({ audioMs, level: finder.level, events, takes });
+    this.report({ audioMs, level: finder.level, isMute: this.isMute, events, takes });
   }
 }

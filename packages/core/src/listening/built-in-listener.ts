@@ -18,10 +18,13 @@ import { SampleClock } from './sample-clock';
 
 export interface BuiltInEvents extends KeywordEvents {
   take: FoundTake;
+  /** The microphone has given no sound at all since it opened, or now does. */
+  mute: boolean;
 }
 
 /** Audio that stays away for two of these in a row has stopped. One alone may be a stalled screen. */
 const SILENT_FOR_MS = 750;
+const MUTE_AFTER_MS = 4000;
 const SETTLE_WITHIN_MS = 1500;
 
 /** One opening of the microphone, whose audio has its own times and its own ids. */
@@ -102,13 +105,18 @@ export class BuiltInListener extends TypedEmitter<BuiltInEvents> implements Keyw
     const { clock } = this;
     const capture: Capture = { samples: new SampleClock(), unsettled: new Map() };
     let isOpen = true;
+    let wasMute = false;
     let cancelWatch = (): void => {};
 
+    const reportMute = (isMute: boolean): void => {
+      if (isMute !== wasMute) this.emit('mute', (wasMute = isMute));
+    };
     const abort = (): void => {
       isOpen = false;
       cancelWatch();
       microphone.close();
       this.open = null;
+      reportMute(false);
       for (const heard of capture.unsettled.values())
         this.emit('revised', { ...heard, settled: true });
       this.finishSettling();
@@ -125,12 +133,13 @@ export class BuiltInListener extends TypedEmitter<BuiltInEvents> implements Keyw
 
     const microphone = this.microphone(job, {
       failed: fail,
-      report: ({ audioMs, level, events: spotted, takes }) => {
+      report: ({ audioMs, level, isMute, events: spotted, takes }) => {
         if (!isOpen) return;
         capture.samples.arrived(audioMs, clock.monotonicMs());
         watch(() => watch(() => fail('busy')));
         events.started();
         this.emit('level', level);
+        reportMute(isMute && audioMs >= MUTE_AFTER_MS);
         // A handler can stop the listener.
         for (const take of takes) if (isOpen) this.emit('take', take);
         for (const event of spotted) if (isOpen) this.announce(event, capture);

@@ -244,6 +244,16 @@ describe('the built-in listener', () => {
     expect(app.microphone.analyser).toBeNull();
   });
 
+  it('says within 5 s that a muted microphone gives no sound, until it does', () => {
+    const app = device(VOICE);
+    app.listener.on('mute', (isMute) => app.log.push(isMute ? 'mute' : 'sound'));
+    app.listener.start();
+    app.play(new Float32Array(5 * 16_000));
+    expect(app.log).toEqual(['listening', 'mute']);
+    app.play(roomWith(200, []));
+    expect(app.log).toEqual(['listening', 'mute', 'sound']);
+  });
+
   it('is lost within 5 s when the audio stops for good', () => {
     const app = device(VOICE);
     app.listener.start();

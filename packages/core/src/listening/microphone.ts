@@ -10,6 +10,8 @@ export interface AnalysisReport {
   audioMs: number;
   /** From 0 to 1, for a meter. */
   level: number;
+  /** Every sample so far has been zero, as a muted or blocked microphone's are. */
+  isMute: boolean;
   events: SpotterEvent[];
   takes: FoundTake[];
 }

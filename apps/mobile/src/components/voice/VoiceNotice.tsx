@@ -29,7 +29,11 @@ const TEXTS: Record<Matter, string> = {
 
 const SPEECH_REFUSED =
   'Voice is off: in this language, the device’s recogniser needs the Speech Recognition permission.';
-const BUILT_IN_FAILED = 'The built-in recogniser did not start. Reload the app, then try again.';
+const BUILT_IN_TEXTS: typeof TEXTS = {
+  ...TEXTS,
+  failed: 'The built-in recogniser did not start. Reload the app, then try again.',
+  unheard: 'The microphone gives no sound. Check that it isn’t muted, or blocked by the system.',
+};
 
 /** What the built-in recogniser would not suffer from. */
 const PLATFORM_MATTERS: Matter[] = ['consent', 'language', 'network', 'failed', 'unheard'];
@@ -72,7 +76,7 @@ export function VoiceNotice({
   );
   const lacksOnlySpeech = recogniser === 'platform' && matter === 'permission' && isSpeechDenied;
   const offersOurs = recogniser === 'platform' && PLATFORM_MATTERS.includes(matter);
-  const text = recogniser === 'built-in' && matter === 'failed' ? BUILT_IN_FAILED : TEXTS[matter];
+  const text = (recogniser === 'built-in' ? BUILT_IN_TEXTS : TEXTS)[matter];
   return (
     <Banner tone="warning" text={lacksOnlySpeech ? SPEECH_REFUSED : text}>
       {(offersOurs || lacksOnlySpeech) && <BuiltInOffer />}

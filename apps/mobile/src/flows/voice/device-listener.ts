@@ -13,9 +13,8 @@ function staysOnDevice(locale: string): boolean {
   return !networkConsent.get() || (access?.locale === locale && access.place === 'device');
 }
 
-const recogniser = watchedForDeafness(platformRecogniser(staysOnDevice), deviceClock, (unheard) =>
-  useVoiceStatus.setState({ unheard }),
-);
+const showUnheard = (unheard: boolean): void => useVoiceStatus.setState({ unheard });
+const recogniser = watchedForDeafness(platformRecogniser(staysOnDevice), deviceClock, showUnheard);
 
 // There is one microphone, so `useKeywordListener` lets only one of these listen at a time.
 export const platformListener = new SpeechListener(recogniser, deviceClock);
@@ -28,3 +27,4 @@ export const builtInListener = new BuiltInListener(
 const showLevel = (level: number): void => useMicrophoneLevel.setState({ level });
 platformListener.on('level', showLevel);
 builtInListener.on('level', showLevel);
+builtInListener.on('mute', showUnheard);
