@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export interface Point {
   x: number;
@@ -58,4 +58,26 @@ export function storedText(page: Page): Promise<string> {
     opening.result.close();
     return reading.result.join();
   });
+}
+
+/** Two real touches on one spot, the second stamped `gapMs` after the first however slow the test is. */
+export async function doubleTap(control: Locator, gapMs = 200): Promise<void> {
+  const page = control.page();
+  await control.tap({ trial: true });
+  const box = await control.boundingBox();
+  if (!box) throw new Error('The control is not on screen.');
+  const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
+  const devtools = await page.context().newCDPSession(page);
+  const firstMs = Date.now();
+  for (const atMs of [firstMs, firstMs + gapMs]) {
+    await page.waitForTimeout(Math.max(0, atMs - Date.now()));
+    const touch = { touchPoints, timestamp: atMs / 1000 };
+    await devtools.send('Input.dispatchTouchEvent', { ...touch, type: 'touchStart' });
+    await devtools.send('Input.dispatchTouchEvent', {
+      ...touch,
+      type: 'touchEnd',
+      touchPoints: [],
+    });
+  }
+  await untilTouchable(page);
 }
