@@ -8,6 +8,12 @@ import { dot, zeros } from './numbers';
 
 const lengthOf = (vector) => Math.sqrt(dot(vector, vector));
 
+function product(rows, inputs) {
+  const outputs = [];
+  new Matrix(rows).times(inputs, outputs);
+  return outputs;
+}
+
 describe('a packed matrix', () => {
   it('agrees with plain multiplication, whatever its shape and the size of its inputs', () => {
     const size = fc.integer({ min: 1, max: 100 });
@@ -23,7 +29,7 @@ describe('a packed matrix', () => {
           const inputs = zeros(ins).map(() =>
             random() < 0.5 ? 0 : (random() - 0.5) * 10 ** power,
           );
-          const outputs = new Matrix(rows).times(inputs);
+          const outputs = product(rows, inputs);
           rows.forEach((row, at) =>
             expect(Math.abs(outputs[at] - dot(row, inputs))).toBeLessThanOrEqual(
               0.03 * lengthOf(row) * lengthOf(inputs),
@@ -37,7 +43,7 @@ describe('a packed matrix', () => {
 
   it('keeps its sums apart when each is as large as it can be', () => {
     const ones = zeros(96).fill(1);
-    const outputs = new Matrix([ones, ones.map((one) => -one), ones]).times(ones);
+    const outputs = product([ones, ones.map((one) => -one), ones], ones);
     expect(outputs.map((output) => Math.round(output / 8))).toEqual([12, -12, 12]);
   });
 });

@@ -102,7 +102,10 @@ export class Decider {
 
   /** Returns the reading of every open word, if any of them has changed. */
   hear(frame: Frame): Reading[] | null {
-    if (this.frames.push(frame) * FRAME_MS > REMEMBERED_MS) this.frames.shift();
+    // Seldom and many at once, since Hermes is slow to shift an array.
+    if (this.frames.push(frame) * FRAME_MS > 2 * REMEMBERED_MS) {
+      this.frames.splice(0, REMEMBERED_MS / FRAME_MS);
+    }
     this.matcher.step(frame.embedding).forEach(({ cost, length }, index) => {
       if (cost >= WORST_COST) return;
       const word = this.words[index];

@@ -26,23 +26,32 @@ const EDGE_BINS = zeros(BANDS + 2).map((_, edge) => {
   return (700 * Math.expm1(mel) * WINDOW) / SAMPLE_RATE;
 });
 
-function transform(real: number[], imaginary: number[]): void {
-  for (let half = 1; half < POINTS; half *= 2) {
-    const stride = half * 2;
-    for (let offset = 0; offset < half; offset++) {
-      const cosine = COSINES[(offset * POINTS) / half];
-      const sine = SINES[(offset * POINTS) / half];
-      for (let low = offset, high = offset + half; high < POINTS; low += stride, high += stride) {
-        const highReal = real[high];
-        const highImaginary = imaginary[high];
-        const turnedReal = highReal * cosine - highImaginary * sine;
-        const turnedImaginary = highReal * sine + highImaginary * cosine;
-        const lowReal = real[low];
-        const lowImaginary = imaginary[low];
-        real[low] = lowReal + turnedReal;
-        imaginary[low] = lowImaginary + turnedImaginary;
-        real[high] = lowReal - turnedReal;
-        imaginary[high] = lowImaginary - turnedImaginary;
+const real = zeros(POINTS);
+const imaginary = zeros(POINTS);
+
+/** A radix-4 Fourier transform, in place, of points in bit-reversed order. */
+function transform(): void {
+  for (let quarter = 1; quarter < POINTS; quarter *= 4) {
+    for (let offset = 0; offset < quarter; offset++) {
+      const turn = (offset * WINDOW) / (4 * quarter);
+      // prettier-ignore
+      const cosB = COSINES[2 * turn], cosC = COSINES[turn], cosD = COSINES[3 * turn],
+        sinB = SINES[2 * turn], sinC = SINES[turn], sinD = SINES[3 * turn];
+      for (let a = offset; a < POINTS; a += 4 * quarter) {
+        // prettier-ignore
+        const b = a + quarter, c = b + quarter, d = c + quarter,
+          ax = real[a], bx = real[b], cx = real[c], dx = real[d],
+          ay = imaginary[a], by = imaginary[b], cy = imaginary[c], dy = imaginary[d],
+          bu = bx * cosB - by * sinB, cu = cx * cosC - cy * sinC, du = dx * cosD - dy * sinD,
+          bv = bx * sinB + by * cosB, cv = cx * sinC + cy * cosC, dv = dx * sinD + dy * cosD;
+        real[a] = ax + bu + cu + du;
+        real[b] = ax - bu + cv - dv;
+        real[c] = ax + bu - cu - du;
+        real[d] = ax - bu - cv + dv;
+        imaginary[a] = ay + bv + cv + dv;
+        imaginary[b] = ay - bv - cu + du;
+        imaginary[c] = ay + bv - cv - dv;
+        imaginary[d] = ay - bv + cu - du;
       }
     }
   }
@@ -50,35 +59,34 @@ function transform(real: number[], imaginary: number[]): void {
 
 /** The power in each mel band of WINDOW samples. */
 export function bandPowers(samples: ArrayLike<number>): number[] {
-  const real = zeros(POINTS);
-  const imaginary = zeros(POINTS);
   for (let point = 0; point < POINTS; point++) {
     const even = 2 * BITS_REVERSED[point];
     real[point] = samples[even] * HANN[even];
     imaginary[point] = samples[even + 1] * HANN[even + 1];
   }
-  transform(real, imaginary);
+  transform();
 
   // The bands are triangles that overlap by half, so each bin is shared between two edges.
-  const atEdges = zeros(BANDS + 2);
-  for (let edge = 0; edge <= BANDS; edge++) {
+  let rising = 0;
+  const atEdges = EDGE_BINS.slice(1).map((to, edge) => {
     const from = EDGE_BINS[edge];
-    const to = EDGE_BINS[edge + 1];
+    let total = rising;
+    rising = 0;
     for (let bin = Math.ceil(from); bin < to; bin++) {
       const mirror = POINTS - bin;
-      const oddReal = imaginary[bin] + imaginary[mirror];
-      const oddImaginary = real[mirror] - real[bin];
-      const x = real[bin] + real[mirror] + oddReal * COSINES[bin] - oddImaginary * SINES[bin];
-      const y =
-        imaginary[bin] - imaginary[mirror] + oddReal * SINES[bin] + oddImaginary * COSINES[bin];
+      // prettier-ignore
+      const ax = real[bin], ay = imaginary[bin], bx = real[mirror], by = imaginary[mirror],
+        cosine = COSINES[bin], sine = SINES[bin];
+      const x = ax + bx + (ay + by) * cosine - (bx - ax) * sine;
+      const y = ay - by + (ay + by) * sine + (bx - ax) * cosine;
       const power = (x * x + y * y) / 4;
-      const upper = (power * (bin - from)) / (to - from);
-      atEdges[edge] += power - upper;
-      atEdges[edge + 1] += upper;
+      total += power;
+      rising += (power * (bin - from)) / (to - from);
     }
-  }
-  // A sample that is not a number silences its window, and spoils nothing after it.
-  return atEdges.slice(1, -1).map((power) => power || 0);
+    // A sample that is not a number silences its window, and spoils nothing after it.
+    return total - rising || 0;
+  });
+  return atEdges.slice(1);
 }
 
 export const featuresOf = (powers: readonly number[]): number[] =>

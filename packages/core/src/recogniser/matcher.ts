@@ -13,8 +13,9 @@ export interface Match {
 /** For each frame that is said at half or twice the taught pace. */
 const WARP_COST = 0.05;
 
-/** For each frame of the templates, the cheapest path that has reached it. */
-interface Paths {
+/** For each frame of the templates, how like it the sound is, and the cheapest path to it. */
+interface Column {
+  likenesses: number[];
   totals: number[];
   lengths: number[];
 }
@@ -24,16 +25,15 @@ export class Matcher {
   /** The templates end to end. */
   private readonly frames: Matrix;
   private readonly sizes: number[];
-  private lastLikenesses: number[];
   /** As they were three, two and one frames ago. The oldest is written over. */
-  private paths: Paths[];
+  private columns: Column[];
 
   constructor(templates: readonly Template[]) {
     const frames = templates.flat();
     this.frames = new Matrix(frames);
     this.sizes = templates.map(({ length }) => length);
-    this.lastLikenesses = zeros(frames.length);
-    this.paths = zeros(3).map(() => ({
+    this.columns = zeros(3).map(() => ({
+      likenesses: zeros(frames.length),
       totals: zeros(frames.length).fill(Infinity),
       lengths: zeros(frames.length),
     }));
@@ -41,12 +41,10 @@ export class Matcher {
 
   /** One match for each template. */
   step(embedding: readonly number[]): Match[] {
-    const [now, beforeLast, last] = this.paths;
-    const { totals, lengths } = now;
-    const { lastLikenesses } = this;
-    const likenesses = this.frames.times(embedding);
-    this.paths = [beforeLast, last, now];
-    this.lastLikenesses = likenesses;
+    const [now, beforeLast, last] = this.columns;
+    const { likenesses, totals, lengths } = now;
+    this.frames.times(embedding, likenesses);
+    this.columns = [beforeLast, last, now];
 
     let end = 0;
     return this.sizes.map((size) => {
@@ -59,7 +57,7 @@ export class Matcher {
         const skipsToStart = at === first + 1;
         const even = last.totals[at - 1] + distance;
         const slow =
-          beforeLast.totals[at - 1] + (1 - lastLikenesses[at] + distance) / 2 + WARP_COST;
+          beforeLast.totals[at - 1] + (1 - last.likenesses[at] + distance) / 2 + WARP_COST;
         const fast =
           (skipsToStart ? 0 : last.totals[at - 2]) + 1 - likenesses[at - 1] + distance + WARP_COST;
         if (even <= slow && even <= fast) {

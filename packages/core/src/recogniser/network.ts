@@ -11,6 +11,7 @@ function matrixOf({ weights, scales }: { weights: string; scales: number[] }): M
   );
 }
 
+const CHANNELS = WEIGHTS.layers[0].gains.length;
 let matrices: Matrix[] | undefined;
 
 /** How many frames back the network can see. */
@@ -22,27 +23,32 @@ export const REACH = WEIGHTS.layers.reduce((sum, { dilation }) => sum + dilation
  */
 export class Network {
   private readonly matrices = (matrices ??= [...WEIGHTS.layers, WEIGHTS.output].map(matrixOf));
-  /** Each layer's last products, oldest first. */
-  private readonly earlier = WEIGHTS.layers.map(({ dilation, scales }) =>
-    zeros(dilation).map(() => zeros(scales.length)),
+  /** Each layer's latest products, in a ring. */
+  private readonly products = WEIGHTS.layers.map(({ dilation, scales }) =>
+    zeros(dilation + 1).map(() => zeros(scales.length)),
   );
+  private readonly state = zeros(CHANNELS);
+  private readonly activations = zeros(CHANNELS);
+  private readonly outputs = zeros(WEIGHTS.output.biases.length);
+  private steps = 0;
 
   step(features: number[]): number[] {
-    const channels = WEIGHTS.layers[0].gains.length;
-    const state = zeros(channels);
-    const activations = zeros(channels);
+    const { state, activations, outputs } = this;
+    const steps = this.steps++;
     WEIGHTS.layers.forEach(({ gains, offsets }, layer) => {
-      const product = this.matrices[layer].times(layer === 0 ? features : activations);
-      const earlier = this.earlier[layer].shift()!;
-      this.earlier[layer].push(product);
-      for (let channel = 0; channel < channels; channel++) {
-        const sum = (state[channel] += product[channel] + earlier[channels + channel]);
+      const ring = this.products[layer];
+      const product = ring[steps % ring.length];
+      const earlier = ring[(steps + 1) % ring.length];
+      this.matrices[layer].times(layer === 0 ? features : activations, product);
+      for (let channel = 0; channel < CHANNELS; channel++) {
+        const sum =
+          (layer === 0 ? 0 : state[channel]) + product[channel] + earlier[CHANNELS + channel];
         const activation = sum * gains[channel] + offsets[channel];
+        state[channel] = sum;
         activations[channel] = activation > 0 ? activation : 0;
       }
     });
-    return this.matrices[WEIGHTS.layers.length]
-      .times(activations)
-      .map((output, index) => output + WEIGHTS.output.biases[index]);
+    this.matrices[WEIGHTS.layers.length].times(activations, outputs);
+    return WEIGHTS.output.biases.map((bias, output) => bias + outputs[output]);
   }
 }

@@ -96,7 +96,8 @@ const LEAST_ONSET = 0.02;
 export function onsetOf({ startMs }: Span, frames: readonly Frame[]): number {
   let total = LEAST_ONSET;
   let moment = 0;
-  for (const { atMs, onset } of frames) {
+  const reachMs = 4 * START_SPREAD_MS;
+  for (const { atMs, onset } of framesBetween(frames, startMs - reachMs, startMs + reachMs)) {
     const weight = onset ** 2 * Math.exp(-0.5 * ((atMs - startMs) / START_SPREAD_MS) ** 2);
     total += weight;
     moment += weight * (atMs - startMs);
