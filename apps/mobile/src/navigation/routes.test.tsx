@@ -33,6 +33,7 @@ const SCREENS = [
   ['drill?caseIds=OLL-27,PLL-T', 'Drill'],
   ['cross', 'Cross practice'],
   ['keyword-test', 'Keyword test'],
+  ['teach-voice', 'Teach your voice'],
   ['account', 'Account'],
 ];
 
