@@ -264,8 +264,9 @@ test.describe('with two months of splits', () => {
     await expect(headline).toHaveText('OLL is 1.00 s slower than the week before.');
 
     await expect(page.getByTestId('recap-oll')).toHaveText('OLL4.00+1.00');
-    await button(page, 'Practise OLL').click();
-    await expect(page).toHaveURL(/drill\?caseIds=OLL/);
+    await expect(page.getByText(/OLL slipped today/)).toBeVisible();
+    await button(page, /^Practise: /).click();
+    await expect(page).toHaveURL(/rung\//);
   });
 
   test('the list sorts by a stage, and a best opens its solves', async ({ page }) => {

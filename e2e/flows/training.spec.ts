@@ -59,7 +59,7 @@ test('acceptance 11: twelve voice solves with a slow F2L change the routine that
   await openTab(page, 'Train');
   await expect(page.getByText('F2L is your weakest stage')).toBeVisible();
   await expect(page.getByText(/Your last 12 voice solves/)).toBeVisible();
-  await expect(block(page, 'Learn F2L cases')).toContainText('10 min');
+  await expect(block(page, 'Lesson: F2L pairs')).toContainText('5 min');
   await expect(block(page, 'Timed solves')).toContainText('Done');
 });
 
@@ -68,18 +68,29 @@ test('a block ticks itself off, stays for the day, and is replaced at midnight',
 }) => {
   await page.clock.install({ time: new Date(2027, 0, 6, 23) });
   const device = { 'routine-minutes': 10 };
-  await openSeeded(page, '/train', { solves: slowF2lSolves(12), device });
+  const lesson = {
+    id: 'rung-f2l',
+    lessonId: 'rung-f2l',
+    completed: true,
+    updatedAt: 1,
+    deleted: false,
+  };
+  const rows = [{ type: 'lessonProgress', record: lesson, unsent: true }] as const;
+  await openSeeded(page, '/train', { solves: slowF2lSolves(12), device, rows: [...rows] });
+  await expect(block(page, 'Learn F2L cases').getByTestId('case-diagram')).toHaveCount(2);
   await block(page, 'Learn F2L cases').click();
-  for (let done = 0; done < 10; done++) {
-    await expect(page.getByText(`${done} of 10`, { exact: true })).toBeVisible();
+  for (let done = 0; done < 6; done++) {
+    if (done < 2) await button(page, 'Just test me').click();
+    await expect(page.getByText(`${done} of 6`, { exact: true })).toBeVisible();
     await button(page, 'Got it').click();
   }
-  await expect(page.getByText('10 of 10 correct')).toBeVisible();
+  await expect(page.getByText('6 of 6 correct')).toBeVisible();
   await button(page, 'Done').click();
   await page.reload();
-  await expect(block(page, 'Learn F2L cases')).toContainText(/F2L 1, F2L 2, F2L 3.*Done/);
+  await expect(block(page, 'Learn F2L cases')).toContainText(/F2L 1, F2L 2.*Done/);
   await page.clock.fastForward('01:01:00');
-  await expect(block(page, 'Learn F2L cases')).toContainText('F2L 4, F2L 5, F2L 6');
+  await expect(block(page, 'Learn F2L cases')).toContainText('F2L 3');
+  await expect(block(page, 'Review F2L cases')).toContainText('F2L 1, F2L 2');
 });
 
 test('the Timer says when a block’s solves are made, and leads back', async ({ page }) => {
@@ -189,6 +200,37 @@ test('a timed drill keeps its case, setup and answers in sight on a phone held s
   }
 });
 
+test('a timed drill keeps its case and Show algorithm in sight on a small phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openSeeded(page, '/drill?caseIds=PLL-Na,PLL-Nb&target=6&mode=timed');
+  await page.getByRole('switch', { name: 'Hide the name' }).scrollIntoViewIfNeeded();
+  await button(page, 'Got it').click();
+  await button(page, 'Undo').waitFor();
+  for (const part of [
+    page.getByTestId('case-diagram'),
+    page.getByTestId('drill-setup'),
+    button(page, 'Show algorithm'),
+  ])
+    await expect(part).toBeInViewport({ ratio: 1 });
+});
+
+test('F2L practice runs by voice, and leaves the solves alone', async ({ page }) => {
+  await installFakeSpeech(page);
+  await page.clock.install({ time: new Date(2027, 0, 6, 12) });
+  await openSeeded(page, '/practice/f2l', { device: VOICE_READY });
+  await page.getByRole('radio', { name: 'Voice' }).click();
+  await expect(button(page, /Say "Go"/)).toBeVisible();
+  await say(page, 'go');
+  await page.clock.fastForward(9000);
+  await say(page, 'done');
+  await expect(page.getByTestId('last-answer')).toContainText('Saved: ');
+  await expect(page.getByTestId('practice-best')).toBeVisible();
+  await page.goto('/stats');
+  await expect(page.getByText(/No solves yet/)).toBeVisible();
+});
+
 test('axe finds nothing serious on Train and its screens', async ({ page }) => {
   await seedRecords(page, {
     solves: slowF2lSolves(20),
@@ -200,6 +242,8 @@ test('axe finds nothing serious on Train and its screens', async ({ page }) => {
     ['/drill?caseIds=F2L-5&target=6', 'Got it'],
     ['/pick-cases', 'Drill'],
     ['/cross', 'Show solution'],
+    ['/practice/slow', 'Skip'],
+    ['/placement', 'Save'],
   ]) {
     await page.goto(path);
     await expect(button(page, ready)).toBeVisible();

@@ -2,9 +2,11 @@ import { CROSS_LENGTHS } from '@cube-timer/core/cross';
 import { parse } from '@cube-timer/core/storage';
 import { DEFAULT_ROUTINE_MINUTES } from '@cube-timer/core/training';
 import { deviceValue } from './device-value';
-import { currentDay } from './today';
 
 const DRILL_TIMINGS = ['off', 'tap', 'voice'] as const;
+
+/** In turns a second. */
+export const METRONOME_RATES = [0, 1, 1.5, 2, 3, 4] as const;
 
 export type DrillTiming = (typeof DRILL_TIMINGS)[number];
 
@@ -21,18 +23,9 @@ export const chosenCrossLength = deviceValue(
   parse.nullable(parse.oneOf(CROSS_LENGTHS)),
   null,
 );
-
-const crossTally = deviceValue(
-  'crosses-practised',
-  parse.object({ day: parse.string, count: parse.number }),
-  { day: '', count: 0 },
-);
-
-export function crossesToday(): number {
-  const { day, count } = crossTally.get();
-  return day === currentDay() ? count : 0;
-}
-
-export function countCross(): Promise<void> {
-  return crossTally.update(() => ({ day: currentDay(), count: crossesToday() + 1 }));
-}
+export const routineByVoice = deviceValue('routine-by-voice', parse.boolean, true);
+export const drillHidesNames = deviceValue('drill-hides-names', parse.boolean, false);
+export const practiceTiming = deviceValue('practice-timing', parse.oneOf(DRILL_TIMINGS), 'tap');
+export const metronomeRate = deviceValue('metronome', parse.oneOf(METRONOME_RATES), 2);
+/** Not drill attempts, which every release would count towards a case being known. */
+export const quizRuns = deviceValue('quiz-runs', parse.map(parse.number), {});

@@ -37,7 +37,7 @@ interface RowText {
   help?: string;
 }
 
-function RowWords({ label, help }: RowText): ReactElement {
+function RowWords({ label, help, below }: RowText & { below?: ReactNode }): ReactElement {
   return (
     <View style={useStyles().words}>
       <AppText variant="label">{label}</AppText>
@@ -46,6 +46,7 @@ function RowWords({ label, help }: RowText): ReactElement {
           {help}
         </AppText>
       )}
+      {below}
     </View>
   );
 }
@@ -54,6 +55,8 @@ interface LinkRowProps extends RowText {
   onPress: () => void;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Under its words. */
+  below?: ReactNode;
   testID?: string;
 }
 
@@ -63,6 +66,7 @@ export function LinkRow({
   help,
   leading,
   trailing,
+  below,
   onPress,
   testID,
 }: LinkRowProps): ReactElement {
@@ -70,7 +74,7 @@ export function LinkRow({
   return (
     <Touchable onPress={onPress} testID={testID} style={[styles.row, styles.ruled]}>
       {leading}
-      <RowWords label={label} help={help} />
+      <RowWords label={label} help={help} below={below} />
       {trailing}
       <Icon name="chevron-forward" size={18} tone="muted" />
     </Touchable>

@@ -1,44 +1,51 @@
 import { expect, it } from 'vitest';
-import { findNextUp } from '.';
+import { courseTasks } from '.';
 
-const COURSE = { basicsIds: ['a', 'b'], stepIds: ['1', '2', '3'] };
 const MINUTE_MS = 60_000;
 
-const nextAfter = (ids, learner = {}) =>
-  findNextUp(
+const leftAfter = (ids, { level = 'never', hasTimedSolve = false, ...course } = {}) =>
+  courseTasks(
     {
-      level: 'never',
-      progress: ids.map((lessonId) => ({ lessonId, completed: true, updatedAt: 10 * MINUTE_MS })),
-      coachedAt: null,
-      hasTimedSolve: false,
-      ...learner,
+      level,
+      hasTimedSolve,
+      finished: ids.map((lessonId) => ({ lessonId, updatedAt: 10 * MINUTE_MS })),
     },
-    COURSE,
-  );
+    {
+      basicsIds: ['a', 'b'],
+      stepIds: ['1', '2', '3'],
+      stepsNeedingHelp: [],
+      coachedAt: null,
+      ...course,
+    },
+  )
+    .map(({ id }) => id)
+    .join(' ');
 
-it('leads a first-timer through the basics and the steps to a timed solve, then the ladder', () => {
-  expect(nextAfter([])).toEqual({ kind: 'basics', index: 0 });
-  expect(nextAfter(['a'])).toEqual({ kind: 'basics', index: 1 });
-  expect(nextAfter(['a', 'b'])).toEqual({ kind: 'step', index: 0 });
-  expect(nextAfter(['a', 'b', '1', '2', '3'])).toEqual({ kind: 'timer' });
-  expect(nextAfter(['a', 'b', '1', '2', '3'], { hasTimedSolve: true })).toEqual({ kind: 'rung' });
+it('leads a first-timer through the basics and the steps to a timed solve', () => {
+  expect(leftAfter([])).toBe('a b 1 2 3');
+  expect(leftAfter(['a', 'b'])).toBe('1 2 3');
+  expect(leftAfter(['a', 'b', '1', '2', '3'])).toBe('timer');
+  expect(leftAfter(['a', 'b', '1', '2', '3'], { hasTimedSolve: true })).toBe('');
 });
 
 it('follows someone who skipped ahead, but fills a gap in the basics', () => {
-  expect(nextAfter(['2'])).toEqual({ kind: 'step', index: 2 });
-  expect(nextAfter(['rung-f2l'])).toEqual({ kind: 'rung' });
-  expect(nextAfter(['b'])).toEqual({ kind: 'basics', index: 0 });
+  expect(leftAfter(['2'])).toBe('3');
+  expect(leftAfter(['b'])).toBe('a 1 2 3');
 });
 
 it('does not take playing with the timer for being able to solve', () => {
-  expect(nextAfter([], { hasTimedSolve: true })).toEqual({ kind: 'basics', index: 0 });
+  expect(leftAfter([], { hasTimedSolve: true })).toBe('a b 1 2 3');
 });
 
 it('returns to a half-solved cube, unless a lesson was finished since', () => {
-  expect(nextAfter(['1'], { coachedAt: 10 * MINUTE_MS - 5 })).toEqual({ kind: 'coach' });
-  expect(nextAfter(['a'], { coachedAt: 5 * MINUTE_MS })).toEqual({ kind: 'basics', index: 1 });
+  expect(leftAfter(['1'], { coachedAt: 10 * MINUTE_MS - 5 })).toBe('coach');
+  expect(leftAfter(['3'], { coachedAt: 11 * MINUTE_MS })).toBe('coach');
+  expect(leftAfter(['a'], { coachedAt: 5 * MINUTE_MS })).toBe('b 1 2 3');
 });
 
-it.each(['can', 'subGoal'])('sends the level %s to the ladder', (level) => {
-  expect(nextAfter([], { level })).toEqual({ kind: 'rung' });
+it('has each step done alone after the first solve', () => {
+  const needy = { stepsNeedingHelp: [3, 1], hasTimedSolve: true };
+  expect(leftAfter(['2'], needy)).toBe('3');
+  expect(leftAfter(['3'], needy)).toBe('alone-3 alone-1');
+  expect(leftAfter([], { ...needy, level: 'can' })).toBe('alone-3 alone-1');
 });

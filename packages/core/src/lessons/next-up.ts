@@ -1,41 +1,51 @@
 import type { LessonProgress, SolverLevel } from '@cube-timer/shared/records';
 
-export type NextUp =
-  { kind: 'basics' | 'step'; index: number } | { kind: 'coach' | 'timer' | 'rung' };
+/** Something left to do before CFOP. Its id is a lesson's, or stands for one in the routine. */
+export type CourseTask = { id: string } & (
+  { kind: 'basics' | 'step' | 'alone'; index: number } | { kind: 'coach' | 'timer' }
+);
 
-export interface Learner {
-  level: SolverLevel;
-  progress: readonly Pick<LessonProgress, 'lessonId' | 'completed' | 'updatedAt'>[];
-  /** When they last followed the coach on a cube that is still unsolved. */
-  coachedAt: number | null;
-  hasTimedSolve: boolean;
-}
-
+/** The way to solving alone, and what this device knows of the learner's place on it. */
 export interface Course {
   basicsIds: readonly string[];
   stepIds: readonly string[];
+  /** The steps, from 1, that they can't yet do alone. */
+  stepsNeedingHelp: readonly number[];
+  /** When they last followed the coach on a cube that is still unsolved. */
+  coachedAt: number | null;
+}
+
+export interface Learner {
+  level: SolverLevel;
+  finished: readonly Pick<LessonProgress, 'lessonId' | 'updatedAt'>[];
+  hasTimedSolve: boolean;
 }
 
 const SAME_MOMENT_MS = 2000;
 
-/** The one thing to do next. Nothing is locked, so it follows those who skip ahead. */
-export function findNextUp(learner: Learner, { basicsIds, stepIds }: Course): NextUp {
-  const finished = learner.progress.filter(({ completed }) => completed);
-  const done = new Set(finished.map(({ lessonId }) => lessonId));
-  const isPastCourse = [...done].some((id) => !basicsIds.includes(id) && !stepIds.includes(id));
-  if (learner.level !== 'never' || isPastCourse) return { kind: 'rung' };
+export function aloneTask(index: number): CourseTask {
+  return { kind: 'alone', id: `alone-${index + 1}`, index };
+}
 
-  const step = stepIds.map((id) => done.has(id)).lastIndexOf(true) + 1;
-  if (step === stepIds.length) return { kind: learner.hasTimedSolve ? 'rung' : 'timer' };
-
+/** What is left of the course, in order. Nothing is locked, so it follows those who skip ahead. */
+export function courseTasks(
+  { level, finished, hasTimedSolve }: Learner,
+  course: Course,
+): CourseTask[] {
+  const { basicsIds, stepIds, coachedAt } = course;
   // The coach ticks off steps as it goes, so only a later lesson shows that its cube was put aside.
-  const { coachedAt } = learner;
   const isCoaching =
     coachedAt !== null && finished.every(({ updatedAt }) => updatedAt < coachedAt + SAME_MOMENT_MS);
-  if (isCoaching) return { kind: 'coach' };
+  if (isCoaching) return [{ kind: 'coach', id: 'coach' }];
 
-  const basic = basicsIds.findIndex((id) => !done.has(id));
-  return step === 0 && basic >= 0
-    ? { kind: 'basics', index: basic }
-    : { kind: 'step', index: step };
+  const done = new Set(finished.map(({ lessonId }) => lessonId));
+  const step = stepIds.map((id) => done.has(id)).lastIndexOf(true) + 1;
+  if (level !== 'never' || step === stepIds.length) {
+    const alone = course.stepsNeedingHelp.map((number) => aloneTask(number - 1));
+    return hasTimedSolve ? alone : [...alone, { kind: 'timer', id: 'timer' }];
+  }
+
+  const basics = basicsIds.map((id, index): CourseTask => ({ kind: 'basics', id, index }));
+  const steps = stepIds.map((id, index): CourseTask => ({ kind: 'step', id, index }));
+  return [...basics.filter(({ id }) => step === 0 && !done.has(id)), ...steps.slice(step)];
 }

@@ -5,7 +5,7 @@ import { finiteOrNull, meanOf } from './averages';
 import type { SolveStats } from './solve-stats';
 import { clearestChange, compareStages, stageAverageMs, type StageChange } from './stage-changes';
 import { COMPARISON_MIN_SOLVES } from './stage-verdict';
-import { STAGE_SAMPLE_SOLVES, countsForStages, summariseStages } from './weakest-stage';
+import { STAGE_SAMPLE_SOLVES, countsForStages } from './weakest-stage';
 
 const DAYS_BEFORE_SOLVES = 2 * STAGE_SAMPLE_SOLVES;
 
@@ -23,8 +23,8 @@ export interface Recap {
   bestMs: number | null;
   /** Null when none of the day's solves counts for the stages. */
   stages: Record<Stage, RecapStage> | null;
-  /** The stage that clearly slipped, or else the weakest. */
-  practise: { stage: Stage; because: 'slipped' | 'weakest' } | null;
+  /** The stage that has clearly got slower, if any has. */
+  slipped: Stage | null;
 }
 
 /** A day's solves in these sessions, summed up. Null if there were none. */
@@ -49,7 +49,6 @@ export function recapOf(stats: SolveStats, sessionIds: string[], day: string): R
       changes,
       STAGES.filter((stage) => changes[stage].byMs > 0),
     );
-  const { weakest } = summariseStages(recent);
   const stageOf = (stage: Stage): RecapStage => ({
     ms: stageAverageMs(split, stage),
     change: changes?.[stage] ?? null,
@@ -60,10 +59,6 @@ export function recapOf(stats: SolveStats, sessionIds: string[], day: string): R
     meanMs: finishedMs.length > 0 ? meanOf(finishedMs) : null,
     bestMs: finiteOrNull(bestMs),
     stages: split.length > 0 ? byStage(stageOf) : null,
-    practise: slipped
-      ? { stage: slipped, because: 'slipped' }
-      : weakest === 'none'
-        ? null
-        : { stage: weakest, because: 'weakest' },
+    slipped,
   };
 }

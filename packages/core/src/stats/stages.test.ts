@@ -114,19 +114,16 @@ describe('today’s recap', () => {
         f2l: { ms: 9500, change: { byMs: -500 } },
         oll: { ms: 4000, change: { byMs: 1000 } },
       },
-      practise: { stage: 'oll', because: 'slipped' },
+      slipped: 'oll',
     });
     expect(recapAsText(summary)).toContain(
       'solves/total: 7/8\nmean: 19.00\nbest: 20.30\nCross: 3.00\nF2L: 9.50',
     );
   });
 
-  it('points at the weakest stage when none slipped, and is empty on a day off', async () => {
-    expect((await recap(dayOf(0, 10, 14_000))).practise).toEqual({
-      stage: 'f2l',
-      because: 'weakest',
-    });
-    expect(await recap([later(0)])).toMatchObject({ stages: null, practise: null });
+  it('names no stage when none slipped, and is empty on a day off', async () => {
+    expect((await recap(dayOf(0, 10, 14_000))).slipped).toBeNull();
+    expect(await recap([later(0)])).toMatchObject({ stages: null, slipped: null });
     expect(await recap(dayOf(1, 10, 14_000))).toBeNull();
   });
 });

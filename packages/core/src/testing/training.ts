@@ -63,10 +63,10 @@ export async function practisingDevice(
         solveStats,
         profile,
         progressOf: progressIndex.progressOf,
-        firstLessonIds: [],
+        course: { basicsIds: [], stepIds: [], stepsNeedingHelp: [], coachedAt: null },
         today: localDayOf(clock.wallMs()),
         minutes: 20,
-        crossesToday: 0,
+        byVoice: true,
         ...changes,
       });
       if (day.unsaved) await records.save('routinePlan', day.plan);

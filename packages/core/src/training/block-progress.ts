@@ -1,42 +1,58 @@
 import type { RoutineBlock, RoutinePlan, Solve } from '@cube-timer/shared/records';
 import { madeOn } from '../results';
+import { practiceId, practiceOfBlock } from './practice';
+import { isSolveBlock } from './routine';
 import type { ProgressOf } from './spacing';
 
 export interface DayOfWork {
   progressOf: ProgressOf;
   /** The day's solves, oldest first. */
-  solves: readonly Pick<Solve, 'createdAt'>[];
-  crosses: number;
-  completedLessonIds: ReadonlySet<string>;
+  solves: readonly Pick<Solve, 'createdAt' | 'mode' | 'splitsMs'>[];
+  isLessonDone: (lessonId: string) => boolean;
 }
 
-/** A drill is not done while one of its cases is untried, however many the others have had. */
-function attemptsDone({ caseIds, target }: RoutineBlock, day: string, work: DayOfWork): number {
-  const counts = caseIds.map((caseId) => madeOn(day, work.progressOf(caseId).history).length);
-  const untried = counts.filter((count) => count === 0).length;
-  return Math.min(
-    counts.reduce((sum, count) => sum + count, 0),
-    target - untried,
-  );
-}
+const isKnown =
+  (progressOf: ProgressOf) =>
+  (caseId: string): boolean =>
+    progressOf(caseId).status === 'known';
 
 /**
- * A solve goes to the block that was last opened before it, or else to the first with room. Only a
- * solve made from the slow block counts as slow.
+ * A drill is not done while one of its cases is untried, however many the others have had. It takes
+ * its attempts out of `spare`, so that none counts for two blocks.
  */
+function takeAttempts(
+  block: RoutineBlock,
+  spare: Map<string, number>,
+  day: string,
+  progressOf: ProgressOf,
+): number {
+  const practice = practiceOfBlock(block);
+  const ids = practice ? [practiceId(practice)] : block.caseIds;
+  const counts = ids.map((id) => spare.get(id) ?? madeOn(day, progressOf(id).history).length);
+  const untried = counts.filter((count) => count === 0).length;
+  const made = counts.reduce((sum, count) => sum + count, 0);
+  const done = Math.max(0, Math.min(made, block.target - untried));
+  for (let taken = 0; taken < done; taken++) counts[counts.indexOf(Math.max(...counts))]--;
+  ids.forEach((id, index) => spare.set(id, counts[index]));
+  const learnt = block.type === 'learn' && untried === 0 && ids.every(isKnown(progressOf));
+  return learnt ? block.target : done;
+}
+
+/** A solve goes to the block that was last opened before it, or else to the first that can take it. */
 function shareSolves(
   blocks: readonly RoutineBlock[],
   solves: DayOfWork['solves'],
 ): Map<RoutineBlock, number> {
   const timed = blocks.filter(({ type }) => type === 'warmUp' || type === 'solves');
-  const latestOpened = [...timed, ...blocks.filter(({ type }) => type === 'slowSolves')].sort(
-    (a, b) => (b.openedAt ?? 0) - (a.openedAt ?? 0),
-  );
-  const counts = new Map<RoutineBlock, number>();
+  const latestOpened = [...timed].sort((a, b) => (b.openedAt ?? 0) - (a.openedAt ?? 0));
+  const counts = new Map(timed.map((block) => [block, 0]));
   const countOf = (block: RoutineBlock): number => counts.get(block) ?? 0;
-  for (const { createdAt } of solves) {
+  for (const { createdAt, mode, splitsMs } of solves) {
+    const spoken = mode === 'voice' && splitsMs !== null;
     const opened = latestOpened.find(({ openedAt }) => openedAt !== null && openedAt <= createdAt);
-    const block = [opened, ...timed].find((each) => each && countOf(each) < each.target);
+    const block = [opened, ...timed].find(
+      (each) => each && countOf(each) < each.target && (spoken || !each.byVoice),
+    );
     if (block) counts.set(block, countOf(block) + 1);
   }
   return counts;
@@ -48,10 +64,20 @@ export function blocksDone(
   work: DayOfWork,
 ): number[] {
   const solves = shareSolves(blocks, work.solves);
+  const spare = new Map<string, number>();
   return blocks.map((block) => {
-    if (block.lessonId !== null) return +work.completedLessonIds.has(block.lessonId);
-    if (block.type === 'cross') return Math.min(work.crosses, block.target);
-    return block.caseIds.length > 0 ? attemptsDone(block, date, work) : (solves.get(block) ?? 0);
+    if (block.lessonId !== null) return +work.isLessonDone(block.lessonId);
+    return solves.get(block) ?? takeAttempts(block, spare, date, work.progressOf);
+  });
+}
+
+/** What outlasts a change of plan: finished blocks, and a begun drill that is still worth its time. */
+export function blocksToKeep(plan: RoutinePlan, minutes: number, work: DayOfWork): RoutineBlock[] {
+  const done = blocksDone(plan, work);
+  return plan.blocks.filter((block, index) => {
+    if (done[index] >= block.target) return true;
+    const needless = block.type === 'learn' && block.caseIds.every(isKnown(work.progressOf));
+    return done[index] > 0 && !isSolveBlock(block) && !needless && block.minutes <= minutes / 2;
   });
 }
 

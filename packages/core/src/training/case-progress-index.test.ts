@@ -1,8 +1,10 @@
 import { algProgressSchema } from '@cube-timer/shared/records';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { ladderCaseIds } from '../lessons/ladder';
+import { localDayOf } from '../results';
 import { FakeClock, memoryDevice } from '../testing';
-import { CaseProgressIndex, isDue } from '.';
+import { CaseProgressIndex, isDue, needsReview } from '.';
 
 const DAY_MS = 86_400_000;
 const SUNE = 'OLL-27';
@@ -68,6 +70,51 @@ describe('spacing', () => {
     expect(dueOn('2027-02-01')).toBe(false);
   });
 
+  it('makes a case due at once when it is marked learning, and a known set over 14 days', async () => {
+    const { sune, progressIndex } = await learner();
+    await progressIndex.setStatus(SUNE, 'learning');
+    expect(sune().nextDueAt).toBe('2027-01-06');
+    await progressIndex.setStatuses(ladderCaseIds, 'known');
+    const days = ladderCaseIds.map((id) => progressIndex.progressOf(id).nextDueAt).sort();
+    expect([days[0], days.at(-1), new Set(days).size]).toEqual(['2027-01-07', '2027-01-20', 14]);
+  });
+
+  it('takes a mark back to what the attempts gave', async () => {
+    const { answer, sune, progressIndex } = await learner();
+    await answer('yy');
+    const earlier = sune();
+    await progressIndex.setStatus(SUNE, 'known');
+    await progressIndex.restoreStatuses([earlier]);
+    expect(sune()).toEqual(earlier);
+  });
+
+  it('starts the run again when a case is set back to new', async () => {
+    const { answer, sune, progressIndex } = await learner();
+    await answer('yyyyyy');
+    await progressIndex.setStatus(SUNE, 'new');
+    await answer('y');
+    expect(sune()).toMatchObject({ status: 'learning', run: 1, nextDueAt: '2027-01-07' });
+  });
+
+  it.each([
+    ['in one sitting', ['yyy'], [1, 4, 18]],
+    ['over two days', ['y', 'yy'], [7]],
+  ])('reviews a case that was learnt %s', async (_, sittings, expected) => {
+    const { answer, sune, clock } = await learner();
+    for (const [index, answers] of sittings.entries()) {
+      if (index > 0) clock.advance(DAY_MS);
+      await answer(answers);
+    }
+    const reviews = [];
+    for (let day = 1; day <= 18; day++) {
+      clock.advance(DAY_MS);
+      if (!needsReview(sune(), localDayOf(clock.wallMs()))) continue;
+      reviews.push(day);
+      await answer('y');
+    }
+    expect(reviews).toEqual(expected);
+  });
+
   it('agrees with replaying every answer and choice in turn, even as the clock runs back', async () => {
     const events = fc.array(fc.constantFrom('y', 'y', 'n', 'new', 'learning', 'known'));
     await fc.assert(
@@ -79,6 +126,7 @@ describe('spacing', () => {
           clock.wallOffsetMs -= 1000;
           if (event.length > 1) {
             await progressIndex.setStatus(SUNE, (status = event));
+            run = 0;
           } else {
             await answer(event);
             run = event === 'y' ? run + 1 : 0;
@@ -99,7 +147,7 @@ it('brings back a status set by hand when the miss that changed it is undone', a
   expect(sune().status).toBe('learning');
   await records.edit('drillAttempt', miss, { deleted: true });
   await records.flushed();
-  const restored = { status: 'known', attempts: 0, nextDueAt: null };
+  const restored = { status: 'known', attempts: 0, nextDueAt: '2027-01-10' };
   expect([sune(), records.get('algProgress', SUNE)]).toMatchObject([restored, restored]);
 });
 

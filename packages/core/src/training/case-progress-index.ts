@@ -2,6 +2,7 @@ import type { AlgProgress, CaseStatus, DrillAttempt } from '@cube-timer/shared/r
 import type { Clock } from '../interfaces';
 import { editedRow, type RecordChange, type RecordStore, type Row } from '../storage';
 import { localDayOf } from '../results';
+import { isPracticeId } from './practice';
 import { deriveProgress, type CaseProgress, type ProgressOf } from './spacing';
 
 /** Older than any edit, so that a record holding only derived counts never wins a merge. */
@@ -9,7 +10,7 @@ const UNEDITED_STAMP = 1;
 const DERIVED_FIELDS = ['status', 'attempts', 'successes', 'lastDrilledAt', 'nextDueAt'] as const;
 
 type UserEdits = Pick<AlgProgress, 'setByHand' | 'userAlg'>;
-export type DrillAnswer = Pick<DrillAttempt, 'id' | 'caseId' | 'correct' | 'timeMs'>;
+export type DrillAnswer = Pick<DrillAttempt, 'id' | 'caseId' | 'correct' | 'timeMs' | 'turns'>;
 
 const byMoment = (a: DrillAttempt, b: DrillAttempt): number =>
   a.at - b.at || (a.id < b.id ? -1 : 1);
@@ -45,14 +46,24 @@ export class CaseProgressIndex {
   }
 
   setStatus(caseId: string, status: CaseStatus): Promise<void> {
-    return this.edit(caseId, () => ({
+    return this.setStatuses([caseId], status);
+  }
+
+  setStatuses(caseIds: readonly string[], status: CaseStatus): Promise<void> {
+    return this.edit(caseIds, (caseId) => ({
       status,
       setByHand: { status, at: this.nextMoment(caseId) },
     }));
   }
 
+  /** Takes back what was set by hand since these were read. */
+  restoreStatuses(earlier: readonly CaseProgress[]): Promise<void> {
+    const byId = new Map(earlier.map((progress) => [progress.caseId, progress.setByHand]));
+    return this.edit([...byId.keys()], (caseId) => ({ setByHand: byId.get(caseId) }));
+  }
+
   setUserAlg(caseId: string, userAlg: string | null): Promise<void> {
-    return this.edit(caseId, () => ({ userAlg }));
+    return this.edit([caseId], () => ({ userAlg }));
   }
 
   private of(caseId: string): CaseProgress {
@@ -69,12 +80,12 @@ export class CaseProgressIndex {
 
   /** Now, or just after the case's latest event if the clock has run back. */
   private nextMoment(caseId: string): number {
-    const setAt = this.records.get('algProgress', caseId)?.setByHand?.at ?? 0;
-    return Math.max(this.clock.wallMs(), setAt + 1, (this.of(caseId).lastDrilledAt ?? 0) + 1);
+    const { setByHand, lastDrilledAt } = this.of(caseId);
+    return Math.max(this.clock.wallMs(), (setByHand?.at ?? 0) + 1, (lastDrilledAt ?? 0) + 1);
   }
 
   private recordOf(caseId: string): AlgProgress {
-    const { run, history, ...fields } = this.of(caseId);
+    const { run, history, learnt, followUpAt, ...fields } = this.of(caseId);
     const stored = this.records.find('algProgress', caseId);
     return {
       ...stored,
@@ -87,16 +98,17 @@ export class CaseProgressIndex {
   }
 
   private edit(
-    caseId: string,
-    fields: () => Partial<UserEdits & Pick<AlgProgress, 'status'>>,
+    caseIds: readonly string[],
+    fields: (caseId: string) => Partial<UserEdits & Pick<AlgProgress, 'status'>>,
   ): Promise<void> {
-    return this.records.commit(() => {
-      // Even a case's first edit is made to its defaults, which must not pass for the user's choices.
-      const record = this.recordOf(caseId);
-      return [
-        editedRow('algProgress', { ...record, ...fields() }, { record }, this.clock.wallMs()),
-      ];
-    });
+    return this.records.commit(() =>
+      caseIds.map((caseId) => {
+        // Even a case's first edit is made to its defaults, which must not pass for the user's choices.
+        const record = this.recordOf(caseId);
+        const edited = { ...record, ...fields(caseId) };
+        return editedRow('algProgress', edited, { record }, this.clock.wallMs());
+      }),
+    );
   }
 
   private restart(): void {
@@ -158,6 +170,7 @@ export class CaseProgressIndex {
    */
   private rowsOutOfStep(caseIds: ReadonlySet<string>): Row[] {
     return [...caseIds].flatMap((caseId): Row[] => {
+      if (isPracticeId(caseId)) return [];
       const record = this.recordOf(caseId);
       const stored = this.records.get('algProgress', caseId);
       const inStep = stored

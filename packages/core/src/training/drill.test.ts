@@ -15,6 +15,7 @@ const attempt = (caseId, correct, timeMs = null) => ({
   caseId,
   correct,
   timeMs,
+  at: 1,
   day: '2027-01-06',
 });
 const progressFrom = (attempts) => (caseId) =>

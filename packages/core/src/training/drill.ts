@@ -1,3 +1,4 @@
+import { countedDrillTimes } from '../cases';
 import type { Random } from '../interfaces';
 import type { DrillAnswer } from './case-progress-index';
 import type { CaseProgress, ProgressOf } from './spacing';
@@ -14,14 +15,22 @@ export interface Drill {
 }
 
 function meanCorrectMs(answers: readonly DrillAnswer[]): number | null {
-  const times = answers.flatMap(({ correct, timeMs }) =>
-    correct && timeMs !== null ? [timeMs] : [],
-  );
+  const times = countedDrillTimes(answers);
   return times.length > 0 ? times.reduce((sum, ms) => sum + ms) / times.length : null;
 }
 
-function recentMs({ history }: CaseProgress): number | null {
+/** The mean of the times among a case's last five attempts. */
+export function recentMs({ history }: CaseProgress): number | null {
   return meanCorrectMs(history.slice(-RECENT_ATTEMPTS));
+}
+
+/** The cases that take clearly longer than the middle one, from the slowest. */
+export function slowCaseIds(cases: readonly { caseId: string; meanMs: number | null }[]): string[] {
+  const timed = cases
+    .flatMap(({ caseId, meanMs }) => (meanMs === null ? [] : { caseId, meanMs }))
+    .sort((a, b) => b.meanMs - a.meanMs);
+  const middleMs = timed[timed.length >> 1]?.meanMs ?? 0;
+  return timed.filter(({ meanMs }) => meanMs > middleMs * SLOW_RATIO).map(({ caseId }) => caseId);
 }
 
 /** Every case once: those last missed, then the slow ones from the slowest, then the rest at random. */
@@ -29,28 +38,27 @@ function dealRound(caseIds: readonly string[], progressOf: ProgressOf, random: R
   const cases = caseIds.map(progressOf).map((progress) => ({
     caseId: progress.caseId,
     missed: progress.history.length > 0 && progress.run === 0,
-    timeMs: recentMs(progress) ?? 0,
+    meanMs: recentMs(progress),
     luck: random(),
   }));
-  const times = cases
-    .map(({ timeMs }) => timeMs)
-    .filter((ms) => ms > 0)
-    .sort((a, b) => a - b);
-  const slowFromMs = (times[(times.length - 1) >> 1] ?? 0) * SLOW_RATIO;
-  const slowness = (timeMs: number): number => (timeMs > slowFromMs ? timeMs : 0);
+  const slow = slowCaseIds(cases).reverse();
   return cases
     .sort(
-      (a, b) => +b.missed - +a.missed || slowness(b.timeMs) - slowness(a.timeMs) || a.luck - b.luck,
+      (a, b) =>
+        +b.missed - +a.missed || slow.indexOf(b.caseId) - slow.indexOf(a.caseId) || a.luck - b.luck,
     )
     .map(({ caseId }) => caseId);
 }
 
+/** A drill that teaches begins `inOrder`, since its later cases build on the earlier ones. */
 export function startDrill(
   caseIds: readonly string[],
   progressOf: ProgressOf,
   random: Random,
+  inOrder = false,
 ): Drill {
-  return { caseIds, round: dealRound(caseIds, progressOf, random), answers: [] };
+  const round = inOrder ? caseIds : dealRound(caseIds, progressOf, random);
+  return { caseIds, round, answers: [] };
 }
 
 /** Moves on from the case on show. `progressOf` already counts this answer. */

@@ -2,6 +2,8 @@ export { remainderOf } from './block-progress';
 export * from './case-progress-index';
 export * from './drill';
 export * from './drill-clock';
+export * from './path';
+export * from './practice';
 export * from './reason';
 export * from './recent-average';
 export * from './routine';

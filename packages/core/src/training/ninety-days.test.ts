@@ -1,12 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { afterEach, expect, it, vi } from 'vitest';
-import { ladderCaseIds, ladderRungs } from '../lessons/ladder';
-import { FakeClock, seededRandom } from '../testing';
+import { findRung, ladderRungs } from '../lessons/ladder';
+import { FakeClock, sampleSolve, seededRandom } from '../testing';
 import { practisingDevice, voiceSolve } from '../testing/training';
-import { answerDrill, dueCaseIds, startDrill } from '.';
+import { answerDrill, dueCaseIds, practiceId, practiceOfBlock, startDrill } from '.';
 
 const DAYS = 90;
 const MINUTES = 20;
+const STAGES = ['cross', 'f2l', 'oll', 'pll'];
+const STEP_IDS = [1, 2, 3, 4, 5, 6, 7].map((step) => `step-${step}`);
 const SPACING_DAYS = [1, 1, 3, 7, 14];
 
 // Each practises just before or after midnight, where an hour's error would change the day.
@@ -42,7 +44,30 @@ const LEARNERS = [
     skips: (day) => day % 3 === 2 || (day > 40 && day < 60),
     zone: 'Australia/Sydney',
     start: [2027, 2, 1, 0, 10],
+    knows: ['two-look-oll', 'two-look-pll', 'f2l'],
   },
+  {
+    name: 'a 55 s solver fresh from the seven steps, with steps 6 and 7 under PLL',
+    level: 'never',
+    finished: STEP_IDS,
+    stagesMs: [8000, 22_000, 5000, 20_000],
+    firstWeakest: 'pll',
+    firstLessons: ['four-stages', 'bottom-cross', 'finger-tricks', 'two-look-oll', 'two-look-pll'],
+    zone: 'Europe/Berlin',
+    start: [2027, 2, 1, 23, 10],
+  },
+  ...[true, false].map((placed) => ({
+    name: `a 16 s solver with an imported history who ${placed ? 'takes' : 'ignores'} placement`,
+    level: 'subGoal',
+    imported: 500,
+    knows: ['two-look-oll', 'two-look-pll', 'f2l', 'full-pll'],
+    placed,
+    stagesMs: [2000, 7400, 3600, 3000],
+    firstWeakest: 'oll',
+    firstLessons: ['plan-cross', 'full-oll'],
+    zone: 'America/Chicago',
+    start: [2027, 2, 1, 0, 10],
+  })),
 ];
 
 afterEach(() => vi.unstubAllEnvs());
@@ -55,20 +80,69 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
   const clock = new FakeClock();
   const device = await practisingDevice({ level: learner.level, goalMs: null }, { clock });
   const { records, progressIndex } = device;
-  const firstLessonIds = ['1', '2', '3', '4', '5', '6', '7'].map((step) => `step-${step}`);
+  const course = { basicsIds: [], stepIds: STEP_IDS, stepsNeedingHelp: [], coachedAt: null };
+  const knownBefore = (learner.knows ?? []).flatMap((id) => findRung(id).caseIds);
+  const isKnown = (id) => knownBefore.includes(id) || progressIndex.progressOf(id).learnt;
+  const lessons = [];
+  const finish = (id) => records.save('lessonProgress', { id, lessonId: id, completed: true });
   const stagesMs = [...learner.stagesMs];
   const started = [];
   const weakestStages = [];
   let made = 0;
-  let crossesToday;
+
+  clock.wallOffsetMs = addDays(start, -1).getTime() - clock.monotonicMs();
+  await records.commit(() =>
+    Array.from({ length: learner.imported ?? 0 }, () => ({
+      type: 'solve',
+      record: sampleSolve(++made, {
+        mode: 'tap',
+        timeMs: Math.round(14_000 + 4000 * random()),
+        splitsMs: null,
+      }),
+      unsent: true,
+    })),
+  );
+  for (const id of learner.finished ?? []) await finish(id);
+  if (learner.knows && learner.placed !== false) {
+    await progressIndex.setStatuses(knownBefore, 'known');
+    await finish('placement');
+  }
+
+  /** A rung comes after what it depends on, unless the solver's times show that they have that. */
+  function expectReadyFor(rung, paceMs) {
+    const earlier = findRung(rung.after);
+    if (!earlier || paceMs < earlier.outgrownBelowMs) return;
+    if (earlier.caseIds.length > 0)
+      expect(earlier.caseIds.filter((id) => !isKnown(id))).toEqual([]);
+    else expect(lessons).toContain(earlier.id);
+  }
+
+  function expectInOrder({ type, caseIds, lessonId }, paceMs) {
+    const taught = ladderRungs.find((rung) => rung.lessonId === lessonId);
+    if (taught) {
+      expectReadyFor(taught, paceMs);
+      expect(learner.knows ?? []).not.toContain(taught.id);
+      lessons.push(taught.id);
+    }
+    for (const caseId of caseIds.filter((id) => progressIndex.progressOf(id).status === 'new')) {
+      const rung = ladderRungs.find((each) => each.caseIds.includes(caseId));
+      expect(type).toBe('learn');
+      expect(knownBefore).not.toContain(caseId);
+      expect(lessons).toContain(rung.id);
+      const earlier = rung.caseIds.slice(0, rung.caseIds.indexOf(caseId));
+      expect([...started, ...caseIds]).toEqual(expect.arrayContaining(earlier));
+    }
+  }
 
   async function drill(caseIds, attempts, today, paceMs) {
     let run = startDrill(caseIds, progressIndex.progressOf, random);
     while (run.answers.length < attempts) {
       const caseId = run.round[0];
       if (!started.includes(caseId)) started.push(caseId);
-      const correct =
-        random() < Math.min(0.95, 0.4 + 0.1 * progressIndex.progressOf(caseId).attempts);
+      const chance = knownBefore.includes(caseId)
+        ? 0.98
+        : 0.4 + 0.1 * progressIndex.progressOf(caseId).attempts;
+      const correct = random() < Math.min(0.98, chance);
       const answer = { id: `a${++made}`, caseId, correct, timeMs: Math.round(paceMs / 10) };
       clock.advance(30_000);
       await progressIndex.recordAttempt(answer);
@@ -80,16 +154,27 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
   }
 
   /** Returns the time that it took, in milliseconds. */
-  async function follow({ type, caseIds, target, lessonId, minutes }, { plan, paceMs }) {
+  async function follow(block, { plan, path }) {
+    const { type, caseIds, target, lessonId, minutes } = block;
+    const { paceMs } = path.position;
+    const practice = practiceOfBlock(block);
+    expectInOrder(block, paceMs);
     const fromMs = clock.monotonicMs();
     if (caseIds.length > 0) {
       await drill(caseIds, target, plan.date, paceMs);
     } else if (type === 'lesson') {
-      await records.save('lessonProgress', { id: lessonId, lessonId, completed: true });
+      await finish(lessonId);
       clock.advance(minutes * 60_000);
-    } else if (type === 'cross') {
-      crossesToday += target;
-      clock.advance(target * 60_000);
+    } else if (practice) {
+      for (let left = target; left > 0; left--) {
+        await progressIndex.recordAttempt({
+          id: `a${++made}`,
+          caseId: practiceId(practice),
+          correct: true,
+          timeMs: null,
+        });
+      }
+      clock.advance(minutes * 60_000);
     } else {
       for (let left = target; left > 0; left--) {
         const splitsMs = stagesMs.map((ms) => Math.round(ms * (0.9 + 0.2 * random())));
@@ -104,8 +189,7 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
   for (let count = 0; count < DAYS; count++) {
     if (learner.skips?.(count)) continue;
     clock.wallOffsetMs = addDays(start, count).getTime() - clock.monotonicMs();
-    crossesToday = 0;
-    const openTrain = () => device.openTrain({ firstLessonIds, crossesToday, minutes: MINUTES });
+    const openTrain = () => device.openTrain({ course, minutes: MINUTES });
     const day = await openTrain();
     const { blocks, date, weakestStage } = day.plan;
     expect(blocks.length).toSatisfy((length) => length >= 3 && length <= 5);
@@ -114,13 +198,16 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
 
     const offered = [...blocks.flatMap(({ caseIds }) => caseIds), ...day.reviewCaseIds];
     expect(offered).toEqual(expect.arrayContaining(dueCaseIds(progressIndex.progressOf, date)));
-    for (const caseId of offered.filter((id) => !started.includes(id))) {
-      const inSet = ladderCaseIds.filter((id) => id.startsWith(caseId.slice(0, 3)));
-      const earlier = inSet.slice(0, inSet.indexOf(caseId));
-      expect([...started, ...offered]).toEqual(expect.arrayContaining(earlier));
-      const rung = ladderRungs.find(({ caseIds }) => caseIds.includes(caseId));
-      if (rung.id.startsWith('full')) expect(day.paceMs).toBeLessThanOrEqual(rung.startsAtMs);
-    }
+    // What Learn marks "Now" is what the routine begins with.
+    const { now } = day.path;
+    const first = blocks.find(({ type }) => type !== 'warmUp');
+    if (now.kind === 'course' && now.task.kind !== 'timer')
+      expect(first.lessonId).toBe(now.task.id);
+    if (now.kind === 'rung' && !lessons.includes(now.rung.id))
+      expect(first.lessonId).toBe(now.rung.lessonId);
+    const fresh = offered.filter((id) => progressIndex.progressOf(id).status === 'new');
+    if (first.lessonId === null)
+      expect(now.rung?.caseIds ?? []).toEqual(expect.arrayContaining(fresh));
 
     let spentMs = 0;
     let opened = blocks;
@@ -131,16 +218,17 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
     }
     expect(spentMs).toBeLessThanOrEqual(MINUTES * 60_000);
     const after = await openTrain();
-    if (after.plan.weakestStage === weakestStage) {
-      expect(after.plan.completedBlocks).toBe(blocks.length);
-    }
+    expect([after.plan.completedBlocks, after.plan.blocks.length]).toEqual([
+      blocks.length,
+      blocks.length,
+    ]);
     if (day.reviewCaseIds.length > 0) {
-      await drill(day.reviewCaseIds, day.reviewCaseIds.length, date, day.paceMs);
+      await drill(day.reviewCaseIds, day.reviewCaseIds.length, date, day.path.position.paceMs);
     }
     expect(dueCaseIds(progressIndex.progressOf, date)).toEqual([]);
 
     // The stage that is trained gets a little faster, and the others more slowly.
-    const trained = ['cross', 'f2l', 'oll', 'pll'].indexOf(weakestStage);
+    const trained = STAGES.indexOf(weakestStage);
     stagesMs.forEach((_, stage) => (stagesMs[stage] *= stage === trained ? 0.98 : 0.997));
   }
 
@@ -150,5 +238,6 @@ it.each(LEARNERS)('$name follows 90 days of routines across a clock change', asy
   if (learner.firstWeakest) {
     expect(weakestStages.find((stage) => stage !== 'none')).toBe(learner.firstWeakest);
   }
+  expect(lessons.slice(0, learner.firstLessons?.length ?? 0)).toEqual(learner.firstLessons ?? []);
   expect(device.errors).toEqual([]);
 });

@@ -1,12 +1,15 @@
 import { GOAL_MIN_MS } from '@cube-timer/shared/limits';
+import type { Profile } from '@cube-timer/shared/records';
 import {
   STAGE_SAMPLE_SOLVES,
   WEAKEST_STAGE_MIN_SOLVES,
   stageTargetMs,
   summariseStages,
+  type SolveStats,
   type SplitSolve,
 } from '../stats';
 import { STAGES, type Stage } from '../results';
+import { paceOf, recentAverage } from './recent-average';
 
 const GOAL_STEPS_MS = [90_000, 60_000, 45_000, 30_000, 20_000, 15_000, 10_000];
 
@@ -16,6 +19,20 @@ export function nextGoalMs(averageMs: number): number {
     GOAL_STEPS_MS.find((stepMs) => stepMs < averageMs) ??
     Math.max(GOAL_MIN_MS, Math.ceil(averageMs / 1000) * 1000 - 1000)
   );
+}
+
+/**
+ * The user's goal or, with none or one that they have passed, the next round time under their pace.
+ * The stages' targets are shares of it, so it is also under what their splits add up to.
+ */
+export function aimedGoalMs(profile: Pick<Profile, 'level' | 'goalMs'>, stats: SolveStats): number {
+  const averageMs = recentAverage(stats)?.ms ?? null;
+  const { goalMs } = profile;
+  const stillAhead = goalMs !== null && goalMs < (averageMs ?? Infinity);
+  const aimMs = stillAhead ? goalMs : nextGoalMs(paceOf(profile.level, averageMs));
+  const { weakest, meanMs } = summariseStages(stats.recentSplitSolves());
+  const splitsMs = STAGES.reduce((sum, stage) => sum + meanMs[stage], 0);
+  return weakest === 'none' || aimMs < splitsMs ? aimMs : nextGoalMs(splitsMs);
 }
 
 export interface StagePace {

@@ -1,4 +1,4 @@
-import type { Solve } from '@cube-timer/shared/records';
+import type { Solve, SolverLevel } from '@cube-timer/shared/records';
 import { isUnproven } from '../results';
 import { currentAverage, type SolveStats } from '../stats';
 import { compareSolves } from '../storage';
@@ -6,6 +6,17 @@ import { compareSolves } from '../storage';
 export interface RecentAverage {
   ms: number;
   size: 5 | 12;
+}
+
+/** For someone with too few solves to have an average. */
+const ASSUMED_PACE_MS: Record<SolverLevel, number> = {
+  never: 180_000,
+  can: 60_000,
+  subGoal: 40_000,
+};
+
+export function paceOf(level: SolverLevel, averageMs: number | null): number {
+  return averageMs ?? ASSUMED_PACE_MS[level];
 }
 
 function latestProven(solves: readonly Solve[], count: number): Solve[] {

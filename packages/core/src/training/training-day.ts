@@ -1,25 +1,18 @@
-import type { Profile, RoutinePlan } from '@cube-timer/shared/records';
+import type { RoutinePlan } from '@cube-timer/shared/records';
 import { ladderCaseIds } from '../lessons/ladder';
 import { madeOn } from '../results';
-import { STAGE_SAMPLE_SOLVES, summariseStages, type SolveStats } from '../stats';
-import { compareSolves, type Draft, type RecordStore, type SessionSolves } from '../storage';
-import { blocksDone } from './block-progress';
-import { nextGoalMs, routineReason, type RoutineReason } from './reason';
-import { recentAverage } from './recent-average';
-import { paceOf, planBlocks } from './routine';
-import { isDue, type ProgressOf } from './spacing';
+import { STAGE_SAMPLE_SOLVES } from '../stats';
+import { compareSolves, type Draft } from '../storage';
+import { blocksDone, blocksToKeep, type DayOfWork } from './block-progress';
+import { readPath, stepId, type Path, type PathSources } from './path';
+import { aimedGoalMs, nextGoalMs, routineReason, type RoutineReason } from './reason';
+import { planBlocks } from './routine';
+import { isDue, needsReview, type ProgressOf } from './spacing';
 
-export interface TrainingSources {
-  records: RecordStore;
-  sessionSolves: SessionSolves;
-  solveStats: SolveStats;
-  progressOf: ProgressOf;
-  profile: Pick<Profile, 'level' | 'goalMs'>;
-  /** The lessons that lead to a first solve, in order. */
-  firstLessonIds: readonly string[];
-  today: string;
+export interface TrainingSources extends PathSources {
   minutes: number;
-  crossesToday: number;
+  /** Whether the timed solves are to be made by voice. */
+  byVoice: boolean;
 }
 
 export interface ReachedGoal {
@@ -29,6 +22,7 @@ export interface ReachedGoal {
 }
 
 export interface TrainingDay {
+  path: Path;
   plan: Draft<'routinePlan'>;
   /** Whether `plan` differs from the stored one, and should be saved. */
   unsaved: boolean;
@@ -38,67 +32,79 @@ export interface TrainingDay {
   reviewCaseIds: string[];
   reason: RoutineReason;
   reached: ReachedGoal | null;
-  paceMs: number;
 }
 
 export function dueCaseIds(progressOf: ProgressOf, today: string): string[] {
   return ladderCaseIds.filter((caseId) => isDue(progressOf(caseId), today));
 }
 
-/** A plan stands for its day, unless the minutes change or a general one can now be a pointed one. */
-function stands(plan: RoutinePlan, minutes: number, weakest: RoutinePlan['weakestStage']): boolean {
-  const planned = plan.blocks.reduce((sum, block) => sum + block.minutes, 0);
-  return planned === minutes && (plan.weakestStage !== 'none' || weakest === 'none');
+function reachedGoal(goalMs: number | null, { average }: Path): ReachedGoal | null {
+  if (goalMs === null || average?.size !== 12 || average.ms >= goalMs) return null;
+  const next = nextGoalMs(average.ms);
+  return next < goalMs ? { goalMs, ao12Ms: average.ms, nextGoalMs: next } : null;
 }
 
-function reachedGoal(goalMs: number | null, ao12Ms: number | null): ReachedGoal | null {
-  if (goalMs === null || ao12Ms === null || ao12Ms >= goalMs) return null;
-  const next = nextGoalMs(ao12Ms);
-  return next < goalMs ? { goalMs, ao12Ms, nextGoalMs: next } : null;
+function workOf({ sessionSolves, progressOf, today, course }: PathSources, path: Path): DayOfWork {
+  const { completedLessonIds } = path.position;
+  return {
+    progressOf,
+    solves: sessionSolves
+      .sessionIds()
+      .flatMap((id) => madeOn(today, sessionSolves.of(id).solves))
+      .sort(compareSolves),
+    isLessonDone: (id) => (id === 'coach' ? course.coachedAt === null : completedLessonIds.has(id)),
+  };
 }
 
-/** The user's goal or, with none, the next round time under their pace. */
-export function aimedGoalMs(profile: TrainingSources['profile'], solveStats: SolveStats): number {
-  return profile.goalMs ?? nextGoalMs(paceOf(profile.level, recentAverage(solveStats)?.ms ?? null));
+/** The day's blocks stand until the path moves, a setting changes or a status is set by hand. */
+function basisOf(
+  { minutes, byVoice, progressOf }: TrainingSources,
+  { now, weakest }: Path,
+): string {
+  const markedAt = Math.max(...ladderCaseIds.map((id) => progressOf(id).setByHand?.at ?? 0));
+  return [stepId(now), weakest, minutes, byVoice, markedAt].join(' ');
 }
 
 /** Everything that Train shows. It reads only the recent end of the history, which must be loaded. */
 export function readTrainingDay(sources: TrainingSources): TrainingDay {
-  const { records, sessionSolves, progressOf, profile, today, minutes } = sources;
-  const average = recentAverage(sources.solveStats);
-  const paceMs = paceOf(profile.level, average?.ms ?? null);
-  const goalMs = aimedGoalMs(profile, sources.solveStats);
-  const splitSolves = sources.solveStats.recentSplitSolves(2 * STAGE_SAMPLE_SOLVES);
-  const { weakest } = summariseStages(splitSolves);
-  const completedLessonIds = new Set(
-    records.list('lessonProgress').flatMap(({ completed, id }) => (completed ? [id] : [])),
-  );
-
-  const stored = records.get('routinePlan', today);
-  const standing = stored && stands(stored, minutes, weakest) ? stored : undefined;
-  const lessonsLeft =
-    profile.level === 'never' && average === null && weakest === 'none'
-      ? sources.firstLessonIds.filter((id) => !completedLessonIds.has(id))
-      : [];
+  const { records, solveStats, progressOf, profile, today, minutes, byVoice } = sources;
+  const path = readPath(sources);
+  const work = workOf(sources, path);
+  const basis = basisOf(sources, path);
+  const stored: RoutinePlan | undefined = records.get('routinePlan', today);
   const blocks =
-    standing?.blocks ?? planBlocks(minutes, { paceMs, weakest, progressOf, lessonsLeft }, today);
+    stored?.basis === basis
+      ? stored.blocks
+      : planBlocks(
+          minutes,
+          { ...path, progressOf, today, byVoice },
+          stored && blocksToKeep(stored, minutes, work),
+        );
 
-  const solves = sessionSolves
-    .sessionIds()
-    .flatMap((id) => madeOn(today, sessionSolves.of(id).solves))
-    .sort(compareSolves);
-  const work = { progressOf, solves, crosses: sources.crossesToday, completedLessonIds };
   const done = blocksDone({ blocks, date: today }, work);
   const completedBlocks = blocks.filter(({ target }, index) => done[index] >= target).length;
-  const weakestStage = standing?.weakestStage ?? weakest;
+  const goalMs = aimedGoalMs(profile, solveStats);
   const planned = new Set(blocks.flatMap(({ caseIds }) => caseIds));
   return {
-    plan: { id: today, date: today, goalMs, weakestStage, blocks, completedBlocks },
-    unsaved: standing?.goalMs !== goalMs || standing.completedBlocks !== completedBlocks,
+    path,
+    plan: {
+      id: today,
+      date: today,
+      goalMs,
+      weakestStage: path.weakest,
+      blocks,
+      completedBlocks,
+      basis,
+    },
+    unsaved:
+      stored?.basis !== basis ||
+      stored.goalMs !== goalMs ||
+      stored.completedBlocks !== completedBlocks,
     done,
-    reviewCaseIds: dueCaseIds(progressOf, today).filter((caseId) => !planned.has(caseId)),
-    reason: routineReason(splitSolves, goalMs),
-    reached: reachedGoal(profile.goalMs, average?.size === 12 ? average.ms : null),
-    paceMs,
+    reviewCaseIds: ladderCaseIds.filter(
+      (id) => needsReview(progressOf(id), today) && !planned.has(id),
+    ),
+    reason: routineReason(solveStats.recentSplitSolves(2 * STAGE_SAMPLE_SOLVES), goalMs),
+    reached: reachedGoal(profile.goalMs, path),
   };
 }

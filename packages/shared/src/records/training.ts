@@ -27,15 +27,19 @@ export const algProgressSchema = recordBaseSchema.extend({
   nextDueAt: localDaySchema.nullable(),
 });
 
+/** Stage practice is stored as attempts too, under a `caseId` that names no case. */
 export const drillAttemptSchema = recordBaseSchema.extend({
   caseId: recordIdSchema,
   correct: z.boolean(),
   timeMs: durationSchema.nullable(),
   at: datetimeSchema,
   day: localDaySchema,
+  /** In cross practice, the length of the best cross. */
+  turns: z.int().min(0).optional(),
 });
 
 const routineBlockSchema = openObject({
+  /** The first release refuses an export with any other type, so a new kind of block is a new field. */
   type: z.enum(['lesson', 'learn', 'review', 'cross', 'warmUp', 'solves', 'slowSolves']),
   caseIds: z.array(recordIdSchema),
   lessonId: recordIdSchema.nullable(),
@@ -44,6 +48,12 @@ const routineBlockSchema = openObject({
   target: z.int().min(1),
   /** When the user last opened it from the routine. */
   openedAt: datetimeSchema.nullable(),
+  /** Makes a 'cross' block the practice of another stage. */
+  stage: z.enum(['f2l', 'lastLayer']).optional(),
+  /** Makes a review a timed one: of the slowest cases, or a sweep to find them. */
+  timed: z.enum(['slowest', 'sweep']).optional(),
+  /** Only voice solves with splits count towards it. */
+  byVoice: z.boolean().optional(),
 });
 
 /** Its id is its date. */
@@ -53,6 +63,8 @@ export const routinePlanSchema = recordBaseSchema.extend({
   weakestStage: z.enum(['cross', 'f2l', 'oll', 'pll', 'none']),
   blocks: z.array(routineBlockSchema),
   completedBlocks: z.int().min(0),
+  /** What its blocks were planned from. When that changes, the unstarted ones are planned again. */
+  basis: z.string().optional(),
 });
 
 export type AlgProgress = z.infer<typeof algProgressSchema>;

@@ -9,7 +9,7 @@ import { recapOf, type Recap } from '@cube-timer/core/stats/recap.ts';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
-import { openStagePractice } from '../../flows/stage-practice';
+import { nowItem, usePath } from '../../flows/path';
 import { useSolveStats } from '../../flows/stats';
 import { useCurrentSession } from '../../store/current-session';
 import { useHistoryLoaded } from '../../store/records';
@@ -21,8 +21,6 @@ import { SplitStrip } from '../../ui/charts/SplitStrip';
 import { Column, Inline } from '../../ui/layout';
 import { StageDot } from '../../ui/timer/SplitTimes';
 import { ShareButton } from '../share/ShareButton';
-
-const REASONS = { slipped: 'slipped today', weakest: 'is your weakest stage' };
 
 function RecapStages({ stages }: { stages: NonNullable<Recap['stages']> }): ReactElement {
   return (
@@ -65,12 +63,15 @@ export function TodayRecap({ onLeave }: TodayRecapProps): ReactElement | null {
   const today = useToday();
   const loaded = useHistoryLoaded();
   const stats = useSolveStats();
+  const path = usePath();
   const recap = loaded ? recapOf(stats, stats.peersOf(sessionId), today) : null;
   if (!recap) return null;
-  const { solves, meanMs, bestMs, stages, practise } = recap;
+  const { solves, meanMs, bestMs, stages, slipped } = recap;
+  const now = nowItem(path);
   const notes = [
     stages?.cross.change && 'Against the days before.',
-    practise && `${STAGE_NAMES[practise.stage]} ${REASONS[practise.because]}.`,
+    slipped && `${STAGE_NAMES[slipped]} slipped today.`,
+    path.weakest !== 'none' && `${STAGE_NAMES[path.weakest]} is your weakest stage.`,
   ].filter(Boolean);
   return (
     <Column role="group" aria-label="Today’s recap">
@@ -93,10 +94,10 @@ export function TodayRecap({ onLeave }: TodayRecapProps): ReactElement | null {
         <Button
           grow
           kind="primary"
-          label={practise ? `Practise ${STAGE_NAMES[practise.stage]}` : 'Open today’s routine'}
+          label={`Practise: ${now.title}`}
           onPress={() => {
             onLeave?.();
-            openStagePractice(navigation, practise?.stage ?? null);
+            now.open(navigation);
           }}
         />
         <ShareButton kind="outline" label="Share today’s recap" subject={{ recap }} />

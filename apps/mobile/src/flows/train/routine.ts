@@ -3,27 +3,15 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { reportingFailure } from '../report-failure';
 import { deviceClock } from '../../lib/device/clock';
-import { caseProgressIndex } from '../../store/case-progress';
-import { records, sessionSolves } from '../../store/records';
-import { solveStats } from '../../store/solve-stats';
-import { currentDay, followDay } from '../../store/today';
-import { crossesToday, routineMinutes } from '../../store/training';
-import { userProfile } from '../../store/user-profile';
-import { FIRST_LESSONS } from './first-lessons';
+import { records } from '../../store/records';
+import { followDay } from '../../store/today';
+import { routineByVoice, routineMinutes } from '../../store/training';
+import { pathSources } from '../path';
 
 export function readToday(): TrainingDay | null {
   if (!records.isLoaded) return null;
-  return readTrainingDay({
-    records,
-    sessionSolves,
-    solveStats,
-    progressOf: caseProgressIndex.progressOf,
-    profile: userProfile(),
-    firstLessonIds: FIRST_LESSONS.map(({ id }) => id),
-    today: currentDay(),
-    minutes: routineMinutes.get(),
-    crossesToday: crossesToday(),
-  });
+  const settings = { minutes: routineMinutes.get(), byVoice: routineByVoice.get() };
+  return readTrainingDay({ ...pathSources(), ...settings });
 }
 
 /**

@@ -5,7 +5,7 @@ declare global {
     Library: { set?: string } | undefined;
     CaseDetail: { caseId: string };
     Rung: { rungId: string };
-    RungLesson: { rungId: string };
+    RungLesson: { rungId: string; from?: 'routine' };
   }
 }
 

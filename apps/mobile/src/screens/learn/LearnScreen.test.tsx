@@ -38,7 +38,8 @@ describe('Continue', () => {
     ['never', [], 'Meet the pieces'],
     ['never', basics, 'Daisy'],
     ['never', ['step-3'], 'Middle edges'],
-    ['never', ['step-7'], 'Time a solve'],
+    ['never', ['step-7'], 'Daisy, by yourself'],
+    ['never', ['step-7', ...[1, 2, 3, 4, 5, 6, 7].map((step) => `alone-${step}`)], 'Time a solve'],
     ['can', [], 'From seven steps to four'],
   ])('for the level %s after %j leads to %s', async (level, done, title) => {
     await startApp({ profile: { level }, path: 'learn', rows: done.map(finished) });

@@ -1,24 +1,24 @@
 import { algCases } from '@cube-timer/core/cases';
+import { ladderRungs, rungProgress } from '@cube-timer/core/lessons/ladder';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLadder } from '../../flows/ladder';
-import { useCompletedLessons } from '../../store/lesson-progress';
+import { PlacementPrompt } from '../../components/train/PlacementPrompt';
+import { nowItem, usePath } from '../../flows/path';
 import { TwoPanes, useIsTablet } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { ContinueCard } from './home/ContinueCard';
-import { BASICS_ITEMS, STEP_ITEMS, type CourseItem } from './home/course';
+import { BASICS_ITEMS, STEP_ITEMS, type CourseItem } from '../../flows/course';
 import { CourseRows } from './home/CourseRows';
 import { CubeHelp } from './home/CubeHelp';
 import { FoldingSection } from './home/FoldingSection';
-import { useNextAction } from './home/next-action';
 import { GetFasterSection } from './ladder/GetFasterSection';
 import { LibrarySection } from './library/LibrarySection';
 
 /** The whole teaching path. For someone who has never solved, this is Beginner Home. */
 export function LearnScreen(): ReactElement {
-  const action = useNextAction();
-  const completed = useCompletedLessons();
-  const { finishedCount, rungCount } = useLadder();
+  const path = usePath();
+  const action = nowItem(path);
+  const completed = path.position.completedLessonIds;
   const progressOf = (items: readonly CourseItem[]): { done: number; total: number } => ({
     done: items.filter(({ lessonId }) => completed.has(lessonId)).length,
     total: items.length,
@@ -31,6 +31,7 @@ export function LearnScreen(): ReactElement {
         first={
           <>
             <ContinueCard action={action} />
+            <PlacementPrompt path={path} />
             {!helpComesLast && <CubeHelp />}
           </>
         }
@@ -53,10 +54,10 @@ export function LearnScreen(): ReactElement {
             <FoldingSection
               title="Get faster"
               current={fast}
-              done={finishedCount}
-              total={rungCount}
+              done={ladderRungs.filter((rung) => rungProgress(rung, path.position).finished).length}
+              total={ladderRungs.length}
             >
-              <GetFasterSection />
+              <GetFasterSection path={path} />
             </FoldingSection>
             <FoldingSection title="CFOP library" current total={algCases.length}>
               <LibrarySection />

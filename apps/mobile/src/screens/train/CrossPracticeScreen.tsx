@@ -1,27 +1,18 @@
-import { bestWhiteCross, type WhiteCross } from '@cube-timer/core/cross';
+import { bestWhiteCross } from '@cube-timer/core/cross';
 import { NotationError } from '@cube-timer/core/cube';
 import { useMemo, type ReactElement } from 'react';
 import { useAppNavigation } from '../../flows/app-navigation';
 import type { ScreenProps } from '../../types/routes';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { Page } from '../../ui/Page';
-import { CrossPractice } from './cross/CrossPractice';
-import { CrossSolution } from './cross/CrossSolution';
+import { CrossPractice } from './practice/CrossPractice';
+import { CrossSolution } from './practice/CrossSolution';
+import { orNotationError } from './notation-param';
 import { parseTarget } from './target-param';
-
-/** An imported solve can hold any text as its scramble. */
-function crossOrError(scramble: string): WhiteCross | NotationError {
-  try {
-    return bestWhiteCross(scramble);
-  } catch (error) {
-    if (error instanceof NotationError) return error;
-    throw error;
-  }
-}
 
 function BestCross({ scramble }: { scramble: string }): ReactElement {
   const navigation = useAppNavigation();
-  const cross = useMemo(() => crossOrError(scramble), [scramble]);
+  const cross = useMemo(() => orNotationError(() => bestWhiteCross(scramble)), [scramble]);
   return (
     <Page title="Best white cross">
       {cross instanceof NotationError ? (

@@ -8,6 +8,7 @@ import { DrillRun } from './drill/DrillRun';
 import { parseTarget } from './target-param';
 
 const TITLE_MAX_CHARS = 40;
+const MODES = ['teach', 'timed'] as const;
 
 export function DrillScreen({ route: { params }, navigation }: ScreenProps<'Drill'>): ReactElement {
   const loaded = useHistoryLoaded();
@@ -17,9 +18,9 @@ export function DrillScreen({ route: { params }, navigation }: ScreenProps<'Dril
   const title = String(params?.title || 'Drill').slice(0, TITLE_MAX_CHARS);
   const target = parseTarget(params?.target);
   if (caseIds.length > 0 && loaded) {
-    return (
-      <DrillRun key={`${caseIds} ${target}`} caseIds={caseIds} title={title} target={target} />
-    );
+    const mode = MODES.find((each) => each === params.mode);
+    const request = { caseIds, title, target, mode, firstLook: params.look === 'first' };
+    return <DrillRun key={JSON.stringify(request)} request={request} />;
   }
   return (
     <Page title={title}>

@@ -1,11 +1,13 @@
 import { CASE_SETS, casesOfSet } from '@cube-timer/core/cases';
-import { ladderCaseIds, ladderRungs } from '@cube-timer/core/lessons/ladder';
+import { caseRungs, ladderCaseIds } from '@cube-timer/core/lessons/ladder';
 import { formatCount } from '@cube-timer/core/results';
-import { dueCaseIds } from '@cube-timer/core/training';
+import { PRACTICES, dueCaseIds } from '@cube-timer/core/training';
+import { usesFirstLook } from '@cube-timer/core/training/drill-card.ts';
 import type { CaseStatus } from '@cube-timer/shared/records';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
+import { PRACTICE_WORDS, openDrill, openPractice, openSweep } from '../../flows/train/open';
 import { useCaseProgress } from '../../store/case-progress';
 import { AppText } from '../../ui/AppText';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -15,6 +17,8 @@ import { LinkRow, RowGroup } from '../../ui/rows';
 interface CaseChoice {
   title: string;
   caseIds: readonly string[];
+  firstLook?: boolean;
+  sweep?: boolean;
 }
 
 type Sheet = { title: string } & ({ choices: readonly CaseChoice[] } | { whyEmpty: string });
@@ -29,7 +33,7 @@ const CATEGORIES: Sheet = {
 
 const RUNGS: Sheet = {
   title: 'A rung of the ladder',
-  choices: ladderRungs.filter(({ caseIds }) => caseIds.length > 0),
+  choices: caseRungs.map(({ title, caseIds }) => ({ title, caseIds, firstLook: true })),
 };
 
 export function DrillSetup({ today }: { today: string }): ReactElement {
@@ -38,6 +42,7 @@ export function DrillSetup({ today }: { today: string }): ReactElement {
   const [sheet, setSheet] = useState<Sheet | null>(null);
   const withStatus = (status: CaseStatus): string[] =>
     ladderCaseIds.filter((caseId) => progressOf(caseId).status === status);
+  const firstLook = usesFirstLook(progressOf);
   const byProgress = [
     {
       title: 'Learning cases',
@@ -55,11 +60,24 @@ export function DrillSetup({ today }: { today: string }): ReactElement {
       whyEmpty:
         'Nothing is due. A case comes back 1, 3, 7 and then 14 days after you get it right.',
     },
-  ];
+  ].map((choice) => ({ ...choice, firstLook }));
+  const known = withStatus('known');
+  const knownSets = CASE_SETS.map((title) => ({
+    title,
+    caseIds: known.filter((caseId) => caseId.startsWith(title)),
+    firstLook,
+    sweep: true,
+  })).filter(({ caseIds }) => caseIds.length > 0);
+  const sweeps: Sheet = {
+    title: 'Timed sweep',
+    ...(known.length > 0
+      ? { choices: knownSets }
+      : { whyEmpty: 'A sweep times the cases that you know, and none is known yet.' }),
+  };
 
-  const start = ({ title, caseIds }: CaseChoice): void => {
+  const start = (choice: CaseChoice): void => {
     setSheet(null);
-    navigation.navigate('Drill', { caseIds: caseIds.join(), title });
+    (choice.sweep ? openSweep : openDrill)(navigation, choice);
   };
   const pickCases = (): void => {
     setSheet(null);
@@ -96,9 +114,14 @@ export function DrillSetup({ today }: { today: string }): ReactElement {
         />
         <LinkRow label="Pick cases" help="One by one, or by shape" onPress={pickCases} />
         <LinkRow
-          label="Cross practice"
-          help="Plan it, solve it, then see a shortest way"
-          onPress={() => navigation.navigate('CrossPractice')}
+          label={sweeps.title}
+          help="Each known case once, to find the slow ones"
+          onPress={() => setSheet(sweeps)}
+        />
+        <LinkRow
+          label="Recognition quiz"
+          help="Name the PLL or OLL, with no cube"
+          onPress={() => navigation.navigate('Quiz')}
         />
       </View>
       {sheet && (
@@ -113,6 +136,24 @@ export function DrillSetup({ today }: { today: string }): ReactElement {
           )}
         </BottomSheet>
       )}
+    </RowGroup>
+  );
+}
+
+export function PracticeList(): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <RowGroup label="Stage practice">
+      <View>
+        {PRACTICES.map((practice) => (
+          <LinkRow
+            key={practice}
+            label={PRACTICE_WORDS[practice].title}
+            help={PRACTICE_WORDS[practice].help}
+            onPress={() => openPractice(navigation, practice)}
+          />
+        ))}
+      </View>
     </RowGroup>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { PlacementPrompt } from '../../components/train/PlacementPrompt';
 import { EmptyNotice } from '../../ui/EmptyNotice';
 import { TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
-import { DrillSetup } from './DrillSetup';
-import { MinutesSetting, RoutineCard } from './routine/RoutineCard';
+import { DrillSetup, PracticeList } from './DrillSetup';
+import { RoutineCard, RoutineSettings } from './routine/RoutineCard';
 import { GoalPrompt, RoutineReason } from './routine/RoutineReason';
 import { useTrainingDay } from '../../flows/train/routine';
 
@@ -17,13 +18,15 @@ export function TrainScreen(): ReactElement {
             <>
               {day.reached && <GoalPrompt reached={day.reached} />}
               <RoutineCard day={day} />
-              <MinutesSetting />
+              <PlacementPrompt path={day.path} />
+              <RoutineSettings onCourse={day.path.tasks.length > 0} />
             </>
           }
           second={
             <>
-              <RoutineReason day={day} />
+              {day.path.tasks.length === 0 && <RoutineReason day={day} />}
               <DrillSetup today={day.plan.date} />
+              <PracticeList />
             </>
           }
         />

@@ -2,12 +2,13 @@ import { findCase } from '@cube-timer/core/cases';
 import { bestWhiteCross } from '@cube-timer/core/cross';
 import { SOLVED_FACELETS, applyMoves } from '@cube-timer/core/cube';
 import { voiceSolve } from '@cube-timer/core/testing/training.ts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { recogniser } from 'expo-speech-recognition';
 import { startApp } from '../../../jest/start-app';
 import { primaryDisk } from '../../lib/storage/disks';
 import { setUserAlg } from '../../store/case-progress';
 import { records } from '../../store/records';
+import { quizRuns } from '../../store/training';
 import { voiceIntroduced } from '../../store/voice-setup';
 
 const press = async (name, role = 'button') => {
@@ -16,6 +17,15 @@ const press = async (name, role = 'button') => {
     fireEvent.press(control);
     await records.flushed();
   });
+};
+const pressAt = (name, timestamp) =>
+  act(async () =>
+    fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { timestamp } }),
+  );
+const timeByTouch = async (ms) => {
+  const startMs = performance.now();
+  await pressAt(/^Start/, startMs);
+  await pressAt('Stop', startMs + ms);
 };
 const sees = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 const textOf = (testID) => screen.getByTestId(testID).props.children;
@@ -34,18 +44,18 @@ describe('Train', () => {
     const rows = solveRows(12, [4000, 26_000, 4000, 6000]);
     await startApp({ path: 'train', profile: { goalMs: 45_000 }, rows });
     await sees('F2L is your weakest stage');
-    await sees('It takes you 26.0 s. To solve in 45 s, aim for 20.3 s.');
-    expect(screen.getByTestId('standing-f2l')).toHaveTextContent(/26.0 s.*5.7 s over.*20.3 s/);
+    await sees('It takes you 26.0 s. To solve in 30 s, aim for 13.5 s.');
+    expect(screen.getByTestId('pace-f2l')).toHaveTextContent(/26.0 s.*12.5 s over.*13.5 s/);
     await press('Aim for 30 s');
-    expect(screen.getByTestId('standing-f2l')).toHaveTextContent(/12.5 s over/);
+    await sees(/share of your goal, 30 s/);
     expect(records.list('routinePlan')).toMatchObject([{ weakestStage: 'f2l', goalMs: 30_000 }]);
   });
 
   it('ticks the cross block off after its crosses', async () => {
-    await startApp({ path: 'train' });
-    await sees('0 of 10 voice solves');
+    await startApp({ path: 'train', rows: solveRows(12, [12_000, 16_000, 5000, 7000]) });
     await press('10', 'radio');
-    await press(/^1 cross, planned/);
+    await press(/^5 crosses/);
+    for (let made = 0; made < 4; made++) await press('Solved, next');
     await press('5', 'radio');
     const { solution } = bestWhiteCross(textOf('cross-scramble'));
     await press('Show solution');
@@ -58,6 +68,40 @@ describe('Train', () => {
     await startApp({ path: 'train', profile: { level: 'never' } });
     await sees('Towards your first solve');
     expect(screen.queryByText(/OLL \d/)).toBeNull();
+  });
+
+  it('takes placement, and then leaves out what is known', async () => {
+    await startApp({ path: 'train', rows: solveRows(12, [3000, 10_000, 5000, 4000]) });
+    await press('Say what I know');
+    expect(await screen.findByRole('switch', { name: 'F2L pairs' })).toBeChecked();
+    await press('Full PLL', 'switch');
+    await press('Save');
+    await sees('Now: Full OLL');
+    expect(records.list('algProgress')).toHaveLength(119 - 47);
+    await press(/^Sweep Two-look PLL/);
+    await timeByTouch(2000);
+    await press('Got it');
+    await sees('1 of 6');
+  });
+
+  it('times a stage by itself, with a metronome for slow solves, and saves no solve', async () => {
+    await startApp({ path: 'practice/slow' });
+    await sees('Metronome, in turns a second');
+    await timeByTouch(30_000);
+    await press('Solved, next');
+    expect(screen.getByTestId('practice-best')).toHaveTextContent(/^(29.99|30.00)$/);
+    expect(records.list('solve')).toEqual([]);
+    await press('Undo');
+    expect(screen.queryByTestId('practice-best')).toBeNull();
+  });
+
+  it('quizzes recognition without touching any case’s progress', async () => {
+    await startApp({ path: 'quiz?set=OLL' });
+    await sees('Which OLL is it?');
+    await press(/^OLL \d/);
+    expect(screen.getByTestId('quiz-score')).toHaveTextContent(/^[01] of 1$/);
+    expect(Object.keys(quizRuns.get())).toHaveLength(1);
+    expect([records.list('drillAttempt'), records.list('algProgress')]).toEqual([[], []]);
   });
 
   it('explains an empty set, and drills a hand-picked one', async () => {
@@ -88,6 +132,33 @@ describe('a drill', () => {
     expect(screen.getByTestId('algorithm')).not.toHaveTextContent(findCase('OLL-27').defaultAlg);
   });
 
+  it('teaches a new case before it tests it, by its edges in the first look', async () => {
+    await startApp({ path: 'drill?caseIds=OLL-45,OLL-44&mode=teach&look=first' });
+    await sees('Ignore the corners. Hold the line across, from left to right.');
+    await press('Next');
+    await press('Next');
+    await sees("Copy: F R U R' U' F'");
+    expect(records.list('drillAttempt')).toEqual([]);
+    await press('Try from memory');
+    expect(screen.getByTestId('drill-case')).toHaveTextContent('Line');
+    await press('Got it');
+    await sees('Learn L');
+  });
+
+  it('can hide the name until the algorithm is shown, and plays those very moves', async () => {
+    await startApp({ path });
+    await press('Hide the name', 'switch');
+    expect(screen.getByTestId('drill-case')).toHaveTextContent('Which case is it?');
+    await press('Show algorithm');
+    expect(screen.getByTestId('drill-case')).toHaveTextContent('OLL 27');
+    const setup = textOf('drill-setup');
+    await press('Watch it in 3D');
+    const moves = (await screen.findAllByTestId('move')).map(
+      (move) => within(move).getByText(/./).props.children,
+    );
+    expect(applyMoves(SOLVED_FACELETS, `${setup} ${moves.join(' ')}`)).toMatch(/^U{9}...R{6}/);
+  });
+
   it('ends at its target with a summary, from which the last answer can be undone', async () => {
     await startApp({ path: `${path}&target=2` });
     await press('Got it');
@@ -103,8 +174,7 @@ describe('a drill', () => {
   it('keeps the time on screen when the write fails, and stores it on the next try', async () => {
     await startApp({ path });
     await press('Tap', 'radio');
-    await press('Start');
-    await press('Stop');
+    await timeByTouch(2000);
     jest.spyOn(primaryDisk, 'update').mockRejectedValueOnce(new Error('The disk is full.'));
     await press('Got it');
     await sees('Not saved. The disk is full.');
@@ -134,6 +204,8 @@ describe('a drill', () => {
 
 it.each([
   ['drill?caseIds=OLL-99', 'No cases to drill'],
+  ['drill/OLL-27/moves?moves=hello', '“hello” is not a move.'],
+  ['practice/nothing', 'There is no such practice'],
   ['drill', 'No cases to drill'],
   ['cross?scramble=R%20hello', '“hello” is not a move.'],
   ['cross?scramble=R', "1 turn: z2 L'"],

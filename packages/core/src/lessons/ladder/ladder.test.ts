@@ -1,15 +1,26 @@
 import { describe, expect, it } from 'vitest';
-import { findRung, ladderCaseIds, ladderRungs, nextRungCases, rungProgress, suggestRung } from '.';
+import {
+  findRung,
+  likelyKnownSets,
+  placementChanges,
+  withAnswer,
+  ladderCaseIds,
+  ladderRungs,
+  nextRungCases,
+  rungProgress,
+  suggestRung,
+} from '.';
 import { TOP_TURNS, algCases, casesOfSet, casesWithIds, edgesOnly, isHome } from '../../cases';
 import { applyMoves } from '../../cube';
 
 const casesOf = (...ids) => ids.flatMap((id) => findRung(id).caseIds);
-const standing = ({ known = [], lessons = [], ...rest }) => ({
-  level: 'can',
-  averageMs: null,
+const lessonIds = (ids) => new Set(ids.map((id) => findRung(id)?.lessonId ?? id));
+const standing = ({ known = [], lapsed = [], lessons = [], today = [], paceMs = 60_000 }) => ({
+  paceMs,
   knownCaseIds: new Set(known),
-  completedLessonIds: new Set(lessons.map((id) => findRung(id).lessonId)),
-  ...rest,
+  lapsedCaseIds: new Set(lapsed),
+  completedLessonIds: lessonIds([...lessons, ...today]),
+  todaysLessonIds: lessonIds(today),
 });
 
 describe('the ladder', () => {
@@ -49,19 +60,55 @@ describe('the suggested rung', () => {
   const basics = ['four-stages', 'bottom-cross', 'finger-tricks'];
   const twoLook = casesOf('two-look-oll', 'two-look-pll');
   it.each([
-    [{ level: 'never' }, 'four-stages'],
-    [{ averageMs: 80_000, lessons: ['four-stages'] }, 'bottom-cross'],
-    [{ averageMs: 80_000, lessons: basics }, 'two-look-oll'],
-    [{ level: 'subGoal' }, 'two-look-oll'],
-    [{ level: 'subGoal', averageMs: 70_000 }, 'four-stages'],
-    [{ averageMs: 40_000, known: twoLook }, 'f2l'],
-    [{ averageMs: 22_000 }, 'full-pll'],
-    [{ averageMs: 22_000, known: casesOf('full-pll') }, 'plan-cross'],
-    [{ averageMs: 12_000 }, 'full-oll'],
-    [{ averageMs: 12_000, known: casesOf('full-oll') }, 'look-ahead'],
-    [{ known: ladderCaseIds, lessons: ladderRungs.map(({ id }) => id) }, 'full-oll'],
-  ])('follows level, times and known cases (%#)', (facts, id) => {
-    expect(suggestRung(standing(facts)).id).toBe(id);
+    [{ paceMs: 180_000 }, 'none', 'four-stages'],
+    [{ lessons: ['four-stages'] }, 'none', 'bottom-cross'],
+    [{ lessons: ['four-stages'], today: ['bottom-cross'] }, 'none', 'bottom-cross'],
+    [{ lessons: basics }, 'none', 'two-look-oll'],
+    [{ paceMs: 40_000 }, 'none', 'two-look-oll'],
+    [{ paceMs: 40_000, known: twoLook }, 'none', 'f2l'],
+    [{ paceMs: 40_000, known: twoLook.slice(1), lapsed: [twoLook[0]] }, 'none', 'f2l'],
+    [{ paceMs: 22_000 }, 'none', 'full-pll'],
+    [{ paceMs: 22_000, lessons: ['placement'] }, 'none', 'two-look-oll'],
+    [{ paceMs: 28_000, lessons: ['two-look-oll'] }, 'none', 'two-look-oll'],
+    [{ paceMs: 16_000 }, 'none', 'plan-cross'],
+    [{ paceMs: 13_000 }, 'none', 'full-oll'],
+    [{ known: ladderCaseIds, lessons: ladderRungs.map(({ id }) => id) }, 'none', undefined],
+    [{}, 'pll', 'four-stages'],
+    [{ lessons: basics }, 'pll', 'two-look-oll'],
+    [{ known: casesOf('two-look-oll') }, 'oll', 'two-look-pll'],
+    [{ known: twoLook }, 'pll', undefined],
+    [{ known: twoLook, paceMs: 28_000 }, 'pll', 'full-pll'],
+    [{ known: [...twoLook, ...casesOf('f2l')] }, 'pll', 'full-pll'],
+    [{ lessons: basics }, 'cross', undefined],
+    [{ paceMs: 20_000 }, 'f2l', 'look-ahead'],
+  ])('follows times, known cases and the weakest stage (%#)', (facts, stage, id) => {
+    expect(suggestRung(standing(facts), stage)?.id).toBe(id);
+  });
+});
+
+describe('placement', () => {
+  const ids = (rungs) => rungs.map(({ id }) => id).join(' ');
+
+  it('suggests sets by the average, and those that are known', () => {
+    expect(ids(likelyKnownSets(standing({ known: casesOf('f2l') })))).toBe('f2l');
+    expect(ids(likelyKnownSets(standing({ paceMs: 16_000 })))).toBe(
+      'two-look-oll two-look-pll f2l full-pll',
+    );
+  });
+
+  it('takes a full set to include its two-look one', () => {
+    const sets = withAnswer([], findRung('full-pll'), true);
+    expect(ids(sets)).toBe('two-look-pll full-pll');
+    expect(ids(withAnswer(sets, findRung('full-pll'), false))).toBe('two-look-pll');
+    expect(withAnswer(sets, findRung('two-look-pll'), false)).toEqual([]);
+  });
+
+  it('changes only what the answers contradict', () => {
+    const position = standing({ known: ['PLL-T', 'F2L-1', ...casesOf('two-look-oll')] });
+    expect(placementChanges([findRung('two-look-pll')], position)).toEqual({
+      known: casesOf('two-look-pll').slice(1),
+      forgotten: casesOf('two-look-oll'),
+    });
   });
 });
 
@@ -75,8 +122,7 @@ describe('a rung', () => {
   });
 
   it('drills a few new cases at a time, and all of them once they are known', () => {
-    expect(nextRungCases(rung, new Set(['OLL-45']))).toEqual(['OLL-44', 'OLL-2']);
-    expect(nextRungCases(rung, new Set(['OLL-45', 'OLL-44', 'OLL-2']))).toHaveLength(4);
+    expect(nextRungCases(rung, new Set(['OLL-45']))).toEqual(['OLL-44', 'OLL-2', 'OLL-27']);
     expect(nextRungCases(rung, new Set(rung.caseIds))).toEqual(rung.caseIds);
   });
 });

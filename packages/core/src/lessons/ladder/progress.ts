@@ -1,5 +1,12 @@
-import type { SolverLevel } from '@cube-timer/shared/records';
-import { ladderRungs, type Rung } from './rungs';
+import type { Stage } from '../../results';
+import { findRung, ladderRungs, type Rung } from './rungs';
+
+/** Stored as a finished lesson once the user has said which sets they know. */
+export const PLACEMENT_ID = 'placement';
+
+const DRILL_MAX_NEW_CASES = 3;
+/** The rungs from here down refine what the earlier ones teach, and wait for the solver's times. */
+const REFINING_FROM_MS = 30_000;
 
 export interface LadderLearning {
   knownCaseIds: ReadonlySet<string>;
@@ -7,9 +14,11 @@ export interface LadderLearning {
 }
 
 export interface LadderPosition extends LadderLearning {
-  level: SolverLevel;
-  /** A recent average, or null with too few solves. */
-  averageMs: number | null;
+  /** The cases that were known until a miss. */
+  lapsedCaseIds: ReadonlySet<string>;
+  /** The lessons that were finished today. */
+  todaysLessonIds: ReadonlySet<string>;
+  paceMs: number;
 }
 
 export interface RungProgress {
@@ -17,15 +26,6 @@ export interface RungProgress {
   total: number;
   finished: boolean;
 }
-
-/** Someone who is chasing a goal, and has no times here yet, is taken to be past the basics. */
-const ASSUMED_AVERAGE_MS: Record<SolverLevel, number> = {
-  never: Infinity,
-  can: Infinity,
-  subGoal: 40_000,
-};
-
-const DRILL_MAX_NEW_CASES = 4;
 
 /** A rung with cases is finished by knowing them, and any other by finishing its lesson. */
 export function rungProgress(rung: Rung, learning: LadderLearning): RungProgress {
@@ -37,24 +37,55 @@ export function rungProgress(rung: Rung, learning: LadderLearning): RungProgress
   return { done, total: steps.length, finished: done === steps.length };
 }
 
-/**
- * The lowest unfinished rung that the solver's times have not outgrown. With none, it is the highest
- * that is unfinished, and at last the top rung.
- */
-export function suggestRung(position: LadderPosition): Rung {
-  const averageMs = position.averageMs ?? ASSUMED_AVERAGE_MS[position.level];
-  const open = ladderRungs.filter((rung) => !rungProgress(rung, position).finished);
-  return (
-    open.find((rung) => averageMs >= rung.outgrownBelowMs) ??
-    open[open.length - 1] ??
-    ladderRungs[ladderRungs.length - 1]
-  );
+/** A slip brings its case back for review, and doesn't send the solver back down the ladder. */
+export function isLearnt(rung: Rung, position: LadderPosition): boolean {
+  const knownCaseIds = new Set([...position.knownCaseIds, ...position.lapsedCaseIds]);
+  return rungProgress(rung, { ...position, knownCaseIds }).finished;
 }
 
-/** The next few cases to learn, all from one batch. A rung that is known is reviewed whole. */
+/** Whether the solver's times stand in for a rung. Once they have said what they know, that holds. */
+export function isOutgrown(rung: Rung, { paceMs, completedLessonIds }: LadderPosition): boolean {
+  const answered = rung.caseIds.length > 0 && completedLessonIds.has(PLACEMENT_ID);
+  return paceMs < rung.outgrownBelowMs && !answered && !completedLessonIds.has(rung.lessonId);
+}
+
+function isPassed(rung: Rung, position: LadderPosition): boolean {
+  // A lesson with a practice of its own keeps the rest of its day for that.
+  const practising =
+    (rung.practice === 'cross' || rung.practice === 'slow') &&
+    position.todaysLessonIds.has(rung.lessonId);
+  return (isLearnt(rung, position) && !practising) || isOutgrown(rung, position);
+}
+
+function isInReach(rung: Rung, position: LadderPosition): boolean {
+  if (rung.startsAtMs > REFINING_FROM_MS || position.paceMs <= rung.startsAtMs) return true;
+  return ladderRungs
+    .slice(0, ladderRungs.indexOf(rung))
+    .every((earlier) => earlier.caseIds.length === 0 || isPassed(earlier, position));
+}
+
+function firstNeededFor(rung: Rung, position: LadderPosition): Rung {
+  const earlier = findRung(rung.after ?? '');
+  return earlier && !isPassed(earlier, position) ? firstNeededFor(earlier, position) : rung;
+}
+
+/**
+ * The rung to work on: the lowest that the stage still needs, or with no stage the lowest of all.
+ * Null when there is nothing new to learn for it yet.
+ */
+export function suggestRung(position: LadderPosition, stage: Stage | 'none'): Rung | null {
+  const own = ladderRungs.filter((rung) => stage === 'none' || rung.stage === stage);
+  const wanted = ladderRungs.find(
+    (rung) =>
+      own.some(({ id, pairedWith }) => rung.id === id || rung.id === pairedWith) &&
+      !isPassed(rung, position) &&
+      isInReach(rung, position),
+  );
+  return wanted ? firstNeededFor(wanted, position) : null;
+}
+
+/** The next few cases to learn. A rung that is known is reviewed whole. */
 export function nextRungCases(rung: Rung, knownCaseIds: ReadonlySet<string>): string[] {
-  const unknown = rung.batches
-    .map(({ caseIds }) => caseIds.filter((id) => !knownCaseIds.has(id)))
-    .find((caseIds) => caseIds.length > 0);
-  return unknown?.slice(0, DRILL_MAX_NEW_CASES) ?? rung.caseIds;
+  const unknown = rung.caseIds.filter((id) => !knownCaseIds.has(id));
+  return unknown.length > 0 ? unknown.slice(0, DRILL_MAX_NEW_CASES) : rung.caseIds;
 }

@@ -1,7 +1,8 @@
 import { casesOfSet, type CaseSet } from '../../cases';
+import type { Stage } from '../../results';
 
-/** What a rung's drill is: its cases, cross practice, or solves on the voice timer. */
-export type RungPractice = 'cases' | 'cross' | 'solves';
+/** What a rung's drill is: its cases, cross practice, slow solves, or solves on the voice timer. */
+export type RungPractice = 'cases' | 'cross' | 'slow' | 'solves';
 
 export interface RungBatch {
   title: string;
@@ -20,8 +21,16 @@ export interface Rung {
   /** The slowest and the fastest average at which it helps most. */
   startsAtMs: number;
   endsAtMs: number;
-  /** A solver who averages less than this has no more need of it. */
+  /** A solver who averages less than this is taken to have learnt it. */
   outgrownBelowMs: number;
+  /** The stage that it speeds up. The first lessons serve them all. */
+  stage: Stage | null;
+  /** The rung that has to be learnt first. */
+  after?: string;
+  /** A rung that it is of little use without, and that therefore follows it. */
+  pairedWith?: string;
+  /** Why it can come before the weakest stage's own rung. */
+  why?: string;
   practice: RungPractice;
   batches: RungBatch[];
   /** The cases of all its batches, in teaching order. */
@@ -60,6 +69,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 90_000,
     endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
+    stage: null,
+    why: 'It shows the stages that everything else builds on.',
     practice: 'solves',
     batches: [],
   },
@@ -75,6 +86,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 90_000,
     endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
+    stage: 'cross',
+    after: 'four-stages',
     practice: 'cross',
     batches: [],
   },
@@ -90,6 +103,9 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 90_000,
     endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
+    stage: null,
+    after: 'four-stages',
+    why: 'An algorithm is best learnt with the right fingers from the start.',
     practice: 'solves',
     batches: [],
   },
@@ -104,6 +120,10 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 60_000,
     endsAtMs: 45_000,
     outgrownBelowMs: 30_000,
+    stage: 'oll',
+    after: 'finger-tricks',
+    pairedWith: 'two-look-pll',
+    why: 'PLL algorithms work only once the top is yellow.',
     practice: 'cases',
     batches: [
       { title: 'First look: edges', caseIds: YELLOW_EDGES, edgesOnly: true },
@@ -118,6 +138,9 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 60_000,
     endsAtMs: 45_000,
     outgrownBelowMs: 30_000,
+    stage: 'pll',
+    after: 'two-look-oll',
+    why: 'Without it, steps 6 and 7 spoil the yellow top.',
     practice: 'cases',
     batches: [
       { title: 'First look: corners', caseIds: ids('PLL', 'T Y') },
@@ -135,6 +158,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 45_000,
     endsAtMs: 30_000,
     outgrownBelowMs: 25_000,
+    stage: 'f2l',
+    after: 'four-stages',
     practice: 'cases',
     batches: [
       'Basic inserts',
@@ -156,7 +181,9 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     ],
     startsAtMs: 30_000,
     endsAtMs: 20_000,
-    outgrownBelowMs: 15_000,
+    outgrownBelowMs: 18_000,
+    stage: 'pll',
+    after: 'two-look-pll',
     practice: 'cases',
     batches: [
       { title: 'J and A perms', caseIds: ids('PLL', 'Ja Jb Aa Ab') },
@@ -177,6 +204,8 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 30_000,
     endsAtMs: 20_000,
     outgrownBelowMs: 15_000,
+    stage: 'cross',
+    after: 'bottom-cross',
     practice: 'cross',
     batches: [],
   },
@@ -187,12 +216,14 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     tips: [
       'Turn at one slow, steady beat, and never stop.',
       'Watch the next pair, not the one in your hands.',
-      'Judge it by your F2L split, over a dozen solves.',
+      'Judge it by the F2L split of your timed solves, over a dozen or more.',
     ],
     startsAtMs: 30_000,
     endsAtMs: 20_000,
     outgrownBelowMs: 15_000,
-    practice: 'solves',
+    stage: 'f2l',
+    after: 'f2l',
+    practice: 'slow',
     batches: [],
   },
   {
@@ -205,7 +236,9 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     ],
     startsAtMs: 20_000,
     endsAtMs: 0,
-    outgrownBelowMs: 0,
+    outgrownBelowMs: 12_000,
+    stage: 'oll',
+    after: 'two-look-pll',
     practice: 'cases',
     batches: [
       'T shapes',

@@ -1,18 +1,20 @@
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAppNavigation } from '../../../flows/app-navigation';
+import type { NowItem } from '../../../flows/path';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { CubePicture } from '../../../ui/cube/CubePicture';
 import { Inline } from '../../../ui/layout';
 import { themedStyles } from '../../../ui/palette';
-import type { NextAction } from './next-action';
 
 const PICTURE_SIZE = 88;
 
-export function ContinueCard({ action }: { action: NextAction }): ReactElement {
+export function ContinueCard({ action }: { action: NowItem }): ReactElement {
   const styles = useStyles();
+  const navigation = useAppNavigation();
   const { place, title, detail, stickers, view, open } = action;
   return (
     <Card testID="next-up" style={styles.card}>
@@ -30,7 +32,12 @@ export function ContinueCard({ action }: { action: NextAction }): ReactElement {
           </AppText>
         </View>
       </Inline>
-      <Button kind="primary" label="Continue" aria-label={`Continue: ${title}`} onPress={open} />
+      <Button
+        kind="primary"
+        label="Continue"
+        aria-label={`Continue: ${title}`}
+        onPress={() => open(navigation)}
+      />
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { useCompletedLessons } from '../../../store/lesson-progress';
 import { Chip } from '../../../ui/Chip';
 import { CubePicture } from '../../../ui/cube/CubePicture';
 import { LinkRow } from '../../../ui/rows';
-import type { CourseItem } from './course';
+import type { CourseItem } from '../../../flows/course';
 
 const ROW_PICTURE_SIZE = 44;
 

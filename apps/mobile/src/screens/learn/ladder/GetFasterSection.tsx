@@ -1,19 +1,19 @@
 import { ladderRungs, rungProgress, rungTimes, type Rung } from '@cube-timer/core/lessons/ladder';
+import { stepId, type Path } from '@cube-timer/core/training';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
-import { useLadder } from '../../../flows/ladder';
 import { AppText } from '../../../ui/AppText';
 import { Chip } from '../../../ui/Chip';
 import { LinkRow } from '../../../ui/rows';
 
 /** The ladder's rungs, for the Learn page. None is locked. */
-export function GetFasterSection(): ReactElement {
+export function GetFasterSection({ path: { position, now } }: { path: Path }): ReactElement {
   const navigation = useAppNavigation();
-  const { position, suggested } = useLadder();
   const progressOf = (rung: Rung): ReactElement => {
     const { done, total, finished } = rungProgress(rung, position);
-    if (finished) return <Chip label="Done" tone="success" />;
+    const current = rung.id === stepId(now);
+    if (finished && !current) return <Chip label="Done" tone="success" />;
     return (
       <>
         {rung.caseIds.length > 0 && (
@@ -21,7 +21,7 @@ export function GetFasterSection(): ReactElement {
             {done} of {total}
           </AppText>
         )}
-        {rung === suggested && <Chip label="Now" inverted />}
+        {current && <Chip label="Now" inverted />}
       </>
     );
   };
@@ -37,6 +37,11 @@ export function GetFasterSection(): ReactElement {
           onPress={() => navigation.navigate('Rung', { rungId: rung.id })}
         />
       ))}
+      <LinkRow
+        label="What you know"
+        help="Mark whole sets as known"
+        onPress={() => navigation.navigate('Placement')}
+      />
     </View>
   );
 }

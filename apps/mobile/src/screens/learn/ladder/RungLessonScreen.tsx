@@ -1,6 +1,7 @@
 import { findRung } from '@cube-timer/core/lessons/ladder';
 import { caseOnPage, rungLesson } from '@cube-timer/core/lessons/ladder/rung-lessons.ts';
 import { useMemo, type ReactElement } from 'react';
+import { openTab } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';
 import { completeLesson } from '../../../store/lesson-progress';
 import type { ScreenProps } from '../../../types/routes';
@@ -11,7 +12,7 @@ import { UnknownRung } from './UnknownRung';
 const DIAGRAM_SIZE = 76;
 
 export function RungLessonScreen({ route, navigation }: ScreenProps<'RungLesson'>): ReactElement {
-  const { rungId } = route.params;
+  const { rungId, from } = route.params;
   const rung = findRung(rungId);
   const lesson = useMemo(() => rung && rungLesson(rung), [rung]);
   if (!rung || !lesson) return <UnknownRung />;
@@ -20,7 +21,9 @@ export function RungLessonScreen({ route, navigation }: ScreenProps<'RungLesson'
     return taught && <CaseDiagram decorative size={DIAGRAM_SIZE} {...taught} />;
   };
   const finish = async (): Promise<void> => {
-    if (await reportingFailure(completeLesson(lesson.id))) navigation.popTo('Rung', { rungId });
+    if (!(await reportingFailure(completeLesson(lesson.id)))) return;
+    if (from === 'routine') openTab(navigation, 'Train');
+    else navigation.popTo('Rung', { rungId });
   };
   return (
     <LessonPlayer key={lesson.id} lesson={lesson} figure={figure} onDone={() => void finish()} />

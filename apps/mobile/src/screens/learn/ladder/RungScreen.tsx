@@ -8,9 +8,12 @@ import {
   type Rung,
 } from '@cube-timer/core/lessons/ladder';
 import { formatCount, formatTime } from '@cube-timer/core/results';
+import { stepId } from '@cube-timer/core/training';
 import type { ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../../flows/app-navigation';
-import { useLadder } from '../../../flows/ladder';
+import { usePath } from '../../../flows/path';
+import { markKnown } from '../../../flows/train/mark-known';
+import { PRACTICE_WORDS, openDrill, openPractice, openSweep } from '../../../flows/train/open';
 import type { AppNavigation, ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
@@ -22,7 +25,6 @@ import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { LinkRow, RowGroup } from '../../../ui/rows';
 import { CaseGroup } from '../library/CaseGroup';
-import { openDrill } from '../library/open-drill';
 import { RungLessonRow } from './RungLessonRow';
 import { UnknownRung } from './UnknownRung';
 
@@ -31,31 +33,37 @@ function practiceOf(
   knownCaseIds: ReadonlySet<string>,
   navigation: AppNavigation,
 ): { label: string; onPress: () => void } {
-  if (rung.practice === 'cross') {
-    return { label: 'Cross practice', onPress: () => navigation.navigate('CrossPractice') };
+  const { practice, title } = rung;
+  if (practice === 'cross' || practice === 'slow') {
+    return {
+      label: PRACTICE_WORDS[practice].title,
+      onPress: () => openPractice(navigation, practice),
+    };
   }
-  if (rung.practice === 'solves') {
+  if (practice === 'solves') {
     return {
       label: 'Time by voice',
       onPress: () => openTab(navigation, 'Timer', { mode: 'voice' }),
     };
   }
   const caseIds = nextRungCases(rung, knownCaseIds);
+  const request = { caseIds, title, firstLook: true };
+  if (knownCaseIds.has(caseIds[0]))
+    return { label: 'Timed sweep', onPress: () => openSweep(navigation, request) };
   return {
-    label: `Drill ${formatCount(caseIds.length, 'case')}`,
-    onPress: () => openDrill(navigation, caseIds, rung.title),
+    label: `Learn ${formatCount(caseIds.length, 'case')}`,
+    onPress: () => openDrill(navigation, { ...request, mode: 'teach' }),
   };
 }
 
 function RungPage({ rung }: { rung: Rung }): ReactElement {
   const navigation = useAppNavigation();
-  const { position, suggested, rungCount } = useLadder();
+  const { position, now, average } = usePath();
   const { done, total, finished } = rungProgress(rung, position);
   const taught = position.completedLessonIds.has(rung.lessonId);
   const place = ladderRungs.indexOf(rung);
   const following = ladderRungs.at(place + 1);
   const openLesson = (): void => navigation.navigate('RungLesson', { rungId: rung.id });
-  const { averageMs } = position;
   return (
     <Page
       title={rung.title}
@@ -80,10 +88,10 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
           <>
             <Inline wrap>
               <AppText variant="label" tone="muted">
-                Rung {place + 1} of {rungCount} · {rungTimes(rung)}
-                {averageMs !== null && ` · You average ${formatTime(averageMs)}`}
+                Rung {place + 1} of {ladderRungs.length} · {rungTimes(rung)}
+                {average && ` · You average ${formatTime(average.ms)}`}
               </AppText>
-              {rung === suggested && !finished && <Chip label="Now" inverted />}
+              {rung.id === stepId(now) && <Chip label="Now" inverted />}
             </Inline>
             <AppText variant="heading">{rung.summary}</AppText>
             {rung.caseIds.length > 0 && (
@@ -96,6 +104,14 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
                 >
                   {done} of {total} cases known
                 </AppText>
+                {!finished && (
+                  <Button
+                    kind="quiet"
+                    icon="checkmark-done"
+                    label={`I know all ${total}`}
+                    onPress={() => markKnown(rung.caseIds)}
+                  />
+                )}
               </Column>
             )}
             <RungLessonRow rung={rung} done={taught} onPress={openLesson} />

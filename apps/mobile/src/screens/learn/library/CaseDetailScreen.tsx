@@ -24,7 +24,7 @@ import { CaseAlgorithms } from './CaseAlgorithms';
 import { CaseHistory } from './CaseHistory';
 import { CaseViewer } from './CaseViewer';
 import { FirstLookNote } from './FirstLookNote';
-import { openDrill } from './open-drill';
+import { openDrill } from '../../../flows/train/open';
 
 const DIAGRAM_SIZES = { phone: 128, tablet: 160 };
 /** The least room for the words beside the diagram, before they drop below it. */
@@ -44,7 +44,7 @@ function CaseDetail({ algCase }: { algCase: AlgCase }): ReactElement {
         <Button
           kind="primary"
           label="Drill this case"
-          onPress={() => openDrill(navigation, [algCase.id], title)}
+          onPress={() => openDrill(navigation, { caseIds: [algCase.id], title })}
         />
       }
     >

@@ -1,10 +1,11 @@
-import { algorithmFor, caseNickname, caseTitle, type AlgCase } from '@cube-timer/core/cases';
-import { EDGE_SHAPES } from '@cube-timer/core/lessons/ladder';
+import { algorithmFor, type AlgCase } from '@cube-timer/core/cases';
+import { drillCard } from '@cube-timer/core/training/drill-card.ts';
 import type { CaseStatus } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
+import { markKnown } from '../../../flows/train/mark-known';
 import { useCaseProgress } from '../../../store/case-progress';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
@@ -13,7 +14,7 @@ import { StatusChip } from '../../../ui/cases/StatusChip';
 import { Column, Inline, useIsTablet } from '../../../ui/layout';
 import { themedStyles } from '../../../ui/palette';
 import { Touchable } from '../../../ui/Touchable';
-import { openDrill } from './open-drill';
+import { openDrill } from '../../../flows/train/open';
 
 const DIAGRAM_SIZE = 76;
 
@@ -36,18 +37,18 @@ const CaseRow = memo(function CaseRow({
 }: CaseRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const nickname = (byEdges ? EDGE_SHAPES[algCase.id]?.name : null) ?? caseNickname(algCase);
+  const { title, nickname, recognition } = drillCard(algCase, byEdges ?? false);
   return (
     <Touchable
       testID="case-row"
-      accessibilityHint={algCase.recognition}
+      accessibilityHint={recognition}
       onPress={() => navigation.navigate('CaseDetail', { caseId: algCase.id })}
       style={[styles.row, useIsTablet() && styles.half]}
     >
       <CaseDiagram decorative algCase={algCase} size={DIAGRAM_SIZE} byEdges={byEdges} />
       <Column gap="xs" style={styles.fill}>
         <Inline wrap style={styles.names}>
-          <AppText bold>{caseTitle(algCase)}</AppText>
+          <AppText bold>{title}</AppText>
           {nickname !== null && (
             <AppText variant="label" tone="muted" style={styles.shrink}>
               {nickname}
@@ -82,16 +83,25 @@ export const CaseGroup = memo(function CaseGroup({
   const ids = cases.map(({ id }) => id);
   return (
     <View>
-      <Inline style={styles.head}>
+      <Inline gap="xs" style={styles.head}>
         <AppText role="heading" aria-level={2} variant="heading" style={styles.fill}>
           {title}
         </AppText>
+        {ids.some((id) => progressOf(id).status !== 'known') && (
+          <Button
+            kind="quiet"
+            label="Mark known"
+            aria-label={`Mark known: ${title}`}
+            onPress={() => markKnown(ids)}
+            style={styles.drill}
+          />
+        )}
         <Button
           kind="quiet"
           icon="play-outline"
           label="Drill"
           aria-label={`Drill ${title}`}
-          onPress={() => openDrill(navigation, ids, title)}
+          onPress={() => openDrill(navigation, { caseIds: ids, title, firstLook: byEdges })}
           style={styles.drill}
         />
       </Inline>

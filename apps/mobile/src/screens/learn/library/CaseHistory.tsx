@@ -1,4 +1,4 @@
-import { drillTimes } from '@cube-timer/core/cases';
+import { drillTimes, isFalseStart } from '@cube-timer/core/cases';
 import { NO_TIME, formatTime, formatWhole, localDayOf } from '@cube-timer/core/results';
 import { isDue, type CaseProgress } from '@cube-timer/core/training';
 import type { DrillAttempt } from '@cube-timer/shared/records';
@@ -19,11 +19,12 @@ const MORE_ROWS = 25;
 
 function dueWords(progress: CaseProgress, today: string): string {
   if (isDue(progress, today)) return 'Today';
-  const { status, nextDueAt } = progress;
-  return status === 'new' || nextDueAt === null ? NO_TIME : format(parseISO(nextDueAt), 'd MMM');
+  const { nextDueAt } = progress;
+  return nextDueAt === null ? NO_TIME : format(parseISO(nextDueAt), 'd MMM');
 }
 
-function AttemptRow({ attempt: { correct, timeMs, at } }: { attempt: DrillAttempt }): ReactElement {
+function AttemptRow({ attempt }: { attempt: DrillAttempt }): ReactElement {
+  const { correct, timeMs, at } = attempt;
   const styles = useStyles();
   return (
     <Inline accessible wrap testID="drill-attempt" style={styles.row}>
@@ -33,7 +34,7 @@ function AttemptRow({ attempt: { correct, timeMs, at } }: { attempt: DrillAttemp
         {format(at, 'd MMM yyyy, HH:mm')}
       </AppText>
       <AppText variant="label" tabular>
-        {formatTime(timeMs)}
+        {correct && isFalseStart(attempt) ? 'False start' : formatTime(timeMs)}
       </AppText>
     </Inline>
   );
@@ -47,11 +48,11 @@ export function CaseHistory({ progress }: { progress: CaseProgress }): ReactElem
   const { history, attempts, successes } = progress;
   const { bestMs, recentMs } = useMemo(() => drillTimes(history), [history]);
   if (!loaded || history.length === 0) {
-    return (
-      <AppText tone="muted">
-        {loaded ? 'Not drilled yet. Three right in a row make it known.' : 'Loading…'}
-      </AppText>
-    );
+    const outlook =
+      progress.status === 'new'
+        ? 'Three right in a row make it known.'
+        : `Due: ${dueWords(progress, today)}.`;
+    return <AppText tone="muted">{loaded ? `Not drilled yet. ${outlook}` : 'Loading…'}</AppText>;
   }
   const figures = {
     Right: `${formatWhole(successes)} of ${formatWhole(attempts)}`,

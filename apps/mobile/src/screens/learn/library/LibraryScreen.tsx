@@ -4,6 +4,7 @@ import type { CaseStatus } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { markKnown } from '../../../flows/train/mark-known';
 import { useCaseProgress } from '../../../store/case-progress';
 import type { ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
@@ -15,7 +16,7 @@ import { Page } from '../../../ui/Page';
 import { Selector, type Choice } from '../../../ui/Selector';
 import { TextField } from '../../../ui/TextField';
 import { CaseGroup } from './CaseGroup';
-import { openDrill } from './open-drill';
+import { openDrill } from '../../../flows/train/open';
 
 type StatusFilter = CaseStatus | 'all';
 
@@ -39,12 +40,9 @@ export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>): Re
   );
   const groups = useMemo(() => groupByShape(cases), [cases]);
   const elsewhere = groups.some((group) => group.set !== set);
+  const caseIds = cases.map(({ id }) => id);
   const drillAll = (): void =>
-    openDrill(
-      navigation,
-      cases.map(({ id }) => id),
-      elsewhere ? 'Chosen cases' : set,
-    );
+    openDrill(navigation, { caseIds, title: elsewhere ? 'Chosen cases' : set });
   const showAll = (): void => {
     setTyped('');
     setStatus('all');
@@ -77,7 +75,14 @@ export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>): Re
           {formatCount(cases.length, 'case')}
           {elsewhere && ` outside ${set}`}
         </AppText>
-        {groups.length > 1 && <Button label={`Drill all ${cases.length}`} onPress={drillAll} />}
+        {groups.length > 1 && (
+          <Inline wrap>
+            {caseIds.some((id) => progressOf(id).status !== 'known') && (
+              <Button kind="quiet" label="Mark all known" onPress={() => markKnown(caseIds)} />
+            )}
+            <Button label={`Drill all ${cases.length}`} onPress={drillAll} />
+          </Inline>
+        )}
       </Inline>
     </Column>
   );

@@ -94,12 +94,15 @@ describe('a rung', () => {
     await waitFor(() => expect(screen.getByTestId('rung-lesson')).toHaveTextContent(/Done/));
   });
 
-  it('counts its known cases, and drills the next few', async () => {
+  it('counts its known cases, and marks a group known with Undo', async () => {
     await startApp({ path: 'rung/two-look-oll' });
-    await screen.findByRole('button', { name: 'Drill 3 cases' });
-    await act(() => setCaseStatus('OLL-45', 'known'));
-    expect(await screen.findByRole('button', { name: 'Drill 2 cases' })).toBeOnTheScreen();
-    expect(screen.getByTestId('rung-progress')).toHaveTextContent(/^1 of 10 cases known/);
+    await screen.findByRole('button', { name: 'Learn 3 cases' });
+    await act(async () => press('button', 'Mark known: Second look: corners'));
+    await waitFor(() =>
+      expect(screen.getByTestId('rung-progress')).toHaveTextContent(/^7 of 10 cases known/),
+    );
+    fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+    await waitFor(() => expect(screen.getByTestId('rung-progress')).toHaveTextContent(/^0 of 10/));
   });
 
   it('leads on from one that does not exist', async () => {

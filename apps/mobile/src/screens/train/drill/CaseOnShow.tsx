@@ -1,36 +1,42 @@
-import { algorithmFor, caseNickname, caseTitle, joinAtTopTurn } from '@cube-timer/core/cases';
+import { algorithmFor, joinAtTopTurn } from '@cube-timer/core/cases';
 import { KNOWN_AFTER_RUN } from '@cube-timer/core/training';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
+import type { Showing } from '../../../flows/train/drill';
 import { useCaseProgress } from '../../../store/case-progress';
+import { drillHidesNames } from '../../../store/training';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { AlgorithmText } from '../../../ui/cases/AlgorithmText';
 import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
 import { StatusChip } from '../../../ui/cases/StatusChip';
 import { Column, Inline, TwoPanes, useIsSideways, useIsTablet } from '../../../ui/layout';
-import type { Showing } from '../../../flows/train/drill';
 
-const DIAGRAM_SIZES = { short: 112, phone: 168, tablet: 300 };
+const DIAGRAM_SIZES = { short: 112, phone: 144, tablet: 300 };
 const SHORT_BELOW_HEIGHT = 720;
 
-function Algorithm({ showing: { algCase, setup } }: { showing: Showing }): ReactElement {
-  const navigation = useAppNavigation();
-  const algorithm = algorithmFor(algCase, useCaseProgress()(algCase.id).userAlg);
+function CaseName({ showing: { card } }: { showing: Showing }): ReactElement {
+  const { status, run } = useCaseProgress()(card.algCase.id);
   return (
-    <Column gap="xs">
-      <AppText variant="caption" tone="muted">
-        {algorithm === algCase.groupedAlg ? 'Algorithm' : 'Your algorithm'}
-      </AppText>
-      <AlgorithmText alg={joinAtTopTurn(joinAtTopTurn(setup.lineUp, algorithm), setup.finish)} />
-      <Button
-        kind="quiet"
-        icon="cube-outline"
-        label="Watch it in 3D"
-        onPress={() => navigation.navigate('CaseDetail', { caseId: algCase.id })}
-      />
-    </Column>
+    <>
+      <Inline wrap style={styles.names}>
+        <AppText role="heading" aria-level={2} variant="title" testID="drill-case">
+          {card.title}
+        </AppText>
+        {card.nickname !== null && (
+          <AppText variant="label" tone="muted">
+            {card.nickname}
+          </AppText>
+        )}
+      </Inline>
+      <Inline wrap>
+        <StatusChip status={status} />
+        <AppText variant="caption" tone="muted">
+          {status === 'known' ? `${run} in a row` : `${run} of ${KNOWN_AFTER_RUN} in a row`}
+        </AppText>
+      </Inline>
+    </>
   );
 }
 
@@ -42,13 +48,24 @@ interface CaseOnShowProps {
 }
 
 export function CaseOnShow({ showing, asked, children }: CaseOnShowProps): ReactElement {
-  const { algCase, setup } = showing;
-  const { status, run } = useCaseProgress()(algCase.id);
-  const [revealed, setRevealed] = useState<Showing | null>(null);
-  const phone = useWindowDimensions().height < SHORT_BELOW_HEIGHT ? 'short' : 'phone';
+  const navigation = useAppNavigation();
+  const { card, setup } = showing;
+  const { algCase, byEdges } = card;
+  const [revealedFor, setRevealedFor] = useState<Showing | null>(null);
+  const revealed = asked || revealedFor === showing;
+  const named = !drillHidesNames.useValue() || revealed;
+  const short = useWindowDimensions().height < SHORT_BELOW_HEIGHT;
   const sideways = useIsSideways();
   const wide = useIsTablet() && !sideways;
-  const nickname = caseNickname(algCase);
+  const algorithm = algorithmFor(algCase, useCaseProgress()(algCase.id).userAlg);
+  const moves = joinAtTopTurn(joinAtTopTurn(setup.lineUp, algorithm), setup.finish);
+  const watch = (): void =>
+    navigation.navigate('CaseMoves', {
+      caseId: algCase.id,
+      setup: setup.moves,
+      moves,
+      ...(byEdges && { look: 'first' }),
+    });
   return (
     <TwoPanes
       stacked={sideways}
@@ -57,39 +74,51 @@ export function CaseOnShow({ showing, asked, children }: CaseOnShowProps): React
           <CaseDiagram
             algCase={algCase}
             stickers={setup.stickers}
-            size={DIAGRAM_SIZES[wide ? 'tablet' : phone]}
+            byEdges={byEdges}
+            decorative={!named || byEdges}
+            size={DIAGRAM_SIZES[wide ? 'tablet' : short ? 'short' : 'phone']}
           />
-          <Column gap="xs" aria-live="polite" style={wide ? styles.centred : styles.names}>
-            <AppText role="heading" aria-level={2} variant="title" testID="drill-case">
-              {caseTitle(algCase)}
-            </AppText>
-            {nickname !== null && <AppText tone="muted">{nickname}</AppText>}
-            <StatusChip status={status} />
-            <AppText variant="label" tone="muted">
-              {run > KNOWN_AFTER_RUN ? `${run} in a row` : `${run} of ${KNOWN_AFTER_RUN} in a row`}
-            </AppText>
+          <Column gap="xs" aria-live="polite" style={wide ? styles.centred : styles.beside}>
+            {named ? (
+              <CaseName showing={showing} />
+            ) : (
+              <AppText role="heading" aria-level={2} variant="heading" testID="drill-case">
+                Which case is it?
+              </AppText>
+            )}
+            {revealed ? (
+              <Button icon="cube-outline" label="Watch it in 3D" onPress={watch} />
+            ) : (
+              <Button
+                icon="eye-outline"
+                label="Show algorithm"
+                onPress={() => setRevealedFor(showing)}
+              />
+            )}
           </Column>
         </Inline>
       }
       second={
         <>
+          {revealed && (
+            <Column gap="xs">
+              <AppText variant="caption" tone="muted">
+                {algorithm === algCase.groupedAlg ? 'Algorithm' : 'Your algorithm'}
+              </AppText>
+              <AlgorithmText alg={moves} />
+            </Column>
+          )}
           <Column gap="xs">
             <AppText variant="caption" tone="muted">
-              Setup, from solved, with yellow on top and green in front
+              Setup, with yellow on top and green in front
             </AppText>
-            <AppText variant="title" testID="drill-setup">
+            <AppText variant={short ? 'heading' : 'title'} testID="drill-setup">
               {setup.moves}
             </AppText>
+            <AppText variant="caption" tone="muted">
+              {card.start}
+            </AppText>
           </Column>
-          {asked || revealed === showing ? (
-            <Algorithm showing={showing} />
-          ) : (
-            <Button
-              icon="eye-outline"
-              label="Show algorithm"
-              onPress={() => setRevealed(showing)}
-            />
-          )}
           {children}
         </>
       }
@@ -100,5 +129,6 @@ export function CaseOnShow({ showing, asked, children }: CaseOnShowProps): React
 const styles = StyleSheet.create({
   stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
   centred: { alignItems: 'center' },
-  names: { flexGrow: 1, flexBasis: 120, alignItems: 'flex-start' },
+  beside: { flexGrow: 1, flexBasis: 160, alignItems: 'flex-start' },
+  names: { maxWidth: '100%', rowGap: 0, alignItems: 'baseline' },
 });

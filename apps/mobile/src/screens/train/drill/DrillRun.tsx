@@ -2,50 +2,42 @@ import { SIZES } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reportingFailure } from '../../../flows/report-failure';
-import { useVoiceGate } from '../../../components/voice/gate';
-import { drillTiming, type DrillTiming } from '../../../store/training';
-import { AppText } from '../../../ui/AppText';
+import { useDrill, type DrillControls } from '../../../flows/train/drill';
+import type { DrillRequest } from '../../../flows/train/open';
+import { useCaseProgress } from '../../../store/case-progress';
+import { drillHidesNames, drillTiming } from '../../../store/training';
 import { Button } from '../../../ui/Button';
-import { Column, Inline, useIsSideways } from '../../../ui/layout';
+import { Inline, useIsSideways } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
-import { Selector } from '../../../ui/Selector';
+import { SwitchRow } from '../../../ui/rows';
 import { TargetProgress } from '../TargetProgress';
+import { useTiming } from '../timing/use-timing';
+import { useDrillWords } from '../timing/voice-words';
 import { CaseOnShow } from './CaseOnShow';
-import { ClockPad, StopAnywhere } from './ClockPad';
 import { LastAnswer } from './LastAnswer';
 import { SummaryPage } from './SummaryPage';
-import { useDrill, type DrillControls } from '../../../flows/train/drill';
-import { useDrillClock } from './use-drill-clock';
-import { useVoiceWords } from './voice-words';
+import { TeachCase } from './TeachCase';
 
-interface DrillRunProps {
-  caseIds: readonly string[];
-  title: string;
-  target: number | null;
-}
-
-interface AnsweringProps extends Omit<DrillRunProps, 'caseIds'> {
+interface AnsweringProps {
+  request: DrillRequest;
   drill: DrillControls;
   onFinish: () => void;
+  /** Given while the case on show isn't known. */
+  onTeach?: () => void;
 }
 
-function Answering({ drill, title, target, onFinish }: AnsweringProps): ReactElement {
-  const { showing } = drill;
-  const answered = showing.drill.answers.length;
-  const sideways = useIsSideways();
-  const timing = drillTiming.useValue();
-  const { inFull } = useVoiceWords();
-  const intro = { title: 'Drill by voice', words: <AppText>{inFull}</AppText> };
-  const gate = useVoiceGate({ intro, offerTest: false });
-  const controls = useDrillClock(timing, drill.answer);
-  const { clock, microphone } = controls;
-
-  const arm = async (): Promise<void> => controls.setArmed(await gate.request());
-  const chooseTiming = (chosen: DrillTiming): void => {
-    controls.reset();
-    void reportingFailure(drillTiming.set(chosen));
-    if (chosen === 'voice') void arm();
-  };
+function Answering({ request, drill, onFinish, onTeach }: AnsweringProps): ReactElement {
+  const { title, target, mode } = request;
+  const { turn } = drill;
+  const chosen = drillTiming.useValue();
+  const { controls, notice, chooser, pad, overlay } = useTiming({
+    timing: mode === 'timed' && chosen === 'off' ? 'tap' : chosen,
+    optional: mode !== 'timed',
+    onChoose: drillTiming.set,
+    words: useDrillWords(),
+    store: drill.answer,
+  });
+  const { clock } = controls;
   const undo = async (): Promise<void> => {
     if (await drill.undo()) controls.reset();
   };
@@ -54,17 +46,13 @@ function Answering({ drill, title, target, onFinish }: AnsweringProps): ReactEle
     <View style={styles.fill}>
       <Page
         title={title}
-        actions={answered > 0 && <Button kind="quiet" label="Finish" onPress={onFinish} />}
-        footerBeside={sideways}
+        actions={turn.count > 0 && <Button kind="quiet" label="Finish" onPress={onFinish} />}
+        scrollKey={turn}
+        footerBeside={useIsSideways()}
         footer={
           <>
-            <LastAnswer showing={showing} onUndo={undo} />
-            {timing !== 'off' && (
-              <ClockPad
-                controls={controls}
-                onArm={timing === 'voice' && microphone === 'off' ? arm : undefined}
-              />
-            )}
+            <LastAnswer turn={turn} onUndo={undo} />
+            {pad}
             <Inline>
               <Button
                 grow
@@ -83,50 +71,53 @@ function Answering({ drill, title, target, onFinish }: AnsweringProps): ReactEle
           </>
         }
       >
-        {target !== null && <TargetProgress done={answered} target={target} />}
-        {timing === 'voice' && gate.notice}
-        <CaseOnShow showing={showing} asked={clock.phase === 'running' && clock.asked}>
-          <Column gap="xs">
-            <AppText variant="caption" tone="muted">
-              Timing
-            </AppText>
-            <Selector<DrillTiming>
-              label="Timing"
-              choices={[
-                { value: 'off', label: 'Off' },
-                { value: 'tap', label: 'Tap' },
-                { value: 'voice', label: 'Voice', greyed: gate.blocked },
-              ]}
-              value={timing}
-              onChange={chooseTiming}
-            />
-            {timing === 'voice' && (
-              <AppText variant="caption" tone="muted">
-                {inFull}
-              </AppText>
-            )}
-          </Column>
+        {target !== undefined && <TargetProgress done={turn.count} target={target} />}
+        {notice}
+        <CaseOnShow showing={turn.task} asked={clock.phase === 'running' && clock.asked}>
+          {onTeach && <Button icon="school-outline" label="Teach me this case" onPress={onTeach} />}
+          {chooser}
+          <SwitchRow
+            label="Hide the name"
+            help="Recognise each case by yourself"
+            value={drillHidesNames.useValue()}
+            onChange={(hidden) => void reportingFailure(drillHidesNames.set(hidden))}
+          />
         </CaseOnShow>
       </Page>
-      <StopAnywhere controls={controls} />
-      {gate.sheet}
+      {overlay}
     </View>
   );
 }
 
-export function DrillRun({ caseIds, title, target }: DrillRunProps): ReactElement {
-  const drill = useDrill(caseIds);
+export function DrillRun({ request }: { request: DrillRequest }): ReactElement {
+  const { target, mode } = request;
+  const drill = useDrill(request);
+  const { count, task } = drill.turn;
+  const caseId = task.card.algCase.id;
+  const { status } = useCaseProgress()(caseId);
   const [endsAfter, setEndsAfter] = useState(target);
-  const answered = drill.showing.drill.answers.length;
-  const resume = (): void => setEndsAfter(target !== null && answered < target ? target : null);
-  if (endsAfter === null || answered < endsAfter) {
-    const onFinish = (): void => setEndsAfter(answered);
-    return <Answering drill={drill} title={title} target={target} onFinish={onFinish} />;
+  /** For each case whose teaching the user has opened or closed, which they did last. */
+  const [teaching, setTeaching] = useState<Record<string, boolean | undefined>>({});
+  const teach = (open: boolean): void => setTeaching({ ...teaching, [caseId]: open });
+
+  if (endsAfter !== undefined && count >= endsAfter) {
+    const resume = (): void => setEndsAfter(count < (target ?? 0) ? target : undefined);
+    const undo = async (): Promise<void> => {
+      if ((await drill.undo()) && endsAfter !== target) resume();
+    };
+    return <SummaryPage request={request} turn={drill.turn} onUndo={undo} onResume={resume} />;
   }
-  const undo = async (): Promise<void> => {
-    if ((await drill.undo()) && endsAfter !== target) resume();
-  };
-  return <SummaryPage showing={drill.showing} onUndo={undo} onResume={resume} />;
+  if (teaching[caseId] ?? (mode === 'teach' && status === 'new')) {
+    return <TeachCase key={caseId} card={task.card} onTaught={() => teach(false)} />;
+  }
+  return (
+    <Answering
+      request={request}
+      drill={drill}
+      onFinish={() => setEndsAfter(count)}
+      onTeach={status === 'known' ? undefined : () => teach(true)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

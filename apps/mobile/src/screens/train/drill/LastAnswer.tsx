@@ -1,46 +1,24 @@
-import { caseTitle } from '@cube-timer/core/cases';
+import { isFalseStart } from '@cube-timer/core/cases';
 import { formatTime } from '@cube-timer/core/results';
-import type { DrillAttempt } from '@cube-timer/shared/records';
+import type { DrillAnswer } from '@cube-timer/core/training';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { useAnnounced } from '../../../ui/announce';
-import { AppText } from '../../../ui/AppText';
-import { Button } from '../../../ui/Button';
-import { Icon } from '../../../ui/Icon';
-import { Inline } from '../../../ui/layout';
+import type { Turn } from '../../../flows/train/answers';
 import type { Showing } from '../../../flows/train/drill';
+import { LastResult } from '../timing/LastResult';
 
-function verdictOn({ correct, timeMs }: Pick<DrillAttempt, 'correct' | 'timeMs'>): string {
-  if (!correct) return 'missed';
-  return timeMs === null ? 'got it' : `got it in ${formatTime(timeMs)}`;
+function verdictOn(answer: DrillAnswer): string {
+  if (!answer.correct) return 'missed';
+  if (isFalseStart(answer)) return 'got it, with a false start';
+  return answer.timeMs === null ? 'got it' : `got it in ${formatTime(answer.timeMs)}`;
 }
 
 export function LastAnswer({
-  showing: { drill, previous },
+  turn: { last },
   onUndo,
 }: {
-  showing: Showing;
+  turn: Turn<Showing>;
   onUndo: () => void;
-}): ReactElement | null {
-  const answer = drill.answers[drill.answers.length - 1];
-  const words = previous ? `${caseTitle(previous.algCase)}: ${verdictOn(answer)}` : undefined;
-  useAnnounced(words);
-  if (!previous) return null;
-  const { correct } = answer;
-  return (
-    <Inline>
-      <Icon
-        name={correct ? 'checkmark-circle' : 'close-circle'}
-        tone={correct ? 'success' : 'danger'}
-      />
-      <AppText variant="label" aria-live="polite" testID="last-answer" style={styles.words}>
-        {words}
-      </AppText>
-      <Button kind="quiet" icon="arrow-undo-outline" label="Undo" onPress={onUndo} />
-    </Inline>
-  );
+}): ReactElement {
+  const words = last ? `${last.turn.task.card.title}: ${verdictOn(last.answer)}` : undefined;
+  return <LastResult words={words} good={last?.answer.correct ?? false} onUndo={onUndo} />;
 }
-
-const styles = StyleSheet.create({
-  words: { flex: 1 },
-});

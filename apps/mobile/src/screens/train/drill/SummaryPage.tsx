@@ -1,11 +1,14 @@
-import { caseTitle, findCase, type AlgCase } from '@cube-timer/core/cases';
+import { findCase, type AlgCase } from '@cube-timer/core/cases';
 import { formatCount, formatTime } from '@cube-timer/core/results';
-import { summariseDrill, type DrillTally } from '@cube-timer/core/training';
+import { slowCaseIds, summariseDrill, type DrillTally } from '@cube-timer/core/training';
+import { drillCard } from '@cube-timer/core/training/drill-card.ts';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
+import type { Turn } from '../../../flows/train/answers';
+import { drillParams, type DrillRequest } from '../../../flows/train/open';
 import { deviceClock } from '../../../lib/device/clock';
 import { useCaseProgress } from '../../../store/case-progress';
 import { AppText } from '../../../ui/AppText';
@@ -26,9 +29,13 @@ function dueWords(day: string): string {
   return days === 1 ? 'due tomorrow' : 'due today';
 }
 
-function CaseResult({ caseId, ...tally }: DrillTally & { caseId: string }): ReactElement {
+function CaseResult({
+  caseId,
+  firstLook,
+  ...tally
+}: DrillTally & { caseId: string; firstLook: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const algCase = findCase(caseId) as AlgCase;
+  const { algCase, title, byEdges } = drillCard(findCase(caseId) as AlgCase, firstLook);
   const { status, nextDueAt } = useCaseProgress()(caseId);
   const facts = [
     `${tally.correct} of ${tally.attempts}`,
@@ -37,9 +44,9 @@ function CaseResult({ caseId, ...tally }: DrillTally & { caseId: string }): Reac
   ];
   return (
     <LinkRow
-      label={caseTitle(algCase)}
+      label={title}
       help={facts.filter(Boolean).join(', ')}
-      leading={<CaseDiagram decorative algCase={algCase} size={DIAGRAM_SIZE} />}
+      leading={<CaseDiagram decorative algCase={algCase} byEdges={byEdges} size={DIAGRAM_SIZE} />}
       trailing={<StatusChip status={status} />}
       onPress={() => navigation.navigate('CaseDetail', { caseId })}
     />
@@ -47,22 +54,25 @@ function CaseResult({ caseId, ...tally }: DrillTally & { caseId: string }): Reac
 }
 
 interface SummaryPageProps {
-  showing: Showing;
+  request: DrillRequest;
+  turn: Turn<Showing>;
   onUndo: () => void;
   onResume: () => void;
 }
 
-export function SummaryPage({ showing, onUndo, onResume }: SummaryPageProps): ReactElement {
+export function SummaryPage({ request, turn, onUndo, onResume }: SummaryPageProps): ReactElement {
   const navigation = useAppNavigation();
-  const { attempts, correct, meanMs, cases, missedCaseIds } = summariseDrill(showing.drill);
-  const drillMissed = (): void =>
-    navigation.replace('Drill', { caseIds: missedCaseIds.join(), title: 'Missed cases' });
+  const { attempts, correct, meanMs, cases, missedCaseIds } = summariseDrill(turn.task.drill);
+  const { firstLook = false } = request;
+  const slow = slowCaseIds(cases);
+  const drillAgain = (next: DrillRequest): void =>
+    navigation.replace('Drill', drillParams({ ...next, firstLook }));
   return (
     <Page
       title="Summary"
       footer={
         <>
-          <LastAnswer showing={showing} onUndo={onUndo} />
+          <LastAnswer turn={turn} onUndo={onUndo} />
           <Inline>
             <Button grow label="Keep going" onPress={onResume} />
             <Button grow kind="primary" label="Done" onPress={() => navigation.goBack()} />
@@ -80,12 +90,18 @@ export function SummaryPage({ showing, onUndo, onResume }: SummaryPageProps): Re
       {missedCaseIds.length > 0 && (
         <Button
           label={`Drill ${formatCount(missedCaseIds.length, 'missed case')}`}
-          onPress={drillMissed}
+          onPress={() => drillAgain({ caseIds: missedCaseIds, title: 'Missed cases' })}
+        />
+      )}
+      {slow.length > 0 && (
+        <Button
+          label={`Drill ${formatCount(slow.length, 'slow case')}`}
+          onPress={() => drillAgain({ caseIds: slow, title: 'Slow cases', mode: 'timed' })}
         />
       )}
       <View>
         {cases.map((result) => (
-          <CaseResult key={result.caseId} {...result} />
+          <CaseResult key={result.caseId} {...result} firstLook={firstLook} />
         ))}
       </View>
     </Page>

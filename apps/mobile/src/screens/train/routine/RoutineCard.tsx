@@ -3,31 +3,76 @@ import { ROUTINE_MINUTES, type TrainingDay } from '@cube-timer/core/training';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
+import { nowItem } from '../../../flows/path';
 import { reportingFailure } from '../../../flows/report-failure';
-import { routineMinutes } from '../../../store/training';
+import { routineByVoice, routineMinutes } from '../../../store/training';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
+import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
+import { Chip } from '../../../ui/Chip';
 import { Icon } from '../../../ui/Icon';
-import { Column } from '../../../ui/layout';
-import { LinkRow, RowGroup } from '../../../ui/rows';
+import { Column, Inline } from '../../../ui/layout';
+import { LinkRow, RowGroup, SwitchRow } from '../../../ui/rows';
 import { Selector } from '../../../ui/Selector';
-import { blockWords, namedCases, openBlock } from './blocks';
+import { blockWords, cardsOf, namedCases, openBlock, openReview } from './blocks';
 import { goalSeconds, seconds, tenths } from './seconds';
 
 const MINUTE_CHOICES = ROUTINE_MINUTES.map((value) => ({ value, label: String(value) }));
 
-function headline({ plan }: TrainingDay): string {
+const PICTURE_SIZE = 40;
+const CASES_PICTURED = 4;
+
+function headline({ plan, path: { tasks } }: TrainingDay): string {
+  if (tasks[0]?.kind === 'alone') return 'Towards solving alone';
   if (plan.weakestStage !== 'none')
     return `${STAGE_NAMES[plan.weakestStage]} is your weakest stage`;
-  return plan.blocks[0].type === 'lesson' ? 'Towards your first solve' : 'General routine';
+  return tasks.length > 0 && tasks[0].kind !== 'timer'
+    ? 'Towards your first solve'
+    : 'General routine';
 }
 
-function reasonInBrief({ plan, reason }: TrainingDay): string | null {
+function reasonInBrief({ plan, reason, path }: TrainingDay): string | null {
   const weak = reason.stages.find(({ stage }) => stage === plan.weakestStage);
-  if (!weak || reason.weakest === 'none') return null;
+  if (!weak || weak.meanMs <= weak.targetMs || path.tasks.length > 0) return null;
   const [mean, target] = [weak.meanMs, weak.targetMs].map((ms) => seconds(tenths(ms)));
   return `It takes you ${mean}. To solve in ${goalSeconds(plan.goalMs)}, aim for ${target}.`;
+}
+
+function CasePictures({ caseIds }: { caseIds: readonly string[] }): ReactElement | null {
+  if (caseIds.length === 0) return null;
+  return (
+    <Inline gap="xs" wrap>
+      {cardsOf(caseIds.slice(0, CASES_PICTURED)).map(({ algCase, byEdges }) => (
+        <CaseDiagram
+          key={algCase.id}
+          decorative
+          algCase={algCase}
+          byEdges={byEdges}
+          size={PICTURE_SIZE}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+function Now({ day }: { day: TrainingDay }): ReactElement {
+  const { title, detail } = nowItem(day.path);
+  return (
+    <View accessible testID="routine-now">
+      <Inline>
+        <Chip label="Now" inverted />
+        <AppText variant="label" bold style={styles.now}>
+          {title}
+        </AppText>
+      </Inline>
+      {!day.plan.blocks.some((block) => blockWords(block).detail === detail) && (
+        <AppText variant="label" tone="muted">
+          {detail}
+        </AppText>
+      )}
+    </View>
+  );
 }
 
 function BlockRow({ day, index }: { day: TrainingDay; index: number }): ReactElement {
@@ -35,12 +80,13 @@ function BlockRow({ day, index }: { day: TrainingDay; index: number }): ReactEle
   const block = day.plan.blocks[index];
   const done = day.done[index];
   const finished = done >= block.target;
-  const { title, detail } = blockWords(block, day);
+  const { title, detail } = blockWords(block);
   return (
     <LinkRow
       testID="routine-block"
       label={title}
       help={detail}
+      below={<CasePictures caseIds={block.caseIds} />}
       onPress={() => openBlock(navigation, day, index)}
       leading={
         <Icon
@@ -77,6 +123,9 @@ export function RoutineCard({ day }: { day: TrainingDay }): ReactElement {
             {brief}
           </AppText>
         )}
+      </View>
+      <Now day={day} />
+      <View>
         {plan.blocks.map(({ type, lessonId }, index) => (
           <BlockRow key={`${type}${lessonId}${index}`} day={day} index={index} />
         ))}
@@ -94,20 +143,16 @@ export function RoutineCard({ day }: { day: TrainingDay }): ReactElement {
         <LinkRow
           label={`Optional review: ${formatCount(reviewCaseIds.length, 'case')} due`}
           help={namedCases(reviewCaseIds)}
-          onPress={() =>
-            navigation.navigate('Drill', {
-              caseIds: reviewCaseIds.join(),
-              title: 'Optional review',
-              target: String(reviewCaseIds.length),
-            })
-          }
+          below={<CasePictures caseIds={reviewCaseIds} />}
+          onPress={() => openReview(navigation, reviewCaseIds)}
         />
       )}
     </RowGroup>
   );
 }
 
-export function MinutesSetting(): ReactElement {
+export function RoutineSettings({ onCourse }: { onCourse: boolean }): ReactElement {
+  const byVoice = routineByVoice.useValue();
   return (
     <Column gap="xs">
       <AppText variant="label" tone="muted">
@@ -119,10 +164,23 @@ export function MinutesSetting(): ReactElement {
         value={routineMinutes.useValue()}
         onChange={(minutes) => void reportingFailure(routineMinutes.set(minutes))}
       />
+      {!onCourse && (
+        <SwitchRow
+          label="Timed solves by voice"
+          help={
+            byVoice
+              ? 'Only voice solves with splits count for that block'
+              : 'Any solve counts, but only splits find your weakest stage'
+          }
+          value={byVoice}
+          onChange={(wanted) => void reportingFailure(routineByVoice.set(wanted))}
+        />
+      )}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
+  now: { flex: 1 },
   amounts: { alignItems: 'flex-end' },
 });

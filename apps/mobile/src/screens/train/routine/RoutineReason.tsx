@@ -79,7 +79,7 @@ function SolvesSoFar({ count }: { count: number }): ReactElement {
 }
 
 export function RoutineReason({ day: { plan, reason } }: { day: TrainingDay }): ReactElement {
-  const ownGoal = useUserProfile().goalMs !== null;
+  const ownGoal = useUserProfile().goalMs === plan.goalMs;
   const { weakest, stages, solveCount, comparedSolves } = reason;
   if (weakest === 'none') return <SolvesSoFar count={solveCount} />;
   const longestMs = Math.max(...stages.flatMap(({ meanMs, targetMs }) => [meanMs, targetMs]));

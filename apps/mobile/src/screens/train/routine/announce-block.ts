@@ -20,11 +20,15 @@ export function announceWhenDone(navigation: AppNavigation, index: number, title
     const day = stopWatching === stop ? readToday() : null;
     if (!day) return;
     const { date, blocks } = day.plan;
-    const replaced = date !== opened?.date || blocks[index]?.type !== opened.blocks[index].type;
-    if (!replaced && day.done[index] < blocks[index].target) return;
+    // The routine may have been planned again since, and the block moved or dropped.
+    const place =
+      date === opened?.date
+        ? blocks.map(({ type }) => type).lastIndexOf(opened.blocks[index].type)
+        : -1;
+    if (place >= 0 && day.done[place] < blocks[place].target) return;
     stop();
     stopWatching = () => {};
-    if (replaced) return;
+    if (place < 0) return;
     showToast(`${title} done`, { label: 'Routine', onPress: () => openTab(navigation, 'Train') });
   }
 }

@@ -1,74 +1,113 @@
-import { caseTitle, casesWithIds } from '@cube-timer/core/cases';
-import { STAGE_NAMES, formatCount } from '@cube-timer/core/results';
-import { remainderOf, timerModeFor, type TrainingDay } from '@cube-timer/core/training';
+import { casesWithIds } from '@cube-timer/core/cases';
+import { ladderRungs } from '@cube-timer/core/lessons/ladder';
+import { formatCount } from '@cube-timer/core/results';
+import {
+  practiceOfBlock,
+  remainderOf,
+  type Practice,
+  type TrainingDay,
+} from '@cube-timer/core/training';
+import { drillCard, usesFirstLook, type DrillCard } from '@cube-timer/core/training/drill-card.ts';
 import type { RoutineBlock } from '@cube-timer/shared/records';
 import { openTab } from '../../../flows/app-navigation';
+import { findTaskItem } from '../../../flows/course';
+import { PRACTICE_WORDS, openDrill, openPractice } from '../../../flows/train/open';
 import { noteOpened } from '../../../flows/train/routine';
 import { caseProgressIndex } from '../../../store/case-progress';
+import { routineByVoice } from '../../../store/training';
 import type { AppNavigation } from '../../../types/routes';
 import { announceWhenDone } from './announce-block';
-import { FIRST_LESSONS, type FirstLesson } from '../../../flows/train/first-lessons';
 
 const CASES_NAMED = 3;
 
-const lessonOf = ({ lessonId }: RoutineBlock): FirstLesson | undefined =>
-  FIRST_LESSONS.find(({ id }) => id === lessonId);
+const PRACTICE_COUNTS: Record<Practice, (count: number) => string> = {
+  cross: (count) => `${formatCount(count, 'cross', 'crosses')}, straight onto the bottom`,
+  f2l: (count) => `${formatCount(count, 'scramble')} with the cross solved`,
+  lastLayer: (count) => `${formatCount(count, 'scramble')} with two layers solved`,
+  slow: (count) => `${formatCount(count, 'solve')} to a metronome`,
+};
 
-/** "OLL 45, OLL 44, OLL 2 and 4 more". */
+interface Lesson {
+  title: string;
+  detail: string;
+  open: (navigation: AppNavigation) => void;
+}
+
+function lessonOf(lessonId: string): Lesson | undefined {
+  const rung = ladderRungs.find((each) => each.lessonId === lessonId);
+  if (rung) {
+    return {
+      title: `Lesson: ${rung.title}`,
+      detail: rung.summary,
+      open: (navigation) => navigation.navigate('RungLesson', { rungId: rung.id, from: 'routine' }),
+    };
+  }
+  const task = findTaskItem(lessonId);
+  return task && { ...task, detail: task.place };
+}
+
+const firstLook = (): boolean => usesFirstLook(caseProgressIndex.progressOf);
+
+export function cardsOf(caseIds: readonly string[]): DrillCard[] {
+  const byEdges = firstLook();
+  return casesWithIds(caseIds).map((algCase) => drillCard(algCase, byEdges));
+}
+
+/** "Line, L, Dot and 4 more". */
 export function namedCases(caseIds: readonly string[]): string {
-  const named = casesWithIds(caseIds.slice(0, CASES_NAMED)).map(caseTitle).join(', ');
+  const named = cardsOf(caseIds.slice(0, CASES_NAMED))
+    .map(({ title }) => title)
+    .join(', ');
   return caseIds.length > CASES_NAMED ? `${named} and ${caseIds.length - CASES_NAMED} more` : named;
 }
 
-export function blockWords(
-  block: RoutineBlock,
-  { plan, paceMs }: TrainingDay,
-): { title: string; detail: string } {
-  const cases = plan.weakestStage === 'none' ? 'cases' : `${STAGE_NAMES[plan.weakestStage]} cases`;
-  const solves = formatCount(block.target, 'solve');
-  switch (block.type) {
-    case 'lesson':
-      return { title: lessonOf(block)?.title ?? 'Lesson', detail: lessonOf(block)?.part ?? '' };
-    case 'learn':
-      return { title: `Learn ${cases}`, detail: namedCases(block.caseIds) };
-    case 'review':
-      return { title: `Review ${cases}`, detail: namedCases(block.caseIds) };
-    case 'cross':
-      return {
-        title: 'Cross practice',
-        detail: `${formatCount(block.target, 'cross', 'crosses')}, planned before you turn`,
-      };
-    case 'warmUp':
-      return { title: 'Warm-up solves', detail: `${solves} at an easy pace` };
-    case 'slowSolves':
-      return { title: 'Slow solves', detail: `${solves}, with no pauses` };
-    case 'solves':
-      return {
-        title: 'Timed solves',
-        detail: timerModeFor(paceMs) === 'voice' ? `${solves} by voice, with splits` : solves,
-      };
-  }
+function drillTitle({ type, timed, caseIds }: RoutineBlock): string {
+  const sets = new Set(casesWithIds(caseIds).map(({ set }) => set));
+  const cases = sets.size === 1 ? `${[...sets][0]} cases` : 'cases';
+  if (type === 'learn') return `Learn ${cases}`;
+  if (!timed) return `Review ${cases}`;
+  return timed === 'sweep' ? `Find your slow ${cases}` : `Your slowest ${cases}`;
+}
+
+export function blockWords(block: RoutineBlock): { title: string; detail: string } {
+  const { type, lessonId, caseIds, target, byVoice } = block;
+  const practice = practiceOfBlock(block);
+  if (practice)
+    return { title: PRACTICE_WORDS[practice].title, detail: PRACTICE_COUNTS[practice](target) };
+  if (lessonId !== null) return lessonOf(lessonId) ?? { title: 'Lesson', detail: '' };
+  if (caseIds.length > 0) return { title: drillTitle(block), detail: namedCases(caseIds) };
+  const solves = formatCount(target, 'solve');
+  if (type === 'warmUp') return { title: 'Warm-up solves', detail: `${solves} at an easy pace` };
+  return { title: 'Timed solves', detail: byVoice ? `${solves} by voice, with splits` : solves };
+}
+
+export function openReview(navigation: AppNavigation, caseIds: readonly string[]): void {
+  openDrill(navigation, {
+    caseIds,
+    title: 'Optional review',
+    target: caseIds.length,
+    firstLook: firstLook(),
+  });
 }
 
 export function openBlock(navigation: AppNavigation, day: TrainingDay, index: number): void {
   const block = day.plan.blocks[index];
   const left = remainderOf(block, day.done[index], day.plan.date, caseProgressIndex.progressOf);
-  const target = String(left.target);
-  const { title } = blockWords(block, day);
-  noteOpened(day, index);
-  switch (block.type) {
-    case 'lesson':
-      return lessonOf(block)?.open(navigation);
-    case 'learn':
-    case 'review':
-      return navigation.navigate('Drill', { caseIds: left.caseIds.join(), title, target });
-    case 'cross':
-      return navigation.navigate('CrossPractice', { target });
-    default: {
-      if (day.done[index] < block.target) announceWhenDone(navigation, index, title);
-      // Tap mode takes no splits, so deliberate slowness can't pass for a weak stage.
-      const mode = block.type === 'slowSolves' ? 'tap' : timerModeFor(day.paceMs);
-      return openTab(navigation, 'Timer', { mode });
-    }
+  const { title } = blockWords(block);
+  const practice = practiceOfBlock(block);
+  if (practice) return openPractice(navigation, practice, left.target);
+  if (block.lessonId !== null) return lessonOf(block.lessonId)?.open(navigation);
+  if (block.caseIds.length > 0) {
+    const mode = block.type === 'learn' ? 'teach' : block.timed && 'timed';
+    return openDrill(navigation, { ...left, title, mode, firstLook: firstLook() });
   }
+  if (day.done[index] < block.target) {
+    noteOpened(day, index);
+    announceWhenDone(navigation, index, title);
+  }
+  // Someone still on the seven steps has no CFOP stages to call out.
+  const onCourse = day.path.tasks.length > 0 && !block.byVoice;
+  openTab(navigation, 'Timer', {
+    mode: onCourse ? 'beginner' : routineByVoice.get() ? 'voice' : 'tap',
+  });
 }

@@ -10,7 +10,7 @@ import { ClockDigits } from '../../../ui/timer/ClockDigits';
 import { RunningClock } from '../../../ui/timer/RunningClock';
 import { Touchable } from '../../../ui/Touchable';
 import type { DrillClockControls } from './use-drill-clock';
-import { useVoiceWords, type VoiceWords } from './voice-words';
+import type { ClockWords } from './voice-words';
 
 const DIGITS_SIZE = TYPE_SCALE.stage.fontSize;
 
@@ -20,21 +20,21 @@ function tap({ handDown, handUp }: DrillClockControls, event: GestureResponderEv
   handUp(atMs);
 }
 
-function hintFor({ clock, microphone }: DrillClockControls, words: VoiceWords): string {
-  if (clock.phase === 'said') return clock.correct ? 'Got it' : 'Missed';
-  if (clock.phase === 'touched') return 'Did you get it?';
+function hintFor({ clock, microphone }: DrillClockControls, words: ClockWords): string {
+  if (clock.phase === 'said') return clock.correct ? words.kept : words.dropped;
+  if (clock.phase === 'touched') return words.stopped;
   return microphone === 'listening' ? words.finish : 'Tap anywhere to stop';
 }
 
 interface ClockPadProps {
   controls: DrillClockControls;
+  words: ClockWords;
   /** Given while voice is wanted and the microphone is off. */
   onArm?: () => void;
 }
 
-export function ClockPad({ controls, onArm }: ClockPadProps): ReactElement {
+export function ClockPad({ controls, words, onArm }: ClockPadProps): ReactElement {
   const styles = useStyles();
-  const words = useVoiceWords();
   const { clock, microphone } = controls;
   if (clock.phase === 'waiting') {
     const { action, hint } = {

@@ -10,7 +10,9 @@ import { onSolveClock } from '../../../lib/device/solve-clock';
 import { listenToTimerKeys } from '../../../lib/device/timer-keys';
 import { useRunningClock } from '../../../store/running-clocks';
 import type { DrillTiming } from '../../../store/training';
-import type { DrillControls } from '../../../flows/train/drill';
+
+/** Resolves with whether the answer was taken. */
+export type StoreAnswer = (correct: boolean, timeMs: number | null) => Promise<boolean>;
 
 export interface DrillClockControls {
   clock: DrillClock;
@@ -19,16 +21,13 @@ export interface DrillClockControls {
   handDown(atMs: number): void;
   handUp(atMs: number): void;
   /** Stores the answer with the time on the clock, which is cleared only once that has worked. */
-  answer(correct: boolean): Promise<void>;
+  answer(correct: boolean): Promise<boolean>;
   /** Clears the time, ready for the next case. */
   reset(): void;
 }
 
 /** Times one case after another, by touch, space bar or voice. A spoken end is also the answer. */
-export function useDrillClock(
-  timing: DrillTiming,
-  store: DrillControls['answer'],
-): DrillClockControls {
+export function useDrillClock(timing: DrillTiming, store: StoreAnswer): DrillClockControls {
   const [marks, send] = useReducer(reduceDrillClock, NO_MARKS);
   const [armed, setArmed] = useState(false);
   const focused = useIsFocused();
@@ -46,9 +45,11 @@ export function useDrillClock(
   useRunningClock(focused && clock.phase === 'running');
   useScreenAwake(focused);
 
-  const answer = async (correct: boolean): Promise<void> => {
+  const answer = async (correct: boolean): Promise<boolean> => {
     const timeMs = correct && 'timeMs' in clock ? clock.timeMs : null;
-    if (await store(correct, timeMs)) send({ type: 'reset' });
+    const stored = await store(correct, timeMs);
+    if (stored) send({ type: 'reset' });
+    return stored;
   };
 
   // A spoken answer waits for the recogniser's last word, which may correct the time or take Done back.
