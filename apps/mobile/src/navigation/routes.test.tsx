@@ -23,6 +23,7 @@ const SCREENS = [
   ['step/4', 'Step 4 of 7: Middle edges'],
   ['step/1/edge-on-right', 'Middle, on the right'],
   ['coach', 'Coach'],
+  ['cfop-coach', 'CFOP coach'],
   ['solved', 'You solved it!'],
   ['scan', 'Scan your cube'],
   ['library', 'CFOP library'],

@@ -2,6 +2,7 @@ import { lazyScreen, type RouteTable } from '../lazy-screen';
 
 declare global {
   interface StackRoutes {
+    CfopCoach: { scramble?: string; stickers?: string; stage?: string } | undefined;
     Library: { set?: string } | undefined;
     CaseDetail: { caseId: string };
     Rung: { rungId: string };
@@ -10,6 +11,12 @@ declare global {
 }
 
 export const CFOP_ROUTES: RouteTable = {
+  CfopCoach: {
+    path: 'cfop-coach',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/cfop/CfopCoachScreen')).CfopCoachScreen,
+    ),
+  },
   Library: {
     path: 'library',
     component: lazyScreen(

@@ -2,7 +2,7 @@ import { lazyScreen, type RouteTable } from '../lazy-screen';
 
 declare global {
   interface StackRoutes {
-    Scan: undefined;
+    Scan: { method?: string } | undefined;
   }
 }
 

@@ -3,17 +3,21 @@ import {
   planForStickers,
   type CoachInstruction,
 } from '@cube-timer/core/coach/beginner';
-import { useMemo, type ReactElement } from 'react';
+import { startFromStickers, type CoachMethod } from '@cube-timer/core/coach/cfop';
+import { useMemo, useState, type ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
-import { ViewerPanes } from '../../components/viewer/ViewerPanes';
+import { useUsualMethod } from '../../flows/cfop-solver';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { Cube3D } from '../../ui/cube/Cube3D';
-import { Column } from '../../ui/layout';
-import { Page } from '../../ui/Page';
-import { ProgressBar } from '../../ui/ProgressBar';
-import { BarButton } from './BarButton';
+import { Selector, type Choice } from '../../ui/Selector';
+import { CfopOutcome } from './CfopOutcome';
+import { OutcomePage, type OutcomeProps } from './OutcomePage';
+
+const METHODS: readonly Choice<CoachMethod>[] = [
+  { value: 'beginner', label: 'Seven steps' },
+  { value: 'cfop', label: 'CFOP' },
+];
 
 function NextInstruction({ next }: { next: CoachInstruction }): ReactElement {
   const navigation = useAppNavigation();
@@ -32,39 +36,34 @@ function NextInstruction({ next }: { next: CoachInstruction }): ReactElement {
 }
 
 /** Where a legal cube stands in the seven steps, and the first thing to do with it. */
-export function ScanOutcome({
-  stickers,
-  onEdit,
-}: {
-  stickers: string;
-  onEdit: () => void;
-}): ReactElement {
+function BeginnerOutcome({ stickers, ...frame }: OutcomeProps): ReactElement {
   const navigation = useAppNavigation();
   const next = useMemo(() => planForStickers(stickers).at(0), [stickers]);
   const onward = next
     ? { label: 'Show me, on my cube', onPress: () => navigation.popTo('Coach', { stickers }) }
     : { label: 'Time a solve', onPress: () => openTab(navigation, 'Timer', { mode: 'beginner' }) };
   const total = beginnerSteps.length;
-  const standing = (
-    <Column gap="xs">
-      <AppText role="heading" variant="title">
-        {next ? `You are on step ${next.step}` : 'Your cube is solved'}
-      </AppText>
-      <AppText tone="muted">
-        {next ? beginnerSteps[next.step - 1].title : 'Mix it up and solve it again.'}
-      </AppText>
-      <ProgressBar label="Steps done" done={next ? next.step - 1 : total} total={total} />
-    </Column>
-  );
   return (
-    <Page
-      title="Your cube"
-      actions={<BarButton label="Edit colours" onPress={onEdit} />}
-      footer={<Button kind="primary" {...onward} />}
+    <OutcomePage
+      {...frame}
+      stickers={next?.held ?? stickers}
+      title={next ? `You are on step ${next.step}` : 'Your cube is solved'}
+      detail={next ? beginnerSteps[next.step - 1].title : 'Mix it up and solve it again.'}
+      progress={{ label: 'Steps done', done: next ? next.step - 1 : total, total }}
+      onward={onward}
     >
-      <ViewerPanes intro={standing} stage={<Cube3D stickers={next?.held ?? stickers} />}>
-        {next && <NextInstruction next={next} />}
-      </ViewerPanes>
-    </Page>
+      {next && <NextInstruction next={next} />}
+    </OutcomePage>
   );
+}
+
+/** Opens in the method that was asked for, or else the user's own, with the other a tap away. */
+export function ScanOutcome({ asked, ...outcome }: OutcomeProps & { asked?: string }): ReactElement {
+  const usual = useUsualMethod();
+  const [method, setMethod] = useState(METHODS.find(({ value }) => value === asked)?.value ?? usual);
+  const isSolved = startFromStickers(outcome.stickers).error !== undefined;
+  if (isSolved) return <BeginnerOutcome {...outcome} />;
+  const Outcome = method === 'cfop' ? CfopOutcome : BeginnerOutcome;
+  const picker = <Selector label="Method" choices={METHODS} value={method} onChange={setMethod} />;
+  return <Outcome {...outcome} methodPicker={picker} />;
 }

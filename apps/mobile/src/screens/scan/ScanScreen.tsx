@@ -18,7 +18,7 @@ import { ScanOutcome } from './ScanOutcome';
 import { TakePhotos } from './TakePhotos';
 import { RepairGuide, RescanOffer } from './Unsolvable';
 
-export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
+export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactElement {
   const [stage, send] = useReducer(reduceScan, FIRST_STAGE);
   const [leaving, setLeaving] = useState<NavigationAction>();
   const { access, ask, fail } = useCameraGate();
@@ -77,6 +77,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>): ReactElement {
       case 'outcome':
         return (
           <ScanOutcome
+ asked={route.params?.method}
             stickers={stickersOf(stage.draft)}
             onEdit={() => send({ type: 'edit', draft: stage.draft })}
           />

@@ -6,6 +6,7 @@ import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
+import { useGoodSolve } from '../../flows/good-solve';
 import { useJudgedSplits, useNewBests } from '../../flows/stats';
 import { deleteSolve } from '../../flows/timer/edit-solve';
 import { isTiming, useTimerState } from '../../store/timer-state';
@@ -88,6 +89,10 @@ export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): 
     AccessibilityInfo.announceForAccessibility(result);
   }, [result]);
   const splits = useJudgedSplits(solve);
+  const goodSolve = useGoodSolve(solve);
+  // Where there is no room for it, or a question to answer first, it is under More.
+  const offersGoodSolve =
+    (fit === 'roomy' || fit === 'regular') && solve.mode !== 'beginner' && !questionOn(solve);
   return (
     <Column
       role="group"
@@ -105,6 +110,7 @@ export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): 
       {!asking && hint}
       <Column gap={gap} style={!asking && styles.controls}>
         <SolveQuestion solve={solve} words={words} onCorrect={() => setSheet('time')} />
+        {offersGoodSolve && goodSolve && <Button {...goodSolve} kind="quiet" icon="school-outline" />}
         {asking ? (
           <PenaltyQuestion solve={solve} onAnswered={() => setAsking(false)} />
         ) : (

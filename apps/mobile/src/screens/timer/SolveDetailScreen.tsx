@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ShareButton } from '../../components/share/ShareButton';
 import { useAppNavigation } from '../../flows/app-navigation';
+import { useGoodSolve } from '../../flows/good-solve';
 import { deleteSolve } from '../../flows/timer/edit-solve';
 import { tryScrambleAgain } from '../../flows/timer/retry';
 import { useHistoryLoaded, useRecord } from '../../store/records';
@@ -59,7 +60,9 @@ function SolveHeadline({ solve }: { solve: Solve }): ReactElement {
   );
 }
 
-function ScrambleCard({ scramble }: { scramble: string }): ReactElement {
+function ScrambleCard({ solve }: { solve: Solve }): ReactElement {
+  const { scramble } = solve;
+  const goodSolve = useGoodSolve(solve);
   const navigation = useAppNavigation();
   const stickers = scrambledStickers(scramble);
   return (
@@ -70,6 +73,7 @@ function ScrambleCard({ scramble }: { scramble: string }): ReactElement {
           <View style={styles.net}>
             <CubeNet stickers={stickers} />
           </View>
+          {goodSolve && <Button {...goodSolve} icon="school-outline" />}
           <Button
             label="Try this scramble again"
             onPress={() => tryScrambleAgain(navigation, scramble)}
@@ -133,7 +137,7 @@ export function SolveDetailScreen({ route, navigation }: ScreenProps<'SolveDetai
         second={
           <>
             <NoteForm key={solve.id} solve={solve} />
-            <ScrambleCard scramble={solve.scramble} />
+            <ScrambleCard solve={solve} />
           </>
         }
       />

@@ -10,6 +10,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ShareSheet } from '../../components/share/ShareSheet';
 import { useAppNavigation } from '../../flows/app-navigation';
+import { useGoodSolve } from '../../flows/good-solve';
 import { correctTime } from '../../flows/timer/edit-solve';
 import { tryScrambleAgain } from '../../flows/timer/retry';
 import { AppText } from '../../ui/AppText';
@@ -92,6 +93,7 @@ function Actions({
   onClose,
 }: PageProps & { onCorrect: () => void }): ReactElement {
   const navigation = useAppNavigation();
+  const goodSolve = useGoodSolve(solve);
   const [sharing, setSharing] = useState(false);
   const closeAnd = (act: () => void) => (): void => {
     onClose();
@@ -99,6 +101,13 @@ function Actions({
   };
   return (
     <View>
+      {goodSolve && (
+        <LinkRow
+          label={goodSolve.label}
+          leading={<Icon name="school-outline" />}
+          onPress={closeAnd(goodSolve.onPress)}
+        />
+      )}
       <LinkRow
         label="Try this scramble again"
         leading={<Icon name="repeat" />}

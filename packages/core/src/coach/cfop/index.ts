@@ -1,4 +1,6 @@
 export * from './method';
+export * from './overview';
 export { turnsInWords, type CfopPage } from './page';
 export * from './plan';
 export * from './solver';
+export * from './start';

@@ -7,9 +7,10 @@ import {
   type Face,
 } from '../../cube';
 import { holdsWith, turned } from '../../cube/held-cube';
-import { STAGES, type Stage } from '../../results';
+import type { Stage } from '../../results';
 import { chooseCross, crossPage } from './cross-page';
 import { lastLayerPage } from './last-layer';
+import { notationOf } from './overview';
 import type { CfopPage } from './page';
 import { choosePair } from './pair-order';
 import { pairPages } from './pair-pages';
@@ -36,20 +37,6 @@ export function* cfopPages(stickers: string, cross: Colour, solver: Solver): Gen
     yield* pages;
     pages = nextPages(pages[pages.length - 1].after, solver);
   }
-}
-
-/** The pages as far as the first one of this stage, or of the next stage that the solve has. */
-export function pagesInto(stage: Stage, pages: Iterable<CfopPage>): CfopPage[] {
-  const taken: CfopPage[] = [];
-  for (const page of pages) {
-    taken.push(page);
-    if (STAGES.indexOf(page.stage) >= STAGES.indexOf(stage)) break;
-  }
-  return taken;
-}
-
-export function notationOf({ groups }: CfopPage): string {
-  return groups.map(({ moves }) => moves).join(' ');
 }
 
 /** The rotation that takes a cube from one hold to another. */

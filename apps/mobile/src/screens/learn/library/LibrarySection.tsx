@@ -18,6 +18,11 @@ export function LibrarySection(): ReactElement {
   const progressOf = useCaseProgress();
   return (
     <View>
+      <LinkRow
+        label="CFOP coach"
+        help="A good solve of your own scramble, explained"
+        onPress={() => navigation.navigate('CfopCoach')}
+      />
       {CASE_SETS.map((set) => {
         const cases = casesOfSet(set);
         const known = cases.filter(({ id }) => progressOf(id).status === 'known').length;

@@ -1,0 +1,58 @@
+import { findCase } from '@cube-timer/core/cases';
+import { SOLVED_FACELETS, YELLOW_ON_TOP, applyMoves, paintFacelets } from '@cube-timer/core/cube';
+import { undone } from '@cube-timer/core/cube/held-cube.ts';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { startApp } from '../../../../jest/start-app';
+import { records } from '../../../store/records';
+
+const SCRAMBLE = "D2 R2 U2 F' R B' F' L R2 U D' R2 U' L U B F' U2 L B'";
+const SOLVED = paintFacelets(SOLVED_FACELETS, YELLOW_ON_TOP);
+const caseCube = (id) => applyMoves(SOLVED, undone(findCase(id).defaultAlg));
+const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+
+afterEach(() => act(() => records.flushed()));
+
+describe('the CFOP coach', () => {
+  it('opens at the stage that was asked for, with the moves that lead there', async () => {
+    await startApp({ path: `cfop-coach?stage=oll&scramble=${encodeURIComponent(SCRAMBLE)}` });
+    expect(await screen.findByRole('radio', { name: 'OLL' })).toBeChecked();
+    await press('Moves so far');
+    expect(await screen.findByText(SCRAMBLE)).toBeOnTheScreen();
+    await press(/^The white cross/);
+    expect(screen.getByRole('radio', { name: 'Cross' })).toBeChecked();
+    await press('Blue', 'radio');
+    expect(await screen.findByText('The blue cross')).toBeOnTheScreen();
+  });
+
+  it('asks, then hints, then tells', async () => {
+    await startApp({ path: `cfop-coach?stickers=${caseCube('F2L-7')}` });
+    await press('Try first', 'switch');
+    await screen.findByText('Find the last pair');
+    expect(screen.queryByText(/green and orange|F2L 7/)).toBeNull();
+    await press('Hint');
+    await screen.findByText('Try the green and orange pair');
+    expect(screen.queryByTestId('move')).toBeNull();
+    await press('Show the moves');
+    expect(await screen.findAllByTestId('move')).toHaveLength(8);
+    await press('I made the moves');
+    expect(await screen.findByText('Solved in 8 turns')).toBeOnTheScreen();
+  });
+
+  it('takes two looks at an unknown case, and offers the one', async () => {
+    await startApp({ path: `cfop-coach?stickers=${caseCube('PLL-Ga')}` });
+    await screen.findByText('First look: T perm for the corners');
+    await screen.findByText('Learn Ga perm');
+    await press('One-look OLL and PLL', 'switch');
+    expect(await screen.findByRole('heading', { name: 'Ga perm' })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['stickers=WWW', /No cube has those colours/],
+    [`stickers=${SOLVED}`, /already solved/],
+    ['scramble=hello', /is not a move/],
+  ])('explains the bad link %s', async (query, message) => {
+    await startApp({ path: `cfop-coach?${query}` });
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+});
