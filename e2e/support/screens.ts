@@ -18,6 +18,8 @@ export const SCREEN_PATHS = [
   '/step/1/edge-on-right',
   '/coach',
   '/coach?scramble=R U F2 D L',
+  '/cfop-coach',
+  '/cfop-coach?scramble=R U F2 D L',
   '/solved',
   '/scan',
   '/library?set=OLL',

@@ -1,6 +1,6 @@
 import { algCases } from '@cube-timer/core/cases';
 import { usualMethod, type CoachMethod } from '@cube-timer/core/coach/cfop';
-import { recentAverage } from '@cube-timer/core/stats';
+import { recentAverage } from '@cube-timer/core/training';
 import { useState } from 'react';
 import { useCaseProgress } from '../store/case-progress';
 import { useFromRecords } from '../store/records';

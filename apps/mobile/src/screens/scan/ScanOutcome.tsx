@@ -58,9 +58,14 @@ function BeginnerOutcome({ stickers, ...frame }: OutcomeProps): ReactElement {
 }
 
 /** Opens in the method that was asked for, or else the user's own, with the other a tap away. */
-export function ScanOutcome({ asked, ...outcome }: OutcomeProps & { asked?: string }): ReactElement {
+export function ScanOutcome({
+  asked,
+  ...outcome
+}: OutcomeProps & { asked?: string }): ReactElement {
   const usual = useUsualMethod();
-  const [method, setMethod] = useState(METHODS.find(({ value }) => value === asked)?.value ?? usual);
+  const [method, setMethod] = useState(
+    METHODS.find(({ value }) => value === asked)?.value ?? usual,
+  );
   const isSolved = startFromStickers(outcome.stickers).error !== undefined;
   if (isSolved) return <BeginnerOutcome {...outcome} />;
   const Outcome = method === 'cfop' ? CfopOutcome : BeginnerOutcome;

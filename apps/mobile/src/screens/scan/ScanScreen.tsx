@@ -77,7 +77,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
       case 'outcome':
         return (
           <ScanOutcome
- asked={route.params?.method}
+            asked={route.params?.method}
             stickers={stickersOf(stage.draft)}
             onEdit={() => send({ type: 'edit', draft: stage.draft })}
           />

@@ -110,7 +110,9 @@ export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): 
       {!asking && hint}
       <Column gap={gap} style={!asking && styles.controls}>
         <SolveQuestion solve={solve} words={words} onCorrect={() => setSheet('time')} />
-        {offersGoodSolve && goodSolve && <Button {...goodSolve} kind="quiet" icon="school-outline" />}
+        {offersGoodSolve && goodSolve && (
+          <Button {...goodSolve} kind="quiet" icon="school-outline" />
+        )}
         {asking ? (
           <PenaltyQuestion solve={solve} onAnswered={() => setAsking(false)} />
         ) : (

@@ -1,9 +1,4 @@
-import {
-  crossColourOf,
-  pagesInto,
-  placeWords,
-  solverWith,
-} from '@cube-timer/core/coach/cfop';
+import { crossColourOf, pagesInto, placeWords, solverWith } from '@cube-timer/core/coach/cfop';
 import type { Colour } from '@cube-timer/core/cube';
 import type { Stage } from '@cube-timer/core/results';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -29,7 +24,12 @@ interface CfopSolveProps {
   onNewCube: () => void;
 }
 
-export function CfopSolve({ stickers, scramble, opensAt, onNewCube }: CfopSolveProps): ReactElement {
+export function CfopSolve({
+  stickers,
+  scramble,
+  opensAt,
+  onNewCube,
+}: CfopSolveProps): ReactElement {
   const { knownIds, ownAlgorithms } = useRepertoire();
   const [oneLook, setOneLook] = useState(false);
   const solver = useMemo(

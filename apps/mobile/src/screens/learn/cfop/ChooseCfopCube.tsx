@@ -30,7 +30,10 @@ export function ChooseCfopCube({ problem, onScramble }: ChooseCfopCubeProps): Re
           />
         }
         second={
-          <Card title="Already mixed up, or part solved?" detail="Show its six sides to the camera.">
+          <Card
+            title="Already mixed up, or part solved?"
+            detail="Show its six sides to the camera."
+          >
             <Button
               icon="camera-outline"
               label="Scan my cube"

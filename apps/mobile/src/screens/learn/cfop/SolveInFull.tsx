@@ -19,7 +19,12 @@ interface SolveInFullProps {
   onNewCube: () => void;
 }
 
-export function SolveInFull({ scramble, pages, onOpen, onNewCube }: SolveInFullProps): ReactElement {
+export function SolveInFull({
+  scramble,
+  pages,
+  onOpen,
+  onNewCube,
+}: SolveInFullProps): ReactElement {
   const navigation = useAppNavigation();
   const other =
     scramble === undefined

@@ -1,9 +1,4 @@
-import {
-  cfopPages,
-  pagesInto,
-  type CfopPage,
-  type Solver,
-} from '@cube-timer/core/coach/cfop';
+import { cfopPages, pagesInto, type CfopPage, type Solver } from '@cube-timer/core/coach/cfop';
 import type { Colour } from '@cube-timer/core/cube';
 import type { Stage } from '@cube-timer/core/results';
 import { useDeferredValue, useMemo } from 'react';
