@@ -30,8 +30,8 @@ export interface LessonCube {
    */
   focus?: readonly string[];
   view?: Viewpoint;
-  /** Labels the faces with their names or their letters. */
-  labels?: 'names' | 'letters';
+  /** Labels the faces with their names or their letters, or each move with the finger that makes it. */
+  labels?: 'names' | 'letters' | 'fingers';
   starts?: Claim;
 }
 

@@ -1,6 +1,6 @@
 import { FACES, type Face } from '@cube-timer/core/cube';
 import type { LessonCube } from '@cube-timer/core/lessons';
-import type { Viewpoint } from '@cube-timer/core/playback';
+import { pushFor, type Viewpoint } from '@cube-timer/core/playback';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -17,6 +17,7 @@ import { Waiting } from '../Waiting';
 import { CubeNet } from './CubeNet';
 import { CubePicture } from './CubePicture';
 import { FaceLabels } from './FaceLabels';
+import { FingerMark } from './FingerMark';
 import type { CubeSceneProps } from './scene/CubeScene';
 import { useStageHeight } from './stage-room';
 import { FACE_NAMES, describeStickers } from './sticker-look';
@@ -80,7 +81,9 @@ export function Cube3D({
   const [hasGl, setHasGl] = useState(true);
   // A covered screen stays mounted, and would otherwise keep one of the few GL contexts.
   const focused = useIsFocused();
-  const shownLabels = labels ?? (isHome ? undefined : 'frontOnly');
+  const push = labels === 'fingers' && scene.arrow && pushFor(scene.arrow);
+  const faceLabels = labels === 'fingers' ? undefined : labels;
+  const shownLabels = faceLabels ?? (isHome ? undefined : 'frontOnly');
   return (
     <View style={styles.stage}>
       <View
@@ -105,6 +108,7 @@ export function Cube3D({
             <CubePicture stickers={scene.stickers} size={cubeSize} view={view} label={null} />
           )}
           {shownLabels && <FaceLabels orbit={orbit} labels={LABELS[shownLabels]} height={height} />}
+          {push && <FingerMark orbit={orbit} push={push} height={height} />}
           {!plain && (
             <GestureDetector gesture={Gesture.Race(gesture, tap)}>
               <View collapsable={false} style={[styles.grip, { width: cubeSize }]} />

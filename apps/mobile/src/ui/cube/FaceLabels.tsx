@@ -1,12 +1,31 @@
 import { FACE_NORMALS, centreIndex, type Face } from '@cube-timer/core/cube';
 import { CUBE_BODY_FILL, RADII, SPACE, STICKER_FILLS } from '@cube-timer/shared/tokens';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore, type StoreApi } from 'zustand';
 import { AppText } from '../AppText';
 import { facing, projected, stickerPoint, type Orbit } from './viewpoints';
 
 const LEAST_FACING = 0.25;
+
+/** Lies over the cube's picture. What it holds starts in the middle. */
+export function CubeOverlay({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View aria-hidden style={styles.layer}>
+      {children}
+    </View>
+  );
+}
+
+export function CubeLabel({ x, y, label }: { x: number; y: number; label: string }): ReactElement {
+  return (
+    <View style={[styles.pill, { transform: [{ translateX: x }, { translateY: y }] }]}>
+      <AppText variant="caption" bold maxFontSizeMultiplier={1.4} style={styles.words}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
 
 /** Words that ride on each face that shows. */
 export function FaceLabels({
@@ -20,22 +39,15 @@ export function FaceLabels({
 }): ReactElement {
   const from = useStore(orbit);
   return (
-    <View aria-hidden style={styles.layer}>
+    <CubeOverlay>
       {labels.map(([face, label]) => {
         if (facing(from, FACE_NORMALS[face]) < LEAST_FACING) return null;
         // Under a side's centre, whose colour says which way the cube is held.
         const facelet = centreIndex(face) + (FACE_NORMALS[face][1] === 0 ? 3 : 0);
         const { x, y } = projected(from, stickerPoint(facelet));
-        const transform = [{ translateX: x * height }, { translateY: y * height }];
-        return (
-          <View key={face} style={[styles.pill, { transform }]}>
-            <AppText variant="caption" bold maxFontSizeMultiplier={1.4} style={styles.words}>
-              {label}
-            </AppText>
-          </View>
-        );
+        return <CubeLabel key={face} x={x * height} y={y * height} label={label} />;
       })}
-    </View>
+    </CubeOverlay>
   );
 }
 

@@ -56,7 +56,7 @@ export function stickerPoint(facelet: number): Vector {
 
 const FINGER_REACH = 0.13;
 /** Perspective hides a face a little before it is edge on. */
-const SHOWS_FROM = 1.5 / EYE_DISTANCE;
+export const SHOWS_FROM = 1.5 / EYE_DISTANCE;
 
 /** The facelet that shows nearest to a touch, measured as `projected` does, if any is near. */
 export function stickerUnder(from: Orbit, x: number, y: number): number | undefined {

@@ -10,6 +10,8 @@ export interface CfopPage extends PlayerPage {
   stage: Stage;
   /** The case whose algorithm it uses. */
   caseId: string | null;
+  /** In F2L, the side colours of the pair. */
+  pair?: string;
   /** A first look at OLL, in which the corners don't count. */
   byEdges?: boolean;
   /** On the first of two looks, the case that would do it in one. */

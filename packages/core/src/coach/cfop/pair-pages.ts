@@ -32,7 +32,7 @@ export function pairName(colours: string): string {
 }
 
 /** "back-right slot" */
-export function slotName({ edge }: PairSlot): string {
+function slotName({ edge }: PairSlot): string {
   return `${sidesName(edge).replace(' ', '-')} slot`;
 }
 
@@ -77,7 +77,7 @@ function caseWords(algCase: AlgCase, cube: string): string {
   return `${caseTitle(algCase)}: ${group.replace('basic inserts', 'a basic insert')}.`;
 }
 
-export function viewOf({ name }: PairSlot): Viewpoint {
+function viewOf({ name }: PairSlot): Viewpoint {
   return name.endsWith('L') ? 'left' : 'top';
 }
 
@@ -118,6 +118,7 @@ function liftPage(
   return pageFrom(cube, {
     stage: 'f2l',
     caseId: null,
+    pair: route.colours,
     title: `Free the ${pairName(route.colours)} pair`,
     why: [whereabouts(cube, route.slot), ...(isFirst ? [reasonFor(choice)] : [])].join(' '),
     recipe,
@@ -160,6 +161,7 @@ function pairPage(cube: string, choice: PairChoice): CfopPage {
   return pageFrom(cube, {
     stage: 'f2l',
     caseId: pair.algCase.id,
+    pair: colours,
     title: `The ${pairName(colours)} pair`,
     why: lifts.length > 0 ? where : `${where} ${reasonFor(choice)}`,
     recipe,

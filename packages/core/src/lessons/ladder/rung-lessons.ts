@@ -11,6 +11,8 @@ import planCross from '../../content/ladder/plan-cross.json' with { type: 'json'
 import twoLookOll from '../../content/ladder/two-look-oll.json' with { type: 'json' };
 import twoLookPll from '../../content/ladder/two-look-pll.json' with { type: 'json' };
 import { formatMoves, invertMoves, parseMoves } from '../../cube';
+import type { Random } from '../../interfaces';
+import { pairPageMaker, type PairEntry } from './pair-lesson';
 import type { Rung } from '.';
 import type { Claim, Lesson, LessonCube, LessonPage, WatchPage } from '..';
 
@@ -26,7 +28,7 @@ interface CasePage {
   view?: LessonCube['view'];
 }
 
-type RungPages = readonly (LessonPage | CasePage)[];
+type RungPages = readonly (LessonPage | CasePage | PairEntry)[];
 
 /** JSON has no literal types, so tests vouch for the cast. */
 const PAGES = {
@@ -69,8 +71,13 @@ function demonstrate({ caseId, title, text, names, edgesOnly, view }: CasePage):
   };
 }
 
-export function rungLesson({ id, lessonId, title, summary }: Rung): Lesson {
-  const pages = PAGES[id].map((page) => (page.kind === 'case' ? demonstrate(page) : page));
+/** Its exercises are drawn afresh each time, and it always has the same number of pages. */
+export function rungLesson({ id, lessonId, title, summary }: Rung, random: Random): Lesson {
+  const pairPage = pairPageMaker(random);
+  const pages = PAGES[id].map((page) => {
+    if (page.kind === 'case') return demonstrate(page);
+    return 'cube' in page ? page : pairPage(page);
+  });
   return { id: lessonId, title, summary, pages };
 }
 

@@ -17,7 +17,7 @@ interface RungLessonRowProps {
 }
 
 export function RungLessonRow({ rung, done, onPress }: RungLessonRowProps): ReactElement {
-  const { pages } = useMemo(() => rungLesson(rung), [rung]);
+  const { pages } = useMemo(() => rungLesson(rung, Math.random), [rung]);
   const place = Math.min(lessonPlaces.useValue()[rung.lessonId] ?? 0, pages.length - 1);
   const { title, cube } = pages[place];
   return (

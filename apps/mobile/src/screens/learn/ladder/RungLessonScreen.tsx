@@ -14,7 +14,7 @@ const DIAGRAM_SIZE = 76;
 export function RungLessonScreen({ route, navigation }: ScreenProps<'RungLesson'>): ReactElement {
   const { rungId, from } = route.params;
   const rung = findRung(rungId);
-  const lesson = useMemo(() => rung && rungLesson(rung), [rung]);
+  const lesson = useMemo(() => rung && rungLesson(rung, Math.random), [rung]);
   if (!rung || !lesson) return <UnknownRung />;
   const figure = (pageIndex: number): ReactElement | undefined => {
     const taught = caseOnPage(rung, pageIndex);
