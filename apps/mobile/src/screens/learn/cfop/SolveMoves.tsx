@@ -38,7 +38,7 @@ export function SolveMoves({ scramble, first, pages, onOpen }: SolveMovesProps):
               <AppText variant="caption" tone="muted" bold>
                 {page.title}
               </AppText>
-              <AppText>{notationOf(page)}</AppText>
+              <AppText testID="step-moves">{notationOf(page)}</AppText>
             </View>
             <Icon name="chevron-forward" size={18} tone="muted" />
           </Touchable>
