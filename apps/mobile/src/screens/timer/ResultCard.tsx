@@ -30,9 +30,11 @@ const SolveSheet = lazyPart(async () => (await import('./SolveSheet')).SolveShee
 function Remarks({
   solve,
   splits,
+  besideVerdict,
 }: {
   solve: Solve;
   splits: JudgedSplits | null;
+  besideVerdict: ReactNode;
 }): ReactElement | null {
   const styles = useStyles();
   const { words } = useTimerLook();
@@ -66,9 +68,12 @@ function Remarks({
         <Chip key={label} label={label} />
       ))}
       {lines.map((line) => (
-        <AppText key={line} {...text} centred style={styles.line}>
-          {line}
-        </AppText>
+        <Inline key={line} gap="xs" style={styles.line}>
+          <AppText {...text} centred style={styles.line}>
+            {line}
+          </AppText>
+          {line === splits?.verdict && besideVerdict}
+        </Inline>
       ))}
     </Inline>
   );
@@ -78,7 +83,7 @@ function Remarks({
 export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { fit, gap, split, words } = useTimerLook();
+  const { fit, far, gap, split, words } = useTimerLook();
   const [asking, setAsking] = useState(solve.mode === 'beginner');
   const [sheet, setSheet] = useState<SolveSheetPage | null>(null);
   // A spoken Go starts a solve even under a sheet, which must not hide it.
@@ -90,9 +95,11 @@ export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): 
   }, [result]);
   const splits = useJudgedSplits(solve);
   const goodSolve = useGoodSolve(solve);
-  // Where there is no room for it, or a question to answer first, it is under More.
-  const offersGoodSolve =
-    (fit === 'roomy' || fit === 'regular') && solve.mode !== 'beginner' && !questionOn(solve);
+  const hasSpareRow =
+    (fit === 'roomy' || fit === 'regular') &&
+    !far &&
+    solve.mode !== 'beginner' &&
+    !questionOn(solve);
   return (
     <Column
       role="group"
@@ -106,13 +113,18 @@ export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): 
           <SplitTimes {...splits} size={split} />
         </Column>
       )}
-      <Remarks solve={solve} splits={splits} />
+      <Remarks
+        solve={solve}
+        splits={splits}
+        besideVerdict={
+          goodSolve &&
+          !hasSpareRow && <IconButton {...goodSolve} icon="school-outline" style={styles.inLine} />
+        }
+      />
       {!asking && hint}
       <Column gap={gap} style={!asking && styles.controls}>
         <SolveQuestion solve={solve} words={words} onCorrect={() => setSheet('time')} />
-        {offersGoodSolve && goodSolve && (
-          <Button {...goodSolve} kind="quiet" icon="school-outline" />
-        )}
+        {hasSpareRow && goodSolve && <Button {...goodSolve} kind="quiet" icon="school-outline" />}
         {asking ? (
           <PenaltyQuestion solve={solve} onAnswered={() => setAsking(false)} />
         ) : (
@@ -148,6 +160,8 @@ const useStyles = themedStyles((palette) => ({
   remarks: { justifyContent: 'center', rowGap: 2 },
   best: { paddingHorizontal: SPACE.md, borderRadius: RADII.pill, backgroundColor: palette.primary },
   line: { flexShrink: 1 },
+  // It keeps a thumb's size, and takes no more height than the words beside it.
+  inLine: { marginVertical: -SPACE.md },
   // Away from the middle of the screen, where a hand lands to start the next solve.
   controls: { marginTop: 'auto' },
   actions: { gap: 0, justifyContent: 'flex-end' },

@@ -34,7 +34,11 @@ export function FingerMark({
     <CubeOverlay>
       <View
         testID="fingertip"
-        style={[styles.tip, hidden ? styles.hollow : styles.solid, { width: size, height: size, transform }]}
+        style={[
+          styles.tip,
+          hidden ? styles.hollow : styles.solid,
+          { width: size, height: size, transform },
+        ]}
       />
       <CubeLabel x={x * height} y={labelY * height} label={words} />
     </CubeOverlay>
@@ -44,5 +48,9 @@ export function FingerMark({
 const styles = StyleSheet.create({
   tip: { position: 'absolute', borderRadius: RADII.pill, borderWidth: 3 },
   solid: { borderColor: STICKER_FILLS.W, backgroundColor: CUBE_BODY_FILL },
-  hollow: { borderColor: STICKER_FILLS.W, borderStyle: 'dashed', backgroundColor: `${CUBE_BODY_FILL}80` },
+  hollow: {
+    borderColor: STICKER_FILLS.W,
+    borderStyle: 'dashed',
+    backgroundColor: `${CUBE_BODY_FILL}80`,
+  },
 });

@@ -83,7 +83,7 @@ export function crossPage(cube: string, { spin, moves }: CrossChoice): CfopPage 
         ? `Only the ${moving[0].colour} edge has to be placed.`
         : `Place them in this order: ${listed(moving.map(({ colour }) => colour))}.`;
   const places = listed(edges.map(({ colour, place }) => `${colour} ${place}`));
-  const recipe = `${turnsInWords(moves.length)}, the fewest possible.`;
+  const recipe = `${turnsInWords(moves.length)}, the fewest possible: ${formatMoves(moves)}`;
   const shown = spotlight(
     held,
     BOTTOM_EDGES.flatMap((home) => slotHolding(held, home)),
@@ -92,7 +92,7 @@ export function crossPage(cube: string, { spin, moves }: CrossChoice): CfopPage 
     stage: 'cross',
     caseId: null,
     title: `The ${cross} cross`,
-    why: `Its edges are ${places}.`,
+    why: `Find its edges: ${places}.`,
     recipe,
     doing: parts.map(({ moves: part, effect }) => `${part} ${effect}.`),
     outcome: `The ${cross} cross is on the bottom, and each edge matches its centre.`,

@@ -71,10 +71,10 @@ function reasonFor({ route, rival, sequel, looksAhead }: PairChoice): string {
     : `${capitalised(pairName(rival.colours))} is shorter, but this one ${leaves}, so it saves turns overall.`;
 }
 
-/** "F2L 7: apart, white to the side." */
+/** "F2L 7 (apart, white to the side)" */
 function caseWords(algCase: AlgCase, cube: string): string {
   const group = algCase.group.toLowerCase().replace('white', centreColour(cube, 'D'));
-  return `${caseTitle(algCase)}: ${group.replace('basic inserts', 'a basic insert')}.`;
+  return `${caseTitle(algCase)} (${group.replace('inserts', 'insert')})`;
 }
 
 function viewOf({ name }: PairSlot): Viewpoint {
@@ -114,7 +114,7 @@ function liftPage(
   const [corner, edge] = piecesOf(cube, route.slot);
   const stuck = [corner === from.corner && 'corner', edge === from.edge && 'edge'];
   const pieces = `the ${stuck.filter(Boolean).join(' and ')}`;
-  const recipe = `Lift ${pieces} out of the ${slotName(from)} first.`;
+  const recipe = `Lift ${pieces} out of the ${slotName(from)} first: ${moves}`;
   return pageFrom(cube, {
     stage: 'f2l',
     caseId: null,
@@ -150,7 +150,8 @@ function pairPage(cube: string, choice: PairChoice): CfopPage {
   const held = slotWithColours(turned(cube, rotation), colours);
   const target = slotWithColours(after, colours);
   const where = whereabouts(cube, slot);
-  const recipe = caseWords(pair.algCase, cube);
+  const parts = [rotation, pairUp, insert].filter(Boolean).join(', then ');
+  const recipe = `${caseWords(pair.algCase, cube)}: ${parts}`;
   const shown = showPair(cube, slot);
   const doing = [
     rotation && `${rotation} turns the cube, so that the slot is at the ${sidesName(held.edge)}.`,

@@ -132,7 +132,7 @@ describe('a pair', () => {
     expect(pagesAfter(setupOf('F2L-7'))[0]).toMatchObject({
       title: 'The green and orange pair',
       why: 'The corner is on top at the front right, white facing you. The edge is on top at the left, green up. It is the last pair, and takes 8 turns.',
-      recipe: 'F2L 7: apart, white to the side.',
+      recipe: "F2L 7 (apart, white to the side): U' R U2 R', then U2 R U' R'",
       doing: [
         "Pair up: U' R U2 R' joins the two pieces.",
         "Insert: U2 R U' R' puts the pair into the front-right slot.",

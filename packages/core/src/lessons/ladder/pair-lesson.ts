@@ -8,7 +8,15 @@ import { solveCross } from '../../cross';
 import { applyMoves, pickOne, randomScramble, stickersAt } from '../../cube';
 import { centreBeside, undone } from '../../cube/held-cube';
 import type { Random } from '../../interfaces';
-import { startingStickers, type CheckPage, type Claim, type LessonCube, type LessonPage, type TryPage, type WatchPage } from '../lesson';
+import {
+  startingStickers,
+  type CheckPage,
+  type Claim,
+  type LessonCube,
+  type LessonPage,
+  type TryPage,
+  type WatchPage,
+} from '../lesson';
 
 // The F2L lesson's pages that the CFOP coach works out, so that their words are true of any cube.
 
@@ -34,7 +42,11 @@ export type PairEntry =
 
 const IDEAS = [
   { label: 'Insert them now', upTo: 4, when: 'they are joined, or three turns from home' },
-  { label: 'Hide the corner', upTo: 16, when: 'both are on top, white faces sideways, and no insert fits yet' },
+  {
+    label: 'Hide the corner',
+    upTo: 16,
+    when: 'both are on top, white faces sideways, and no insert fits yet',
+  },
   { label: 'Hide the edge', upTo: 24, when: 'both are on top and white faces up' },
   { label: 'Lift the slot', upTo: 41, when: 'a piece is in the slot' },
 ];
@@ -87,7 +99,14 @@ function endOf({ page: { after, caseId }, colours }: Scene): Claim {
 
 function watch(scene: Scene, words: Words): WatchPage {
   const { title, text } = words;
-  return { kind: 'watch', title, text, cube: cubeOf(scene), moves: scene.page.groups, ends: endOf(scene) };
+  return {
+    kind: 'watch',
+    title,
+    text,
+    cube: cubeOf(scene),
+    moves: scene.page.groups,
+    ends: endOf(scene),
+  };
 }
 
 function whereWords({ page: { before }, colours }: Scene): string {
@@ -119,7 +138,12 @@ function whichMoves(scene: Scene, title: string, random: Random): CheckPage {
   ).filter((moves) => !isReadyToInsert(applyMoves(before, moves), scene.colours));
   const labels = [answer];
   while (labels.length <= WRONG_CHOICES) {
-    labels.push(pickOne(wrong.filter((moves) => !labels.includes(moves)), random));
+    labels.push(
+      pickOne(
+        wrong.filter((moves) => !labels.includes(moves)),
+        random,
+      ),
+    );
   }
   return {
     kind: 'check',
@@ -190,7 +214,7 @@ export function pairPageMaker(random: Random): (entry: PairEntry) => LessonPage 
       case 'worked': {
         const scene = scenesFrom(entry.setup)[entry.step - 1];
         const { title, why, recipe } = scene.page;
-        return watch(scene, { title, text: `${why} ${recipe}` });
+        return watch(scene, { title, text: `${why} ${recipe}.` });
       }
       case 'fresh-solve':
         return freshSolve(entry, random);

@@ -1,7 +1,14 @@
 import { expect, it } from 'vitest';
 import { rungLesson } from './rung-lessons';
 import { caseOnCube, casesWithIds } from '../../cases';
-import { SOLVED_FACELETS, STICKER_PLACES, applyMoves, formatMoves, parseMoves, permutationOf } from '../../cube';
+import {
+  SOLVED_FACELETS,
+  STICKER_PLACES,
+  applyMoves,
+  formatMoves,
+  parseMoves,
+  permutationOf,
+} from '../../cube';
 import { findRung, ladderRungs } from '.';
 import { lessonErrors, startingStickers } from '..';
 import { movesOf, pushFor } from '../../playback';
@@ -16,14 +23,18 @@ it.each(ladderRungs)('does on the cube what the $id lesson says', (rung) => {
 
 it.each(['two-look-oll', 'two-look-pll'])('demonstrates every case of %s', (id) => {
   const rung = findRung(id);
-  const shown = rungLesson(rung, seededRandom(1)).pages.map(({ moves = '' }) => formatMoves(movesOf(moves)));
+  const shown = rungLesson(rung, seededRandom(1)).pages.map(({ moves = '' }) =>
+    formatMoves(movesOf(moves)),
+  );
   expect(shown).toEqual(
     expect.arrayContaining(casesWithIds(rung.caseIds).map(({ defaultAlg }) => defaultAlg)),
   );
 });
 
 it('sets fresh F2L exercises, each with one right answer', () => {
-  const lessons = Array.from({ length: 12 }, (_, seed) => rungLesson(findRung('f2l'), seededRandom(seed)));
+  const lessons = Array.from({ length: 12 }, (_, seed) =>
+    rungLesson(findRung('f2l'), seededRandom(seed)),
+  );
   const insertsLeftBy = ({ cube }, moves) =>
     ['', 'y', 'y2', "y'"].filter((spin) => {
       const after = applyMoves(startingStickers(cube).toUpperCase(), `${moves} ${spin}`);
@@ -51,5 +62,7 @@ it.each([
   const { finger, facelet } = pushFor(parseMoves(move)[0]);
   expect(SOLVED_FACELETS[facelet]).toBe(from);
   expect(SOLVED_FACELETS[permutationOf(move).indexOf(facelet)]).toBe(to);
-  expect([finger[0], STICKER_PLACES[facelet].position[0]]).toEqual(to === 'R' ? ['R', 1] : ['L', -1]);
+  expect([finger[0], STICKER_PLACES[facelet].position[0]]).toEqual(
+    to === 'R' ? ['R', 1] : ['L', -1],
+  );
 });

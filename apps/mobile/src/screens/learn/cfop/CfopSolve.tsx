@@ -68,7 +68,7 @@ export function CfopSolve({
     return <SolveInFull scramble={scramble} pages={pages} onOpen={jump} onNewCube={onNewCube} />;
   }
   const { title, news } = placeWords(pages, index);
-  const catchUp = jumped && index > 0 && '“Moves so far” brings your cube here.';
+  const catchUp = jumped && index > 0 && 'To follow on your cube, see “Moves so far”.';
   const before = pages.slice(0, index);
   return (
     <>
