@@ -134,6 +134,25 @@ describe('sampling a face', () => {
     );
   });
 
+  it.each([FACE, 'RRRRRRRRR', 'WWWWWWGGB'])(
+    'keeps the grid on the face %s, whose outline is stronger than its seams',
+    (face) => {
+      const colours = typicalSamples(face);
+      for (const right of [-0.5, 0, 0.5]) {
+        for (const down of [-0.5, 0, 0.5]) {
+          const scene = { right, down, scale: 0.82, tight: true, backdrop: [40, 40, 44] };
+          expect(sampleFace(facePicture(colours, scene))).toEqual({ colours });
+        }
+      }
+    },
+  );
+
+  it('knows a solved white face before a white wall by its holes', () => {
+    const colours = typicalSamples('WWWWWWWWW');
+    const scene = { right: 0.2, tight: true, backdrop: colours[0] };
+    expect(sampleFace(facePicture(colours, scene))).toEqual({ colours });
+  });
+
   it('warns of the dark, of a cube too far away or missing, and of one face shown twice', () => {
     const colours = typicalSamples(FACE);
     const warning = (picture, photos = []) => photoWarning(sampleFace(picture), 1, photos);

@@ -1,4 +1,5 @@
-import { findGrid, stickerPoint } from './find-grid';
+import { findGrid } from './find-grid';
+import { stickerPoint } from './grid-fit';
 import type { Picture } from './picture';
 import { byChannel, middleColour, middleOf, type Rgb } from './shades';
 
@@ -21,7 +22,6 @@ const DARKEST_USABLE = 16;
 /** A patch is not one sticker when its pixels typically differ by this share of its brightness. */
 const MOTTLED_FROM = 0.2;
 const MOST_MOTTLED = 2;
-const FEWEST_SEAMS = 9;
 
 /** Glare adds to every channel, so it shows most in the weakest. */
 const paleness = ([red, green, blue]: Rgb): number => Math.min(red, green, blue);
@@ -60,6 +60,6 @@ export function sampleFace(picture: Picture): FaceSample {
   );
   if (Math.max(...colours.map(strongest)) < DARKEST_USABLE) return { colours, flaw: 'too-dark' };
   const mottled = patches.filter((patch, square) => isMottled(patch, colours[square]));
-  const isFace = mottled.length <= MOST_MOTTLED && grid.seamsSeen >= FEWEST_SEAMS;
+  const isFace = mottled.length <= MOST_MOTTLED && grid.isFace;
   return isFace ? { colours } : { colours, flaw: 'no-cube' };
 }

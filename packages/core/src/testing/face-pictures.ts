@@ -15,6 +15,10 @@ export interface Scene extends Aim {
   size?: number;
   /** Coloured plastic with thin, faint seams, in place of stickers on black. */
   stickerless?: boolean;
+  /** A stickerless cube whose seams can't be seen, but for the holes where they cross. */
+  tight?: boolean;
+  /** A plain backdrop, in place of the table. */
+  backdrop?: Rgb;
   /** A blue logo on the centre. */
   logo?: boolean;
   /** The square that reflects a lamp. */
@@ -51,6 +55,7 @@ export function facePicture(
 ): Picture & { pixels: Uint8ClampedArray } {
   return aimedPicture((across, along) => {
     if (Math.max(Math.abs(across), Math.abs(along)) >= 1.5) {
+      if (scene.backdrop) return scene.backdrop;
       const grain = 12 * Math.sin(along * 9 + Math.sin(across * 2));
       return [150 + grain, 115 + grain, 80 + grain];
     }
@@ -58,6 +63,10 @@ export function facePicture(
     const square = (row + 1) * 3 + column + 1;
     const [x, y] = [across - column, along - row];
     const fromMiddle = Math.max(Math.abs(x), Math.abs(y));
+    if (scene.tight) {
+      const fromCrossing = Math.abs(Math.abs(across) - 0.5) + Math.abs(Math.abs(along) - 0.5);
+      return fromCrossing < 0.15 ? BODY : colours[square];
+    }
     if (scene.stickerless && fromMiddle > 0.47) {
       return byChannel((channel) => colours[square][channel] * 0.6);
     }
