@@ -16,6 +16,7 @@ import {
 } from '../support/fake-camera';
 import { openSeeded } from '../support/seed';
 import { asksBeforeClosing, expect, test } from '../support/test';
+import { doubleTap } from '../support/timer';
 
 const SOLVED = paintFacelets(SOLVED_FACELETS, YELLOW_ON_TOP);
 const TWO_LAYERS = applyMoves(SOLVED, "F R U R' U' F' U R U R' U R U2 R'");
@@ -76,6 +77,17 @@ test('a face shown twice is noticed at once, and one held upside down is put rig
   await expect(page.getByRole('heading', { name: 'You are on step 1' })).toBeVisible();
 });
 
+test('a double tap on “The colours are right” does not skip the repair', async ({ page }) => {
+  const flipped = Array.from(SOLVED);
+  [flipped[7], flipped[19]] = [flipped[19], flipped[7]];
+  await openScan(page);
+  await scanCube(page, flipped.join(''));
+  await doubleTap(page.getByRole('button', { name: 'The colours are right' }));
+  await expect(page.getByText('Find the yellow and green edge.')).toBeVisible();
+  await press(page, 'I have fixed it');
+  await expect(page.getByRole('heading', { name: 'Your cube is solved' })).toBeVisible();
+});
+
 test('with the camera denied there is a way to settings, and a cube takes 48 taps', async ({
   page,
 }) => {
@@ -100,4 +112,33 @@ test('with no camera it says so, and Back from an empty grid asks nothing', asyn
   await press(page, 'Enter by hand');
   await press(page, 'Back');
   await expect(page.getByText('No camera found')).toBeVisible();
+  await expect(page.getByText('HTTPS')).toBeHidden();
+});
+
+test('on a plain HTTP page it says that the camera needs HTTPS', async ({ page }) => {
+  await page.addInitScript(() =>
+    Object.defineProperty(window, 'isSecureContext', { value: false }),
+  );
+  await openScan(page, 'absent');
+  await expect(page.getByText('The camera needs HTTPS')).toBeVisible();
+});
+
+test('photos are taken from a video that never says it has enough data, and Back keeps them', async ({
+  page,
+}) => {
+  // WebKit's camera video plays without ever reaching HAVE_ENOUGH_DATA.
+  await page.addInitScript(() =>
+    Object.defineProperty(HTMLMediaElement.prototype, 'readyState', { get: () => 2 }),
+  );
+  await installCamera(page);
+  await openSeeded(page, '/learn');
+  await press(page, /Scan your cube/);
+  await scanCube(page, TWO_LAYERS);
+  await expect(page.getByRole('heading', { name: 'You are on step 5' })).toBeVisible();
+  await page.goBack();
+  await press(page, 'Scan again');
+  await expect(page.getByText('Face 1 of 6')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'Looks right');
+  await expect(page.getByRole('heading', { name: 'You are on step 5' })).toBeVisible();
 });

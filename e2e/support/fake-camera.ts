@@ -70,8 +70,8 @@ export async function showPicture(page: Page, face: string, scene: Scene = {}): 
   );
   await page.waitForFunction((mark) => {
     const video = document.querySelector('video');
-    if (video?.readyState !== HTMLMediaElement.HAVE_ENOUGH_DATA) return false;
-    const context = new OffscreenCanvas(1, 1).getContext('2d');
+    if (!video?.videoWidth) return false;
+    const context = document.createElement('canvas').getContext('2d');
     context.drawImage(video, 0, 0);
     return Math.abs(context.getImageData(0, 0, 1, 1).data[0] - mark) < 10;
   }, mark);

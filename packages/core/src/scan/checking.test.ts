@@ -19,6 +19,7 @@ import {
   viewHold,
   withColour,
   withRetake,
+  withStickers,
   withViewTurned,
 } from '.';
 
@@ -80,6 +81,31 @@ describe('correcting', () => {
     }
     expect(stickersOf(draft)).toBe(CUBE);
   });
+
+  it('goes on from a corrected square to the next blank, or else along a typed face', () => {
+    const { squares } = SCAN_VIEWS[0];
+    const begun = squares
+      .slice(0, 3)
+      .reduce((draft, at) => withColour(draft, at, 'R'), blankDraft());
+    expect(nextOpenSquare(begun, squares[0])).toBe(squares[3]);
+    const typed = withStickers(blankDraft(), CUBE);
+    expect([3, 8].map((at) => nextOpenSquare(typed, squares[at]))).toEqual([
+      squares[5],
+      squares[8],
+    ]);
+    expect(nextOpenSquare(draftFromPhotos(photosOf(CUBE)), squares[3])).toBe(squares[3]);
+  });
+
+  it('keeps the colours through Back from the outcome, and until a new scan is whole', () => {
+    const after = (stage, ...events) => events.reduce(reduceScan, stage);
+    const shots = (cube) => photosOf(cube).map((colours) => ({ type: 'photo', colours }));
+    const outcome = after(FIRST_STAGE, ...shots(CUBE), { type: 'confirm', stickers: CUBE });
+    const again = after(outcome, { type: 'back' }, { type: 'rescan' });
+    const other = shots(cubeFrom(2));
+    const abandoned = after(again, ...other.slice(0, 5), { type: 'back' });
+    expect([abandoned.name, stickersOf(abandoned.draft)]).toEqual(['grid', CUBE]);
+    expect(stickersOf(after(again, ...other).draft)).toBe(cubeFrom(2));
+  });
 });
 
 describe('the verdict', () => {
@@ -111,10 +137,33 @@ describe('the verdict', () => {
     );
   });
 
+  it('reports two swapped squares, though turning a face would give some other legal cube', () => {
+    expect(judgeStickers('GWBWYWBRGRRWYOYWOBYGYGGBGBBWWOGWGYOYOORYRYGRRRBWOBROBO')).toMatchObject({
+      kind: 'mistake',
+      cause: 'piece',
+    });
+  });
+
+  it.each([CUBE, applyMoves(SOLVED_STICKERS, "R U R' U'")])(
+    'never makes another cube out of two swapped squares',
+    (cube) => {
+      for (let one = 0; one < 54; one++) {
+        for (let other = 0; other < one; other++) {
+          const typed = forced(cube, [one, other]);
+          expect(judgeStickers(typed).stickers ?? typed).toBe(typed);
+        }
+      }
+    },
+  );
+
   it('turns a face back when only one cube can result, and asks when more can', () => {
     const turned = (cube, view) =>
       stickersOf(withViewTurned(draftFromPhotos(photosOf(cube)), view));
-    expect(judgeStickers(turned(CUBE, 2))).toEqual({ kind: 'legal', stickers: CUBE });
+    expect(judgeStickers(turned(CUBE, 2))).toEqual({
+      kind: 'legal',
+      stickers: CUBE,
+      notice: expect.stringMatching(/^The yellow face .* will be turned back/),
+    });
     // A top layer that has been turned can't be told from a bottom layer that has.
     expect(judgeStickers(turned(applyMoves(SOLVED_STICKERS, 'U'), 1))).toMatchObject({
       cause: 'turned-face',

@@ -126,12 +126,19 @@ export function withViewTurned(draft: CubeDraft, view: number): CubeDraft {
 }
 
 /**
- * Where to go once this square has been given a colour. If it was blank or in doubt, that is the next
- * such square in scanning order. Otherwise the user chose it, and stays there to see the change.
+ * Where to go once this square has been given a colour: on to the next blank square, or from one
+ * doubt to the next. With neither, a typed face is gone through in order, and a photographed one
+ * stays on the square, to show the change.
  */
 export function nextOpenSquare(draft: CubeDraft, facelet: number): number {
-  const open = SCAN_VIEWS.flatMap(({ squares }) => squares).filter(
-    (at) => draft.squares[at].colour === BLANK || draft.squares[at].from === 'guess',
-  );
-  return open.includes(facelet) ? open[(open.indexOf(facelet) + 1) % open.length] : facelet;
+  const order = SCAN_VIEWS.flatMap(({ squares }) => squares);
+  const place = order.indexOf(facelet);
+  const onward = [...order.slice(place + 1), ...order.slice(0, place)];
+  const blank = onward.find((at) => draft.squares[at].colour === BLANK);
+  if (blank !== undefined) return blank;
+  const inDoubt = (at: number): boolean => draft.squares[at].from === 'guess';
+  if (inDoubt(facelet)) return onward.find(inDoubt) ?? facelet;
+  if (wasPhotographed(draft) || draft.squares[facelet].colour === BLANK) return facelet;
+  const next = onward.find((at) => !CENTRES.includes(at)) ?? facelet;
+  return photoOf(next) === photoOf(facelet) ? next : facelet;
 }

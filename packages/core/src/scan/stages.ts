@@ -18,8 +18,10 @@ export type ScanStage =
       view: number;
       /** The view before was just taken, so the cube has one known turn to make. */
       turning: boolean;
-      /** The reading that this photo will correct, when it is a retake. */
+      /** The colours so far, which Back returns to. They stand until new photos replace them. */
       draft?: CubeDraft;
+      /** This one photo will correct the draft. */
+      retake?: boolean;
     }
   | { name: 'grid'; draft: CubeDraft; view?: number }
   | { name: 'rescan-offer' | 'repair'; draft: CubeDraft; fault: PhysicalFault }
@@ -32,23 +34,24 @@ export type ScanEvent =
   | { type: 'confirm'; stickers: string }
   | { type: 'by-hand' | 'rescan' | 'repair' | 'back' };
 
-type CameraStage = Extract<ScanStage, { name: 'camera' }>;
+export type CameraStage = Extract<ScanStage, { name: 'camera' }>;
 
-export const FIRST_STAGE: ScanStage = {
+export const FIRST_STAGE: CameraStage = {
   name: 'camera',
   photos: SCAN_VIEWS.map(() => undefined),
   view: 0,
   turning: false,
 };
 
-function afterPhoto({ photos: before, view, draft }: CameraStage, colours: Rgb[]): ScanStage {
-  if (draft) return { name: 'grid', draft: withRetake(draft, view, colours), view };
+function afterPhoto(stage: CameraStage, colours: Rgb[]): ScanStage {
+  const { photos: before, view, draft, retake } = stage;
+  if (draft && retake) return { name: 'grid', draft: withRetake(draft, view, colours), view };
   const photos = before.map((photo, at) => (at === view ? colours : photo));
   if (photos.every((photo) => photo !== undefined)) {
     return { name: 'grid', draft: draftFromPhotos(photos) };
   }
   const next = photos.indexOf(undefined);
-  return { name: 'camera', photos, view: next, turning: next === view + 1 };
+  return { ...stage, photos, view: next, turning: next === view + 1 };
 }
 
 function aimedAt(stage: ScanStage, view: number): ScanStage {
@@ -58,7 +61,7 @@ function aimedAt(stage: ScanStage, view: number): ScanStage {
   const photos = inViewOrder(draft.squares).map((all) =>
     all.flatMap(({ sample }) => (sample ? [sample] : [])),
   );
-  return { name: 'camera', photos, view, turning: false, draft };
+  return { name: 'camera', photos, view, turning: false, draft, retake: true };
 }
 
 function confirmed(stage: ScanStage, stickers: string): ScanStage {
@@ -72,15 +75,20 @@ function confirmed(stage: ScanStage, stickers: string): ScanStage {
 
 /** Whether leaving now would lose photos or colours that have led to no answer yet. */
 export function holdsWork(stage: ScanStage): boolean {
-  if (stage.name === 'camera') return stage.photos.some(Boolean);
+  if (stage.name === 'camera') return stage.draft !== undefined || stage.photos.some(Boolean);
   return stage.name !== 'outcome' && stickersOf(stage.draft) !== stickersOf(blankDraft());
+}
+
+/** Whether going back to the earlier colours would lose photos of a scan that was started again. */
+export function backLosesPhotos(stage: ScanStage): boolean {
+  return stage.name === 'camera' && !stage.retake && stage.photos.some(Boolean);
 }
 
 /** Where Back leads within the scan, if it doesn't leave it. */
 export function stageBefore(stage: ScanStage): ScanStage | undefined {
   if (stage.name === 'grid') return holdsWork(stage) ? undefined : FIRST_STAGE;
-  if (stage.name === 'outcome' || !stage.draft) return undefined;
-  const view = stage.name === 'camera' ? stage.view : undefined;
+  if (!stage.draft) return undefined;
+  const view = stage.name === 'camera' && stage.retake ? stage.view : undefined;
   return { name: 'grid', draft: stage.draft, view };
 }
 
@@ -97,7 +105,7 @@ export function reduceScan(stage: ScanStage, event: ScanEvent): ScanStage {
     case 'by-hand':
       return { name: 'grid', draft: stage.draft ?? blankDraft() };
     case 'rescan':
-      return FIRST_STAGE;
+      return { ...FIRST_STAGE, draft: stage.draft };
     case 'repair':
       return stage.name === 'rescan-offer' ? { ...stage, name: 'repair' } : stage;
     case 'back':

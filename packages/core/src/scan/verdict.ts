@@ -25,7 +25,8 @@ export interface ScanMistake {
 }
 
 export type ScanVerdict =
-  | { kind: 'legal'; stickers: string }
+  /** `notice` says how the stickers differ from those that were judged, if they do. */
+  | { kind: 'legal'; stickers: string; notice?: string }
   | { kind: 'unsolvable'; stickers: string; fault: PhysicalFault }
   | ScanMistake;
 
@@ -71,20 +72,42 @@ function impossiblePiece(stickers: string, reason: CubeFault, squares: number[])
   return mistake('piece', `${found}; ${FIX_THEM}`, squares);
 }
 
-/** Puts right a face that was held the wrong way round, if only one legal cube can result. */
+/** Whether two squares that were put in each other's places would explain the broken pieces. */
+function isOneSwapFromLegal(stickers: string, suspects: readonly number[]): boolean {
+  return suspects.some((one) =>
+    Array.from(stickers).some((colour, other) => {
+      const alike = CENTRES.includes(one) === CENTRES.includes(other);
+      if (!alike || colour === stickers[one]) return false;
+      const swapped = Array.from(stickers);
+      [swapped[one], swapped[other]] = [colour, stickers[one]];
+      return validateCube(swapped.join('')).ok;
+    }),
+  );
+}
+
+/**
+ * Puts right a face that was held the wrong way round, if only one legal cube can result and no
+ * smaller slip would explain the colours as well.
+ */
 function turnedFaces(stickers: string): ScanVerdict | undefined {
   const turnings = bestTurnings(stickers);
   const legal = turnings.filter((turning) => validateCube(turning.stickers).ok);
-  if (legal.length === 1) return { kind: 'legal', stickers: legal[0].stickers };
-  const spoilsMany = brokenSlots(stickers).length > MOST_SPOILT_BY_A_SLIP;
+  const broken = brokenSlots(stickers);
+  const spoilsMany = broken.length > MOST_SPOILT_BY_A_SLIP;
   const likeliest = legal[0] ?? (spoilsMany ? turnings[0] : undefined);
-  if (!likeliest) return undefined;
+  // Only a centre out of place spoils many pieces.
+  const suspects = spoilsMany ? CENTRES : broken.flat();
+  if (!likeliest || isOneSwapFromLegal(stickers, suspects)) return undefined;
   const faces = FACES.filter((_, face) => likeliest.turns[face] > 0).map(centreIndex);
   const names = listed(faces.map((centre) => nameAt(stickers, centre)));
-  const were = faces.length > 1 ? 'faces were' : 'face was';
+  const held = `The ${names} ${faces.length > 1 ? 'faces were' : 'face was'} probably held the wrong way round`;
+  if (legal.length === 1) {
+    const notice = `${held}, and will be turned back. Check the colours first.`;
+    return { kind: 'legal', stickers: likeliest.stickers, notice };
+  }
   return mistake(
     'turned-face',
-    `The ${names} ${were} probably held the wrong way round; check which centre was on top`,
+    `${held}; check which centre was on top`,
     faces.flatMap((centre) => [-4, -3, -2, -1, 1, 2, 3, 4].map((step) => centre + step)),
   );
 }

@@ -1,10 +1,11 @@
 import { Camera, type PermissionResponse } from 'expo-camera';
 import { useCallback, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { logError } from '../device/errors';
-import { hasCamera } from './has-camera';
+import { whyNoCamera } from './missing-camera';
 
-export type CameraAccess = 'checking' | 'unasked' | 'granted' | 'denied' | 'absent' | 'failed';
+export type CameraAccess =
+  'checking' | 'unasked' | 'granted' | 'denied' | 'absent' | 'insecure' | 'failed';
 
 export interface CameraGate {
   access: CameraAccess;
@@ -14,12 +15,16 @@ export interface CameraGate {
   fail: () => void;
 }
 
-async function accessBy(permission: () => Promise<PermissionResponse>): Promise<CameraAccess> {
+async function accessBy(
+  permission: () => Promise<PermissionResponse>,
+  trustsCanAskAgain = false,
+): Promise<CameraAccess> {
   try {
-    if (!(await hasCamera())) return 'absent';
-    const { granted, status } = await permission();
+    const missing = await whyNoCamera();
+    if (missing) return missing;
+    const { granted, status, canAskAgain } = await permission();
     if (granted) return 'granted';
-    return status === 'denied' ? 'denied' : 'unasked';
+    return status === 'denied' && !(canAskAgain && trustsCanAskAgain) ? 'denied' : 'unasked';
   } catch (error) {
     logError(error);
     return 'failed';
@@ -31,7 +36,9 @@ export function useCameraGate(): CameraGate {
   const [access, setAccess] = useState<CameraAccess>('checking');
   useEffect(() => {
     const check = async (): Promise<void> => {
-      const found = await accessBy(Camera.getCameraPermissionsAsync);
+      // Android calls a lapsed "Only this time" denied, though it will ask again. A browser always
+      // claims that it can ask again.
+      const found = await accessBy(Camera.getCameraPermissionsAsync, Platform.OS === 'android');
       // Some browsers answer "not asked yet" whatever the user has just chosen.
       setAccess((known) => (found === 'unasked' && known !== 'checking' ? known : found));
     };

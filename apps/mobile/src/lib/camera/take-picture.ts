@@ -2,12 +2,13 @@ import { PICTURE_PIXELS, previewedSquare, type Picture } from '@cube-timer/core/
 import type { CameraView } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { View } from 'react-native';
 import { loadSkia } from '../device/skia';
 
 /** Android blends only neighbouring pixels as it shrinks, so one big step would keep all the noise. */
-const SHRINK_STEPS = [8, 4, 2, 1].map((times) => times * PICTURE_PIXELS);
+const SHRINK_STEPS = [4, 2, 1].map((times) => times * PICTURE_PIXELS);
 
-/** Resolves with the address of a small PNG. The full photo is only ever in memory, and upright. */
+/** Resolves with the address of a small PNG. The photo itself is only ever in memory, and upright. */
 async function saveThumbnail(camera: CameraView): Promise<string> {
   const photo = await camera.takePictureAsync({ pictureRef: true, shutterSound: false });
   const held: { release: () => void }[] = [photo];
@@ -39,7 +40,7 @@ async function decoded(png: Uint8Array): Promise<Picture> {
 }
 
 /** What the square preview shows now. No file is left behind, whether or not it could be read. */
-export async function takePicture(camera: CameraView): Promise<Picture> {
+export async function takePicture(camera: CameraView, _frame: View | null): Promise<Picture> {
   const file = new File(await saveThumbnail(camera));
   try {
     return await decoded(await file.bytes());

@@ -19,7 +19,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { CubeNet } from '../../ui/cube/CubeNet';
 import { Column, Inline, useIsTablet } from '../../ui/layout';
 import { Page } from '../../ui/Page';
@@ -41,6 +41,9 @@ function Status({ verdict, doubts }: { verdict: ScanVerdict; doubts: number }): 
     ) : (
       <Banner tone="danger" text={verdict.message} />
     );
+  }
+  if (verdict.kind === 'legal' && verdict.notice) {
+    return <Banner tone="warning" text={verdict.notice} />;
   }
   if (doubts === 0) {
     return <Banner text="Compare with your cube. To fix a square, tap it, then its colour." />;
@@ -79,6 +82,7 @@ export function CheckColours({
   const [selected, setSelected] = useState(() =>
     firstNeedy(firstView === undefined ? everySquare : SCAN_VIEWS[firstView].squares),
   );
+  const [history, setHistory] = useState<{ draft: CubeDraft; selected: number }[]>([]);
   const view = viewShowing(selected);
 
   const statusOf = (facelets: readonly number[]): StatusKind | undefined => {
@@ -86,8 +90,19 @@ export function CheckColours({
     if (facelets.some((facelet) => mistake?.squares.includes(facelet))) return 'wrong';
     return facelets.some((facelet) => doubts.includes(facelet)) ? 'doubt' : undefined;
   };
+  const change = (next: CubeDraft): void => {
+    setHistory([...history, { draft, selected }]);
+    onChange(next);
+  };
+  const undo = (): void => {
+    const before = history.at(-1);
+    if (!before) return;
+    setHistory(history.slice(0, -1));
+    setSelected(before.selected);
+    onChange(before.draft);
+  };
   const paint = (colour: Colour): void => {
-    onChange(withColour(draft, selected, colour));
+    change(withColour(draft, selected, colour));
     setSelected(nextOpenSquare(draft, selected));
   };
   const confirm = (): void =>
@@ -111,7 +126,7 @@ export function CheckColours({
         <Button
           icon="refresh"
           label="Turn this face’s squares"
-          onPress={() => onChange(withViewTurned(draft, view))}
+          onPress={() => change(withViewTurned(draft, view))}
         />
       )}
     </>
@@ -148,6 +163,14 @@ export function CheckColours({
         <>
           {!wide && keys}
           <Inline>
+            <IconButton
+              repeatable
+              kind="outline"
+              icon="arrow-undo"
+              label="Undo"
+              disabled={history.length === 0}
+              onPress={undo}
+            />
             {photographed && (
               <Button grow label="Retake this face" onPress={() => onRetake(view)} />
             )}

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Platform } from 'react-native';
 import { reportingFailure } from '../../flows/report-failure';
 import type { CameraAccess } from '../../lib/camera/camera-access';
 import { openSystemSettings } from '../../lib/device/system-settings';
@@ -22,7 +21,12 @@ const NOTICES = {
   },
   absent: {
     title: 'No camera found',
-    detail: `${Platform.OS === 'web' ? 'A browser offers its camera only to localhost and HTTPS pages. ' : ''}You can enter your cube’s colours by hand.`,
+    detail: 'Connect one and try again, or enter your cube’s colours by hand.',
+  },
+  insecure: {
+    title: 'The camera needs HTTPS',
+    detail:
+      'A browser offers its camera only to localhost and HTTPS pages. You can enter your cube’s colours by hand.',
   },
   failed: {
     title: 'The camera could not start',

@@ -2,10 +2,10 @@ import { applyMoves } from '@cube-timer/core/cube';
 import { SCAN_VIEWS, SOLVED_STICKERS, colourTitle, inViewOrder } from '@cube-timer/core/scan';
 import { facePicture, typicalSamples } from '@cube-timer/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { lens } from 'expo-camera';
+import { lens, photoSizes, views } from 'expo-camera';
 import { savedFiles } from 'expo-image-manipulator';
 import { openSettings } from 'expo-linking';
-import { AppState } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 import { startApp } from '../../../jest/start-app';
 
 jest.mock('expo-linking', () => ({
@@ -18,7 +18,11 @@ const press = async (name) => fireEvent.press(await screen.findByRole('button', 
 const filesLeft = () => savedFiles.filter((file) => file.exists);
 
 async function openScan(camera = {}) {
-  Object.assign(lens, { status: 'granted', answer: 'granted', starts: true }, camera);
+  Object.assign(
+    lens,
+    { status: 'granted', canAskAgain: false, answer: 'granted', starts: true },
+    camera,
+  );
   await startApp({ path: 'scan' });
 }
 
@@ -41,6 +45,7 @@ it('asks for the camera, reads six photos, keeps none, and gives the step', asyn
   await photographCube(TWO_LAYERS);
   expect(screen.queryByTestId('camera')).toBeNull();
   expect([savedFiles.length, filesLeft()]).toEqual([6, []]);
+  expect(Math.max(...photoSizes)).toBeLessThan(1e6);
 
   fireEvent.press(screen.getByRole('radio', { name: 'Top left: white' }));
   await press('Red');
@@ -50,6 +55,51 @@ it('asks for the camera, reads six photos, keeps none, and gives the step', asyn
   await press('Looks right');
   expect(await screen.findByText('You are on step 5')).toBeOnTheScreen();
   expect(screen.getByTestId('next-instruction')).toHaveTextContent(/Righty/);
+
+  await press('Back');
+  await press('Scan again');
+  await screen.findByText('Face 1 of 6');
+  await photograph(inViewOrder(SOLVED_STICKERS)[0]);
+  await screen.findByText('Face 2 of 6');
+  await press('Back');
+  await press('Go back');
+  await press('Looks right');
+  expect(await screen.findByText('You are on step 5')).toBeOnTheScreen();
+});
+
+it('asks again after Android’s “Only this time”, where iOS can only open settings', async () => {
+  await openScan({ status: 'denied', canAskAgain: true });
+  await press(Platform.OS === 'android' ? 'Allow camera' : 'Try again');
+  const shown = Platform.OS === 'android' ? 'Face 1 of 6' : 'Camera access is off';
+  expect(await screen.findByText(shown)).toBeOnTheScreen();
+});
+
+it('keeps one camera running while the phone is turned', async () => {
+  await openScan();
+  await screen.findByTestId('camera');
+  const [window, mounted] = [Dimensions.get('window'), views.length];
+  const turned = { ...window, width: window.height, height: window.width };
+  await act(async () => Dimensions.set({ window: turned }));
+  await photograph(inViewOrder(TWO_LAYERS)[0]);
+  await screen.findByText('Face 2 of 6');
+  await act(async () => Dimensions.set({ window }));
+  expect(views).toHaveLength(mounted);
+});
+
+it('carries on after a square is corrected by hand, and undoes each colour', async () => {
+  const square = (name) => screen.getByRole('radio', { name });
+  await openScan();
+  await press('Enter by hand');
+  for (const colour of ['Red', 'Blue']) await press(colour);
+  fireEvent.press(square('Top left: red'));
+  for (const colour of ['Green', 'Orange']) await press(colour);
+  expect(square('Top left: green')).toBeOnTheScreen();
+  expect(square('Top right: orange')).toBeOnTheScreen();
+  expect(square('Middle left: empty')).toBeChecked();
+  await press('Undo');
+  expect(square('Top right: empty')).toBeChecked();
+  await press('Undo');
+  expect(square('Top left: red')).toBeChecked();
 });
 
 it('deletes a photo that it can’t read, and says so', async () => {

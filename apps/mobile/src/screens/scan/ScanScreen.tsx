@@ -1,5 +1,6 @@
 import {
   FIRST_STAGE,
+  backLosesPhotos,
   holdsWork,
   reduceScan,
   stageBefore,
@@ -18,14 +19,32 @@ import { ScanOutcome } from './ScanOutcome';
 import { TakePhotos } from './TakePhotos';
 import { RepairGuide, RescanOffer } from './Unsolvable';
 
+/** What the outcome's own buttons do. Any other way off the screen is a way of going back. */
+const ONWARD = ['POP_TO', 'NAVIGATE', 'REPLACE'];
+
+const QUESTIONS = {
+  leave: {
+    title: 'Leave the scan?',
+    detail: 'The colours so far will be lost.',
+    confirmLabel: 'Leave',
+  },
+  back: {
+    title: 'Go back to the earlier colours?',
+    detail: 'The new photos will be lost.',
+    confirmLabel: 'Go back',
+  },
+};
+
 export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactElement {
   const [stage, send] = useReducer(reduceScan, FIRST_STAGE);
   const [leaving, setLeaving] = useState<NavigationAction>();
   const { access, ask, fail } = useCameraGate();
   const goesBack = stageBefore(stage) !== undefined;
-  usePreventRemove(goesBack || holdsWork(stage), ({ data }) =>
-    goesBack ? send({ type: 'back' }) : setLeaving(data.action),
-  );
+  usePreventRemove(goesBack || holdsWork(stage), ({ data: { action } }) => {
+    if (stage.name === 'outcome' && ONWARD.includes(action.type)) navigation.dispatch(action);
+    else if (goesBack && !backLosesPhotos(stage)) send({ type: 'back' });
+    else setLeaving(action);
+  });
   useEffect(() => askBeforeClosing(() => holdsWork(stage)), [stage]);
   const rescan = (): void => send({ type: 'rescan' });
   const byHand = (): void => send({ type: 'by-hand' });
@@ -41,7 +60,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
             turning={stage.turning}
             onPhoto={(colours) => send({ type: 'photo', colours })}
             onPickView={(view) => send({ type: 'aim', view })}
-            retake={stage.draft !== undefined}
+            retake={stage.retake === true}
             onByHand={byHand}
             onCameraFailure={fail}
           />
@@ -89,10 +108,12 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
       {page()}
       {leaving && (
         <ConfirmSheet
-          title="Leave the scan?"
-          detail="The colours so far will be lost."
-          confirmLabel="Leave"
-          onConfirm={() => navigation.dispatch(leaving)}
+          {...(goesBack ? QUESTIONS.back : QUESTIONS.leave)}
+          onConfirm={() => {
+            setLeaving(undefined);
+            if (goesBack) send({ type: 'back' });
+            else navigation.dispatch(leaving);
+          }}
           onClose={() => setLeaving(undefined)}
         />
       )}

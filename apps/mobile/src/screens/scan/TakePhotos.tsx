@@ -116,11 +116,7 @@ export function TakePhotos({
       {turn}
     </>
   );
-  const viewfinder = (
-    <Viewfinder size={viewfinderSize} view={shown}>
-      {focused && preview}
-    </Viewfinder>
-  );
+  const guidanceFirst = !panes && !viewfinderFirst;
   const picker = (
     <FacePicker
       stickers={CENTRES_ONLY}
@@ -152,29 +148,24 @@ export function TakePhotos({
         </>
       }
     >
-      {panes ? (
-        <Inline gap="xxl" style={styles.panes}>
-          {viewfinder}
-          <Column style={styles.fill}>
-            {guidance}
-            {picker}
-          </Column>
-        </Inline>
-      ) : (
-        <>
-          {!viewfinderFirst && guidance}
-          {viewfinder}
-          {viewfinderFirst && guidance}
-          {!refusal && picker}
-        </>
-      )}
+      {/* The viewfinder keeps its place in the tree, or turning the phone would restart the camera. */}
+      <Column gap={panes ? 'xxl' : 'md'} style={panes && styles.panes}>
+        {guidanceFirst && guidance}
+        <Viewfinder size={viewfinderSize} view={shown}>
+          {focused && preview}
+        </Viewfinder>
+        <Column style={panes && styles.fill}>
+          {!guidanceFirst && guidance}
+          {(panes || !refusal) && picker}
+        </Column>
+      </Column>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  panes: { alignItems: 'flex-start' },
+  panes: { flexDirection: 'row', alignItems: 'flex-start' },
   turn: { width: 132 },
   shutter: { minHeight: 52 },
 });
