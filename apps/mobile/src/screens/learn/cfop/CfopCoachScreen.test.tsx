@@ -35,7 +35,7 @@ describe('the CFOP coach', () => {
     expect(screen.queryByTestId('move')).toBeNull();
     await press('Show the moves');
     expect(await screen.findAllByTestId('move')).toHaveLength(8);
-    await press('I made the moves');
+    await press('See the whole solve');
     expect(await screen.findByText('Solved in 8 turns')).toBeOnTheScreen();
   });
 
