@@ -9,7 +9,7 @@ test('a 22 s solver is pointed to full PLL, and can learn it at once', async ({ 
   await page.getByTestId('rung-full-pll').click();
   await expect(page.getByTestId('rung-progress')).toHaveText('0 of 15 cases known');
   await page.getByRole('button', { name: 'Learn 3 cases' }).click();
-  await expect(page.getByRole('heading', { name: 'Learn Ja perm' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Learn: Ja perm' })).toBeVisible();
   await page.getByRole('button', { name: 'Just test me' }).click();
   await expect(page.getByRole('button', { name: 'Got it' })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { expectAccessible } from '../support/access';
 import { openSeeded } from '../support/seed';
 import { expect, onboard, openTab, test } from '../support/test';
+import { doubleTap } from '../support/timer';
 
 test('acceptance 7: Learn lists 57 OLL, 41 F2L and 21 PLL cases, each with its diagram', async ({
   page,
@@ -60,7 +61,9 @@ test('the user’s own algorithm is checked, kept and used by drills', async ({ 
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 
   await page.reload();
-  await page.getByRole('button', { name: 'Drill this case' }).click();
+  await doubleTap(page.getByRole('button', { name: 'Drill this case' }));
+  await expect(page.getByTestId('drill-setup')).toBeVisible();
+  await expect(page.getByTestId('last-answer')).toBeHidden();
   await page.getByRole('button', { name: 'Show algorithm' }).click();
   await expect(page.getByText("M2 U M U2 M' U M2").filter({ visible: true })).toBeVisible();
 });

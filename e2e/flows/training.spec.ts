@@ -4,7 +4,7 @@ import { expectAccessible } from '../support/access';
 import { VOICE_READY, failRecogniser, installFakeSpeech, say } from '../support/fake-speech';
 import { openSeeded, seedRecords } from '../support/seed';
 import { expect, onboard, openTab, test } from '../support/test';
-import { chooseMode, outlastStrayTouches, tapSolve } from '../support/timer';
+import { chooseMode, doubleTap, outlastStrayTouches, tapSolve } from '../support/timer';
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 const block = (page, title) => page.getByTestId('routine-block').filter({ hasText: title });
@@ -24,7 +24,7 @@ test('acceptance 8: three correct drills of OLL 27 make it known', async ({ page
   for (const [run, status] of ['New', 'Learning', 'Learning'].entries()) {
     await expect(page.getByText(`${run} of 3 in a row`)).toBeVisible();
     await expect(page.getByText(status, { exact: true })).toBeVisible();
-    await button(page, 'Got it').click();
+    await doubleTap(button(page, 'Got it'));
   }
   await expect(page.getByText('Known', { exact: true })).toBeVisible();
   await button(page, 'Finish').click();
@@ -229,6 +229,17 @@ test('F2L practice runs by voice, and leaves the solves alone', async ({ page })
   await expect(page.getByTestId('practice-best')).toBeVisible();
   await page.goto('/stats');
   await expect(page.getByText(/No solves yet/)).toBeVisible();
+});
+
+test('a double tap shows a cross’s solution, and answers the quiz, only once', async ({ page }) => {
+  await openSeeded(page, '/cross');
+  await doubleTap(button(page, 'Show solution'));
+  await expect(page.getByTestId('cross-solution')).toBeVisible();
+  await page.goto('/quiz');
+  await doubleTap(page.getByTestId('quiz-choice').last());
+  await expect(page.getByText(/^As the library holds it/)).toBeVisible();
+  await expect(page.getByTestId('quiz-score')).toHaveText(/^[01] of 1$/);
+  await expectAccessible(page);
 });
 
 test('axe finds nothing serious on Train and its screens', async ({ page }) => {

@@ -142,7 +142,7 @@ describe('a drill', () => {
     await press('Try from memory');
     expect(screen.getByTestId('drill-case')).toHaveTextContent('Line');
     await press('Got it');
-    await sees('Learn L');
+    await sees('Learn: L');
   });
 
   it('can hide the name until the algorithm is shown, and plays those very moves', async () => {

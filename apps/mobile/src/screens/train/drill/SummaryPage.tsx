@@ -1,6 +1,6 @@
 import { findCase, type AlgCase } from '@cube-timer/core/cases';
 import { formatCount, formatTime } from '@cube-timer/core/results';
-import { slowCaseIds, summariseDrill, type DrillTally } from '@cube-timer/core/training';
+import { reviewDay, slowCaseIds, summariseDrill, type DrillTally } from '@cube-timer/core/training';
 import { drillCard } from '@cube-timer/core/training/drill-card.ts';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
@@ -23,10 +23,10 @@ import type { Showing } from '../../../flows/train/drill';
 
 const DIAGRAM_SIZE = 44;
 
-function dueWords(day: string): string {
+function whenWords(day: string): string {
   const days = differenceInCalendarDays(parseISO(day), deviceClock.wallMs());
-  if (days > 1) return `due in ${days} days`;
-  return days === 1 ? 'due tomorrow' : 'due today';
+  if (days > 1) return `in ${days} days`;
+  return days === 1 ? 'tomorrow' : 'today';
 }
 
 function CaseResult({
@@ -36,11 +36,14 @@ function CaseResult({
 }: DrillTally & { caseId: string; firstLook: boolean }): ReactElement {
   const navigation = useAppNavigation();
   const { algCase, title, byEdges } = drillCard(findCase(caseId) as AlgCase, firstLook);
-  const { status, nextDueAt } = useCaseProgress()(caseId);
+  const progress = useCaseProgress()(caseId);
+  const { status, nextDueAt } = progress;
+  const reviewAt = reviewDay(progress);
   const facts = [
     `${tally.correct} of ${tally.attempts}`,
     tally.meanMs !== null && `mean ${formatTime(tally.meanMs)}`,
-    nextDueAt !== null && dueWords(nextDueAt),
+    nextDueAt !== null && `due ${whenWords(nextDueAt)}`,
+    reviewAt !== null && reviewAt !== nextDueAt && `with a review ${whenWords(reviewAt)}`,
   ];
   return (
     <LinkRow

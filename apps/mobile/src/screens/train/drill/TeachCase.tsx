@@ -65,7 +65,7 @@ export function TeachCase({
   const previous = (): void => setPlace(Math.max(0, index - 1));
   return (
     <Page
-      title={`Learn ${[card.title, !byEdges && card.nickname].filter(Boolean).join(', ')}`}
+      title={`Learn: ${[card.title, !byEdges && card.nickname].filter(Boolean).join(', ')}`}
       scrollKey={index}
       footer={
         <Inline>

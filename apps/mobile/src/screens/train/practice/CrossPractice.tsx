@@ -23,6 +23,8 @@ import { DoneButton, PracticePage } from './PracticePage';
 import { usePractice, type Exercise } from './use-practice';
 
 const LENGTH_CHOICES = CROSS_LENGTHS.map((value) => ({ value, label: String(value) }));
+/** Shorter crosses go to solvers who have yet to learn to plan one. */
+const PLANNED_FROM_TURNS = 5;
 const NET_WIDTHS = { phone: 220, tablet: 340 };
 
 function deal(turns: CrossLength): Exercise {
@@ -69,7 +71,7 @@ export function CrossPractice({ target }: { target: number | undefined }): React
       run={run}
       target={target}
       hold="Scramble, from solved, with white on top and green in front"
-      task={`Turn the cube over (z2). Find the four white edges, then solve the cross on the bottom. It can be done in ${turns} turns.`}
+      task={`Turn the cube over (z2). ${length < PLANNED_FROM_TURNS ? 'Find the four white edges, then solve the cross' : 'Plan the whole white cross, then solve it'} on the bottom. It can be done in ${turns} turns.`}
       buttons={
         <>
           <Button grow label="Solved, next" onPress={() => run.controls.answer(true)} />

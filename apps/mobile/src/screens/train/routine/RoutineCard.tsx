@@ -1,5 +1,7 @@
+import { stepLessonId } from '@cube-timer/core/coach/beginner/help.ts';
 import { STAGE_NAMES, formatCount } from '@cube-timer/core/results';
 import { ROUTINE_MINUTES, type TrainingDay } from '@cube-timer/core/training';
+import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
@@ -23,13 +25,12 @@ const MINUTE_CHOICES = ROUTINE_MINUTES.map((value) => ({ value, label: String(va
 const PICTURE_SIZE = 40;
 const CASES_PICTURED = 4;
 
-function headline({ plan, path: { tasks } }: TrainingDay): string {
-  if (tasks[0]?.kind === 'alone') return 'Towards solving alone';
-  if (plan.weakestStage !== 'none')
-    return `${STAGE_NAMES[plan.weakestStage]} is your weakest stage`;
-  return tasks.length > 0 && tasks[0].kind !== 'timer'
-    ? 'Towards your first solve'
-    : 'General routine';
+function headline({ path: { now, weakest, position } }: TrainingDay): string {
+  if (now.kind === 'course' && now.task.kind !== 'timer') {
+    const hasSolved = now.task.kind === 'alone' || position.completedLessonIds.has(stepLessonId(7));
+    return hasSolved ? 'Towards solving alone' : 'Towards your first solve';
+  }
+  return weakest === 'none' ? 'General routine' : `${STAGE_NAMES[weakest]} is your weakest stage`;
 }
 
 function reasonInBrief({ plan, reason, path }: TrainingDay): string | null {
@@ -59,7 +60,7 @@ function CasePictures({ caseIds }: { caseIds: readonly string[] }): ReactElement
 function Now({ day }: { day: TrainingDay }): ReactElement {
   const { title, detail } = nowItem(day.path);
   return (
-    <View accessible testID="routine-now">
+    <Column gap="xs" accessible testID="routine-now" style={styles.step}>
       <Inline>
         <Chip label="Now" inverted />
         <AppText variant="label" bold style={styles.now}>
@@ -71,7 +72,7 @@ function Now({ day }: { day: TrainingDay }): ReactElement {
           {detail}
         </AppText>
       )}
-    </View>
+    </Column>
   );
 }
 
@@ -181,6 +182,7 @@ export function RoutineSettings({ onCourse }: { onCourse: boolean }): ReactEleme
 }
 
 const styles = StyleSheet.create({
+  step: { paddingTop: SPACE.xs },
   now: { flex: 1 },
   amounts: { alignItems: 'flex-end' },
 });

@@ -1,5 +1,5 @@
 import { casesWithIds } from '@cube-timer/core/cases';
-import { ladderRungs } from '@cube-timer/core/lessons/ladder';
+import { findRung, ladderRungs } from '@cube-timer/core/lessons/ladder';
 import { formatCount } from '@cube-timer/core/results';
 import {
   practiceOfBlock,
@@ -21,7 +21,7 @@ import { announceWhenDone } from './announce-block';
 const CASES_NAMED = 3;
 
 const PRACTICE_COUNTS: Record<Practice, (count: number) => string> = {
-  cross: (count) => `${formatCount(count, 'cross', 'crosses')}, straight onto the bottom`,
+  cross: (count) => `${formatCount(count, 'cross', 'crosses')}, with a shortest way for each`,
   f2l: (count) => `${formatCount(count, 'scramble')} with the cross solved`,
   lastLayer: (count) => `${formatCount(count, 'scramble')} with two layers solved`,
   slow: (count) => `${formatCount(count, 'solve')} to a metronome`,
@@ -53,10 +53,16 @@ export function cardsOf(caseIds: readonly string[]): DrillCard[] {
   return casesWithIds(caseIds).map((algCase) => drillCard(algCase, byEdges));
 }
 
+/** Everyone calls the corner cases of two-look OLL by name. Other OLLs' names are shared or rare. */
+function shortName({ algCase, title, nickname }: DrillCard): string {
+  const named = findRung('two-look-oll')?.batches[1].caseIds.includes(algCase.id);
+  return named ? (nickname ?? title) : title;
+}
+
 /** "Line, L, Dot and 4 more". */
 export function namedCases(caseIds: readonly string[]): string {
   const named = cardsOf(caseIds.slice(0, CASES_NAMED))
-    .map(({ title }) => title)
+    .map(shortName)
     .join(', ');
   return caseIds.length > CASES_NAMED ? `${named} and ${caseIds.length - CASES_NAMED} more` : named;
 }
