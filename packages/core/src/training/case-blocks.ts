@@ -50,14 +50,15 @@ function timedReview(
   known: readonly CaseProgress[],
   today: string,
 ): Partial<RoutineBlock> {
-  const slowestFirst = [...known].sort((a, b) => (recentMs(b) ?? 0) - (recentMs(a) ?? 0));
+  const times = new Map(known.map((progress) => [progress, recentMs(progress)]));
+  const slowestFirst = [...known].sort((a, b) => (times.get(b) ?? 0) - (times.get(a) ?? 0));
   const slowest = slowestFirst
-    .filter((progress) => recentMs(progress) !== null)
+    .filter((progress) => times.get(progress) !== null)
     .slice(0, Math.ceil(target / ATTEMPTS_A_SLOW_CASE));
   const chosen = new Set([
     ...slowest,
     ...soonestDue(slowestFirst).filter((progress) => needsReview(progress, today)),
-    ...known.filter((progress) => recentMs(progress) === null),
+    ...known.filter((progress) => times.get(progress) === null),
   ]);
   return {
     caseIds: idsOf([...chosen]).slice(0, target),

@@ -114,7 +114,7 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     title: 'Two-look OLL',
     summary: 'Make the top yellow in two looks: edges, then corners.',
     tips: [
-      'Learn two cases a day, one trigger at a time.',
+      'Learn two or three cases a day, one trigger at a time.',
       'Check how to hold the case before you turn.',
     ],
     startsAtMs: 60_000,
@@ -176,7 +176,7 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     title: 'Full PLL',
     summary: 'Fifteen more cases, and the last stage takes one look.',
     tips: [
-      'Learn two or three a week.',
+      'Learn two or three at a time.',
       'Name the case from its bars, blocks and headlights before you turn.',
     ],
     startsAtMs: 30_000,

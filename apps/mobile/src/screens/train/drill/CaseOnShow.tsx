@@ -33,7 +33,8 @@ function CaseName({ showing: { card } }: { showing: Showing }): ReactElement {
       <Inline wrap>
         <StatusChip status={status} />
         <AppText variant="caption" tone="muted">
-          {status === 'known' ? `${run} in a row` : `${run} of ${KNOWN_AFTER_RUN} in a row`}
+          {status !== 'known' && `${run} of ${KNOWN_AFTER_RUN} in a row`}
+{status === 'known' && run > 0 && `${run} in a row`}
         </AppText>
       </Inline>
     </>
@@ -66,19 +67,8 @@ export function CaseOnShow({ showing, asked, children }: CaseOnShowProps): React
       moves,
       ...(byEdges && { look: 'first' }),
     });
-  return (
-    <TwoPanes
-      stacked={sideways}
-      first={
-        <Inline gap="lg" wrap style={wide && styles.stacked}>
-          <CaseDiagram
-            algCase={algCase}
-            stickers={setup.stickers}
-            byEdges={byEdges}
-            decorative={!named || byEdges}
-            size={DIAGRAM_SIZES[wide ? 'tablet' : short ? 'short' : 'phone']}
-          />
-          <Column gap="xs" aria-live="polite" style={wide ? styles.centred : styles.beside}>
+  const heading = (
+          <Column gap="xs" aria-live="polite" style={[styles.heading, !wide && styles.beside]}>
             {named ? (
               <CaseName showing={showing} />
             ) : (
@@ -96,10 +86,25 @@ export function CaseOnShow({ showing, asked, children }: CaseOnShowProps): React
               />
             )}
           </Column>
+);
+  return (
+    <TwoPanes
+      stacked={sideways}
+      first={
+        <Inline gap="lg" wrap style={wide && styles.centred}>
+          <CaseDiagram
+            algCase={algCase}
+            stickers={setup.stickers}
+            byEdges={byEdges}
+            decorative={!named || byEdges}
+            size={DIAGRAM_SIZES[wide ? 'tablet' : short ? 'short' : 'phone']}
+          />
+          {!wide && heading}
         </Inline>
       }
       second={
         <>
+          {wide && heading}
           {revealed && (
             <Column gap="xs">
               <AppText variant="caption" tone="muted">
@@ -127,8 +132,8 @@ export function CaseOnShow({ showing, asked, children }: CaseOnShowProps): React
 }
 
 const styles = StyleSheet.create({
-  stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
-  centred: { alignItems: 'center' },
-  beside: { flexGrow: 1, flexBasis: 160, alignItems: 'flex-start' },
+  centred: { justifyContent: 'center' },
+  heading: { alignItems: 'flex-start' },
+  beside: { flexGrow: 1, flexBasis: 160 },
   names: { maxWidth: '100%', rowGap: 0, alignItems: 'baseline' },
 });

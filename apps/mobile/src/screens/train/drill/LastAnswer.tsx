@@ -8,7 +8,6 @@ import { LastResult } from '../timing/LastResult';
 
 function verdictOn(answer: DrillAnswer): string {
   if (!answer.correct) return 'missed';
-  if (isFalseStart(answer)) return 'got it, with a false start';
   return answer.timeMs === null ? 'got it' : `got it in ${formatTime(answer.timeMs)}`;
 }
 
@@ -20,5 +19,5 @@ export function LastAnswer({
   onUndo: () => void;
 }): ReactElement {
   const words = last ? `${last.turn.task.card.title}: ${verdictOn(last.answer)}` : undefined;
-  return <LastResult words={words} good={last?.answer.correct ?? false} onUndo={onUndo} />;
+  return <LastResult words={words} good={last?.answer.correct ?? false} falseStart={last !== null && isFalseStart(last.answer)} onUndo={onUndo} />;
 }

@@ -19,13 +19,6 @@ export interface PracticeRun extends Timing, Pick<Answers<Exercise>, 'turn' | 'r
   lastResult: ReactElement;
 }
 
-function resultWords(practice: Practice, timeMs: number | null): string {
-  if (timeMs === null) return 'Saved, with no time';
-  return countsInPractice(practice, timeMs)
-    ? `Saved: ${formatTime(timeMs)}`
-    : 'False start: not timed';
-}
-
 /** One scramble after another. `paused` stills the clock and the microphone. */
 export function usePractice(practice: Practice, deal: () => Exercise, paused = false): PracticeRun {
   const { turn, record, undo, replace } = useAnswers(deal);
@@ -49,12 +42,14 @@ export function usePractice(practice: Practice, deal: () => Exercise, paused = f
   const takeBack = async (): Promise<void> => {
     if (await undo()) timing.controls.reset();
   };
-  const words = turn.last ? resultWords(practice, turn.last.answer.timeMs) : undefined;
+  const timeMs = turn.last?.answer.timeMs ?? null;
+  const words = timeMs === null ? 'Saved, with no time' : `Saved: ${formatTime(timeMs)}`;
+  const falseStart = timeMs !== null && !countsInPractice(practice, timeMs);
   return {
     ...timing,
     practice,
     turn,
     replace,
-    lastResult: <LastResult good words={words} onUndo={takeBack} />,
+    lastResult: <LastResult good words={turn.last ? words : undefined} falseStart={falseStart} onUndo={takeBack} />,
   };
 }
