@@ -34,7 +34,7 @@ function CaseName({ showing: { card } }: { showing: Showing }): ReactElement {
         <StatusChip status={status} />
         <AppText variant="caption" tone="muted">
           {status !== 'known' && `${run} of ${KNOWN_AFTER_RUN} in a row`}
-{status === 'known' && run > 0 && `${run} in a row`}
+          {status === 'known' && run > 0 && `${run} in a row`}
         </AppText>
       </Inline>
     </>
@@ -68,25 +68,21 @@ export function CaseOnShow({ showing, asked, children }: CaseOnShowProps): React
       ...(byEdges && { look: 'first' }),
     });
   const heading = (
-          <Column gap="xs" aria-live="polite" style={[styles.heading, !wide && styles.beside]}>
-            {named ? (
-              <CaseName showing={showing} />
-            ) : (
-              <AppText role="heading" aria-level={2} variant="heading" testID="drill-case">
-                Which case is it?
-              </AppText>
-            )}
-            {revealed ? (
-              <Button icon="cube-outline" label="Watch it in 3D" onPress={watch} />
-            ) : (
-              <Button
-                icon="eye-outline"
-                label="Show algorithm"
-                onPress={() => setRevealedFor(showing)}
-              />
-            )}
-          </Column>
-);
+    <Column gap="xs" aria-live="polite" style={[styles.heading, !wide && styles.beside]}>
+      {named ? (
+        <CaseName showing={showing} />
+      ) : (
+        <AppText role="heading" aria-level={2} variant="heading" testID="drill-case">
+          Which case is it?
+        </AppText>
+      )}
+      {revealed ? (
+        <Button icon="cube-outline" label="Watch it in 3D" onPress={watch} />
+      ) : (
+        <Button icon="eye-outline" label="Show algorithm" onPress={() => setRevealedFor(showing)} />
+      )}
+    </Column>
+  );
   return (
     <TwoPanes
       stacked={sideways}

@@ -19,5 +19,12 @@ export function LastAnswer({
   onUndo: () => void;
 }): ReactElement {
   const words = last ? `${last.turn.task.card.title}: ${verdictOn(last.answer)}` : undefined;
-  return <LastResult words={words} good={last?.answer.correct ?? false} falseStart={last !== null && isFalseStart(last.answer)} onUndo={onUndo} />;
+  return (
+    <LastResult
+      words={words}
+      good={last?.answer.correct ?? false}
+      falseStart={last !== null && isFalseStart(last.answer)}
+      onUndo={onUndo}
+    />
+  );
 }

@@ -50,6 +50,13 @@ export function usePractice(practice: Practice, deal: () => Exercise, paused = f
     practice,
     turn,
     replace,
-    lastResult: <LastResult good words={turn.last ? words : undefined} falseStart={falseStart} onUndo={takeBack} />,
+    lastResult: (
+      <LastResult
+        good
+        words={turn.last ? words : undefined}
+        falseStart={falseStart}
+        onUndo={takeBack}
+      />
+    ),
   };
 }

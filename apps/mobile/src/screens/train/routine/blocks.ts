@@ -61,9 +61,7 @@ function shortName({ algCase, title, nickname }: DrillCard): string {
 
 /** "Line, L, Dot and 4 more". */
 export function namedCases(caseIds: readonly string[]): string {
-  const named = cardsOf(caseIds.slice(0, CASES_NAMED))
-    .map(shortName)
-    .join(', ');
+  const named = cardsOf(caseIds.slice(0, CASES_NAMED)).map(shortName).join(', ');
   return caseIds.length > CASES_NAMED ? `${named} and ${caseIds.length - CASES_NAMED} more` : named;
 }
 

@@ -16,16 +16,27 @@ interface LastResultProps {
   onUndo: () => void;
 }
 
-export function LastResult({ words, good, falseStart, onUndo }: LastResultProps): ReactElement | null {
+export function LastResult({
+  words,
+  good,
+  falseStart,
+  onUndo,
+}: LastResultProps): ReactElement | null {
   useAnnounced(falseStart ? `${words}. ${FALSE_START}` : words);
   if (words === undefined) return null;
   return (
     <Inline>
       <Icon name={good ? 'checkmark-circle' : 'close-circle'} tone={good ? 'success' : 'danger'} />
-<View aria-live="polite" style={styles.words}>
-<AppText variant="label" testID="last-answer">{words}</AppText>
-{falseStart && <AppText variant="caption" tone="warning">{FALSE_START}</AppText>}
-</View>
+      <View aria-live="polite" style={styles.words}>
+        <AppText variant="label" testID="last-answer">
+          {words}
+        </AppText>
+        {falseStart && (
+          <AppText variant="caption" tone="warning">
+            {FALSE_START}
+          </AppText>
+        )}
+      </View>
       <Button kind="quiet" icon="arrow-undo-outline" label="Undo" onPress={onUndo} />
     </Inline>
   );
