@@ -1,4 +1,5 @@
 import { sampleHistory, sampleSolve } from '@cube-timer/core/testing';
+import { chromium } from '@playwright/test';
 import { openSeeded, seedRecords } from '../support/seed';
 import { expect, test } from '../support/test';
 import { outlastStrayTouches, storedText, tapSolve } from '../support/timer';
@@ -118,17 +119,25 @@ test('leaving the page aborts its reads, and coming back finishes them', async (
   await expect(page.getByTestId('solve-count')).toHaveText('2,000');
 });
 
-test('a session can be deleted on a full disk, which makes room', async ({ page, baseURL }) => {
-  const history = sampleHistory(5000).map((solve) => ({ ...solve, note: 'private' }));
-  await seedRecords(page, { solves: history, badges: true, device: { timerMode: 'tap' } });
-  const devtools = await page.context().newCDPSession(page);
+// Playwright's usual profile is in memory, where deleted data is freed at once. On disk it isn't.
+test('a session can be deleted on a full disk, which makes room', async ({ baseURL }, info) => {
+  const context = await chromium.launchPersistentContext(info.outputPath('profile'));
+  const [page] = context.pages();
+  const history = sampleHistory(12_000).map((solve) => ({ ...solve, note: 'private' }));
+  await openSeeded(page, '/timer', { solves: history, badges: true, device: { timerMode: 'tap' } });
+  await tapSolve(page);
+  await expect.poll(() => page.evaluate(() => caches.match('/reserve').then(Boolean))).toBe(true);
+
+  const devtools = await context.newCDPSession(page);
   const origin = { origin: baseURL };
+  await page.goto('/health');
   const { usage } = await devtools.send('Storage.getUsageAndQuota', origin);
   await devtools.send('Storage.overrideQuotaForOrigin', { ...origin, quotaSize: usage });
   await page.goto('/sessions');
   await page.getByRole('button', { name: 'Delete Main' }).click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await expect.poll(() => storedText(page)).not.toContain('private');
+  await expect.poll(async () => (await storedText(page)).includes('private')).toBe(false);
   await page.goto('/timer');
   await tapSolve(page);
+  await context.close();
 });

@@ -1,5 +1,7 @@
 import type { KeyValueStore } from '@cube-timer/core/interfaces';
-import { openDB, unwrap, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { deleteDB, openDB, unwrap, type IDBPDatabase, type IDBPObjectStore } from 'idb';
+import { logError } from '../device/errors';
+import { keepReserve, releaseReserve } from './reserve';
 
 const TEXTS = 'texts';
 
@@ -79,9 +81,17 @@ function browserDisk(name: string, durability: IDBTransactionDurability): KeyVal
         const plain: IDBObjectStore = unwrap(store);
         for (const [key, text] of change(await readAll(store, keys))) plain.put(text, key);
       }),
-    clear: async () => (await database()).clear(TEXTS),
+    // Chrome would copy all the text to its undo log to clear the store, and so use more room.
+    clear: () => deleteDB(name),
   };
 }
 
 export const primaryDisk = browserDisk('voice-cube-timer', 'strict');
-export const spareDisk = browserDisk('voice-cube-timer-spare', 'relaxed');
+const spare = browserDisk('voice-cube-timer-spare', 'relaxed');
+
+/** The second copy makes way for a deletion on a full disk, so the reserve comes and goes with it. */
+export const spareDisk: KeyValueStore = {
+  ...spare,
+  update: (keys, change) => spare.update(keys, change).then(keepReserve),
+  clear: () => releaseReserve().catch(logError).then(spare.clear),
+};
