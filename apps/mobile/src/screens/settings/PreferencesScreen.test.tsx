@@ -70,6 +70,19 @@ it('reads nothing of an oversized file, and stays put when the picker is cancell
   await press('OK');
 });
 
+it('says when the share sheet or the picker is refused', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  shareAsync.mockRejectedValueOnce(new Error('Another share request is being processed now.'));
+  getDocumentAsync.mockRejectedValueOnce(new Error('Different document picking in progress.'));
+  await startApp({ rows, path: 'settings' });
+  await press('Export');
+  expect(await screen.findByText(/Another share request/)).toBeOnTheScreen();
+  await press('OK');
+  await press('Import');
+  expect(await screen.findByText(/document picking in progress/)).toBeOnTheScreen();
+  console.warn.mockRestore();
+});
+
 it('restores the solves from its own files when AsyncStorage has emptied itself', async () => {
   await startApp({ rows, path: 'settings' });
   await act(async () => {

@@ -99,6 +99,24 @@ it('queues changes offline, sends them on reconnecting, and signs out only of sy
   expect([records.list('solve').length, keychain.size]).toEqual([2, 0]);
 });
 
+it('stays signed in while the keychain refuses to be read, and syncs afterwards', async () => {
+  await signedUp();
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const read = jest.spyOn(keychain, 'get').mockImplementation(() => {
+    throw new Error('User interaction is not allowed.');
+  });
+  await act(() => records.save('solve', sampleSolve(2)));
+  await press('Sync now');
+  await waitFor(() => expect(read).toHaveBeenCalled());
+  expect(solvesOf('cuber')).toHaveLength(1);
+
+  read.mockRestore();
+  await press('Sync now');
+  await waitFor(() => expect(solvesOf('cuber')).toHaveLength(2));
+  await shown('Signed in as cuber');
+  console.warn.mockRestore();
+});
+
 it('asks before adding this device’s data to another account', async () => {
   await signedUp();
   await (await syncingDevice(backend.transport)).join('signup', 'other');

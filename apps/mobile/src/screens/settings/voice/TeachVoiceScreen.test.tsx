@@ -120,6 +120,23 @@ it('says that the microphone is busy, and hands the session back', async () => {
   console.warn.mockRestore();
 });
 
+it('hears a microphone that gives 48 kHz, and keeps the clock going when it is taken away', async () => {
+  await startTaught('timer?mode=voice');
+  microphone.sampleRate = 48_000;
+  await press('Arm');
+  await waitFor(() => expect(microphone.recorder?.ready).toBeTruthy());
+  const go = spoken('go');
+  const tripled = Float32Array.from({ length: 3 * go.length }, (_, at) => go[Math.floor(at / 3)]);
+  await act(async () => microphone.play(tripled, (ms) => (playedMs += ms)));
+  expect(await screen.findByTestId('stage-label')).toHaveTextContent('Cross');
+
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await act(async () => microphone.fail('Android recorder error: ErrorDisconnected'));
+  await screen.findByText(/Voice lost\.\sTap to stop/, {}, { timeout: 30_000 });
+  await waitFor(() => expect(microphone.session.active).toBe(false));
+  console.warn.mockRestore();
+});
+
 it('is chosen in Settings, and offered again when the platform’s recogniser fails', async () => {
   await startTaught('settings');
   expect(screen.getByRole('radio', { name: 'Built-in' })).toBeChecked();
