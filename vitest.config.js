@@ -18,6 +18,7 @@ export default defineConfig({
       }),
       project('postgres', ['apps/server/src/**/*.postgres.test.ts'], { hookTimeout: 120_000 }),
       project('reference', ['tests/reference/*.test.ts']),
+      project('hermes', ['tests/hermes/*.test.ts']),
       project('package', ['tests/package/*.test.ts'], { hookTimeout: 1_800_000 }),
       project('native', ['tests/native/*.test.ts'], { hookTimeout: 1_800_000 }),
     ],
