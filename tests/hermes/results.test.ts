@@ -19,7 +19,15 @@ const FILES = [
   JSON.stringify({
     sessions: [{ id: 'a', name: 'Evening' }],
     solves: [
-      { session_id: 'a', cube_type: '333', time: 16.4, raw_time: 16.4, scramble: SCRAMBLE, started_at: 1.7e12, ended_at: 1.7e12 + 16_400 },
+      {
+        session_id: 'a',
+        cube_type: '333',
+        time: 16.4,
+        raw_time: 16.4,
+        scramble: SCRAMBLE,
+        started_at: 1.7e12,
+        ended_at: 1.7e12 + 16_400,
+      },
     ],
   }),
 ];

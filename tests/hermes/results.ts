@@ -42,14 +42,14 @@ function cubes(solved: string, count: number): string[] {
 }
 
 function recogniser() {
-  const takesOf = (word) => [1, 2, 3].map((seed) => roomWith(1200, [[300, syntheticWord(word, seed)]]));
+  const takesOf = (word) =>
+    [1, 2, 3].map((seed) => roomWith(1200, [[300, syntheticWord(word, seed)]]));
   const voice = learnKeywords(Object.fromEntries(KEYWORDS.map((word) => [word, takesOf(word)])));
   const words = SAID.map((word, place) => [1000 + place * 2000, syntheticWord(word, 10 + place)]);
   return { voice, spotted: spotKeywords(voice, roomWith(12_000, words)) };
 }
 
-const beginnerCoach = () =>
-  cubes(SOLVED_FACELETS, 30).map((cube) => planBeginnerSolve(cube, 'U'));
+const beginnerCoach = () => cubes(SOLVED_FACELETS, 30).map((cube) => planBeginnerSolve(cube, 'U'));
 
 const cfopCoach = () =>
   cubes(SOLVED_FACELETS, 30).map((cube, index) =>
@@ -59,8 +59,9 @@ const cfopCoach = () =>
 function scan() {
   const random = seededRandom(3);
   return cubes(SOLVED_STICKERS, 6).map((cube) => {
-    const photos = inViewOrder(LIGHTINGS.uneven(typicalSamples(cube), random)).map((face) =>
-      sampleFace(facePicture(face, { right: 0.2, down: -0.15, scale: 0.92, tilt: 0.05 })).colours,
+    const photos = inViewOrder(LIGHTINGS.uneven(typicalSamples(cube), random)).map(
+      (face) =>
+        sampleFace(facePicture(face, { right: 0.2, down: -0.15, scale: 0.92, tilt: 0.05 })).colours,
     );
     const stickers = stickersOf(draftFromPhotos(photos));
     return { cube, photos, stickers, verdict: judgeStickers(stickers) };
@@ -72,11 +73,17 @@ async function statistics() {
   const { stats } = await deviceWithSolves(solves);
   const latest = solves[solves.length - 1];
   return {
-    averages: AVERAGE_SIZES.map((size) => [averageOf(solves.slice(-size)), stats.bestAverageMs(size)]),
+    averages: AVERAGE_SIZES.map((size) => [
+      averageOf(solves.slice(-size)),
+      stats.bestAverageMs(size),
+    ]),
     newBests: solves.slice(0, 50).map((solve) => newBestsOf(stats, solve)),
     stages: stageFigures(stats, FIRST_SESSION_ID, 20_000),
     trend: stageTrend(stats, [FIRST_SESSION_ID], 'all', latest.day),
-    texts: [resultAsText(solves.slice(-12)), recapAsText(recapOf(stats, [FIRST_SESSION_ID], latest.day))],
+    texts: [
+      resultAsText(solves.slice(-12)),
+      recapAsText(recapOf(stats, [FIRST_SESSION_ID], latest.day)),
+    ],
   };
 }
 
