@@ -1,5 +1,5 @@
 import { TYPE_SCALE } from '@cube-timer/shared/tokens';
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from './palette';
 
@@ -14,6 +14,9 @@ export interface AppTextProps extends TextProps {
   tabular?: boolean;
 }
 
+/** Caps the system's text size within a part that never scrolls away. */
+export const TextScaleLimit = createContext<number | undefined>(undefined);
+
 export function AppText({
   variant = 'body',
   tone = 'text',
@@ -24,8 +27,10 @@ export function AppText({
   ...rest
 }: AppTextProps): ReactElement {
   const color = usePalette()[tone];
+  const limit = useContext(TextScaleLimit);
   return (
     <Text
+      maxFontSizeMultiplier={limit}
       {...rest}
       style={[
         sizes[variant],

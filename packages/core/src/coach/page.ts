@@ -1,4 +1,4 @@
-import type { Colour } from '../cube';
+import { COLOUR_NAMES, type Colour } from '../cube';
 import { centreOf } from '../cube/held-cube';
 import type { MoveGroup, Viewpoint } from '../playback';
 
@@ -8,6 +8,10 @@ export interface Prompt {
   text: string;
   /** The cube to look at meanwhile, which must not give the answer away. */
   shown: string;
+  /** The facelets of a piece to tap. */
+  find?: readonly number[];
+  /** Answers to choose from. */
+  choices?: readonly { label: string; right: boolean }[];
 }
 
 /** One screenful of coaching, in any method. */
@@ -16,8 +20,8 @@ export interface PlayerPage {
   title: string;
   hold: { top: Colour; front: Colour; words: string };
   why: string;
-  /** The actions in a line: "Moves: Line up, Righty × 3." */
-  recipe: string;
+  /** The actions in a line, for a learner who knows them by name. */
+  recipe?: string;
   doing: string[];
   outcome: string;
   /** The cube in that hold, before and after. No two pages of a solve start alike. */
@@ -35,4 +39,12 @@ export function holdOf(stickers: string, words: string): PlayerPage['hold'] {
     front: centreOf(stickers, 'F') as Colour,
     words,
   };
+}
+
+/** The hold for a cube that is part of the way through a page, whose moves may have turned it round. */
+export function holdNow({ hold }: Pick<PlayerPage, 'hold'>, stickers: string): PlayerPage['hold'] {
+  const { top, front } = holdOf(stickers.toUpperCase(), '');
+  if (top === hold.top && front === hold.front) return hold;
+  const words = `Hold ${COLOUR_NAMES[top]} on top and ${COLOUR_NAMES[front]} in front.`;
+  return { top, front, words };
 }

@@ -1,16 +1,30 @@
-import type { PlayerPage, Prompt } from '@cube-timer/core/coach/page.ts';
+import { holdNow, type PlayerPage, type Prompt } from '@cube-timer/core/coach/page.ts';
+import { applyMoves } from '@cube-timer/core/cube';
 import { movesOf } from '@cube-timer/core/playback';
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useScreenAwake } from '../../lib/device/keep-awake';
+import { AppText, TextScaleLimit } from '../../ui/AppText';
+import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/Button';
+import { Cube3D } from '../../ui/cube/Cube3D';
+import { useWindowShape } from '../../ui/cube/stage-room';
 import { NumberedList } from '../../ui/NumberedList';
 import { Page } from '../../ui/Page';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { MoveViewer } from '../viewer/MoveViewer';
+import { CurrentMove } from '../viewer/CurrentMove';
+import { HandsFreeScope } from '../viewer/hands-free';
+import { Transport } from '../viewer/Transport';
+import { useViewer } from '../viewer/use-viewer';
+import { ViewerExtras } from '../viewer/ViewerExtras';
+import { ViewerPanes } from '../viewer/ViewerPanes';
 import { OnwardFooter } from './OnwardFooter';
-import { Afterwards, ChoiceOfWays, SubHeading, type Way } from './parts';
+import { SubHeading, type Way } from './parts';
 import { PieceBrief } from './PieceBrief';
+import { PromptFooter } from './PromptFooter';
+import { usePrompts } from './use-prompts';
+
+const FOOTER_MAX_SCALE = 1.3;
 
 interface CoachPlayerProps {
   /** For the top bar. */
@@ -28,6 +42,8 @@ interface CoachPlayerProps {
   onMove: (move: number) => void;
   onNext: () => void;
   onPrevious: () => void;
+  /** A question was answered wrongly, or passed over. */
+  onHelped?: () => void;
   /** The footer's second button, once the moves are shown. */
   other: Way;
   /** Above the page, in place of the progress bar. */
@@ -36,8 +52,22 @@ interface CoachPlayerProps {
   children?: (asking: boolean) => ReactNode;
 }
 
-/** Coaches one page of a solve, in any method. Hands-free carries on from page to page. */
-export function CoachPlayer({
+function Directions({ page: { kind, why, recipe, doing } }: { page: PlayerPage }): ReactElement {
+  return (
+    <>
+      {kind === 'piece' && <AppText>{why}</AppText>}
+      {recipe ? <AppText bold>{recipe}</AppText> : null}
+      {(doing.length > 1 || !recipe) && (
+        <>
+          <SubHeading>What to do</SubHeading>
+          <NumberedList items={doing} />
+        </>
+      )}
+    </>
+  );
+}
+
+function Player({
   title,
   page,
   index,
@@ -48,26 +78,50 @@ export function CoachPlayer({
   onMove,
   onNext,
   onPrevious,
+  onHelped,
   other,
   progress = <ProgressBar label="Your solve" done={index} total={total} />,
   children,
 }: CoachPlayerProps): ReactElement {
   // Both hands are on the cube, often for longer than the screen stays on untouched.
   useScreenAwake(useIsFocused());
-  const [seen, setSeen] = useState({ before: page.before, count: 0 });
-  if (seen.before !== page.before) setSeen({ before: page.before, count: 0 });
-  const passed = seen.before === page.before ? Math.min(seen.count, prompts.length) : 0;
-  const pass = (count: number): void => setSeen({ before: page.before, count });
-  const prompt = move === 0 ? prompts.at(passed) : undefined;
+  const prompting = usePrompts(prompts, page.before, onHelped);
+  const prompt = move === 0 ? prompting.prompt : undefined;
+  const moves = movesOf(page.groups);
+  const hold = holdNow(page, applyMoves(page.before, moves.slice(0, move)));
+  const recipe = page.recipe?.replace(/× (\d)/, '$1 times') ?? '';
+  const viewer = useViewer({
+    stickers: prompt?.shown ?? page.shown,
+    moves: prompt ? [] : page.groups,
+    outcome: page.outcome,
+    startAt: move,
+    narration: `${(prompt ?? page).title}. ${hold.words} ${prompt?.text ?? `${page.why} ${recipe}`}`,
+    onPosition: (position) => position !== move && onMove(position),
+    onPastEnd: prompt ? prompting.hint : onNext,
+    onBeforeStart: prompting.passed > 0 ? prompting.back : onPrevious,
+  });
+  const { cube, finished, send } = viewer.playback;
+  const hasMoves = !prompt && moves.length > 0;
+  const comparing = hasMoves && finished;
 
-  const tell = { label: 'Show the moves', onPress: () => pass(prompts.length) };
-  const hint = { label: 'Hint', onPress: () => pass(passed + 1) };
+  // On an upright phone the words above the cube can be long, so these stay out of the scroll.
+  const pinned = useWindowShape() === 'upright';
+  const currentMove = hasMoves && <CurrentMove viewer={viewer} />;
+  const transport = hasMoves && <Transport viewer={viewer} />;
   const footer = prompt ? (
-    <ChoiceOfWays main={tell} other={passed + 1 < prompts.length ? hint : other} />
+    <PromptFooter prompt={prompt} prompting={prompting} other={other} />
   ) : (
-    <OnwardFooter played={move === movesOf(page.groups).length} onNext={onNext} other={other} />
+    <>
+      {pinned && currentMove}
+      {pinned && transport}
+      <OnwardFooter
+        played={finished}
+        onNext={finished ? onNext : () => send({ type: 'jump', position: moves.length })}
+        other={other}
+      />
+    </>
   );
-  const told = prompt ? { ...page, ...prompt, why: prompt.text, recipe: '' } : page;
+  const praise = prompting.reply?.right ? prompting.reply.text : undefined;
 
   return (
     <Page
@@ -77,32 +131,52 @@ export function CoachPlayer({
           <IconButton label="Previous piece" icon="arrow-undo-outline" onPress={onPrevious} />
         )
       }
-      scrollKey={`${page.before} ${passed}`}
-      footer={footer}
+      scrollKey={`${page.before} ${prompting.passed} ${comparing}`}
+      footer={<TextScaleLimit value={FOOTER_MAX_SCALE}>{footer}</TextScaleLimit>}
     >
       {progress}
-      <MoveViewer
-        offerHandsFree
-        stickers={told.shown}
-        moves={prompt ? [] : page.groups}
-        view={page.view}
-        outcome={page.outcome}
-        startAt={move}
-        intro={<PieceBrief page={told} news={news} />}
-        narration={`${told.title}. ${page.hold.words} ${told.why} ${told.recipe.replace(/× (\d)/, '$1 times')}`}
-        onPosition={(position) => position !== move && onMove(position)}
-        onPastEnd={prompt ? hint.onPress : onNext}
-        onBeforeStart={passed > 0 ? () => pass(passed - 1) : onPrevious}
-      >
-        {!prompt && page.doing.length > 1 && (
+      <ViewerPanes
+        intro={
+          <PieceBrief
+            title={comparing ? 'Does yours look like this?' : (prompt ?? page).title}
+            hold={hold}
+            news={comparing ? undefined : (praise ?? news)}
+          >
+            {prompt && <AppText>{prompt.text}</AppText>}
+            {page.kind === 'warning' && !comparing && <Banner tone="warning" text={page.why} />}
+          </PieceBrief>
+        }
+        stage={
           <>
-            <SubHeading>What to do</SubHeading>
-            <NumberedList items={page.doing} />
+            <Cube3D
+              {...cube}
+              large={!hasMoves && !prompt?.choices}
+              stickers={comparing ? page.after : cube.stickers}
+              view={page.view}
+              onStickerPress={prompt?.find && prompting.tap}
+            />
+            {!pinned && currentMove}
           </>
-        )}
-        {!prompt && <Afterwards stickers={page.after} view={page.view} text={page.outcome} />}
+        }
+        controls={!pinned && transport}
+      >
+        {comparing && <AppText>Drag the cube to check the other sides too.</AppText>}
+        {!prompt && !comparing && <Directions page={page} />}
+        <ViewerExtras viewer={viewer} offerHandsFree />
         {children?.(prompt !== undefined)}
-      </MoveViewer>
+      </ViewerPanes>
     </Page>
+  );
+}
+
+/**
+ * Coaches one page of a solve, in any method. It shows how the cube should look before it moves on,
+ * and hands-free carries on from page to page.
+ */
+export function CoachPlayer(props: CoachPlayerProps): ReactElement {
+  return (
+    <HandsFreeScope>
+      <Player {...props} />
+    </HandsFreeScope>
   );
 }

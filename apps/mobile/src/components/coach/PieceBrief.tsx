@@ -1,17 +1,20 @@
 import type { PlayerPage } from '@cube-timer/core/coach/page.ts';
 import { RADII, SPACE, STICKER_FILLS } from '@cube-timer/shared/tokens';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
-import { Banner } from '../../ui/Banner';
 import { Column, Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { SubHeading } from './parts';
 
-/** Which piece, how to hold the cube, why, and what to do, in the least room. */
-export function PieceBrief({ page, news }: { page: PlayerPage; news?: string }): ReactElement {
+interface PieceBriefProps extends Pick<PlayerPage, 'title' | 'hold'> {
+  news?: string;
+  children?: ReactNode;
+}
+
+/** Which piece, and how to hold the cube, in the least room. */
+export function PieceBrief({ title, hold, news, children }: PieceBriefProps): ReactElement {
   const styles = useStyles();
-  const { kind, title, hold, why, recipe } = page;
   return (
     <Column gap="xs" aria-live="polite">
       {news !== undefined && (
@@ -29,9 +32,8 @@ export function PieceBrief({ page, news }: { page: PlayerPage; news?: string }):
           {hold.words}
         </AppText>
       </Inline>
-      {kind === 'warning' ? <Banner tone="warning" text={why} /> : <AppText>{why}</AppText>}
-      {kind === 'piece' && recipe !== '' && <AppText bold>{recipe}</AppText>}
-    </Column>
+{children}
+</Column>
   );
 }
 

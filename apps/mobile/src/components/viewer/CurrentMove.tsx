@@ -5,16 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
-
-interface CurrentMoveProps {
-  /** Undefined once every move has been made. */
-  listed: ListedMove | undefined;
-  total: number;
-  /** Off while playing, when a screen reader could not keep up. */
-  announce: boolean;
-  listening: boolean;
-  outcome: string;
-}
+import type { Viewer } from './use-viewer';
 
 /** A named group is counted by itself. Any other move is counted within the whole sequence. */
 function placeOf({ groupName, offset, groupSize, position }: ListedMove, total: number): string {
@@ -26,17 +17,14 @@ function placeOf({ groupName, offset, groupSize, position }: ListedMove, total: 
   return [groupName, count].filter(Boolean).join(' · ');
 }
 
-export function CurrentMove({
-  listed,
-  total,
-  announce,
-  listening,
-  outcome,
-}: CurrentMoveProps): ReactElement {
+export function CurrentMove({ viewer }: { viewer: Viewer }): ReactElement {
+  const { playback, groups, current, outcome, handsFree } = viewer;
+  const listed = groups.flat().at(current);
   const move = listed?.move;
-  const place = listed ? placeOf(listed, total) : '';
+  const place = listed ? placeOf(listed, playback.moves.length) : '';
+  // A screen reader could not keep up with the moves as they play.
   return (
-    <Inline accessible aria-live={announce ? 'polite' : 'off'} style={styles.row}>
+    <Inline accessible aria-live={playback.playing ? 'off' : 'polite'} style={styles.row}>
       <View style={styles.mark}>
         {move ? (
           <AppText variant="hint" maxFontSizeMultiplier={1.5} testID="current-move">
@@ -56,7 +44,7 @@ export function CurrentMove({
           {move ? describeMove(move) : outcome}
         </AppText>
       </View>
-      {listening && <Icon name="mic" tone="info" />}
+      {handsFree.listening && <Icon name="mic" tone="info" />}
     </Inline>
   );
 }

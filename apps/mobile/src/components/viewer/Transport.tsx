@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../ui/Button';
-import type { PlaybackControls } from '../../ui/cube/use-playback';
 import { Inline } from '../../ui/layout';
+import { HandsFreeSwitch } from './HandsFreeSwitch';
+import type { Viewer } from './use-viewer';
 
-export function Transport({ playback }: { playback: PlaybackControls }): ReactElement {
+export function Transport({ viewer: { playback, handsFree } }: { viewer: Viewer }): ReactElement {
   const { position, turning, playing, finished, send } = playback;
   const main = playing
     ? ({ label: 'Pause', icon: 'pause' } as const)
@@ -12,6 +13,7 @@ export function Transport({ playback }: { playback: PlaybackControls }): ReactEl
       ? ({ label: 'Play again', icon: 'refresh' } as const)
       : ({ label: 'Play', icon: 'play' } as const);
   return (
+    <>
     <Inline>
       <IconButton
         label="Step back"
@@ -32,10 +34,13 @@ export function Transport({ playback }: { playback: PlaybackControls }): ReactEl
         onPress={() => send({ type: 'forward' })}
         style={styles.step}
       />
+<HandsFreeSwitch handsFree={handsFree} />
     </Inline>
+{handsFree.notice}
+</>
   );
 }
 
 const styles = StyleSheet.create({
-  step: { alignSelf: 'stretch', width: '22%' },
+  step: { alignSelf: 'stretch', width: '16%' },
 });

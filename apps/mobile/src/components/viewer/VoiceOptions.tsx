@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { readAloud } from '../../store/viewer-options';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -8,30 +7,21 @@ import { Inline } from '../../ui/layout';
 import { reportingFailure } from '../../flows/report-failure';
 import { LevelMeter } from '../voice/LevelMeter';
 import { CommandList } from './CommandList';
-import type { HandsFree } from './hands-free';
+import { useHandsFree, type HandsFree } from './hands-free';
+import { HandsFreeSwitch } from './HandsFreeSwitch';
 
 interface VoiceOptionsProps {
   handsFree: HandsFree;
-  offerHandsFree: boolean;
+  /** Off where the playback controls already hold the switch. */
+  withSwitch: boolean;
 }
 
-export function VoiceOptions({ handsFree, offerHandsFree }: VoiceOptionsProps): ReactElement {
+export function VoiceOptions({ handsFree, withSwitch }: VoiceOptionsProps): ReactElement {
   const reading = readAloud.useValue();
-  const { on, listening, toggle, notice, sheet } = handsFree;
+  const { on, listening, notice, sheet } = handsFree;
   return (
     <>
-      <Inline wrap>
-        {(offerHandsFree || on) && (
-          <Button
-            role="switch"
-            aria-checked={on}
-            label="Hands-free"
-            icon={on ? 'mic' : 'mic-outline'}
-            kind={on ? 'primary' : 'outline'}
-            onPress={toggle}
-            style={styles.option}
-          />
-        )}
+      <Inline>
         <Button
           role="switch"
           aria-checked={reading}
@@ -39,8 +29,9 @@ export function VoiceOptions({ handsFree, offerHandsFree }: VoiceOptionsProps): 
           icon={reading ? 'volume-high' : 'volume-medium-outline'}
           kind={reading ? 'primary' : 'outline'}
           onPress={() => void reportingFailure(readAloud.update((was) => !was))}
-          style={styles.option}
+          grow
         />
+{withSwitch && <HandsFreeSwitch handsFree={handsFree} />}
       </Inline>
       {on && (
         <Card>
@@ -53,12 +44,22 @@ export function VoiceOptions({ handsFree, offerHandsFree }: VoiceOptionsProps): 
           <CommandList />
         </Card>
       )}
-      {notice}
+      {withSwitch && notice}
       {sheet}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  option: { flexGrow: 1 },
-});
+interface SpokenPagingProps {
+  onNext: () => void;
+  onPrevious?: () => void;
+}
+
+/** For a page with no moves to step through, where Check and Cancel turn the page. */
+export function SpokenPaging({ onNext, onPrevious }: SpokenPagingProps): ReactElement {
+  const handsFree = useHandsFree((word) => {
+    if (word === 'check') onNext();
+    else if (word === 'cancel') onPrevious?.();
+  });
+  return <VoiceOptions handsFree={handsFree} withSwitch={handsFree.on} />;
+}

@@ -1,6 +1,7 @@
 import type { Keyword } from '@cube-timer/core/interfaces';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import {
+ createContext, useContext, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useScreenAwake } from '../../lib/device/keep-awake';
 import { useVoiceCommands } from '../../flows/voice/commands';
 import { useVoiceGate, type VoiceGate } from '../voice/gate';
@@ -15,8 +16,12 @@ export interface HandsFree extends Pick<VoiceGate, 'notice' | 'sheet'> {
   toggle: () => void;
 }
 
+type Obey = (word: Keyword) => void;
+
+const ScopeContext = createContext<{ handsFree: HandsFree; obeying: Ref<Obey> } | null>(null);
+
 /** Listens from when it is switched on until the screen is left, or nothing is said for a while. */
-export function useHandsFree(onWord: (word: Keyword) => void): HandsFree {
+function useListening(onWord: Obey): HandsFree {
   const gate = useVoiceGate({ offerTest: false, intro: INTRO });
   const [mode, setMode] = useState<'unasked' | 'off' | 'on'>('unasked');
   const [wordsHeard, setWordsHeard] = useState(0);
@@ -49,4 +54,23 @@ export function useHandsFree(onWord: (word: Keyword) => void): HandsFree {
       void gate.request().then((allowed) => setMode(allowed ? 'on' : 'off'));
     },
   };
+}
+
+function NewScope({ children }: { children: ReactNode }): ReactElement {
+  const obeying = useRef<Obey>(null);
+  const handsFree = useListening((word) => obeying.current?.(word));
+  return <ScopeContext value={{ handsFree, obeying }}>{children}</ScopeContext>;
+}
+
+/** The outermost one does the listening, so hands-free stays on as the pages inside it change. */
+export function HandsFreeScope({ children }: { children: ReactNode }): ReactNode {
+  return useContext(ScopeContext) ? children : <NewScope>{children}</NewScope>;
+}
+
+/** For the one page on show in a `HandsFreeScope`. */
+export function useHandsFree(obey: Obey): HandsFree {
+  const scope = useContext(ScopeContext);
+  if (!scope) throw new Error('Hands-free needs a HandsFreeScope.');
+  useImperativeHandle(scope.obeying, () => obey);
+  return scope.handsFree;
 }

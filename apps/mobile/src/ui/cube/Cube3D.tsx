@@ -18,13 +18,14 @@ import { CubeNet } from './CubeNet';
 import { CubePicture } from './CubePicture';
 import { FaceLabels } from './FaceLabels';
 import { FingerMark } from './FingerMark';
+import { loadScene } from './load-scene';
 import type { CubeSceneProps } from './scene/CubeScene';
 import { useStageHeight } from './stage-room';
 import { FACE_NAMES, describeStickers } from './sticker-look';
 import { useOrbit } from './use-orbit';
 import { VIEWPOINTS, stickerUnder } from './viewpoints';
 
-const CubeScene = lazyPart(async () => (await import('./scene/CubeScene')).CubeScene, Waiting);
+const CubeScene = lazyPart(async () => (await loadScene()).CubeScene, Waiting);
 
 const LABELS = {
   names: FACES.map((face): [Face, string] => [face, FACE_NAMES[face]]),

@@ -27,6 +27,6 @@ export function useStageHeight(large: boolean): number {
   const fitting =
     shape === 'tablet'
       ? Math.min(height, width * 0.9) * HEIGHT.tabletShare
-      : height * (large ? HEIGHT.largeShare : HEIGHT.phoneShare);
+      : (height - top - bottom) * (large ? HEIGHT.largeShare : HEIGHT.phoneShare);
   return Math.round(Math.max(HEIGHT.least, Math.min(HEIGHT.most, fitting)));
 }

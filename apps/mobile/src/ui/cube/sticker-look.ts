@@ -10,21 +10,13 @@ export const FACE_NAMES: Record<Face, string> = {
   B: 'Back',
 };
 
-const DIMMED_GREY = 0x42;
-const DIMMED_COLOUR_SHARE = 0.17;
-
-function dimmed(fill: string): string {
-  const channels = [1, 3, 5].map((at) => parseInt(fill.slice(at, at + 2), 16));
-  const mixed = channels.map((value) =>
-    Math.round(DIMMED_GREY + (value - DIMMED_GREY) * DIMMED_COLOUR_SHARE),
-  );
-  return `rgb(${mixed.join(',')})`;
-}
+/** Any trace of the sticker's own colour would read as olive or brown. */
+const DIMMED_FILL = '#4D4D4D';
 
 const FILLS = new Map<string, string>(
   Object.entries(STICKER_FILLS).flatMap(([colour, fill]) => [
     [colour, fill],
-    [colour.toLowerCase(), dimmed(fill)],
+    [colour.toLowerCase(), DIMMED_FILL],
   ]),
 );
 

@@ -1,11 +1,11 @@
 import { startingStickers, type Lesson } from '@cube-timer/core/lessons';
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reportingFailure } from '../../../flows/report-failure';
-import { useHandsFree } from '../../../components/viewer/hands-free';
-import { CommandedViewer, type ViewerCommands } from '../../../components/viewer/MoveViewer';
+import { HandsFreeScope } from '../../../components/viewer/hands-free';
+import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import { useNarration } from '../../../components/viewer/narration';
-import { VoiceOptions } from '../../../components/viewer/VoiceOptions';
+import { SpokenPaging } from '../../../components/viewer/VoiceOptions';
 import { lessonPlaces } from '../../../store/lesson-place';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
@@ -51,12 +51,6 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
     onDone();
   };
 
-  const viewer = useRef<ViewerCommands>(null);
-  const handsFree = useHandsFree((word) => {
-    if (viewer.current) viewer.current.obey(word);
-    else if (word === 'check') next();
-    else if (word === 'cancel') previous();
-  });
   const sideways = useWindowShape() === 'sideways';
 
   const intro = (
@@ -78,7 +72,7 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
   const exercise = {
     intro,
     onVerdict: setVerdict,
-    children: <VoiceOptions handsFree={handsFree} offerHandsFree={false} />,
+    children: <SpokenPaging onNext={next} onPrevious={previous} />,
   };
   const banner = verdict && (
     <Banner text={verdict.text} tone={verdict.right ? 'success' : 'warning'} />
@@ -109,6 +103,7 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
       }
     >
       <ProgressBar label="Lesson" done={index + 1} total={pages.length} />
+<HandsFreeScope>
       {page.kind === 'try' ? (
         <TryExercise key={index} page={page} {...exercise} />
       ) : page.kind === 'find' ? (
@@ -116,9 +111,7 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
       ) : page.kind === 'check' ? (
         <CheckQuestion key={index} page={page} {...exercise} />
       ) : (
-        <CommandedViewer
-          handsFree={handsFree}
-          commands={viewer}
+        <MoveViewer
           stickers={startingStickers(page.cube)}
           moves={page.kind === 'watch' ? page.moves : ''}
           view={page.cube.view}
@@ -129,6 +122,7 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
           onBeforeStart={previous}
         />
       )}
+</HandsFreeScope>
     </Page>
   );
 }
