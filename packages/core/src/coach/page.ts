@@ -41,10 +41,14 @@ export function holdOf(stickers: string, words: string): PlayerPage['hold'] {
   };
 }
 
-/** The hold for a cube that is part of the way through a page, whose moves may have turned it round. */
-export function holdNow({ hold }: Pick<PlayerPage, 'hold'>, stickers: string): PlayerPage['hold'] {
-  const { top, front } = holdOf(stickers.toUpperCase(), '');
-  if (top === hold.top && front === hold.front) return hold;
+export function holdByColours(stickers: string): PlayerPage['hold'] {
+  const { top, front } = holdOf(stickers, '');
   const words = `Hold ${COLOUR_NAMES[top]} on top and ${COLOUR_NAMES[front]} in front.`;
   return { top, front, words };
+}
+
+/** The hold for a cube that is part of the way through a page, whose moves may have turned it round. */
+export function holdNow({ hold }: PlayerPage, stickers: string): PlayerPage['hold'] {
+  const now = holdByColours(stickers);
+  return now.top === hold.top && now.front === hold.front ? hold : now;
 }

@@ -33,6 +33,11 @@ const WORDINGS: Record<Layer, Wording> = {
   z: ['whole cube', TOP_RIGHT, TOP_LEFT],
 };
 
+/** "right side", "whole cube" */
+export function turningPart({ layer }: Move): string {
+  return WORDINGS[layer][0];
+}
+
 /** A move for someone who can't read notation: "Turn the right side up, away from you". */
 export function describeMove({ layer, turns }: Move): string {
   const [part, plain, prime] = WORDINGS[layer];

@@ -12,16 +12,17 @@ import { doSequence, doTurn } from './sequences';
 import { aboutPiece, type Task, type TaskFinder } from './task';
 import { centreName, type ColourNames } from './wording';
 
+const AWAY = 'That takes the front edge away from the gap.';
 const SEND_RIGHT = [
-  ...doTurn('Top away', 'U', 'Turn the top to the left, away from the gap.'),
+  ...doTurn('Away from the gap', 'U', AWAY),
   doSequence('Righty'),
-  ...doTurn('Turn cube', 'y', 'Turn the whole cube so that the right side faces you.'),
+  ...doTurn('Turn the whole cube', 'y', 'Now the side that was on the right faces you.'),
   doSequence('Lefty'),
 ];
 const SEND_LEFT = [
-  ...doTurn('Top away', "U'", 'Turn the top to the right, away from the gap.'),
+  ...doTurn('Away from the gap', "U'", AWAY),
   doSequence('Lefty'),
-  ...doTurn('Turn cube', "y'", 'Turn the whole cube so that the left side faces you.'),
+  ...doTurn('Turn the whole cube', "y'", 'Now the side that was on the left faces you.'),
   doSequence('Righty'),
 ];
 
@@ -40,7 +41,7 @@ function edgesFromAbove(cube: string, names: ColourNames): Task[] {
       caseId: `middle-goes-${side}`,
       ...aboutPiece(cube, slot, names, `Its home is the gap between the ${centres}.`),
       actions: [
-        ...doTurn('Match', match, `Turn the top until its side matches the ${frontName} centre.`),
+        ...doTurn('Match the centre', match, `Now the edge’s side matches the ${frontName} centre.`),
         ...(goesRight ? SEND_RIGHT : SEND_LEFT),
       ],
       outcome: 'It sits in the middle layer and matches both centres. The white layer is whole.',

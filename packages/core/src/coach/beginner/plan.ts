@@ -1,11 +1,11 @@
 import {
-  COLOUR_NAMES,
   FACES,
   centreIndex,
   oppositeFace,
   validateCube,
   type Face,
 } from '../../cube';
+import { colourSchemeOf } from './colour-scheme';
 import { beginnerStateOf, type BeginnerState, type StepNumber } from './find-step';
 import {
   BOTTOM_EDGES,
@@ -77,7 +77,7 @@ function lineUpWhiteLayer(turn: string): Task {
     title: 'Line up the white cross',
     why: 'Nothing is lost. The bottom layer has only been turned.',
     focus: BOTTOM_EDGES.flat(),
-    actions: doTurn('Line up', turn, 'Turn the bottom until the white edges match their centres.'),
+    actions: doTurn('Line up', turn),
     outcome: 'The side of each white edge matches the centre above it.',
   };
 }
@@ -172,5 +172,14 @@ export function planBeginnerSolve(facelets: string, whiteFace: Face): CoachInstr
 
 /** The same, for a cube given as colour letters. Pieces and holds are named by their colours. */
 export function planForStickers(stickers: string): CoachInstruction[] {
-  return planFrom(stickers, 'W', COLOUR_NAMES);
+  const { names, reword } = colourSchemeOf(stickers);
+  return planFrom(stickers, 'W', names).map((next) => ({
+    ...next,
+    title: reword(next.title),
+    hold: reword(next.hold),
+    why: reword(next.why),
+    outcome: reword(next.outcome),
+    instruction: reword(next.instruction),
+    actions: next.actions.map((action) => ({ ...action, words: reword(action.words) })),
+  }));
 }

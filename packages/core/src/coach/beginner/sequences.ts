@@ -1,4 +1,5 @@
-import type { MoveGroup } from '../../playback';
+import { parseMoves } from '../../cube';
+import { describeMove, type MoveGroup } from '../../playback';
 
 export const NAMED_SEQUENCES = {
   Righty: "R U R' U'",
@@ -20,6 +21,10 @@ export interface Action {
 
 const TIMES = ['once', 'twice', 'three times', 'four times', 'five times'];
 
+export function isSequenceName(label: string): label is SequenceName {
+  return label in NAMED_SEQUENCES;
+}
+
 export function doSequence(name: SequenceName, times = 1): Action {
   const spoken = name === 'Corner cycle' ? 'the corner cycle' : name;
   return {
@@ -30,9 +35,22 @@ export function doSequence(name: SequenceName, times = 1): Action {
   };
 }
 
-/** Empty when there is no turn to make, so that it can be spread into a list of actions. */
-export function doTurn(label: string, moves: string | undefined, words: string): Action[] {
-  return moves ? [{ label, moves, times: 1, words }] : [];
+/**
+ * The words come from the moves, and `result` only says what they achieve. "Turn until…" could be
+ * obeyed in more ways than one. Empty when there is no turn to make, so that it can be spread.
+ */
+export function doTurn(label: string, moves: string | undefined, result = ''): Action[] {
+  if (!moves) return [];
+  const turns = parseMoves(moves).map((move) => `${describeMove(move)}.`);
+  return [{ label, moves, times: 1, words: [...turns, result].join(' ').trim() }];
+}
+
+/** The end of a sequence, in notation too, for someone who knows it by its letters. */
+export function doRest(label: string, moves: string): Action[] {
+  return doTurn(label, moves).map((action) => ({
+    ...action,
+    words: `What is left is ${moves}. ${action.words}`,
+  }));
 }
 
 export function movesOfActions(actions: readonly Pick<Action, 'moves' | 'times'>[]): string {

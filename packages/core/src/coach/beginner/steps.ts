@@ -8,6 +8,7 @@ import twistCorners from '../../content/first-solve/7-twist-corners.json' with {
 import type { Claim, LessonCube } from '../../lessons';
 import type { MoveGroup } from '../../playback';
 import type { StepNumber } from './find-step';
+import { STEP_NUMBERS, stepLessonId } from './help';
 import { doSequence, groupsOfActions, type SequenceName } from './sequences';
 
 /** One entry of a "mine looks like this" picker. */
@@ -28,6 +29,14 @@ interface StepContent {
   goal: { text: string; cube: LessonCube };
   hold: string;
   warning?: string;
+  /** The primers that it relies on, by id. */
+  needs: readonly string[];
+  /** The whole step in a line, for someone who has learnt it. */
+  reminder: string;
+  /** Asked before a piece's moves are shown. Each choice is right for the cases that it lists. */
+  question: { text: string; choices: readonly { label: string; cases: readonly string[] }[] };
+  /** What is said when the step is finished. */
+  won: { title: string; text: string };
   method: readonly string[];
   sequences?: readonly SequenceName[];
   /** Each asks one question about the learner's cube, and its cases are the answers. */
@@ -52,8 +61,8 @@ export const beginnerSteps: readonly BeginnerStep[] = [
 ].map((content, index) => ({
   // TypeScript reads a JSON string as any string. The tests simulate every value.
   ...(content as StepContent),
-  number: (index + 1) as StepNumber,
-  lessonId: `step-${index + 1}`,
+  number: STEP_NUMBERS[index],
+  lessonId: stepLessonId(STEP_NUMBERS[index]),
 }));
 
 export function casesOfStep({ sections }: BeginnerStep): StepCase[] {

@@ -14,6 +14,8 @@ export interface Task {
   outcome: string;
   /** The facelets to watch. */
   focus: readonly number[];
+  /** Where the one piece that it is about starts. */
+  piece?: Slot;
   /** Moves a piece out of the way without solving one, so it waits until there is nothing else. */
   detour?: boolean;
 }
@@ -27,10 +29,11 @@ export function aboutPiece(
   slot: Slot,
   names: ColourNames,
   why: string,
-): Pick<Task, 'title' | 'why' | 'focus'> {
+): Pick<Task, 'title' | 'why' | 'focus' | 'piece'> {
   return {
     title: capitalised(pieceName(cube, slot, names)),
     why: `It is ${placeName(slot)}. ${why}`,
     focus: slot,
+    piece: slot,
   };
 }

@@ -14,6 +14,7 @@ import {
 } from '../../cube/held-cube';
 import {
   NAMED_SEQUENCES,
+  doRest,
   doSequence,
   doTurn,
   movesOfActions,
@@ -51,7 +52,7 @@ function timesUntilYellowDown(cube: string, hand: Hand): number {
 
 function finishSequence({ hand, movesLeft }: Pause): Action[] {
   const rest = parseMoves(NAMED_SEQUENCES[hand]).slice(4 - (movesLeft % 4));
-  return doTurn(`Finish ${hand}`, formatMoves(rest), `Finish the ${hand} that you were doing.`);
+  return doRest(`Finish ${hand}`, formatMoves(rest));
 }
 
 function repeat(hand: Hand, times: number): Action[] {
@@ -68,7 +69,7 @@ function twistNextCorner(cube: string, hand: Hand, names: ColourNames): Task {
     corner.every((index) => colours.includes(cube[index])),
   );
   const actions = [
-    ...doTurn('Turn bottom', bring, `Turn only the bottom, to bring it to the ${place}.`),
+    ...doTurn('Turn only the bottom', bring, `That brings the corner to the ${place}.`),
     doSequence(hand, times),
   ];
   return {
@@ -76,6 +77,7 @@ function twistNextCorner(cube: string, hand: Hand, names: ColourNames): Task {
     title: capitalised(pieceName(cube, from, names)),
     why: `It is ${placeName(from)}. Its yellow square needs to face down.`,
     focus: from,
+    piece: from,
     actions,
     outcome: outcomeOf(turned(cube, movesOfActions(actions))),
   };
@@ -101,9 +103,8 @@ function keepGoing(cube: string, pause: Pause): Task[] {
 }
 
 export function lastTurn(cube: string, layer: 'U' | 'D', edges: readonly Slot[]): Task[] {
-  const words = `Turn the ${layer === 'U' ? 'top' : 'bottom'} until its sides match.`;
   const turn = turnUntil(cube, layer, (tried) => areSolved(tried, edges));
-  return doTurn('Last turn', turn, words).map((action) => ({
+  return doTurn('Last turn', turn).map((action) => ({
     caseId: 'last-turn',
     title: 'The last turn',
     why: 'The yellow layer is finished. It only needs lining up.',
@@ -136,7 +137,7 @@ export function bringLayersBack(cube: string, pause: Pause): Task {
   const way = isStrayStart(pause)
     ? {
         why: 'Nothing is lost. A turn or two by accident is hiding your first two layers.',
-        actions: doTurn('Undo', formatMoves(invertMoves(stray)), 'Undo the stray turns.'),
+        actions: doTurn('Undo', formatMoves(invertMoves(stray)), 'That undoes the slip.'),
       }
     : {
         why: `Nothing is lost. An unfinished set of ${hand}s is hiding your first two layers.`,

@@ -33,7 +33,7 @@ function cornersFromAbove(cube: string, names: ColourNames): Task[] {
       caseId,
       ...aboutPiece(cube, slot, names, `Its home is at the bottom, between the ${centres}.`),
       actions: [
-        ...doTurn('Line up', line, 'Turn the top until the corner is above its home.'),
+        ...doTurn('Line up', line, 'Now the corner is above its home.'),
         { ...righty, words: `Its white square faces ${faces}. ${righty.words}` },
       ],
       outcome: AT_HOME,

@@ -23,22 +23,23 @@ import { centreName } from './wording';
 interface Lift {
   label: string;
   move: string;
-  words: string;
+  result: string;
   knocksOut: Slot;
   side: string;
 }
 
+const LIFTED = 'That lifts the edge to the top.';
 const RIGHT_UP: Lift = {
   label: 'Lift',
   move: 'R',
-  words: 'Turn the right side up.',
+  result: LIFTED,
   knocksOut: UR,
   side: 'right',
 };
 const LEFT_UP: Lift = {
   label: 'Lift',
   move: "L'",
-  words: 'Turn the left side up.',
+  result: LIFTED,
   knocksOut: UL,
   side: 'left',
 };
@@ -46,7 +47,7 @@ const FRONT = { knocksOut: UF, side: 'front' };
 const TO_THE_RIGHT = {
   ...FRONT,
   label: 'Edge to the side',
-  words: 'Turn the front to bring the edge to the right.',
+  result: 'That brings the edge to the right.',
 };
 const FACES_YOU = 'Its white square faces you, and needs to face up.';
 
@@ -58,7 +59,7 @@ const WHITE_EDGE_CASES = [
     slot: DF,
     white: DF[0],
     why: 'Its white square faces down, and needs to face up.',
-    lifts: [{ ...FRONT, label: 'Lift', move: 'F2', words: 'Turn the front twice.' }],
+    lifts: [{ ...FRONT, label: 'Lift', move: 'F2', result: LIFTED }],
   },
   {
     caseId: 'edge-on-top',
@@ -77,13 +78,13 @@ const WHITE_EDGE_CASES = [
 ];
 
 function liftSparingPetals(cube: string, lifts: readonly Lift[]): Action[] {
-  return lifts.reduce<Action[]>((actions, { label, move, words, knocksOut, side }) => {
+  return lifts.reduce<Action[]>((actions, { label, move, result, knocksOut, side }) => {
     const soFar = turned(cube, movesOfActions(actions));
     const room = turnUntil(soFar, 'U', (tried) => !isPetal(tried, knocksOut));
     return [
       ...actions,
-      ...doTurn('Make room', room, `Turn the top until there is no petal at the ${side}.`),
-      ...doTurn(label, move, words),
+      ...doTurn('Make room', room, `Now no petal is in the way at the ${side}.`),
+      ...doTurn(label, move, result),
     ];
   }, []);
 }
@@ -116,8 +117,8 @@ export const whiteCrossTasks: TaskFinder = (cube, names) =>
       caseId: match ? 'petal-unmatched' : 'petal-matched',
       ...aboutPiece(cube, slot, names, `This petal belongs under the ${front} centre.`),
       actions: [
-        ...doTurn('Match', match, `Turn the top until its side matches the ${front} centre.`),
-        ...doTurn('Send down', 'F2', 'Turn the front twice.'),
+        ...doTurn('Match the centre', match, `Now the petal’s side matches the ${front} centre.`),
+        ...doTurn('Send down', 'F2', 'That sends the petal down.'),
       ],
       outcome: `Its white square faces down, and its side matches the ${front} centre.`,
     };

@@ -14,14 +14,14 @@ import {
   turnUntil,
   turned,
 } from '../../cube/held-cube';
-import { NAMED_SEQUENCES, doSequence, doTurn, type Action } from './sequences';
+import { NAMED_SEQUENCES, doRest, doSequence, doTurn, type Action } from './sequences';
 import type { Task, TaskFinder } from './task';
 import { pieceName } from './wording';
 
 const GROW_CROSS = [
-  ...doTurn('Turn front', 'F', 'Turn the front so its top goes right.'),
+  ...doTurn('Turn the front', 'F'),
   doSequence('Righty'),
-  ...doTurn('Turn it back', "F'", 'Turn the front back.'),
+  ...doTurn('Turn it back', "F'"),
 ];
 
 const SHAPES = [
@@ -50,9 +50,9 @@ const SHAPES = [
 
 function lineUpYellowEdges(cube: string): Action[] {
   return doTurn(
-    'Match',
+    'Match the centres',
     turnUntil(cube, 'U', (tried) => areSolved(tried, TOP_EDGES)),
-    'Turn the top until all four yellow edges match their centres.',
+    'Now all four yellow edges match their centres.',
   );
 }
 
@@ -74,7 +74,7 @@ function matchCross(cube: string): Task[] {
         caseId: 'match-neighbours',
         why: 'Only two yellow edges can match their centres, and they are next to each other.',
         actions: [
-          ...doTurn('Match', neighbours, 'Turn the top until the back and right edges match.'),
+          ...doTurn('Match the centres', neighbours, 'Now the back and right edges match.'),
           sune,
           ...lineUpYellowEdges(turned(turned(cube, neighbours), sune.moves)),
         ],
@@ -101,7 +101,7 @@ export function finishHalfDone({ moves, after }: Ending): Task {
     title: 'Finish your sequence',
     why: 'Nothing is lost. You stopped part of the way through, and that hides your first two layers.',
     focus: Array.from(after, (_, index) => index),
-    actions: doTurn('The rest of it', moves, 'Make the moves that are left.'),
+    actions: doRest('The rest of it', moves),
     outcome: 'The white layer and the middle layer are whole again.',
   };
 }

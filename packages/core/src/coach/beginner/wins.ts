@@ -1,0 +1,48 @@
+import { EDGE_SLOTS, dimStickers } from '../../cube';
+import {
+  BOTTOM_CORNERS,
+  CENTRES,
+  MIDDLE_EDGES,
+  TOP_CORNERS,
+  TOP_EDGES,
+  carries,
+} from '../../cube/held-cube';
+import type { Viewpoint } from '../../playback';
+import { listed } from '../wording';
+import { colourSchemeOf } from './colour-scheme';
+import type { StepNumber } from './find-step';
+import { beginnerSteps } from './steps';
+
+/** A finished step, as it is celebrated. */
+export interface Win {
+  title: string;
+  text: string;
+  /** The cube, with only what has been won so far in colour. */
+  stickers: string;
+  view?: Viewpoint;
+  /** How many of the seven steps are behind. */
+  done: number;
+}
+
+/** The pieces that steps 3 to 6 each add to the white edges. */
+const WON_FROM_STEP_3 = [BOTTOM_CORNERS, MIDDLE_EDGES, TOP_EDGES, TOP_CORNERS];
+
+/** `cube` has just finished `step`, with white down. Any steps before `next` needed no moves. */
+export function winOf(step: StepNumber, cube: string, next: number = step + 1): Win {
+  const { won, goal } = beginnerSteps[step - 1];
+  const { reword } = colourSchemeOf(cube);
+  const lit = [
+    ...CENTRES,
+    ...EDGE_SLOTS.filter((slot) => carries(cube, slot, 'W')).flat(),
+    ...WON_FROM_STEP_3.slice(0, Math.max(0, next - 3)).flat(2),
+  ];
+  const skipped = beginnerSteps.slice(step, next - 1).map(({ number }) => String(number));
+  const luck = skipped.length > 1 ? `steps ${listed(skipped)} are` : `step ${skipped[0]} is`;
+  return {
+    title: reword(won.title),
+    text: skipped.length > 0 ? `And what luck: ${luck} done too.` : reword(won.text),
+    stickers: dimStickers(cube, (index) => lit.includes(index)),
+    view: goal.cube.view,
+    done: next - 1,
+  };
+}
