@@ -12,6 +12,8 @@ export const coachPlace = deviceValue<CoachPlace | null>(
       now: parse.string,
       move: parse.number,
       step: parse.oneOf([1, 2, 3, 4, 5, 6, 7]),
+      slip: parse.optional(parse.string),
+      helped: parse.optional(parse.boolean),
     }),
   ),
   null,

@@ -3,3 +3,6 @@ import { deviceValue } from './device-value';
 
 /** The page that each unfinished lesson was left on. */
 export const lessonPlaces = deviceValue('lesson-places', parse.map(parse.number), {});
+
+/** The primers already shown. Synced as lessons, they would send the first release on to CFOP. */
+export const primersShown = deviceValue('primers-shown', parse.list(parse.string), []);

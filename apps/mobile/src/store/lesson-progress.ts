@@ -12,3 +12,16 @@ export function useCompletedLessons(): ReadonlySet<string> {
 export function completeLesson(lessonId: string): Promise<void> {
   return records.save('lessonProgress', { id: lessonId, lessonId, completed: true });
 }
+
+export function isLessonComplete(lessonId: string): boolean {
+  return records.get('lessonProgress', lessonId)?.completed === true;
+}
+
+/** Marks each lesson as finished or not, in one write. One that is already so is left alone. */
+export function markLessons(marks: Record<string, boolean>): Promise<void> {
+  return records.commit(() =>
+    Object.entries(marks)
+      .filter(([id, completed]) => completed !== isLessonComplete(id))
+      .map(([id, completed]) => records.edited('lessonProgress', { id, lessonId: id, completed })),
+  );
+}

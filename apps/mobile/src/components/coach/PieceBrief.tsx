@@ -32,8 +32,8 @@ export function PieceBrief({ title, hold, news, children }: PieceBriefProps): Re
           {hold.words}
         </AppText>
       </Inline>
-{children}
-</Column>
+      {children}
+    </Column>
   );
 }
 

@@ -14,30 +14,30 @@ export function Transport({ viewer: { playback, handsFree } }: { viewer: Viewer 
       : ({ label: 'Play', icon: 'play' } as const);
   return (
     <>
-    <Inline>
-      <IconButton
-        label="Step back"
-        icon="play-skip-back"
-        kind="outline"
-        repeatable
-        disabled={position === 0 && turning === null}
-        onPress={() => send({ type: 'back' })}
-        style={styles.step}
-      />
-      <Button {...main} grow onPress={() => send({ type: playing ? 'pause' : 'play' })} />
-      <IconButton
-        label="Step forward"
-        icon="play-skip-forward"
-        kind="outline"
-        repeatable
-        disabled={finished}
-        onPress={() => send({ type: 'forward' })}
-        style={styles.step}
-      />
-<HandsFreeSwitch handsFree={handsFree} />
-    </Inline>
-{handsFree.notice}
-</>
+      <Inline>
+        <IconButton
+          label="Step back"
+          icon="play-skip-back"
+          kind="outline"
+          repeatable
+          disabled={position === 0 && turning === null}
+          onPress={() => send({ type: 'back' })}
+          style={styles.step}
+        />
+        <Button {...main} grow onPress={() => send({ type: playing ? 'pause' : 'play' })} />
+        <IconButton
+          label="Step forward"
+          icon="play-skip-forward"
+          kind="outline"
+          repeatable
+          disabled={finished}
+          onPress={() => send({ type: 'forward' })}
+          style={styles.step}
+        />
+        <HandsFreeSwitch handsFree={handsFree} />
+      </Inline>
+      {handsFree.notice}
+    </>
   );
 }
 

@@ -31,7 +31,7 @@ export function VoiceOptions({ handsFree, withSwitch }: VoiceOptionsProps): Reac
           onPress={() => void reportingFailure(readAloud.update((was) => !was))}
           grow
         />
-{withSwitch && <HandsFreeSwitch handsFree={handsFree} />}
+        {withSwitch && <HandsFreeSwitch handsFree={handsFree} />}
       </Inline>
       {on && (
         <Card>
@@ -52,14 +52,21 @@ export function VoiceOptions({ handsFree, withSwitch }: VoiceOptionsProps): Reac
 
 interface SpokenPagingProps {
   onNext: () => void;
-  onPrevious?: () => void;
+  onPrevious: () => void;
+  /** Shows nothing while hands-free is off. */
+  unobtrusive?: boolean;
 }
 
 /** For a page with no moves to step through, where Check and Cancel turn the page. */
-export function SpokenPaging({ onNext, onPrevious }: SpokenPagingProps): ReactElement {
+export function SpokenPaging({
+  onNext,
+  onPrevious,
+  unobtrusive,
+}: SpokenPagingProps): ReactElement | null {
   const handsFree = useHandsFree((word) => {
     if (word === 'check') onNext();
-    else if (word === 'cancel') onPrevious?.();
+    else if (word === 'cancel') onPrevious();
   });
+  if (unobtrusive && !handsFree.on) return null;
   return <VoiceOptions handsFree={handsFree} withSwitch={handsFree.on} />;
 }

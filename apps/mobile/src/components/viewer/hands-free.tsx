@@ -1,7 +1,16 @@
 import type { Keyword } from '@cube-timer/core/interfaces';
 import { useIsFocused } from '@react-navigation/native';
 import {
- createContext, useContext, useEffect, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useScreenAwake } from '../../lib/device/keep-awake';
 import { useVoiceCommands } from '../../flows/voice/commands';
 import { useVoiceGate, type VoiceGate } from '../voice/gate';

@@ -6,6 +6,10 @@ declare global {
     StepCase: { step: string; caseId: string };
     Coach: { stickers?: string; scramble?: string } | undefined;
     FirstSolve: undefined;
+    Alone: { step: string; part?: string };
+    Stuck: { step?: string } | undefined;
+    Reminder: undefined;
+    Sequences: undefined;
   }
 }
 
@@ -32,6 +36,30 @@ export const FIRST_SOLVE_ROUTES: RouteTable = {
     path: 'solved',
     component: lazyScreen(
       async () => (await import('../../screens/learn/steps/FirstSolveScreen')).FirstSolveScreen,
+    ),
+  },
+  Alone: {
+    path: 'alone/:step',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/alone/AloneScreen')).AloneScreen,
+    ),
+  },
+  Stuck: {
+    path: 'stuck',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/alone/StuckScreen')).StuckScreen,
+    ),
+  },
+  Reminder: {
+    path: 'reminder',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/alone/ReminderScreen')).ReminderScreen,
+    ),
+  },
+  Sequences: {
+    path: 'sequences',
+    component: lazyScreen(
+      async () => (await import('../../screens/learn/alone/SequencesScreen')).SequencesScreen,
     ),
   },
 };

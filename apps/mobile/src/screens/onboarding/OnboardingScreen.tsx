@@ -3,8 +3,10 @@ import type { SolverLevel } from '@cube-timer/shared/records';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
 import { ImportButton } from '../../components/import/ImportButton';
 import { finishOnboarding } from '../../flows/onboarding';
+import { preloadCube } from '../../flows/preload-cube';
 import { logError } from '../../lib/device/errors';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
@@ -17,11 +19,18 @@ import { showToast } from '../../ui/toasts';
 import { Touchable } from '../../ui/Touchable';
 
 const SignInSheet = lazyPart(async () => (await import('./SignInSheet')).SignInSheet);
+const SolvingCube = lazyPart(async () => (await import('./SolvingCube')).SolvingCube);
+
+const CUBE_SIZE = 104;
 
 const LEVELS: { level: SolverLevel; label: string; detail: string }[] = [
   { level: 'never', label: 'Never solved', detail: 'Learn in seven steps, on your own cube.' },
   { level: 'can', label: 'Can solve', detail: 'Time solves by voice, and get faster.' },
-  { level: 'subGoal', label: 'Sub-goal', detail: 'Train the stage that keeps you from your goal.' },
+  {
+    level: 'subGoal',
+    label: 'Sub-goal',
+    detail: 'You want to get under a time. Sub-30 means under 30 seconds.',
+  },
 ];
 
 export function OnboardingScreen(): ReactElement {
@@ -32,6 +41,10 @@ export function OnboardingScreen(): ReactElement {
   const [signingIn, setSigningIn] = useState(false);
   const asksForGoal = level === 'can' || level === 'subGoal';
 
+  const choose = (chosen: SolverLevel): void => {
+    setLevel(chosen);
+    if (chosen === 'never') preloadCube();
+  };
   const finish = (): void => {
     const goal = parseGoal(asksForGoal ? goalText : '');
     setGoalError(goal.error);
@@ -57,9 +70,16 @@ export function OnboardingScreen(): ReactElement {
     >
       <Column gap="lg" style={[styles.measure, styles.sheet]}>
         <Column gap="sm">
-          <AppText role="heading" variant="hint" maxFontSizeMultiplier={1.3}>
-            Voice Cube Timer
-          </AppText>
+          <Inline>
+            <AppText role="heading" variant="hint" maxFontSizeMultiplier={1.3} style={styles.name}>
+              Voice Cube Timer
+            </AppText>
+            <View style={styles.cube}>
+              <ErrorBoundary fallback={null} onError={logError}>
+                <SolvingCube size={CUBE_SIZE} />
+              </ErrorBoundary>
+            </View>
+          </Inline>
           <AppText tone="muted">
             Learn to solve the cube, then time yourself by voice. Any cube works, even offline.
           </AppText>
@@ -75,7 +95,7 @@ export function OnboardingScreen(): ReactElement {
                 aria-label={option.label}
                 aria-checked={chosen}
                 accessibilityHint={option.detail}
-                onPress={() => setLevel(option.level)}
+                onPress={() => choose(option.level)}
                 style={[styles.option, chosen && styles.chosen]}
               >
                 <AppText bold tone={chosen ? 'onPrimary' : 'text'}>
@@ -120,7 +140,9 @@ export function OnboardingScreen(): ReactElement {
 
 const useStyles = themedStyles((palette) => ({
   measure: { alignSelf: 'center', width: '100%', maxWidth: SIZES.sheet },
-  sheet: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.lg },
+  sheet: { flexGrow: 1, justifyContent: 'center' },
+  name: { flex: 1 },
+  cube: { width: CUBE_SIZE, height: CUBE_SIZE },
   option: {
     padding: SPACE.md,
     borderWidth: 1,

@@ -4,9 +4,10 @@ import {
   type CoachInstruction,
 } from '@cube-timer/core/coach/beginner';
 import { startFromStickers, type CoachMethod } from '@cube-timer/core/coach/cfop';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
 import { useUsualMethod } from '../../flows/cfop-solver';
+import { closeSolvedCube } from '../../flows/first-solve';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -39,6 +40,9 @@ function NextInstruction({ next }: { next: CoachInstruction }): ReactElement {
 function BeginnerOutcome({ stickers, ...frame }: OutcomeProps): ReactElement {
   const navigation = useAppNavigation();
   const next = useMemo(() => planForStickers(stickers).at(0), [stickers]);
+  useEffect(() => {
+    if (!next) closeSolvedCube();
+  }, [next]);
   const onward = next
     ? { label: 'Show me, on my cube', onPress: () => navigation.popTo('Coach', { stickers }) }
     : { label: 'Time a solve', onPress: () => openTab(navigation, 'Timer', { mode: 'beginner' }) };

@@ -14,6 +14,7 @@ import { showToast } from '../../ui/toasts';
 import { ArmControl } from './ArmControl';
 import { MODES } from './modes';
 import { RestingTimer } from './RestingTimer';
+import { StuckButton } from './StuckButton';
 import { TapRun } from './TapRun';
 import { InspectButton, TournamentRun } from './TournamentRun';
 import { VoiceRun } from './VoiceRun';
@@ -45,6 +46,8 @@ export function TimerScreen(): ReactElement {
   const control =
     mode === 'voice' ? (
       <ArmControl gate={gate} listening={listening} />
+    ) : mode === 'beginner' ? (
+      <StuckButton />
     ) : (
       mode === 'tournament' && <InspectButton />
     );

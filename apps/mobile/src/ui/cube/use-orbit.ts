@@ -2,17 +2,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { useReducedMotion } from '../reduced-motion';
-import type { Orbit } from './viewpoints';
+import { eased, type Orbit } from './viewpoints';
 
 const RAD_PER_POINT = 0.012;
 const PITCH_LIMIT_RAD = 1.4;
 const GLIDE_MS = 450;
 // Less than a scroll view's own threshold, so that a drag that starts on the cube turns the cube.
 const DRAG_FROM_POINTS = 5;
-
-export function eased(share: number): number {
-  return (1 - Math.cos(Math.PI * Math.min(1, share))) / 2;
-}
 
 /** The same angle, between half a turn one way and half a turn the other. */
 function shortWay(angleRad: number): number {

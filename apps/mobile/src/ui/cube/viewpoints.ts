@@ -27,6 +27,10 @@ export const EYE_DISTANCE = 15;
 /** Half of what the eye takes in there: room for a corner in the middle of a turn. */
 export const HALF_FIELD = 2.75;
 
+export function eased(share: number): number {
+  return (1 - Math.cos(Math.PI * Math.min(1, share))) / 2;
+}
+
 /** A direction on the cube as the eye sees it: x right, y up and z towards the eye. */
 export function seenFrom({ yawRad, pitchRad }: Orbit, [x, y, z]: Vector): Vector {
   const depth = z * Math.cos(yawRad) - x * Math.sin(yawRad);

@@ -87,4 +87,3 @@ export function coachPages(stickers: string): CoachPage[] {
       : piecePage(instruction),
   );
 }
-

@@ -41,7 +41,11 @@ function edgesFromAbove(cube: string, names: ColourNames): Task[] {
       caseId: `middle-goes-${side}`,
       ...aboutPiece(cube, slot, names, `Its home is the gap between the ${centres}.`),
       actions: [
-        ...doTurn('Match the centre', match, `Now the edge’s side matches the ${frontName} centre.`),
+        ...doTurn(
+          'Match the centre',
+          match,
+          `Now the edge’s side matches the ${frontName} centre.`,
+        ),
         ...(goesRight ? SEND_RIGHT : SEND_LEFT),
       ],
       outcome: 'It sits in the middle layer and matches both centres. The white layer is whole.',

@@ -19,7 +19,6 @@ import {
   coachPages,
   findBeginnerStep,
   lessonsDoneBy,
-  newsAt,
   pagesAround,
   practiceCube,
   planBeginnerSolve,
@@ -206,15 +205,6 @@ describe('the coach’s pages', () => {
     const kinds = (moves) => coachPages(after(moves)).map(({ kind }) => kind);
     expect(kinds(TWISTED).join()).toMatch(/^warning(,piece)+$/);
     expect(kinds(`${TWISTED} ${Righty}`)).not.toContain('warning');
-  });
-
-  it('say when a step is finished, and when the next needed no moves', () => {
-    const pages = [2, 2, 3, 5, 5].map((step) => ({ step }));
-    expect([1, 2, 3].map((index) => newsAt(pages, index))).toEqual([
-      undefined,
-      'Step 2 is done.',
-      'Step 3 is done and, by luck, so is step 4.',
-    ]);
   });
 
   it('start afresh from a kept cube that the plan no longer passes through', () => {

@@ -1,10 +1,4 @@
-import {
-  FACES,
-  centreIndex,
-  oppositeFace,
-  validateCube,
-  type Face,
-} from '../../cube';
+import { FACES, centreIndex, oppositeFace, validateCube, type Face } from '../../cube';
 import { colourSchemeOf } from './colour-scheme';
 import { beginnerStateOf, type BeginnerState, type StepNumber } from './find-step';
 import {

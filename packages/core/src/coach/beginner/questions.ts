@@ -4,7 +4,14 @@ import { colourSchemeOf } from './colour-scheme';
 import { beginnerSteps } from './steps';
 
 /** What the coach asks before it tells: where the piece is, and then which moves it needs. */
-export function questionsOn({ step, caseId = '', piece, title, before, shown }: CoachPage): Prompt[] {
+export function questionsOn({
+  step,
+  caseId = '',
+  piece,
+  title,
+  before,
+  shown,
+}: CoachPage): Prompt[] {
   const { text, choices } = beginnerSteps[step - 1].question;
   const find: Prompt = {
     title: `Find the ${title.toLowerCase()}`,
@@ -18,5 +25,8 @@ export function questionsOn({ step, caseId = '', piece, title, before, shown }: 
     shown,
     choices: choices.map(({ label, cases }) => ({ label, right: cases.includes(caseId) })),
   };
-  return [...(piece ? [find] : []), ...(choose.choices?.some(({ right }) => right) ? [choose] : [])];
+  return [
+    ...(piece ? [find] : []),
+    ...(choose.choices?.some(({ right }) => right) ? [choose] : []),
+  ];
 }

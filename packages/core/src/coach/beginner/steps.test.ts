@@ -22,7 +22,13 @@ const cubeOf = (cube) => startingStickers(cube).toUpperCase();
 const allCases = beginnerSteps.flatMap((step) =>
   casesOfStep(step).map((stepCase) => ({ ...stepCase, step: step.number })),
 );
-const LINING_UP = ['Make room', 'Match', 'Line up', 'Turn bottom'];
+const LINING_UP = [
+  'Make room',
+  'Match the centre',
+  'Match the centres',
+  'Line up',
+  'Turn only the bottom',
+];
 
 describe.each(beginnerSteps)('step $number, $title', (step) => {
   it('pictures a cube that has just finished it', () => {

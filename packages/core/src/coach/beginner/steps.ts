@@ -81,3 +81,7 @@ export function demonstrationOf(stepCase: StepCase): MoveGroup[] {
 export function stepNumbered(text: string): BeginnerStep | undefined {
   return beginnerSteps.find(({ number }) => String(number) === text);
 }
+
+export function stepHeading({ number, title }: BeginnerStep): string {
+  return `Step ${number} of ${beginnerSteps.length}: ${title}`;
+}

@@ -6,12 +6,15 @@ import {
   TOP_CORNERS,
   TOP_EDGES,
   carries,
+  holdsWith,
+  turned,
 } from '../../cube/held-cube';
+import { startingStickers } from '../../lessons/lesson';
 import type { Viewpoint } from '../../playback';
 import { listed } from '../wording';
 import { colourSchemeOf } from './colour-scheme';
 import type { StepNumber } from './find-step';
-import { beginnerSteps } from './steps';
+import { beginnerSteps, type BeginnerStep } from './steps';
 
 /** A finished step, as it is celebrated. */
 export interface Win {
@@ -27,8 +30,9 @@ export interface Win {
 /** The pieces that steps 3 to 6 each add to the white edges. */
 const WON_FROM_STEP_3 = [BOTTOM_CORNERS, MIDDLE_EDGES, TOP_EDGES, TOP_CORNERS];
 
-/** `cube` has just finished `step`, with white down. Any steps before `next` needed no moves. */
-export function winOf(step: StepNumber, cube: string, next: number = step + 1): Win {
+/** The cube has just finished `step`. Any steps before `next` needed no moves. */
+export function winOf(step: StepNumber, stickers: string, next: number = step + 1): Win {
+  const cube = turned(stickers, holdsWith(stickers, 'W', 'D')[0]);
   const { won, goal } = beginnerSteps[step - 1];
   const { reword } = colourSchemeOf(cube);
   const lit = [
@@ -45,4 +49,9 @@ export function winOf(step: StepNumber, cube: string, next: number = step + 1): 
     view: goal.cube.view,
     done: next - 1,
   };
+}
+
+/** For a learner whose own cube the app hasn't seen. */
+export function pictureWin({ number, goal }: BeginnerStep): Win {
+  return winOf(number, startingStickers({ setup: goal.cube.setup }));
 }

@@ -1,4 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
+import { HandsFreeScope } from '../../../components/viewer/hands-free';
 import type { ScreenProps } from '../../../types/routes';
 import { ChooseCube } from './ChooseCube';
 import { CoachedSolve } from './CoachedSolve';
@@ -34,10 +35,12 @@ export function CoachScreen({ route, navigation }: ScreenProps<'Coach'>): ReactE
     );
   }
   return (
-    <CoachedSolve
-      place={state.place}
-      onPlace={(place) => setState({ phase: 'coaching', place })}
-      onNewCube={() => setState({ phase: 'choosing' })}
-    />
+    <HandsFreeScope>
+      <CoachedSolve
+        place={state.place}
+        onPlace={(place) => setState({ phase: 'coaching', place })}
+        onNewCube={() => setState({ phase: 'choosing' })}
+      />
+    </HandsFreeScope>
   );
 }

@@ -1,19 +1,34 @@
 import {
   beginnerSteps,
+  colourSchemeOf,
+  helpWith,
+  lessonsAfter,
   lessonsDoneBy,
-  newsAt,
+  likelySlips,
+  mendingPage,
   pagesAround,
+  placeAfterSlip,
   placeAt,
+  questionsOn,
+  stepHeading,
+  winOf,
   type CoachPlace,
+  type Slip,
+  type Win,
 } from '@cube-timer/core/coach/beginner';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { CoachPlayer } from '../../../components/coach/CoachPlayer';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';
-import { CoachPlayer } from '../../../components/coach/CoachPlayer';
 import { coachPlace } from '../../../store/coach-place';
-import { completeLesson, useCompletedLessons } from '../../../store/lesson-progress';
+import { markLessons, useCompletedLessons } from '../../../store/lesson-progress';
 import { Column } from '../../../ui/layout';
 import { LinkRow } from '../../../ui/rows';
+import { AloneStep } from '../alone/AloneStep';
+import { LessonPlayer } from '../lessons/LessonPlayer';
+import { StepWon } from '../steps/StepWon';
+import { usePrimer } from '../steps/use-primer';
+import { SlipSheet } from './SlipSheet';
 
 interface CoachedSolveProps {
   place: CoachPlace;
@@ -21,10 +36,12 @@ interface CoachedSolveProps {
   onNewCube: () => void;
 }
 
+/** What stands between the learner and the page. It lapses if a scan changes the cube. */
+type Interlude = { now: string } & ({ kind: 'won'; win: Win } | { kind: 'slips' });
+
 export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): ReactElement {
   const navigation = useAppNavigation();
-  const completed = useCompletedLessons();
-  const { start, now, source } = place;
+  const { start, now, source, slip, move } = place;
   const pages = useMemo(() => pagesAround({ start, now }), [start, now]);
   const index = Math.max(
     0,
@@ -32,39 +49,111 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
   );
   const page = pages[index];
   const step = beginnerSteps[page.step - 1];
+  const params = { step: String(step.number) };
+  const help = helpWith(step.number, useCompletedLessons());
+  const primer = usePrimer(step, page);
+  const [opened, open] = useState<Interlude>();
+  const interlude = opened?.now === now ? opened : undefined;
+  const [coachedStep, setCoachedStep] = useState<number>();
 
-  const previous = (): void => onPlace(placeAt(place, pages[Math.max(0, index - 1)]));
+  const goTo = (to: CoachPlace): void => {
+    open(undefined);
+    onPlace(to);
+  };
+  const previous = (): void =>
+    goTo(placeAt(place, slip === undefined ? pages[Math.max(0, index - 1)] : page));
   const next = (): void => {
-    const finished = lessonsDoneBy(pages, index, source).filter((id) => !completed.has(id));
-    void reportingFailure(Promise.all(finished.map(completeLesson)));
-    if (index + 1 < pages.length) return onPlace(placeAt(place, pages[index + 1]));
-    void reportingFailure(coachPlace.set(null));
-    navigation.replace('FirstSolve');
+    const following = pages.at(index + 1);
+    const endsStep = following?.step !== step.number;
+    const answered = endsStep && help !== 'told' && !place.helped;
+    void reportingFailure(
+      markLessons({
+        ...Object.fromEntries(lessonsDoneBy(pages, index, source).map((id) => [id, true])),
+        ...(answered && lessonsAfter(step.number, 'answered')),
+      }),
+    );
+    if (!following) {
+      void reportingFailure(coachPlace.set(null));
+      return navigation.replace('FirstSolve');
+    }
+    goTo(placeAt(place, following));
+    if (!endsStep) return;
+    open({
+      kind: 'won',
+      now: following.before,
+      win: winOf(step.number, page.after, following.step),
+    });
+  };
+  const noteHelp = (): void => {
+    onPlace({ ...place, helped: true });
+    void reportingFailure(markLessons(lessonsAfter(step.number, 'helped')));
+  };
+  const scan = (): void => {
+    open(undefined);
+    navigation.navigate('Scan');
   };
 
+  if (interlude?.kind === 'won') {
+    return <StepWon win={interlude.win} onNext={() => open(undefined)} onNotYet={previous} />;
+  }
+  const isUntouched = move === 0 && slip === undefined;
+  if (primer && isUntouched) return <LessonPlayer key={primer.lesson.id} {...primer} />;
+  // Someone who scans a cube that is past the daisy has come for help with it.
+  const beginsStep = index > 0 ? pages[index - 1].step < step.number : step.number === 1;
+  if (help === 'alone' && beginsStep && isUntouched && coachedStep !== step.number) {
+    return (
+      <AloneStep
+        step={step}
+        onHelp={() => setCoachedStep(step.number)}
+        onDone={() => navigation.replace('Alone', { ...params, part: 'check' })}
+      />
+    );
+  }
+
+  const slips = (): Slip[] => likelySlips(page, slip === undefined ? move : 0);
+  const looksDifferent = (): void => (slips().length > 0 ? open({ kind: 'slips', now }) : scan());
   return (
-    <CoachPlayer
-      title={`Step ${step.number} of ${beginnerSteps.length}: ${step.title}`}
-      page={page}
-      index={index}
-      total={pages.length}
-      news={newsAt(pages, index)}
-      move={place.move}
-      onMove={(move) => onPlace({ ...place, move })}
-      onNext={next}
-      onPrevious={previous}
-      other={{ label: 'Mine looks different', onPress: () => navigation.navigate('Scan') }}
-    >
-      {() => (
-        <Column gap="xs">
-          <LinkRow
-            label={`Read about step ${step.number}`}
-            help={step.goal.text}
-            onPress={() => navigation.push('Step', { step: String(step.number) })}
-          />
-          <LinkRow label="Start with another cube" onPress={onNewCube} />
-        </Column>
+    <>
+      <CoachPlayer
+        title={stepHeading(step)}
+        page={slip === undefined ? page : mendingPage(page, slip)}
+        index={index}
+        total={pages.length}
+        prompts={help === 'told' || slip !== undefined ? [] : questionsOn(page)}
+        news={index === 0 ? colourSchemeOf(start).note : undefined}
+        move={move}
+        onMove={(made) => onPlace({ ...place, move: made })}
+        onNext={next}
+        onPrevious={previous}
+        onHelped={noteHelp}
+        other={{ label: 'Mine looks different', onPress: looksDifferent }}
+      >
+        {() => (
+          <Column gap="xs">
+            {help !== 'told' && (
+              <LinkRow
+                label="Do this whole step myself"
+                onPress={() => navigation.navigate('Alone', { ...params, part: 'do' })}
+              />
+            )}
+            <LinkRow
+              label={`Read about step ${step.number}`}
+              help={colourSchemeOf(start).reword(step.goal.text)}
+              onPress={() => navigation.push('Step', params)}
+            />
+            <LinkRow label="Start with another cube" onPress={onNewCube} />
+          </Column>
+        )}
+      </CoachPlayer>
+      {interlude?.kind === 'slips' && (
+        <SlipSheet
+          slips={slips()}
+          view={page.view}
+          onPick={(picked) => goTo(placeAfterSlip(place, page, picked))}
+          onScan={scan}
+          onClose={() => open(undefined)}
+        />
       )}
-    </CoachPlayer>
+    </>
   );
 }

@@ -6,7 +6,7 @@ import {
 } from '@cube-timer/core/coach/beginner';
 import { useEffect, useState } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
-import { coachPlace } from '../../../store/coach-place';
+import { coachPlace, useCoachPlace } from '../../../store/coach-place';
 
 export type CoachState =
   { phase: 'choosing'; problem?: string } | { phase: 'coaching'; place: CoachPlace };
@@ -28,7 +28,7 @@ function resumed(): CoachState {
 
 /**
  * What the coach is doing. A newly scanned cube takes over. The place is stored as it changes, but
- * never read back from the store, so that coaching goes on even when the disk is full.
+ * only its closing is read back, so that coaching goes on even when the disk is full.
  */
 export function useCoach(scanned: string | undefined): [CoachState, (state: CoachState) => void] {
   const [state, setState] = useState(resumed);
@@ -36,6 +36,13 @@ export function useCoach(scanned: string | undefined): [CoachState, (state: Coac
   if (scanned !== lastScanned) {
     setLastScanned(scanned);
     if (scanned !== undefined) setState(beginning(scanned, 'scan'));
+  }
+
+  const isOpen = useCoachPlace() !== null;
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (!isOpen) setState({ phase: 'choosing' });
   }
 
   const place = state.phase === 'coaching' ? state.place : null;

@@ -3,8 +3,9 @@ import { useAppNavigation } from '../../../flows/app-navigation';
 import { useCoachPlace } from '../../../store/coach-place';
 import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/layout';
+import { MemoryLinks } from '../alone/MemoryLinks';
 
-/** The two ways to get help with the cube in the learner's hands. */
+/** The ways to get help with the cube in the learner's hands. */
 export function CubeHelp(): ReactElement {
   const navigation = useAppNavigation();
   const coached = useCoachPlace();
@@ -20,6 +21,7 @@ export function CubeHelp(): ReactElement {
         icon="cube-outline"
         onPress={() => navigation.navigate('Coach')}
       />
+      <MemoryLinks />
     </Column>
   );
 }

@@ -23,6 +23,8 @@ interface LessonPlayerProps {
   lesson: Lesson;
   /** The last page was passed. Recording that the lesson is complete is the caller's job. */
   onDone: () => void;
+  /** For the button that passes the last page. */
+  doneLabel?: string;
   /** A small picture to stand beside a page's words. */
   figure?: (pageIndex: number) => ReactNode;
 }
@@ -32,7 +34,12 @@ function keepPlace(lessonId: string, index: number): void {
 }
 
 /** A whole screen that takes the learner through a lesson, from the page where they left it. */
-export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): ReactElement {
+export function LessonPlayer({
+  lesson,
+  onDone,
+  doneLabel = 'Finish',
+  figure,
+}: LessonPlayerProps): ReactElement {
   const { id, title, pages } = lesson;
   const [index, setIndex] = useState(() => Math.min(lessonPlaces.get()[id] ?? 0, pages.length - 1));
   const [verdict, setVerdict] = useState<Verdict | null>(null);
@@ -93,7 +100,7 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
             {sideways && banner && <View style={styles.verdict}>{banner}</View>}
             {index > 0 && <Button label="Previous" onPress={previous} />}
             <Button
-              label={unanswered ? 'Skip' : isLast ? 'Finish' : 'Next'}
+              label={unanswered ? 'Skip' : isLast ? doneLabel : 'Next'}
               kind={unanswered ? 'outline' : 'primary'}
               grow
               onPress={next}
@@ -103,26 +110,26 @@ export function LessonPlayer({ lesson, onDone, figure }: LessonPlayerProps): Rea
       }
     >
       <ProgressBar label="Lesson" done={index + 1} total={pages.length} />
-<HandsFreeScope>
-      {page.kind === 'try' ? (
-        <TryExercise key={index} page={page} {...exercise} />
-      ) : page.kind === 'find' ? (
-        <FindExercise key={index} page={page} {...exercise} />
-      ) : page.kind === 'check' ? (
-        <CheckQuestion key={index} page={page} {...exercise} />
-      ) : (
-        <MoveViewer
-          stickers={startingStickers(page.cube)}
-          moves={page.kind === 'watch' ? page.moves : ''}
-          view={page.cube.view}
-          labels={page.cube.labels}
-          intro={intro}
-          narration={narration}
-          onPastEnd={next}
-          onBeforeStart={previous}
-        />
-      )}
-</HandsFreeScope>
+      <HandsFreeScope>
+        {page.kind === 'try' ? (
+          <TryExercise key={index} page={page} {...exercise} />
+        ) : page.kind === 'find' ? (
+          <FindExercise key={index} page={page} {...exercise} />
+        ) : page.kind === 'check' ? (
+          <CheckQuestion key={index} page={page} {...exercise} />
+        ) : (
+          <MoveViewer
+            stickers={startingStickers(page.cube)}
+            moves={page.kind === 'watch' ? page.moves : ''}
+            view={page.cube.view}
+            labels={page.cube.labels}
+            intro={intro}
+            narration={narration}
+            onPastEnd={next}
+            onBeforeStart={previous}
+          />
+        )}
+      </HandsFreeScope>
     </Page>
   );
 }

@@ -1,61 +1,58 @@
+import { beginnerSteps, stepsNeedingHelp } from '@cube-timer/core/coach/beginner';
 import { startingStickers } from '@cube-timer/core/lessons';
-import { SIZES } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import { openTab } from '../../../flows/app-navigation';
+import { useCompletedLessons } from '../../../store/lesson-progress';
+import { useUserProfile } from '../../../store/user-profile';
 import type { ScreenProps } from '../../../types/routes';
-import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
-import { CubePicture } from '../../../ui/cube/CubePicture';
-import { Column } from '../../../ui/layout';
-import { Page } from '../../../ui/Page';
-import { Confetti } from './Confetti';
+import { Inline } from '../../../ui/layout';
+import { Occasion } from './Occasion';
+import { StepTrack } from './StepTrack';
 
-const TROPHY = { most: 200, windowShare: 0.3 };
+const { won } = beginnerSteps[beginnerSteps.length - 1];
+const ALL_ALONE = {
+  title: 'You solved it by yourself!',
+  text: 'You can do all seven steps with no help. Now try it against the clock. Ten minutes is a fine first time.',
+};
 
 export function FirstSolveScreen({ navigation }: ScreenProps<'FirstSolve'>): ReactElement {
-  const trophySize = Math.min(TROPHY.most, useWindowDimensions().height * TROPHY.windowShare);
-  return (
+  const left: number[] = stepsNeedingHelp(useCompletedLessons());
+  const isLearning = useUserProfile().level === 'never' && left.length > 0;
+  const time = {
+    icon: 'stopwatch-outline',
+    label: 'Time a solve',
+    onPress: () => openTab(navigation, 'Timer', { mode: 'beginner' }),
+  } as const;
+  const again = {
+    label: 'Solve it again, with less help',
+    onPress: () => navigation.replace('Alone', { step: String(left[0] ?? 1) }),
+  };
+  const footer = (
     <>
-      <Page
-        footer={
-          <Button
-            kind="primary"
-            icon="stopwatch-outline"
-            label="Time a solve"
-            onPress={() => openTab(navigation, 'Timer', { mode: 'beginner' })}
-            style={styles.measure}
-          />
-        }
-      >
-        <Column gap="xxl" style={[styles.measure, styles.sheet]}>
-          <Column style={styles.centred}>
-            <CubePicture stickers={startingStickers({})} size={trophySize} label="A solved cube" />
-            <AppText role="heading" variant="hint" maxFontSizeMultiplier={1.3} centred>
-              You solved it!
-            </AppText>
-            <AppText centred>
-              That was all seven steps. Now try it against the clock. The timer shows moves that mix
-              up your cube, or you can mix it your own way. Ten minutes is a fine first time.
-            </AppText>
-          </Column>
-          <Column gap="sm">
-            <Button label="Practise with the coach" onPress={() => navigation.replace('Coach')} />
-            <Button
-              kind="quiet"
-              label="Back to Learn"
-              onPress={() => openTab(navigation, 'Learn')}
-            />
-          </Column>
-        </Column>
-      </Page>
-      <Confetti />
+      <Button kind="primary" {...(isLearning ? again : time)} />
+      <Inline>
+        {isLearning && <Button grow kind="quiet" {...time} />}
+        <Button
+          grow
+          kind="quiet"
+          label="Back to Learn"
+          onPress={() => openTab(navigation, 'Learn')}
+        />
+      </Inline>
     </>
   );
+  return (
+    <Occasion
+      {...(left.length > 0 ? won : ALL_ALONE)}
+      stickers={startingStickers({})}
+      footer={footer}
+    >
+      {left.length < beginnerSteps.length ? (
+        <StepTrack isDone={(step) => !left.includes(step)} what="done by yourself" />
+      ) : (
+        <StepTrack isDone={() => true} />
+      )}
+    </Occasion>
+  );
 }
-
-const styles = StyleSheet.create({
-  measure: { alignSelf: 'center', width: '100%', maxWidth: SIZES.emptyState },
-  sheet: { flexGrow: 1, justifyContent: 'center' },
-  centred: { alignItems: 'center' },
-});

@@ -22,16 +22,14 @@ export function StepCaseScreen({
   const { title, text, after, cube } = stepCase;
   const stickers = startingStickers(cube);
   const moves = demonstrationOf(stepCase);
+  const lookAgain = (): void =>
+    navigation.getState().routes.at(-2)?.name === 'Stuck'
+      ? navigation.goBack()
+      : navigation.popTo('Step', { step: params.step, part: 'cases' });
   return (
     <Page
       title={title}
-      footer={
-        <Button
-          kind="primary"
-          label="Done. Look at my cube again"
-          onPress={() => navigation.popTo('Step', { step: params.step, part: 'cases' })}
-        />
-      }
+      footer={<Button kind="primary" label="Done. Look at my cube again" onPress={lookAgain} />}
     >
       <MoveViewer
         stickers={stickers}

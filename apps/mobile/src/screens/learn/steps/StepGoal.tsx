@@ -19,7 +19,7 @@ export function StepGoal({ step }: { step: BeginnerStep }): ReactElement {
         <Cube3D
           stickers={startingStickers(goal.cube)}
           view={goal.cube.view}
-          caption={`Drag to look round.${goal.cube.focus ? ' Dark pieces don’t matter yet.' : ''}`}
+          caption={`Drag to look round.${goal.cube.focus ? ' Grey pieces don’t matter yet.' : ''}`}
         />
       }
     >

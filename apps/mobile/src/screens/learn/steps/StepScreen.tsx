@@ -1,17 +1,29 @@
-import { beginnerSteps, stepNumbered } from '@cube-timer/core/coach/beginner';
-import type { ReactElement } from 'react';
+import {
+  beginnerSteps,
+  pictureWin,
+  stepHeading,
+  stepNumbered,
+  type BeginnerStep,
+} from '@cube-timer/core/coach/beginner';
+import { useState, type ReactElement } from 'react';
+import { ChoiceOfWays } from '../../../components/coach/parts';
+import { finishStep } from '../../../flows/first-solve';
 import { reportingFailure } from '../../../flows/report-failure';
-import { completeLesson, useCompletedLessons } from '../../../store/lesson-progress';
+import { useCoachPlace } from '../../../store/coach-place';
+import { markLessons, useCompletedLessons } from '../../../store/lesson-progress';
 import type { ScreenProps } from '../../../types/routes';
 import { Button } from '../../../ui/Button';
 import { Chip } from '../../../ui/Chip';
+import { Inline } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
 import { Selector } from '../../../ui/Selector';
+import { LessonPlayer } from '../lessons/LessonPlayer';
 import { CasePicker } from './CasePicker';
-import { ChoiceOfWays } from '../../../components/coach/parts';
 import { NoSuchStep } from './NoSuchStep';
 import { StepCheck } from './StepCheck';
 import { StepGoal } from './StepGoal';
+import { StepWon } from './StepWon';
+import { usePrimer } from './use-primer';
 
 const PARTS = [
   { value: 'goal', label: 'Goal' },
@@ -19,51 +31,97 @@ const PARTS = [
   { value: 'check', label: 'Check' },
 ] as const;
 
-export function StepScreen({ route: { params }, navigation }: ScreenProps<'Step'>): ReactElement {
-  const completed = useCompletedLessons();
-  const step = stepNumbered(params.step);
-  if (!step) return <NoSuchStep />;
+interface StepPagesProps extends Pick<ScreenProps<'Step'>, 'navigation'> {
+  step: BeginnerStep;
+  part: (typeof PARTS)[number]['value'];
+}
 
-  const part = PARTS.find(({ value }) => value === params.part)?.value ?? 'goal';
+function StepPages({ step, part, navigation }: StepPagesProps): ReactElement {
+  const isDone = useCompletedLessons().has(step.lessonId);
+  const coached = useCoachPlace();
+  const primer = usePrimer(step);
+  const [finished, setFinished] = useState<{ undo: () => void }>();
+  const params = { step: String(step.number) };
+  const following = beginnerSteps.at(step.number);
+
+  if (finished && following) {
+    const notYet = (): void => {
+      finished.undo();
+      setFinished(undefined);
+    };
+    return (
+      <StepWon
+        win={pictureWin(step)}
+        onNext={() => navigation.replace('Step', { step: String(following.number) })}
+        onNotYet={notYet}
+      />
+    );
+  }
+  if (primer && part === 'goal' && !isDone) return <LessonPlayer {...primer} />;
+
   const show = (chosen: typeof part): void => navigation.setParams({ part: chosen });
-  const scan = (): void => navigation.navigate('Scan');
   const finish = async (): Promise<void> => {
-    if (!(await reportingFailure(completeLesson(step.lessonId)))) return;
-    if (step.number === beginnerSteps.length) navigation.replace('FirstSolve');
-    else navigation.replace('Step', { step: String(step.number + 1) });
+    const undo = await finishStep(step.number);
+    if (undo && following) setFinished({ undo });
+    else if (undo) navigation.replace('FirstSolve');
   };
+  const unmark = (): void => void reportingFailure(markLessons({ [step.lessonId]: false }));
 
   const footers = {
-    goal: <Button kind="primary" label="Show me the moves" onPress={() => show('cases')} />,
+    goal: (
+      <ChoiceOfWays
+        main={{ label: 'Show me the moves', onPress: () => show('cases') }}
+        other={{
+          label: 'Coach my own cube',
+          onPress: () => (coached ? navigation.popTo('Coach') : navigation.navigate('Scan')),
+        }}
+      />
+    ),
     cases: (
       <ChoiceOfWays
         main={{ label: 'I think it’s done', onPress: () => show('check') }}
-        other={{ label: 'Stuck? Scan your cube', onPress: scan }}
+        other={{ label: 'Stuck? Scan your cube', onPress: () => navigation.navigate('Scan') }}
       />
     ),
     check: (
       <ChoiceOfWays
         main={{ label: 'My cube matches', onPress: () => void finish() }}
-        other={{ label: 'Mine looks different', onPress: scan }}
+        other={{
+          label: 'Mine looks different',
+          onPress: () => navigation.navigate('Stuck', params),
+        }}
       />
     ),
   };
   return (
-    <Page
-      title={`Step ${step.number} of ${beginnerSteps.length}: ${step.title}`}
-      actions={completed.has(step.lessonId) && <Chip label="Done" tone="success" />}
-      scrollKey={part}
-      footer={footers[part]}
-    >
+    <Page title={stepHeading(step)} scrollKey={part} footer={footers[part]}>
+      {isDone && (
+        <Inline spread wrap>
+          <Chip label="Done" tone="success" />
+          <Button
+            kind="quiet"
+            icon="arrow-undo-outline"
+            label="Mark as not done"
+            onPress={unmark}
+          />
+        </Inline>
+      )}
       <Selector label="Part of the step" choices={PARTS} value={part} onChange={show} />
       {part === 'goal' && <StepGoal step={step} />}
       {part === 'cases' && (
         <CasePicker
           step={step}
-          onPick={(caseId) => navigation.navigate('StepCase', { step: params.step, caseId })}
+          onPick={(caseId) => navigation.navigate('StepCase', { ...params, caseId })}
         />
       )}
       {part === 'check' && <StepCheck step={step} />}
     </Page>
   );
+}
+
+export function StepScreen({ route: { params }, navigation }: ScreenProps<'Step'>): ReactElement {
+  const step = stepNumbered(params.step);
+  if (!step) return <NoSuchStep />;
+  const part = PARTS.find(({ value }) => value === params.part)?.value ?? 'goal';
+  return <StepPages key={step.number} step={step} part={part} navigation={navigation} />;
 }

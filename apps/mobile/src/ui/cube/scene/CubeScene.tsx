@@ -5,8 +5,7 @@ import { useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 
 import { AppState } from 'react-native';
 import type { StoreApi } from 'zustand';
 import { ensureFinalizationRegistry } from '../../../lib/device/finalization-registry';
-import { eased } from '../use-orbit';
-import { EYE_DISTANCE, HALF_FIELD, type Orbit } from '../viewpoints';
+import { EYE_DISTANCE, HALF_FIELD, eased, type Orbit } from '../viewpoints';
 import { CubeModel } from './CubeModel';
 import { shadowShape } from './shapes';
 

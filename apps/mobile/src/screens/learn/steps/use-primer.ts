@@ -1,0 +1,36 @@
+import { helpWith, type BeginnerStep, type CoachPage } from '@cube-timer/core/coach/beginner';
+import { primerLesson, primersDue } from '@cube-timer/core/coach/beginner/primers.ts';
+import type { Lesson } from '@cube-timer/core/lessons';
+import { useState } from 'react';
+import { reportingFailure } from '../../../flows/report-failure';
+import { primersShown } from '../../../store/lesson-place';
+import { useCompletedLessons } from '../../../store/lesson-progress';
+import { useUserProfile } from '../../../store/user-profile';
+
+interface PrimerPlayerProps {
+  lesson: Lesson;
+  doneLabel: string;
+  onDone: () => void;
+}
+
+/** The lesson, if any, that a first-timer needs before this step, or before this page of it. */
+export function usePrimer(step: BeginnerStep, page?: CoachPage): PrimerPlayerProps | undefined {
+  const { level } = useUserProfile();
+  const completed = useCompletedLessons();
+  const stored = primersShown.useValue();
+  // Kept here too, so that a full disk can't hold anyone in a primer.
+  const [shown, setShown] = useState<readonly string[]>([]);
+  if (level !== 'never' || helpWith(step.number, completed) !== 'told') return undefined;
+
+  const due = primersDue(step, new Set([...completed, ...stored, ...shown]), page?.actions);
+  if (due.length === 0) return undefined;
+  const ids = due.map(({ id }) => id);
+  return {
+    lesson: primerLesson(step, due),
+    doneLabel: 'Pick up my cube',
+    onDone() {
+      setShown([...shown, ...ids]);
+      void reportingFailure(primersShown.update((before) => [...before, ...ids]));
+    },
+  };
+}
