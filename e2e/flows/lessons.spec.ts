@@ -44,7 +44,7 @@ test('a first-timer does a lesson, and Continue moves on, also after a restart',
   page,
 }) => {
   await onboard(page, 'Never solved');
-  await button(page, 'Continue: Meet the pieces').click();
+  await button(page, /Meet the pieces/).click();
   const [{ id, pages }] = basicsLessons;
   for (const [index, step] of pages.entries()) {
     await expect(page.getByRole('heading', { name: step.title })).toBeVisible();

@@ -4,6 +4,7 @@ import { beginnerSteps } from '@cube-timer/core/coach/beginner';
 import { stepsNeedingHelp } from '@cube-timer/core/coach/beginner/help.ts';
 import { coachPlace } from '../store/coach-place';
 import { records } from '../store/records';
+import { userProfile } from '../store/user-profile';
 import type { AppNavigation } from '../types/routes';
 import { openTab } from './app-navigation';
 
@@ -39,16 +40,15 @@ export const STEP_ITEMS: readonly CourseItem[] = beginnerSteps.map(
   }),
 );
 
-function openStepAlone(navigation: AppNavigation, step: number): void {
-  navigation.navigate('Step', { step: `${step}` });
-}
-
 export function readCourse(): Course {
   const finished = records.list('lessonProgress').filter(({ completed }) => completed);
+  const done = new Set(finished.map(({ lessonId }) => lessonId));
+  const basicsIds = BASICS_ITEMS.map(({ lessonId }) => lessonId);
   return {
-    basicsIds: BASICS_ITEMS.map(({ lessonId }) => lessonId),
+    // Each step teaches what it needs, so Cube Basics comes first only for someone who has begun it.
+    basicsIds: basicsIds.some((id) => done.has(id)) ? basicsIds : [],
     stepIds: STEP_ITEMS.map(({ lessonId }) => lessonId),
-    stepsNeedingHelp: stepsNeedingHelp(new Set(finished.map(({ lessonId }) => lessonId))),
+    stepsNeedingHelp: userProfile().level === 'never' ? stepsNeedingHelp(done) : [],
     coachedAt: coachPlace.get() ? (records.get('device', 'coach-place')?.updatedAt ?? null) : null,
   };
 }
@@ -65,7 +65,7 @@ function coachItem(): TaskItem {
   return {
     lessonId: STEP_ITEMS[step - 1].lessonId,
     section: 'steps',
-    place: `First solve, step ${step} of ${STEP_ITEMS.length}`,
+    place: `With the coach, step ${step} of ${STEP_ITEMS.length}`,
     title: 'Your cube',
     detail: 'Carry on from where you stopped',
     stickers: now,
@@ -103,6 +103,6 @@ export function findTaskItem(id: string): TaskItem | undefined {
     ...item,
     place: `Solving alone, ${ofSeven}`,
     title: `${item.title}, by yourself`,
-    open: (navigation) => openStepAlone(navigation, step + 1),
+    open: (navigation) => navigation.navigate('Alone', { step: `${step + 1}` }),
   };
 }

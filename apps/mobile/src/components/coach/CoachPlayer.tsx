@@ -1,6 +1,7 @@
 import { holdNow, type PlayerPage, type Prompt } from '@cube-timer/core/coach/page.ts';
 import { applyMoves } from '@cube-timer/core/cube';
 import { movesOf } from '@cube-timer/core/playback';
+import { SPACE } from '@cube-timer/shared/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useScreenAwake } from '../../lib/device/keep-awake';
@@ -9,8 +10,10 @@ import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/Button';
 import { Cube3D } from '../../ui/cube/Cube3D';
 import { useWindowShape } from '../../ui/cube/stage-room';
+import { Column } from '../../ui/layout';
 import { NumberedList } from '../../ui/NumberedList';
 import { Page } from '../../ui/Page';
+import { themedStyles } from '../../ui/palette';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { CurrentMove } from '../viewer/CurrentMove';
 import { HandsFreeScope } from '../viewer/hands-free';
@@ -20,11 +23,9 @@ import { ViewerExtras } from '../viewer/ViewerExtras';
 import { ViewerPanes } from '../viewer/ViewerPanes';
 import { OnwardFooter } from './OnwardFooter';
 import { SubHeading, type Way } from './parts';
-import { PieceBrief } from './PieceBrief';
+import { AROUND_CUBE_MAX_SCALE, PieceBrief } from './PieceBrief';
 import { PromptFooter } from './PromptFooter';
 import { usePrompts } from './use-prompts';
-
-const FOOTER_MAX_SCALE = 1.3;
 
 interface CoachPlayerProps {
   /** For the top bar. */
@@ -83,6 +84,7 @@ function Player({
   progress = <ProgressBar label="Your solve" done={index} total={total} />,
   children,
 }: CoachPlayerProps): ReactElement {
+  const styles = useStyles();
   // Both hands are on the cube, often for longer than the screen stays on untouched.
   useScreenAwake(useIsFocused());
   const prompting = usePrompts(prompts, page.before, onHelped);
@@ -112,8 +114,12 @@ function Player({
     <PromptFooter prompt={prompt} prompting={prompting} other={other} />
   ) : (
     <>
-      {pinned && currentMove}
-      {pinned && transport}
+      {pinned && hasMoves && (
+        <Column gap="sm" style={styles.dock}>
+          {currentMove}
+          {transport}
+        </Column>
+      )}
       <OnwardFooter
         played={finished}
         onNext={finished ? onNext : () => send({ type: 'jump', position: moves.length })}
@@ -132,7 +138,7 @@ function Player({
         )
       }
       scrollKey={`${page.before} ${prompting.passed} ${comparing}`}
-      footer={<TextScaleLimit value={FOOTER_MAX_SCALE}>{footer}</TextScaleLimit>}
+      footer={<TextScaleLimit value={AROUND_CUBE_MAX_SCALE}>{footer}</TextScaleLimit>}
     >
       {progress}
       <ViewerPanes
@@ -180,3 +186,12 @@ export function CoachPlayer(props: CoachPlayerProps): ReactElement {
     </HandsFreeScope>
   );
 }
+
+const useStyles = themedStyles((palette) => ({
+  dock: {
+    marginTop: -SPACE.sm,
+    paddingTop: SPACE.xs,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+  },
+}));

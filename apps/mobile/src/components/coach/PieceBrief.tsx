@@ -2,10 +2,13 @@ import type { PlayerPage } from '@cube-timer/core/coach/page.ts';
 import { RADII, SPACE, STICKER_FILLS } from '@cube-timer/shared/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText } from '../../ui/AppText';
+import { AppText, TextScaleLimit } from '../../ui/AppText';
 import { Column, Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { SubHeading } from './parts';
+
+/** Larger text above and below the cube would leave no room for it on a small phone. */
+export const AROUND_CUBE_MAX_SCALE = 1.3;
 
 interface PieceBriefProps extends Pick<PlayerPage, 'title' | 'hold'> {
   news?: string;
@@ -17,21 +20,25 @@ export function PieceBrief({ title, hold, news, children }: PieceBriefProps): Re
   const styles = useStyles();
   return (
     <Column gap="xs" aria-live="polite">
-      {news !== undefined && (
-        <AppText variant="label" tone="muted">
-          {news}
-        </AppText>
-      )}
-      <SubHeading>{title}</SubHeading>
-      <Inline>
-        <View aria-hidden>
-          <View style={[styles.swatch, styles.lid, { backgroundColor: STICKER_FILLS[hold.top] }]} />
-          <View style={[styles.swatch, { backgroundColor: STICKER_FILLS[hold.front] }]} />
-        </View>
-        <AppText bold testID="coach-hold" style={styles.words}>
-          {hold.words}
-        </AppText>
-      </Inline>
+      <TextScaleLimit value={AROUND_CUBE_MAX_SCALE}>
+        {news !== undefined && (
+          <AppText variant="label" tone="muted">
+            {news}
+          </AppText>
+        )}
+        <SubHeading>{title}</SubHeading>
+        <Inline>
+          <View aria-hidden>
+            <View
+              style={[styles.swatch, styles.lid, { backgroundColor: STICKER_FILLS[hold.top] }]}
+            />
+            <View style={[styles.swatch, { backgroundColor: STICKER_FILLS[hold.front] }]} />
+          </View>
+          <AppText bold testID="coach-hold" style={styles.words}>
+            {hold.words}
+          </AppText>
+        </Inline>
+      </TextScaleLimit>
       {children}
     </Column>
   );

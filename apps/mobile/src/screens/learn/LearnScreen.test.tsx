@@ -35,7 +35,8 @@ beforeEach(() => {
 describe('Continue', () => {
   const basics = basicsLessons.map(({ id }) => id);
   it.each([
-    ['never', [], 'Meet the pieces'],
+    ['never', [], 'Daisy'],
+    ['never', ['basics-pieces'], 'Faces and layers'],
     ['never', basics, 'Daisy'],
     ['never', ['step-3'], 'Middle edges'],
     ['never', ['step-7'], 'Daisy, by yourself'],

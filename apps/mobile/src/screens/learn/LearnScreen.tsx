@@ -1,11 +1,13 @@
 import { algCases } from '@cube-timer/core/cases';
 import { ladderRungs, rungProgress } from '@cube-timer/core/lessons/ladder';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PlacementPrompt } from '../../components/train/PlacementPrompt';
 import { nowItem, usePath } from '../../flows/path';
+import { preloadCube } from '../../flows/preload-cube';
 import { TwoPanes, useIsTablet } from '../../ui/layout';
 import { Page } from '../../ui/Page';
+import { MemoryLinks } from './alone/MemoryLinks';
 import { ContinueCard } from './home/ContinueCard';
 import { BASICS_ITEMS, STEP_ITEMS, type CourseItem } from '../../flows/course';
 import { CourseRows } from './home/CourseRows';
@@ -16,6 +18,7 @@ import { LibrarySection } from './library/LibrarySection';
 
 /** The whole teaching path. For someone who has never solved, this is Beginner Home. */
 export function LearnScreen(): ReactElement {
+  useEffect(() => preloadCube(), []);
   const path = usePath();
   const action = nowItem(path);
   const completed = path.position.completedLessonIds;
@@ -38,18 +41,19 @@ export function LearnScreen(): ReactElement {
         second={
           <View>
             <FoldingSection
-              title="Cube Basics"
-              current={action.section === 'basics'}
-              {...progressOf(BASICS_ITEMS)}
-            >
-              <CourseRows items={BASICS_ITEMS} currentId={action.lessonId} />
-            </FoldingSection>
-            <FoldingSection
               title="First solve in 7 steps"
               current={action.section === 'steps'}
               {...progressOf(STEP_ITEMS)}
             >
               <CourseRows items={STEP_ITEMS} currentId={action.lessonId} />
+              <MemoryLinks />
+            </FoldingSection>
+            <FoldingSection
+              title="Cube Basics"
+              current={!fast && progressOf(STEP_ITEMS).done === 0}
+              {...progressOf(BASICS_ITEMS)}
+            >
+              <CourseRows items={BASICS_ITEMS} currentId={action.lessonId} />
             </FoldingSection>
             <FoldingSection
               title="Get faster"

@@ -29,7 +29,7 @@ const LEVELS: { level: SolverLevel; label: string; detail: string }[] = [
   {
     level: 'subGoal',
     label: 'Sub-goal',
-    detail: 'You want to get under a time. Sub-30 means under 30 seconds.',
+    detail: '“Sub” means under. Get under a goal time.',
   },
 ];
 
@@ -69,21 +69,21 @@ export function OnboardingScreen(): ReactElement {
       }
     >
       <Column gap="lg" style={[styles.measure, styles.sheet]}>
-        <Column gap="sm">
-          <Inline>
-            <AppText role="heading" variant="hint" maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Inline>
+          <Column gap="xs" style={styles.name}>
+            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
               Voice Cube Timer
             </AppText>
-            <View style={styles.cube}>
-              <ErrorBoundary fallback={null} onError={logError}>
-                <SolvingCube size={CUBE_SIZE} />
-              </ErrorBoundary>
-            </View>
-          </Inline>
-          <AppText tone="muted">
-            Learn to solve the cube, then time yourself by voice. Any cube works, even offline.
-          </AppText>
-        </Column>
+            <AppText variant="label" tone="muted">
+              Learn to solve the cube, then time yourself by voice. Any cube works, even offline.
+            </AppText>
+          </Column>
+          <View style={styles.cube}>
+            <ErrorBoundary fallback={null} onError={logError}>
+              <SolvingCube size={CUBE_SIZE} />
+            </ErrorBoundary>
+          </View>
+        </Inline>
         <Column gap="sm" role="radiogroup" aria-label="Where are you now?">
           <AppText variant="heading">Where are you now?</AppText>
           {LEVELS.map((option) => {

@@ -28,6 +28,7 @@ const TURNS = {
   'front layer so its top goes left': "F'",
   'whole cube so its front goes left': 'y',
   'whole cube so its front goes right': "y'",
+  'whole cube so its top goes right': 'z',
   'whole cube upside down, with the same side in front': 'z2',
 };
 const SEQUENCES = {

@@ -1,10 +1,10 @@
 import type { Slip } from '@cube-timer/core/coach/beginner';
 import type { Viewpoint } from '@cube-timer/core/playback';
 import type { ReactElement } from 'react';
-import { PictureChoices } from '../steps/PictureChoices';
 import { AppText } from '../../../ui/AppText';
 import { BottomSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';
+import { PictureChoices } from '../steps/PictureChoices';
 
 interface SlipSheetProps {
   slips: readonly Slip[];
@@ -18,8 +18,7 @@ export function SlipSheet({ slips, view, onPick, onScan, onClose }: SlipSheetPro
   return (
     <BottomSheet title="Is yours one of these?" onClose={onClose}>
       <AppText variant="label" tone="muted">
-        Don’t turn anything. Tap the picture that matches all three sides
-        {view === 'bottom' ? ', seen from below.' : '.'}
+        Don’t turn anything. Tap the picture that matches all three sides.
       </AppText>
       <PictureChoices
         choices={slips.map((slip) => ({

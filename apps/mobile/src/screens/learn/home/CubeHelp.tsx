@@ -3,9 +3,8 @@ import { useAppNavigation } from '../../../flows/app-navigation';
 import { useCoachPlace } from '../../../store/coach-place';
 import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/layout';
-import { MemoryLinks } from '../alone/MemoryLinks';
 
-/** The ways to get help with the cube in the learner's hands. */
+/** The two ways to get help with the cube in the learner's hands. */
 export function CubeHelp(): ReactElement {
   const navigation = useAppNavigation();
   const coached = useCoachPlace();
@@ -21,7 +20,6 @@ export function CubeHelp(): ReactElement {
         icon="cube-outline"
         onPress={() => navigation.navigate('Coach')}
       />
-      <MemoryLinks />
     </Column>
   );
 }

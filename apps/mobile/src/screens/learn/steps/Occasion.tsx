@@ -42,7 +42,7 @@ export function Occasion({
             </AppText>
             <AppText centred>{text}</AppText>
           </Column>
-          <Cube3D stickers={stickers} view={view} />
+          <Cube3D large stickers={stickers} view={view} />
           {children}
         </Column>
       </Page>

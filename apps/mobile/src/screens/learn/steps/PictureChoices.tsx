@@ -1,9 +1,8 @@
 import type { Viewpoint } from '@cube-timer/core/playback';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
-import type { Way } from '../../../components/coach/parts';
+import { StillCube, type Way } from '../../../components/coach/parts';
 import { AppText } from '../../../ui/AppText';
-import { CubePicture } from '../../../ui/cube/CubePicture';
 import { Inline } from '../../../ui/layout';
 import { themedStyles } from '../../../ui/palette';
 import { Touchable } from '../../../ui/Touchable';
@@ -22,7 +21,7 @@ export function PictureChoices({ choices }: { choices: readonly PictureChoice[] 
     <Inline wrap gap="xs" style={styles.grid}>
       {choices.map(({ label, stickers, view, onPress }) => (
         <Touchable key={stickers} onPress={onPress} style={styles.choice}>
-          <CubePicture stickers={stickers} view={view} size={PICTURE_SIZE} label={null} />
+          <StillCube stickers={stickers} view={view} size={PICTURE_SIZE} label={null} />
           <AppText variant="caption" centred maxFontSizeMultiplier={1.5}>
             {label}
           </AppText>

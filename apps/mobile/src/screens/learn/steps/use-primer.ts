@@ -27,7 +27,7 @@ export function usePrimer(step: BeginnerStep, page?: CoachPage): PrimerPlayerPro
   const ids = due.map(({ id }) => id);
   return {
     lesson: primerLesson(step, due),
-    doneLabel: 'Pick up my cube',
+    doneLabel: 'I’m ready',
     onDone() {
       setShown([...shown, ...ids]);
       void reportingFailure(primersShown.update((before) => [...before, ...ids]));
