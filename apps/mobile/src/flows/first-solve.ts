@@ -1,6 +1,6 @@
 import { STEP_NUMBERS, stepLessonId, type StepNumber } from '@cube-timer/core/coach/beginner';
 import { coachPlace } from '../store/coach-place';
-import { isLessonComplete, markLessons } from '../store/lesson-progress';
+import { markLessons, marksUndoing } from '../store/lesson-progress';
 import { reportingFailure } from './report-failure';
 
 /**
@@ -14,7 +14,7 @@ export async function finishStep(
   const place = coachPlace.get();
   const passed = place !== null && place.step <= step;
   const lessons = { ...marks, [stepLessonId(step)]: true };
-  const before = Object.fromEntries(Object.keys(lessons).map((id) => [id, isLessonComplete(id)]));
+  const before = marksUndoing(lessons);
   const write = (state: Record<string, boolean>, cube: typeof place): Promise<boolean> =>
     reportingFailure(Promise.all([markLessons(state), passed && coachPlace.set(cube)]));
   return (await write(lessons, null)) ? () => void write(before, place) : undefined;

@@ -13,7 +13,7 @@ export function completeLesson(lessonId: string): Promise<void> {
   return records.save('lessonProgress', { id: lessonId, lessonId, completed: true });
 }
 
-export function isLessonComplete(lessonId: string): boolean {
+function isLessonComplete(lessonId: string): boolean {
   return records.get('lessonProgress', lessonId)?.completed === true;
 }
 
@@ -24,4 +24,9 @@ export function markLessons(marks: Record<string, boolean>): Promise<void> {
       .filter(([id, completed]) => completed !== isLessonComplete(id))
       .map(([id, completed]) => records.edited('lessonProgress', { id, lessonId: id, completed })),
   );
+}
+
+/** The marks that would take these back, if they were made now. */
+export function marksUndoing(marks: Record<string, boolean>): Record<string, boolean> {
+  return Object.fromEntries(Object.keys(marks).map((id) => [id, isLessonComplete(id)]));
 }

@@ -99,7 +99,7 @@ function Player({
     startAt: move,
     narration: `${(prompt ?? page).title}. ${hold.words} ${prompt?.text ?? `${page.why} ${recipe}`}`,
     onPosition: (position) => position !== move && onMove(position),
-    onPastEnd: prompt ? prompting.hint : onNext,
+    onPastEnd: prompt ? prompting.pass : onNext,
     onBeforeStart: prompting.passed > 0 ? prompting.back : onPrevious,
   });
   const { cube, finished, send } = viewer.playback;

@@ -11,6 +11,8 @@ export interface Prompting {
   reply?: { right: boolean; text: string };
   tap: (facelet: number) => void;
   choose: (choice: NonNullable<Prompt['choices']>[number]) => void;
+  /** Said by someone whose hands are on the cube, where they may well have found the piece. */
+  pass: () => void;
   hint: () => void;
   tell: () => void;
   back: () => void;
@@ -53,6 +55,7 @@ export function usePrompts(
       onHelped?.();
       correct('Not that one. Look at the cube, and try again.');
     },
+    pass: () => (prompt?.find ? keep({ pageKey, passed: passed + 1 }) : skipTo(passed + 1)),
     hint: () => skipTo(passed + 1),
     tell: () => skipTo(prompts.length),
     back: () => keep({ pageKey, passed: passed - 1 }),

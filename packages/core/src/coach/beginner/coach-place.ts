@@ -1,7 +1,7 @@
 import { movesOf } from '../../playback';
 import { coachPages, type CoachPage } from './coach-pages';
 import type { StepNumber } from './find-step';
-import { mendingPage, type Slip } from './slips';
+import { likelySlips, mendingPage, type Slip } from './slips';
 import { beginnerSteps } from './steps';
 
 /** Where a learner is in a coached solve. It holds cubes, so it outlives a change to the planner. */
@@ -26,6 +26,15 @@ export function placeAt(
 ): CoachPlace {
   const helped = from.step === step && from.helped === true;
   return { source: from.source, start: from.start, now: before, move: 0, step, helped };
+}
+
+/** The likely slips. Until a mending has begun, it may be the picture that was chosen wrongly. */
+export function slipsAt({ slip, move }: CoachPlace, page: CoachPage): Slip[] {
+  if (slip === undefined || move === 0) return likelySlips(page, move);
+  return likelySlips(mendingPage(page, slip), move).map((again) => ({
+    ...again,
+    moves: `${slip} ${again.moves}`.trim(),
+  }));
 }
 
 /** Putting a slip right in more moves than this is harder than going on from it. */

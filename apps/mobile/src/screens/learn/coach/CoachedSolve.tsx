@@ -4,12 +4,12 @@ import {
   helpWith,
   lessonsAfter,
   lessonsDoneBy,
-  likelySlips,
   mendingPage,
   pagesAround,
   placeAfterSlip,
   placeAt,
   questionsOn,
+  slipsAt,
   stepHeading,
   winOf,
   type CoachPlace,
@@ -21,7 +21,7 @@ import { CoachPlayer } from '../../../components/coach/CoachPlayer';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';
 import { coachPlace } from '../../../store/coach-place';
-import { markLessons, useCompletedLessons } from '../../../store/lesson-progress';
+import { markLessons, marksUndoing, useCompletedLessons } from '../../../store/lesson-progress';
 import { Column } from '../../../ui/layout';
 import { LinkRow } from '../../../ui/rows';
 import { AloneStep } from '../alone/AloneStep';
@@ -37,7 +37,9 @@ interface CoachedSolveProps {
 }
 
 /** What stands between the learner and the page. It lapses if a scan changes the cube. */
-type Interlude = { now: string } & ({ kind: 'won'; win: Win } | { kind: 'slips' });
+type Interlude = { now: string } & (
+  { kind: 'won'; win: Win; undoing: Record<string, boolean> } | { kind: 'slips' }
+);
 
 export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): ReactElement {
   const navigation = useAppNavigation();
@@ -55,6 +57,8 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
   const [opened, open] = useState<Interlude>();
   const interlude = opened?.now === now ? opened : undefined;
   const [coachedStep, setCoachedStep] = useState<number>();
+  // The same slip twice gives the same page, which must still start from its first move.
+  const [slipCount, setSlipCount] = useState(0);
 
   const goTo = (to: CoachPlace): void => {
     open(undefined);
@@ -66,23 +70,20 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
     const following = pages.at(index + 1);
     const endsStep = following?.step !== step.number;
     const answered = endsStep && help !== 'told' && !place.helped;
-    void reportingFailure(
-      markLessons({
-        ...Object.fromEntries(lessonsDoneBy(pages, index, source).map((id) => [id, true])),
-        ...(answered && lessonsAfter(step.number, 'answered')),
-      }),
-    );
+    const marks = {
+      ...Object.fromEntries(lessonsDoneBy(pages, index, source).map((id) => [id, true])),
+      ...(answered && lessonsAfter(step.number, 'answered')),
+    };
+    const undoing = marksUndoing(marks);
+    void reportingFailure(markLessons(marks));
     if (!following) {
       void reportingFailure(coachPlace.set(null));
       return navigation.replace('FirstSolve');
     }
     goTo(placeAt(place, following));
     if (!endsStep) return;
-    open({
-      kind: 'won',
-      now: following.before,
-      win: winOf(step.number, page.after, following.step),
-    });
+    const win = winOf(step.number, page.after, following.step);
+    open({ kind: 'won', now: following.before, win, undoing });
   };
   const noteHelp = (): void => {
     onPlace({ ...place, helped: true });
@@ -94,7 +95,11 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
   };
 
   if (interlude?.kind === 'won') {
-    return <StepWon win={interlude.win} onNext={() => open(undefined)} onNotYet={previous} />;
+    const notYet = (): void => {
+      void reportingFailure(markLessons(interlude.undoing));
+      previous();
+    };
+    return <StepWon win={interlude.win} onNext={() => open(undefined)} onNotYet={notYet} />;
   }
   const isUntouched = move === 0 && slip === undefined;
   if (primer && isUntouched) return <LessonPlayer key={primer.lesson.id} {...primer} />;
@@ -110,11 +115,16 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
     );
   }
 
-  const slips = (): Slip[] => likelySlips(page, slip === undefined ? move : 0);
+  const slips = (): Slip[] => slipsAt(place, page);
+  const carryOn = (picked: Slip): void => {
+    setSlipCount(slipCount + 1);
+    goTo(placeAfterSlip(place, page, picked));
+  };
   const looksDifferent = (): void => (slips().length > 0 ? open({ kind: 'slips', now }) : scan());
   return (
     <>
       <CoachPlayer
+        key={slipCount}
         title={stepHeading(step)}
         page={slip === undefined ? page : mendingPage(page, slip)}
         index={index}
@@ -149,7 +159,7 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
         <SlipSheet
           slips={slips()}
           view={page.view}
-          onPick={(picked) => goTo(placeAfterSlip(place, page, picked))}
+          onPick={carryOn}
           onScan={scan}
           onClose={() => open(undefined)}
         />
