@@ -56,8 +56,8 @@ interface CoachPlayerProps {
 function Directions({ page: { kind, why, recipe, doing } }: { page: PlayerPage }): ReactElement {
   return (
     <>
-      {kind === 'piece' && <AppText>{why}</AppText>}
       {recipe ? <AppText bold>{recipe}</AppText> : null}
+      {kind === 'piece' && <AppText>{why}</AppText>}
       {(doing.length > 1 || !recipe) && (
         <>
           <SubHeading>What to do</SubHeading>
@@ -91,7 +91,7 @@ function Player({
   const prompt = move === 0 ? prompting.prompt : undefined;
   const moves = movesOf(page.groups);
   const hold = holdNow(page, applyMoves(page.before, moves.slice(0, move)));
-  const recipe = page.recipe?.replace(/× (\d)/, '$1 times') ?? '';
+  const recipe = page.recipe ?? '';
   const viewer = useViewer({
     stickers: prompt?.shown ?? page.shown,
     moves: prompt ? [] : page.groups,

@@ -7,6 +7,7 @@ import { capitalised } from '../wording';
 
 /** The cross, a pair, a lifted piece, one look at the last layer, or its last turn. */
 export interface CfopPage extends PlayerPage {
+  recipe: string;
   stage: Stage;
   /** The case whose algorithm it uses. */
   caseId: string | null;
