@@ -49,11 +49,11 @@ interface Decided extends Candidate, Verdict {
 }
 
 /** A score under this is accepted, so it is where the confidence is 0.6. */
-const ACCEPT = 0.31;
+const ACCEPT = 0.33;
 /** A score under this is reported, so that a Stop that was nearly heard can be offered. */
-const NEAR_MISS = 0.37;
+const NEAR_MISS = 0.39;
 /** No allowance brings a match that is worse than this under NEAR_MISS. */
-const WORST_COST = 0.42;
+const WORST_COST = 0.47;
 /** A candidate is decided when none has bettered it for this long. */
 const HOLD_MS = 40;
 /** For a word that would do nothing just now, so that a like one that would is preferred. */
@@ -69,7 +69,7 @@ const NARROWLY = 0.03;
 const FOLLOWER_MS = 1100;
 /** With less than this against it for what follows, a word was followed by a pause. */
 const PAUSE_COST = 0.02;
-const OVERLAP_MS = 80;
+const OVERLAP_MS = 100;
 const REMEMBERED_MS = 5000;
 
 const confidenceOf = (score: number): number =>
@@ -173,7 +173,8 @@ export class Decider {
     let refusal: IgnoredReason | null = null;
     if (score - against > ACCEPT) refusal = 'low-score';
     else if (score > ACCEPT) refusal = quiet > before + after ? 'other-voice' : 'in-sentence';
-    return { score, refusal, doubtful: against > DOUBT || score > ACCEPT - NARROWLY };
+    const doubtful = against + nearby / 2 > DOUBT || score > ACCEPT - NARROWLY;
+    return { score, refusal, doubtful };
   }
 
   /** The takes say how loud the solver is only until their words in this sitting say better. */

@@ -29,17 +29,20 @@ export const NEAR_MS = 260;
 const SENTENCE_MS = 900;
 /** Speech this far under a word's peak is an echo or another voice. This near, it is the same. */
 const OTHER_VOICE_DB = 14;
-const SAME_VOICE_DB = 6;
+const SAME_VOICE_DB = 4;
 /** Further under it than this, a voice does it no harm. */
 const HARMLESS_DB = 32;
+const UNSTRESSED_DB = 4;
+/** Another voice is talking if it fills this much of the time. */
+const BEHIND_SHARE = 0.1;
 const LEAD_IN_COST = 0.1;
 const SENTENCE_COST = 0.5;
 const RUN_ON_COST = 0.25;
 const NEARBY_MS = 2000;
 export const NEARBY_AFTER_MS = 600;
 const NEARBY_SHARE = 0.4;
-export const NEARBY_COST = 0.13;
-const BLUR_ALLOWANCE = 0.12;
+export const NEARBY_COST = 0.16;
+const BLUR_ALLOWANCE = 0.15;
 
 function framesBetween(frames: readonly Frame[], fromMs: number, toMs: number): Frame[] {
   const indexAfter = (ms: number): number =>
@@ -70,8 +73,6 @@ export function surroundingsOf(
 
   const justBefore = share(startMs - NEAR_MS, startMs - OWN_START_MS);
   const wellBefore = share(startMs - SENTENCE_MS, startMs - NEAR_MS);
-  const justAfter = share(endMs + OWN_END_MS, endMs + NEAR_MS);
-  const wellAfter = share(endMs + NEAR_MS, endMs + SENTENCE_MS);
   const earlier = share(startMs - NEARBY_MS, startMs - OWN_START_MS);
   const nearby = ramp(
     earlier + share(endMs + OWN_END_MS, endMs + NEARBY_AFTER_MS),
@@ -79,6 +80,11 @@ export function surroundingsOf(
     NEARBY_SHARE,
   );
   const behind = share(startMs - SENTENCE_MS, startMs - OWN_START_MS, otherVoice);
+  // If nobody else was talking, even soft speech that runs on is the solver's: "stop it".
+  const softerDb = UNSTRESSED_DB * ramp(behind, BEHIND_SHARE, 0);
+  const runsOn = (underDb: number): number => sameVoice(underDb - softerDb);
+  const justAfter = share(endMs + OWN_END_MS, endMs + NEAR_MS, runsOn);
+  const wellAfter = share(endMs + NEAR_MS, endMs + SENTENCE_MS, runsOn);
   return {
     before: justBefore * (LEAD_IN_COST + wellBefore * SENTENCE_COST),
     after: justAfter * (RUN_ON_COST + wellAfter * SENTENCE_COST),
@@ -88,9 +94,9 @@ export function surroundingsOf(
 }
 
 /** How far a match's first frame typically is from the word's start. */
-const START_SPREAD_MS = 60;
+const START_SPREAD_MS = 45;
 /** With no likelier onset than this, as in "okay go", the match's own start stands. */
-const LEAST_ONSET = 0.02;
+const LEAST_ONSET = 0.05;
 
 /** When the word became audible, to a fraction of a frame. */
 export function onsetOf({ startMs }: Span, frames: readonly Frame[]): number {

@@ -19,7 +19,7 @@ const SHORTEST_MS = 120;
 export const LONGEST_TAKE_MS = 2000;
 const QUIETEST_PEAK_DB = -52;
 /** Sound this far under a take's peak is breath, echo or someone else, and is trimmed from its ends. */
-const TRIM_DB = 32;
+const TRIM_DB = 30;
 /** Sound this near its peak at an edge of the audio means that some of the word lies beyond. */
 const CUT_OFF_DB = 15;
 

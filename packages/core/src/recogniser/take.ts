@@ -72,7 +72,7 @@ export function templateOf(takes: readonly Take[]): Template {
 }
 
 /** Further than this from every other take, a take is of some other word. */
-const UNLIKE = 0.35;
+const UNLIKE = 0.4;
 
 /** Which take is unlike all the others, if any. It takes three to tell. */
 export function oddTakeOf(takes: readonly Take[]): number | null {

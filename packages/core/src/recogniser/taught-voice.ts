@@ -20,7 +20,7 @@ export interface TaughtVoice {
 export const TAKES_TO_TEACH = 3;
 export const MOST_TAKES = 8;
 /** Two words nearer than this would be taken for each other. */
-const TOO_ALIKE = 0.12;
+const TOO_ALIKE = 0.17;
 
 export const UNTAUGHT_VOICE: TaughtVoice = { weights: WEIGHTS_VERSION, words: {} };
 
