@@ -3,7 +3,6 @@ import { MIN_CONFIDENCE } from '../keywords/accepted';
 import { SolverVoice } from '../keywords/solver-voice';
 import { FRAME_MS, peakDbOf, type Frame } from './frame';
 import { Matcher } from './matcher';
-import { mean } from './numbers';
 import {
   NEARBY_AFTER_MS,
   NEARBY_COST,
@@ -49,22 +48,22 @@ interface Decided extends Candidate, Verdict {
 }
 
 /** A score under this is accepted, so it is where the confidence is 0.6. */
-const ACCEPT = 0.33;
+const ACCEPT = 0.38;
 /** A score under this is reported, so that a Stop that was nearly heard can be offered. */
-const NEAR_MISS = 0.39;
+const NEAR_MISS = 0.44;
 /** No allowance brings a match that is worse than this under NEAR_MISS. */
-const WORST_COST = 0.47;
+const WORST_COST = 0.5;
 /** A candidate is decided when none has bettered it for this long. */
 const HOLD_MS = 40;
 /** For a word that would do nothing just now, so that a like one that would is preferred. */
 const IDLE_WORD_COST = 0.05;
-/** A word this far under the takes is someone else's, unless the phone is now further away. */
-const UNDER_TAKES_DB = 10;
+/** A word this far under the quietest take is someone else's, unless the phone is now further away. */
+const UNDER_TAKES_DB = 6;
 /** For a word that may be in someone else's voice. */
 const QUIET_COST = 0.07;
-/** With this much against it besides its sound, or accepted by less than this, a word is doubtful. */
+/** A word is doubtful with this much against it besides its sound, or with a score past SURE. */
 const DOUBT = 0.06;
-const NARROWLY = 0.03;
+const SURE = 0.33;
 /** Speech just after a word may be the next keyword, which can take this long to show itself. */
 const FOLLOWER_MS = 1100;
 /** With less than this against it for what follows, a word was followed by a pause. */
@@ -92,7 +91,7 @@ export class Decider {
     if (words.length === 0) throw new Error('No word has been taught to this recogniser.');
     this.words = words.map(([word]) => word);
     this.matcher = new Matcher(words.map(([, takes]) => templateOf(takes)));
-    this.takesDb = mean(words.flatMap(([, takes]) => takes.map(({ peakDb }) => peakDb)));
+    this.takesDb = Math.min(...words.flatMap(([, takes]) => takes.map(({ peakDb }) => peakDb)));
   }
 
   expect(expecting: Expecting): void {
@@ -161,10 +160,12 @@ export class Decider {
 
   private judge(candidate: Candidate): Verdict {
     const { cost, acts, startMs, endMs, peakDb } = candidate;
+    // A weak match right beside a keyword is likelier a piece of that word than a second one.
+    const overlapMs = cost < SURE ? OVERLAP_MS : -NEAR_MS;
     const keywords = this.decided.filter(
       (other) =>
         other.refusal === null &&
-        (other.endMs - startMs <= OVERLAP_MS || endMs - other.startMs <= OVERLAP_MS),
+        (other.endMs - startMs <= overlapMs || endMs - other.startMs <= overlapMs),
     );
     const { before, after, nearby, allowance } = surroundingsOf(candidate, this.frames, keywords);
     const quiet = this.quietCost(peakDb);
@@ -173,7 +174,7 @@ export class Decider {
     let refusal: IgnoredReason | null = null;
     if (score - against > ACCEPT) refusal = 'low-score';
     else if (score > ACCEPT) refusal = quiet > before + after ? 'other-voice' : 'in-sentence';
-    const doubtful = against + nearby / 2 > DOUBT || score > ACCEPT - NARROWLY;
+    const doubtful = against + nearby / 3 > DOUBT || score > SURE;
     return { score, refusal, doubtful };
   }
 
@@ -197,7 +198,7 @@ export class Decider {
     const open = this.decided.filter(({ settled }) => !settled);
     for (const word of settling) {
       Object.assign(word, this.judge(word), { settled: true });
-      if (word.score < ACCEPT - NARROWLY) this.solver.learn(word.peakDb);
+      if (word.score < SURE) this.solver.learn(word.peakDb);
     }
     return open.map(({ id, word, atMs, peakDb, score, refusal, doubtful, settled }) => ({
       id,

@@ -5,8 +5,8 @@ import { checksIn, courseOf } from '../timer/voice-marks';
 import { readVoiceSolve, type VoiceMarks } from '../timer/voice-solve';
 import { HOP } from './features';
 import { Spotter, type SpotterEvent } from './spotter';
-import type { Take } from './take';
-import { TakeFinder } from './take-finder';
+import { oddTakeOf, type Take } from './take';
+import { TakeFinder, type FoundTake } from './take-finder';
 import { UNTAUGHT_VOICE, withWord, type TaughtVoice, type TaughtWord } from './taught-voice';
 
 export interface SpottedKeyword {
@@ -17,12 +17,19 @@ export interface SpottedKeyword {
 }
 
 /** The loudest speech in a recording, if there is any. */
-function takesIn(recording: Float32Array): Take[] {
+function takesIn(recording: Float32Array): FoundTake[] {
   const finder = new TakeFinder();
   return [...finder.push(recording), ...finder.finish()]
-    .map(({ take }) => take)
-    .sort((a, b) => b.peakDb - a.peakDb)
+    .sort((a, b) => b.take.peakDb - a.take.peakDb)
     .slice(0, 1);
+}
+
+/** Leaves out those that the teaching screen would ask for again, unless there are no others. */
+function goodTakes(found: readonly FoundTake[]): Take[] {
+  const sound = found.filter(({ problem }) => problem === null);
+  const takes = (sound.length > 0 ? sound : found).map(({ take }) => take);
+  const odd = oddTakeOf(takes);
+  return takes.filter((_, index) => index !== odd);
 }
 
 /** Each recording is 16 kHz mono from −1 to 1, and holds one word with quiet around it. */
@@ -31,7 +38,7 @@ export function learnKeywords(
 ): TaughtVoice {
   let voice = UNTAUGHT_VOICE;
   for (const [word, sounds] of Object.entries(recordings)) {
-    const takes = sounds.flatMap(takesIn);
+    const takes = goodTakes(sounds.flatMap(takesIn));
     if (takes.length === 0) throw new Error(`No speech was found in the takes of "${word}".`);
     voice = withWord(voice, word as TaughtWord, takes);
   }

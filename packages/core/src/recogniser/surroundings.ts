@@ -41,7 +41,7 @@ const RUN_ON_COST = 0.25;
 const NEARBY_MS = 2000;
 export const NEARBY_AFTER_MS = 600;
 const NEARBY_SHARE = 0.4;
-export const NEARBY_COST = 0.16;
+export const NEARBY_COST = 0.25;
 const BLUR_ALLOWANCE = 0.15;
 
 function framesBetween(frames: readonly Frame[], fromMs: number, toMs: number): Frame[] {
