@@ -48,7 +48,7 @@ interface Decided extends Candidate, Verdict {
 }
 
 /** A score under this is accepted, so it is where the confidence is 0.6. */
-const ACCEPT = 0.38;
+const ACCEPT = 0.37;
 /** A score under this is reported, so that a Stop that was nearly heard can be offered. */
 const NEAR_MISS = 0.44;
 /** No allowance brings a match that is worse than this under NEAR_MISS. */

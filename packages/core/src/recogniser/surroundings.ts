@@ -38,10 +38,12 @@ const BEHIND_SHARE = 0.1;
 const LEAD_IN_COST = 0.1;
 const SENTENCE_COST = 0.5;
 const RUN_ON_COST = 0.25;
-const NEARBY_MS = 2000;
+const NEARBY_MS = 1500;
 export const NEARBY_AFTER_MS = 600;
 const NEARBY_SHARE = 0.4;
-export const NEARBY_COST = 0.25;
+/** What follows counts only so far, since it may be a cheer or the next keyword. */
+const MOST_LATER_SHARE = 0.3;
+export const NEARBY_COST = 0.3;
 const BLUR_ALLOWANCE = 0.15;
 
 function framesBetween(frames: readonly Frame[], fromMs: number, toMs: number): Frame[] {
@@ -74,11 +76,8 @@ export function surroundingsOf(
   const justBefore = share(startMs - NEAR_MS, startMs - OWN_START_MS);
   const wellBefore = share(startMs - SENTENCE_MS, startMs - NEAR_MS);
   const earlier = share(startMs - NEARBY_MS, startMs - OWN_START_MS);
-  const nearby = ramp(
-    earlier + share(endMs + OWN_END_MS, endMs + NEARBY_AFTER_MS),
-    0,
-    NEARBY_SHARE,
-  );
+  const later = Math.min(MOST_LATER_SHARE, share(endMs + OWN_END_MS, endMs + NEARBY_AFTER_MS));
+  const nearby = ramp(earlier + later, 0, NEARBY_SHARE);
   const behind = share(startMs - SENTENCE_MS, startMs - OWN_START_MS, otherVoice);
   // If nobody else was talking, even soft speech that runs on is the solver's: "stop it".
   const softerDb = UNSTRESSED_DB * ramp(behind, BEHIND_SHARE, 0);
