@@ -26,8 +26,8 @@ const WEIGHTS = { seams: 1, outline: 0.7, crossings: 0.3, stickers: -2 };
 const HALF_SEEN = 0.2;
 /** Real faces fit from about 0.9 to 1.5, and other things mostly under 0.8. */
 const LEAST_FIT = 0.85;
-/** A hole has at least this share of edges, and this many times as much as any sticker, or as the centre. */
-const HOLE = { least: 0.1, times: 6, timesCentre: 2 };
+/** A hole has at least this share of edges, and this many times as much as any sticker, and as a faint seam. */
+const HOLE = { least: 0.1, timesSticker: 6, timesSeam: 2 };
 
 const ROWS = [-1, 0, 1];
 
@@ -49,7 +49,7 @@ function squaresAt(places: readonly number[], half: number): Box[] {
 
 /** Rounded pieces leave holes where seams cross, which show even when the seams don't. */
 const CROSSINGS = squaresAt([-0.5, 0.5], HALF.crossing);
-const CENTRE = squaresAt([0], HALF.sticker);
+const ROUND_CENTRE = linesAt(0.5).filter(({ across, down }) => across * down === 0);
 /** The centre is left out, because it may carry a logo. */
 const STICKERS = squaresAt(ROWS, HALF.sticker).filter(({ across, down }) => across || down);
 
@@ -104,7 +104,7 @@ export function showsFace(grid: Grid, edges: EdgeMeter): boolean {
   if (gridFit(grid, edges) >= LEAST_FIT) return true;
   const faintest = Math.min(...edgesIn(CROSSINGS, grid, edges));
   const busiest = Math.max(...edgesIn(STICKERS, grid, edges));
-  // A cube that is far away fits in the centre square, with its corners where the holes would be.
-  const [centre] = edgesIn(CENTRE, grid, edges);
-  return faintest > Math.max(HOLE.least, HOLE.times * busiest, HOLE.timesCentre * centre);
+  // A far cube fits in the centre square, with corners where the holes would be, but has an outline.
+  const ring = Math.min(...edgesIn(ROUND_CENTRE, grid, edges));
+  return faintest > Math.max(HOLE.least, HOLE.timesSticker * busiest, HOLE.timesSeam * ring);
 }

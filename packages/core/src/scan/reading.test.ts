@@ -147,9 +147,12 @@ describe('sampling a face', () => {
     },
   );
 
-  it('knows a solved white face before a white wall by its holes', () => {
+  it.each([
+    ['a white wall', { backdrop: [220, 225, 225] }],
+    ['a grey wall, under a logo', { backdrop: [110, 130, 130], logo: true }],
+  ])('knows a solved white face by its holes before %s', (_, setting) => {
     const colours = typicalSamples('WWWWWWWWW');
-    const scene = { right: 0.2, tight: true, backdrop: colours[0] };
+    const scene = { right: 0.2, tight: true, ...setting };
     expect(sampleFace(facePicture(colours, scene))).toEqual({ colours });
   });
 

@@ -63,6 +63,7 @@ export function facePicture(
     const square = (row + 1) * 3 + column + 1;
     const [x, y] = [across - column, along - row];
     const fromMiddle = Math.max(Math.abs(x), Math.abs(y));
+    if (scene.logo && square === 4 && fromMiddle < 0.24) return TYPICAL_COLOURS.B;
     if (scene.tight) {
       const fromCrossing = Math.abs(Math.abs(across) - 0.5) + Math.abs(Math.abs(along) - 0.5);
       return fromCrossing < 0.15 ? BODY : colours[square];
@@ -71,7 +72,6 @@ export function facePicture(
       return byChannel((channel) => colours[square][channel] * 0.6);
     }
     if (!scene.stickerless && fromMiddle > 0.43) return BODY;
-    if (scene.logo && square === 4 && fromMiddle < 0.24) return TYPICAL_COLOURS.B;
     return square === scene.glare && Math.hypot(x - 0.08, y) < 0.2 ? GLARE : colours[square];
   }, scene);
 }
