@@ -62,7 +62,8 @@ function packSolve(unsent: number, solve: Solve): PackedSolve {
 
 function packRow(row: Row): PackedRecord | PackedTombstone | PackedSolve {
   const unsent = +row.unsent;
-  if (isTombstone(row)) {
+  // A session's tombstone is kept whole, since it may hold more than its stamps.
+  if (isTombstone(row) && row.type !== 'session') {
     const { id, updatedAt, edits } = row.record;
     return edits ? [unsent, id, updatedAt, edits] : [unsent, id, updatedAt];
   }

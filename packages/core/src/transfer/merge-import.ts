@@ -57,7 +57,8 @@ function missingSessionRows(
     const record = sessions.get(id);
     const local = records.find('session', id);
     if (!record || (local && !local.deleted)) return [];
-    return [local ? records.edited('session', record) : { type: 'session', record, unsent: true }];
+    if (!local) return [{ type: 'session', record, unsent: true }];
+    return [records.edited('session', { ...(local.practice && { practice: false }), ...record })];
   });
 }
 

@@ -54,12 +54,17 @@ export const BLANKS: { [T in UserRecordType]?: Omit<UserRecords[T], keyof Record
   drillAttempt: { caseId: '-', correct: false, timeMs: null, at: 0, day: '1970-01-01' },
 };
 
-/** The record as it is kept once deleted: its id and its stamps, and nothing of its content. */
+/**
+ * The record as it is kept once deleted: its id and its stamps, and nothing of its content. A practice
+ * session stays one, so that solves which another device added to it meanwhile give no bests.
+ */
 export function tombstoneOf<R extends Omit<RecordBase, 'deleted'>>(type: string, record: R): R {
   const { id, updatedAt, edits } = record;
   const blank = BLANKS[type as UserRecordType];
   if (!blank) return { ...record, deleted: true };
   // A merge can leave the record's stamp later than its deletion.
   const deletion = edits && edits.baseAt !== updatedAt && { edits: { ...edits, fieldsAt: {} } };
-  return { ...blank, id, updatedAt, deleted: true, ...deletion } as never;
+  const isPractice = type === 'session' && 'practice' in record && record.practice === true;
+  const kept = { id, updatedAt, ...deletion, ...(isPractice && { practice: true }) };
+  return { ...blank, ...kept, deleted: true } as never;
 }

@@ -41,7 +41,8 @@ export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactEl
       ...[...sessions].sort((a, b) => b.createdAt - a.createdAt),
       ...stranded.map((id) => ({
         id,
-        name: records.find('session', id)?.name ?? 'Recovered',
+        name: 'Recovered',
+        practice: records.find('session', id)?.practice,
         recovered: true,
       })),
     ],
