@@ -22,8 +22,9 @@ export function canBeBest(solve: Pick<Solve, 'penalty' | 'doubtful' | 'retry'>):
 
 /** Whether its splits count towards the stage figures and the weakest stage. */
 export function hasTrustedSplits(
-  solve: Pick<Solve, 'penalty' | 'splitsMs' | 'doubtful' | 'splitsDoubtful'>,
+  solve: Pick<Solve, 'penalty' | 'splitsMs' | 'doubtful' | 'splitsDoubtful' | 'earlierMs'>,
 ): boolean {
-  const { splitsMs, penalty, doubtful, splitsDoubtful } = solve;
-  return splitsMs !== null && penalty !== 'dnf' && !doubtful && !splitsDoubtful;
+  const { splitsMs, penalty, doubtful, splitsDoubtful, earlierMs } = solve;
+  const isInQuestion = doubtful || splitsDoubtful || typeof earlierMs === 'number';
+  return splitsMs !== null && penalty !== 'dnf' && !isInQuestion;
 }

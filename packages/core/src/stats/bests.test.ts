@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { FIRST_SESSION_ID } from '../storage';
-import { sampleSolve } from '../testing';
+import { fromWire, toWire } from '../sync/wire';
+import { openedDevice, sampleSolve } from '../testing';
 import { deviceWithSolves } from '../testing/stats';
 import { voiceSolve } from '../testing/training';
 import { recentAverage } from '../training';
-import { currentAverage, newBestsOf, trimmedFlags } from '.';
+import { SolveStats, currentAverage, newBestsOf, trimmedFlags } from '.';
 
 const solvesOf = (...seconds) =>
   seconds.map((time, index) => sampleSolve(index, { timeMs: time * 1000 }));
@@ -53,12 +54,26 @@ it('keeps a practice session’s figures to itself, from the moment it is switch
   expect(figures()).toEqual([20_000, 20_000, 10_000, 20_000, true]);
 });
 
+it('takes no best from solves recovered from a deleted practice session', async () => {
+  const device = await deviceWithSolves(solvesOf(4));
+  await device.records.save('session', { id: FIRST_SESSION_ID, name: 'PLL', practice: true });
+  await device.records.edit('session', FIRST_SESSION_ID, { deleted: true });
+  const { records, sessionSolves } = await openedDevice(device);
+  const stats = new SolveStats(sessionSolves, records);
+  const tombstone = records.row('session', FIRST_SESSION_ID);
+  expect(fromWire(toWire(tombstone)).record).toMatchObject({ name: 'Recovered', practice: true });
+  expect(stats.bestMs(1)).toBeNull();
+  await records.save('session', { id: FIRST_SESSION_ID, name: 'Kept', createdAt: 1 });
+  expect(stats.bestMs(1)).toBeNull();
+});
+
 it('takes no stage best from a skip or from unconfirmed splits', async () => {
   const { stats } = await deviceWithSolves([
     voiceSolve(0, USUAL),
     voiceSolve(1, [3000, 10_000, 600, 4000]),
     voiceSolve(2, [12_000, 50_000, 14_000, 1800]),
     voiceSolve(3, [1500, 6000, 1500, 11_000], { splitsDoubtful: true }),
+    voiceSolve(4, [1500, 6000, 1500, 11_000], { earlierMs: 13_000 }),
   ]);
   expect(['cross', 'oll', 'pll'].map((stage) => stats.bestStageMs(stage))).toEqual([
     3000, 3000, 4000,

@@ -11,6 +11,8 @@ const ANNOUNCED_SIZES: readonly ResultSize[] = [1, 5, 12];
 export interface NewBest {
   of: ResultSize | Stage;
   ms: number;
+  /** Such as "Ao5" or "F2L". */
+  name: string;
   /** "New best" for a single, or else such as "Best Ao5 18.20" and "Best F2L 7.41". */
   label: string;
 }
@@ -39,15 +41,17 @@ export function newBestsOf(stats: SolveStats, solve: Solve): NewBest[] {
     const ms = stats.tally(solve.sessionId).contenderEndingAt(index, size);
     if (ms !== stats.bestMs(size, sessionIds)) return [];
     const contenders = sessionIds.map((id) => stats.tally(id).contenders(size));
-    const label = size === 1 ? 'New best' : `Best ${resultName(size)} ${formatTime(ms)}`;
-    return standsAlone(ms, contenders) ? [{ of: size, ms, label }] : [];
+    const name = resultName(size);
+    const label = size === 1 ? 'New best' : `Best ${name} ${formatTime(ms)}`;
+    return standsAlone(ms, contenders) ? [{ of: size, ms, name, label }] : [];
   });
   const stages = STAGES.flatMap((stage): NewBest[] => {
     const ms = countsForStages(solve) ? unskippedMs(solve, stage) : Infinity;
     if (ms !== stats.bestStageMs(stage, sessionIds)) return [];
     const contenders = sessionIds.map((id) => stats.stageTally(id).contenders(stage));
-    const label = `Best ${STAGE_NAMES[stage]} ${formatTime(ms)}`;
-    return standsAlone(ms, contenders) ? [{ of: stage, ms, label }] : [];
+    const name = STAGE_NAMES[stage];
+    const label = `Best ${name} ${formatTime(ms)}`;
+    return standsAlone(ms, contenders) ? [{ of: stage, ms, name, label }] : [];
   });
   return [...results, ...stages];
 }

@@ -37,7 +37,7 @@ export function recapOf(stats: SolveStats, sessionIds: string[], day: string): R
     .reduce((best, solve) => Math.min(best, countedMs(solve)), Infinity);
 
   const split = solves.filter(countsForStages);
-  const recent = stats.recentSplitSolves(split.length + DAYS_BEFORE_SOLVES, sessionIds);
+  const recent = stats.recentSplitSolves(split.length + DAYS_BEFORE_SOLVES, sessionIds, 'any');
   const before = recent.filter((solve) => solve.day < day);
   const changes =
     split.length > 0 && before.length >= COMPARISON_MIN_SOLVES

@@ -3,7 +3,7 @@ import { STAGES, type Stage } from '../results';
 import { compareSolves, type RecordStore, type SessionSolves } from '../storage';
 import { finiteOrNull, type AverageSize, type ResultSize } from './averages';
 import { AVERAGES_A_SLICE, SessionTally } from './session-tally';
-import { StageTally } from './stage-tally';
+import { StageTally, type SplitSource } from './stage-tally';
 import { STAGE_SAMPLE_SOLVES, type SplitSolve } from './weakest-stage';
 
 /**
@@ -112,9 +112,10 @@ export class SolveStats {
   recentSplitSolves(
     count = STAGE_SAMPLE_SOLVES,
     sessionIds = this.countedSessionIds(),
+    source: SplitSource = 'voice',
   ): SplitSolve[] {
     return sessionIds
-      .flatMap((id) => this.stageTally(id).solves.slice(-count))
+      .flatMap((id) => this.stageTally(id).latest(count, source))
       .sort(compareSolves)
       .slice(-count);
   }

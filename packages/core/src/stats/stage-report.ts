@@ -34,8 +34,8 @@ export function stageFigures(
   goalMs: number,
 ): Record<Stage, StageFigures> {
   const sessionIds = stats.peersOf(sessionId);
-  const current = stats.recentSplitSolves(CURRENT_SOLVES, [sessionId]);
-  const recent = stats.recentSplitSolves(STAGE_SAMPLE_SOLVES, sessionIds);
+  const current = stats.recentSplitSolves(CURRENT_SOLVES, [sessionId], 'any');
+  const recent = stats.recentSplitSolves(STAGE_SAMPLE_SOLVES, sessionIds, 'any');
   return byStage((stage) => ({
     ao12Ms: current.length < CURRENT_SOLVES ? null : stageAverageMs(current, stage),
     bestMs: stats.bestStageMs(stage, sessionIds),
@@ -82,8 +82,10 @@ function pointsOf(solves: SplitSolve[]): StageTrend['points'] {
     if (ofDay) ofDay.push(solve);
     else byDay.set(solve.day, [solve]);
   }
+  // Old csTimer files have no dates.
+  byDay.delete(localDayOf(0));
   if (byDay.size === 0) return [];
-  if (byDay.size === 1) return pointsWithinDay([...solves].sort(compareSolves));
+  if (byDay.size === 1) return pointsWithinDay([...byDay.values()][0].sort(compareSolves));
   const days = [...byDay].sort(([a], [b]) => (a < b ? 1 : -1));
   const latest = parseISO(days[0][0]);
   const daysAPoint = Math.ceil(
@@ -150,9 +152,9 @@ export function stageTrend(
 export function describeTrend({ points, comparison }: StageTrend, period: Period): string {
   if (points.length === 0)
     return period === 'all'
-      ? 'No voice solves yet.'
-      : `No voice solves in the last ${PERIOD_DAYS[period]} days.`;
-  if (!comparison) return `Changes show from ${2 * CHANGE_MIN_SOLVES} voice solves.`;
+      ? 'No dated solves with splits yet.'
+      : `No solves with splits in the last ${PERIOD_DAYS[period]} days.`;
+  if (!comparison) return `Changes show from ${2 * CHANGE_MIN_SOLVES} solves with splits.`;
   const stage = clearestChange(comparison.changes);
   if (!stage) return `No stage is clearly faster or slower than ${comparison.than}.`;
   const { byMs } = comparison.changes[stage];

@@ -20,14 +20,30 @@ export function unskippedMs(solve: SplitSolve, stage: Stage): number {
   return ms < SKIP_UNDER_MS || ms < usualMs * SKIP_UNDER_SHARE_OF_USUAL ? Infinity : ms;
 }
 
+/** Only `voice` splits decide the weakest stage: another timer's four phases need not be CFOP's. */
+export type SplitSource = 'voice' | 'any';
+
+const isByVoice = ({ mode }: Solve): boolean => mode === 'voice';
+
+function spliceIn(solves: SplitSolve[], leaving: SplitSolve[], entering: SplitSolve[]): void {
+  const [at] = [...leaving, ...entering];
+  if (at) solves.splice(placeOfSolve(solves, at), leaving.length, ...entering);
+}
+
 /** One session's solves that count for the stages, and each stage's best, kept up edit by edit. */
 export class StageTally {
   /** Oldest first. */
   readonly solves: SplitSolve[];
+  private readonly voiceSolves: SplitSolve[];
   private readonly bests = byStage((stage) => new RunningBest(() => this.contenders(stage)));
 
   constructor(solves: readonly Solve[]) {
     this.solves = solves.filter(countsForStages);
+    this.voiceSolves = this.solves.filter(isByVoice);
+  }
+
+  latest(count: number, source: SplitSource): SplitSolve[] {
+    return (source === 'voice' ? this.voiceSolves : this.solves).slice(-count);
   }
 
   /** Infinity with none. */
@@ -43,9 +59,8 @@ export class StageTally {
     const [leaving, entering] = [removed, added].map((solve) =>
       solve && countsForStages(solve) ? [solve] : [],
     );
-    const [at] = [...leaving, ...entering];
-    if (!at) return;
-    this.solves.splice(placeOfSolve(this.solves, at), leaving.length, ...entering);
+    spliceIn(this.solves, leaving, entering);
+    spliceIn(this.voiceSolves, leaving.filter(isByVoice), entering.filter(isByVoice));
     for (const stage of STAGES)
       this.bests[stage].replace(this.contenders(stage, leaving), this.contenders(stage, entering));
   }

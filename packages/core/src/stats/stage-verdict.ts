@@ -38,7 +38,7 @@ export function describeVerdict(verdict: StageVerdict): string {
 
 /** The solver's recent stages, as a solve in this session is compared with them. */
 export function usualStages(stats: SolveStats, sessionId: string, exceptId?: string): StageSummary {
-  const recent = stats.recentSplitSolves(STAGE_SAMPLE_SOLVES + 1, stats.peersOf(sessionId));
+  const recent = stats.recentSplitSolves(STAGE_SAMPLE_SOLVES + 1, stats.peersOf(sessionId), 'any');
   return summariseStages(recent.filter(({ id }) => id !== exceptId));
 }
 
@@ -49,7 +49,7 @@ export interface JudgedSplits {
   verdict: string;
 }
 
-/** Compares a solve's stages with the solver's other recent voice solves. Null without splits. */
+/** Compares a solve's stages with the solver's other recent solves. Null without splits. */
 export function judgeSplits(
   stats: SolveStats,
   { id, sessionId, splitsMs }: Solve,

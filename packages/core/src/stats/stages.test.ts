@@ -8,7 +8,7 @@ import { solveOrder } from './solve-order';
 import { recapAsText, resultAsText } from './solve-text';
 import { clearestChange, compareStages } from './stage-changes';
 import { describeTrend, stageFigures, stageTrend } from './stage-report';
-import { countsForStages } from './weakest-stage';
+import { countsForStages, summariseStages } from './weakest-stage';
 
 const TODAY = '2027-01-06';
 const IDS = [FIRST_SESSION_ID];
@@ -45,9 +45,9 @@ describe('what has changed most', () => {
 
   it('says so when there is too little to go by', async () => {
     expect(await sentence(dayOf(9, 12, 10_000), 'week')).toBe(
-      'No voice solves in the last 7 days.',
+      'No solves with splits in the last 7 days.',
     );
-    expect(await sentence(dayOf(0, 9, 10_000), 'week')).toBe('Changes show from 10 voice solves.');
+    expect(await sentence(dayOf(0, 9, 10_000), 'week')).toBe('Changes show from 10 solves with splits.');
     expect(await sentence(dayOf(0, 12, 10_000), 'week')).toBe(
       'No stage is clearly faster or slower than in your first 6 solves this week.',
     );
@@ -75,6 +75,25 @@ it('gives each stage’s Ao12, best, spread and target', async () => {
     targetMs: 9000,
   });
   expect(stageFigures(stats, 'older', 20_000).f2l.ao12Ms).toBeNull();
+});
+
+it('gives imported splits every stage figure but the weakest stage', async () => {
+  const imported = { mode: 'tap' };
+  const { stats } = await deviceWithSolves([
+    ...dayOf(0, 1, 16_000, { ...imported, createdAt: 0 }),
+    ...dayOf(40, 10, 16_000, imported),
+    ...dayOf(0, 12, 14_000, imported),
+  ]);
+  expect(describeTrend(stageTrend(stats, IDS, 'month', TODAY), 'month')).toBe(
+    'F2L is 2.00 s faster than the month before.',
+  );
+  expect(stageTrend(stats, IDS, 'all', TODAY).points).toHaveLength(2);
+  expect(stageFigures(stats, FIRST_SESSION_ID, 20_000).f2l).toMatchObject({
+    ao12Ms: 14_000,
+    bestMs: 13_800,
+  });
+  expect(summariseStages(stats.recentSplitSolves()).weakest).toBe('none');
+  expect(recapOf(stats, IDS, TODAY).stages.f2l.change.byMs).toBe(-2000);
 });
 
 it('dates a trend by day, by runs of days when it is long, and within a single day', async () => {

@@ -12,9 +12,8 @@ export const WEAKEST_STAGE_MIN_SOLVES = 10;
 
 export type SplitSolve = Solve & { splitsMs: Splits };
 
-/** Imported splits don't count: another timer's four phases need not be CFOP's. */
 export function countsForStages(solve: Solve): solve is SplitSolve {
-  return solve.mode === 'voice' && hasTrustedSplits(solve) && !solve.retry && solve.timeMs > 0;
+  return hasTrustedSplits(solve) && !solve.retry && solve.timeMs > 0;
 }
 
 /** The stage's share of a balanced solve in the goal time. */

@@ -19,7 +19,7 @@ const BAR_GAP_SHARE = 0.1;
 
 export function SplitsCard({ sessionId }: { sessionId: string }): ReactElement {
   const palette = usePalette();
-  const solves = useSolveStats().recentSplitSolves(STAGE_SAMPLE_SOLVES, [sessionId]);
+  const solves = useSolveStats().recentSplitSolves(STAGE_SAMPLE_SOLVES, [sessionId], 'any');
   if (solves.length === 0)
     return (
       <Card
@@ -52,7 +52,7 @@ export function SplitsCard({ sessionId }: { sessionId: string }): ReactElement {
     label: `${STAGE_NAMES[stage]} ${formatTime(stageAverageMs(solves, stage))}`,
     colour: palette.stage[stage],
   }));
-  const shown = `Last ${formatCount(solves.length, 'voice solve')}, with averages`;
+  const shown = `Last ${formatCount(solves.length, 'solve')} with splits, and their averages`;
   return (
     <Card title="Splits" detail={shown}>
       <Chart

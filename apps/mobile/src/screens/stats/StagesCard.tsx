@@ -103,7 +103,7 @@ export function StagesCard({ sessionId }: { sessionId: string }): ReactElement |
   const goalMs = aimedGoalMs(useUserProfile(), stats);
   const [chosenPeriod, setPeriod] = useState<Period>();
   const sessionIds = stats.peersOf(sessionId);
-  if (stats.recentSplitSolves(1, sessionIds).length === 0) return null;
+  if (stats.recentSplitSolves(1, sessionIds, 'any').length === 0) return null;
 
   const asked = stageTrend(stats, sessionIds, chosenPeriod ?? 'month', today);
   // Back from a long break, there is nothing to see in the last month.

@@ -29,7 +29,7 @@ export function WeakestStageCard(): ReactElement {
       detail={`It took ${percent(meanShare[weakest])} of your last ${solveCount} voice solves. A balanced solve gives it ${percent(REFERENCE_SHARES[weakest])}.`}
     >
       <Button
-        label={`Train ${STAGE_NAMES[weakest]}`}
+        label="Open today’s routine"
         onPress={() => openTab(navigation, 'Train')}
       />
     </Card>
