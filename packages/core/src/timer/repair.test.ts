@@ -115,6 +115,15 @@ describe('correcting a time', () => {
     ]);
   });
 
+  it('leaves a DNF that the user gives after correcting such a time', () => {
+    const undated = { ...solve, penalty: 'dnf', dnfReason: 'undated-start' };
+    const marked = { ...undated, ...withTime(undated, 21_000, 'start'), penalty: 'dnf' };
+    expect({ ...marked, ...withTime(marked, 22_000, 'stop') }).toMatchObject({
+      penalty: 'dnf',
+      dnfReason: null,
+    });
+  });
+
   it.each([
     ['23.41', 23_410],
     [' 23,4 ', 23_400],

@@ -132,12 +132,15 @@ function marksMovedBy([start, ...later]: readonly SolveMark[], ms: number): Solv
 /** A time that the user gave, which is therefore confirmed. The splits still add up to it. */
 export function withTime(solve: Solve, timeMs: number, wrong: WrongEnd): Partial<Solve> {
   const { marks, penalty, dnfReason } = solve;
-  const change = {
+  const change: Partial<Solve> = {
     timeMs,
     splitsMs: correctedSplits(solve, timeMs, wrong),
     ...(wrong === 'start' && marks && { marks: marksMovedBy(marks, timeMs - solve.timeMs) }),
     // It was a DNF only for want of a time.
-    ...(penalty === 'dnf' && dnfReason === 'undated-start' && { penalty: 'none' as const }),
+    ...(dnfReason === 'undated-start' && {
+      penalty: penalty === 'dnf' ? 'none' : penalty,
+      dnfReason: null,
+    }),
   };
   return { ...change, doubtful: false, earlierMs: null };
 }

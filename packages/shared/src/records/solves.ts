@@ -51,7 +51,7 @@ export const solveSchema = recordBaseSchema.extend({
   /** The time to an earlier Stop or Done, which may have been the real end. Null once answered. */
   earlierMs: durationSchema.nullish(),
   /** Why the app, and not the user, made it a DNF. */
-  dnfReason: z.enum(['undated-start', 'cancelled', 'inspection']).optional(),
+  dnfReason: z.enum(['undated-start', 'cancelled', 'inspection']).nullish(),
   /** The time is in question until the user confirms it. */
   doubtful: z.boolean().optional(),
   /** The splits are in question until the user confirms or re-picks them. */

@@ -20,6 +20,9 @@ import { sessionIdForNewSolve } from '../active-session';
 /** A write that takes longer is shown as not saved, whatever is holding it up. */
 const SLOW_WRITE_MS = 3000;
 
+/** What a timing leaves out when all is well. A stored field is only cleared by writing over it. */
+const NO_DOUBTS = { doubtful: false, splitsDoubtful: false, earlierMs: null, dnfReason: null };
+
 /** The solve on the Timer now, with its scramble and session. */
 export function finishedSolve(timing: SolveTiming): FinishedSolve {
   const state = useTimerState.getState();
@@ -42,7 +45,7 @@ function rowFor(solve: FinishedSolve, sessionId: string): Row {
   const earlier = stored ? solves.slice(0, -1) : solves;
   const doubtful = solve.doubtful || isDoubtfulAfter(earlier, solve.timeMs);
   return records.edited('solve', {
-    ...(stored && { doubtful: false, splitsDoubtful: false }),
+    ...(stored && NO_DOUBTS),
     ...withInspection(solve, solve.inspectionMs ?? stored?.inspectionMs ?? null),
     ...(doubtful && { doubtful }),
     sessionId,

@@ -1,4 +1,5 @@
 import { sampleSolve } from '@cube-timer/core/testing';
+import { RECORD_SCHEMAS } from '@cube-timer/shared/records';
 import { fireEvent, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 import { recogniser } from 'expo-speech-recognition';
@@ -78,6 +79,7 @@ describe('a misheard solve', () => {
     expect(solves()).toHaveLength(USUAL.length + 1);
     expect(last()).toMatchObject({ scramble, timeMs: 20_000, splitsMs: [3000, 9000, 3400, 4600] });
     expect(last().retry).toBeUndefined();
+    expect(RECORD_SCHEMAS.solve.parse(last())).toMatchObject({ earlierMs: 7000, dnfReason: null });
     await choose('Use 7.00');
     expect(last()).toMatchObject({ timeMs: 7000, splitsMs: null, doubtful: false });
   });
