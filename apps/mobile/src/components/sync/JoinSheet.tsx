@@ -24,8 +24,7 @@ export function JoinSheet({ username, question, onAdd, onCancel }: JoinSheetProp
       <AppText>{`This device has ${contents}, and ${origin}. Notes and progress are added too. Nothing in ${username} is removed or replaced.`}</AppText>
       {otherOwner !== null && <BackupWarning />}
       <AppText variant="label" tone="muted">
-        If you keep them out, you stay signed out and nothing here changes. Their owner can save
-        them with Export in Settings.
+        {`If you keep them out, you stay signed out and nothing here changes. To use ${username} here without them, go to Settings: Export them, Erase all data, then sign in.`}
       </AppText>
       <Button kind="primary" label="Add and sync" onPress={onAdd} />
       <Button label="Cancel and keep them out" onPress={onCancel} />
