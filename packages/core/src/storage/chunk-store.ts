@@ -2,7 +2,7 @@ import type { ChunkKey } from './chunk-keys';
 import { readChunk, writeChunk } from './chunk-text';
 import type { Deadline } from './deadline';
 import { FORMAT_KEY, markerUpdate } from './format-marker';
-import type { Row } from './rows';
+import type { RecordType, Row } from './rows';
 import { SpareCopy, type Disks } from './spare-copy';
 
 /**
@@ -44,6 +44,8 @@ export class ChunkStore {
   private markerIsOld = false;
   /** The second copy holds records that could not be put back into the first. */
   private spareIsNeeded = false;
+  /** Saves mostly go to the same chunk, which needn't be parsed again while its text is the same. */
+  private readonly lastWritten = new Map<RecordType, { text: string; rows: Row[] }>();
 
   constructor(private readonly options: ChunkStoreOptions) {
     this.spare = new SpareCopy(options);
@@ -100,6 +102,7 @@ export class ChunkStore {
     const storedKeys = chunks.filter(({ isNew }) => !isNew).map(({ chunk }) => chunk.key);
     const written: ChunkRows[] = [];
     const { primary, newId } = this.options;
+    const { lastWritten } = this;
     // One text at a time, so that a disk can be storing one while the next is packed.
     await primary.update([FORMAT_KEY, ...storedKeys], function* ([marker, ...texts]) {
       deadline.check();
@@ -108,12 +111,16 @@ export class ChunkStore {
         let merged = rows;
         if (!isNew) {
           const text = texts.shift() ?? writeChunk([]);
-          const stored = readChunk(chunk.type, text);
+          const last = lastWritten.get(chunk.type);
+          const stored =
+            last?.text === text ? { rows: last.rows, damaged: false } : readChunk(chunk.type, text);
           if (stored.damaged) yield [`damaged.${chunk.key}.${newId()}`, text];
           merged = newestRows(stored.rows.concat(rows));
         }
         written.push({ chunk, rows: merged });
-        yield [chunk.key, writeChunk(merged)];
+        const packed = writeChunk(merged);
+        lastWritten.set(chunk.type, { text: packed, rows: merged });
+        yield [chunk.key, packed];
       }
     });
     this.spare.copy(chunks.map(({ chunk }) => chunk.key));
@@ -145,6 +152,7 @@ export class ChunkStore {
   async clear(): Promise<void> {
     await this.spare.clear();
     await this.options.primary.clear();
+    this.lastWritten.clear();
     this.markerIsOld = this.spareIsNeeded = false;
   }
 
