@@ -48,6 +48,25 @@ test('a solve that carries on after an early Stop replaces the saved one', async
   await expectOneSolve(page, 5);
 });
 
+test('on a small phone, a question or several bests leave the penalties in view', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 700 });
+  await arm(page);
+  const expectInView = async () => {
+    await expect(page.getByRole('radio', { name: 'DNF' })).toBeInViewport({ ratio: 0.95 });
+    await expect(page.getByTestId('scramble')).toBeInViewport({ ratio: 0.95 });
+  };
+  await hear(page, ['go', 'check', 'check', 'check', 'check', 'done']);
+  await expect(page.getByText('Pick the right three')).toBeVisible();
+  await expectInView();
+  await page.getByRole('button', { name: 'Use these' }).click();
+  for (const word of ['go', 'check', 'check', 'check', 'done']) {
+    await page.clock.fastForward(4000);
+    await say(page, word);
+  }
+  await expect(page.getByText('Also Cross, F2L, OLL, PLL')).toBeVisible();
+  await expectInView();
+});
+
 const GROWING = [1, 2, 3, 4, 5].map((count) =>
   ['go', 'check', 'check', 'check', 'done'].slice(0, count).join(' '),
 );

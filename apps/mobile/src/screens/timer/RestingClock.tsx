@@ -2,7 +2,7 @@ import { COMMANDS, commandName } from '@cube-timer/core/keywords';
 import { formatResult, formatTime } from '@cube-timer/core/results';
 import { questionOn } from '@cube-timer/core/timer';
 import { SPACE } from '@cube-timer/shared/tokens';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeywordNames } from '../../flows/voice/names';
 import { KEYBOARD_AT_HAND } from '../../lib/device/timer-keys';
@@ -72,7 +72,7 @@ function StartHint({ listening, voiceBlocked }: VoiceStatus): ReactElement | nul
 }
 
 /** The clock between solves: zero and how to start, or the last result with its card. */
-export function RestingClock(voice: VoiceStatus): ReactElement {
+export function RestingClock({ listening, voiceBlocked }: VoiceStatus): ReactElement {
   const mode = useTimerState(modeOf);
   const covered = useTimerState(isTiming);
   const poised = useTimerState(isPoised);
@@ -82,7 +82,10 @@ export function RestingClock(voice: VoiceStatus): ReactElement {
   const size = useClockSize(mode, last ? 'result' : 'resting');
   const poisedTone = mode === 'tournament' ? 'warning' : 'success';
   const restingTone = shown && questionOn(shown) === 'time' ? 'warning' : 'text';
-  const hint = <StartHint {...voice} />;
+  const hint = useMemo(
+    () => <StartHint listening={listening} voiceBlocked={voiceBlocked} />,
+    [listening, voiceBlocked],
+  );
   const roomForHint = useTimerFit() !== 'sideways' && mode !== 'voice';
   return (
     <View style={styles.middle}>

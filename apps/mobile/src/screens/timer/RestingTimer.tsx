@@ -1,5 +1,5 @@
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { chooseMode } from '../../flows/timer/timer-input';
@@ -10,6 +10,7 @@ import { PagePlaceContext } from '../../ui/Page';
 import { themedStyles } from '../../ui/palette';
 import { Selector } from '../../ui/Selector';
 import { CommandBar } from './CommandBar';
+import { useHeadGivingWay } from './giving-way';
 import { MODES, MODE_NAMES } from './modes';
 import { RecapCard } from './RecapCard';
 import { RestingClock } from './RestingClock';
@@ -28,7 +29,7 @@ interface RestingTimerProps {
 }
 
 /** Armed, the title gives its room to the scramble, and the session's name moves to its figures. */
-function TimerHead({ voiceBlocked }: Pick<RestingTimerProps, 'voiceBlocked'>): ReactElement {
+const TimerHead = memo(function TimerHead({ voiceBlocked }: Pick<RestingTimerProps, 'voiceBlocked'>): ReactElement {
   const styles = useStyles();
   const { far } = useTimerLook();
   const mode = useTimerState(modeOf);
@@ -48,7 +49,7 @@ function TimerHead({ voiceBlocked }: Pick<RestingTimerProps, 'voiceBlocked'>): R
       )}
     </View>
   );
-}
+});
 
 /** The Timer between solves. All of it but the controls is the pad, so it can't be a plain Page. */
 export function RestingTimer({
@@ -64,6 +65,7 @@ export function RestingTimer({
   const covered = useTimerState(isTiming);
   // Whatever has to scroll, the microphone and the last times stay in view.
   const pinned = useTimerState(modeOf) === 'voice' && !twoColumns;
+  const giveWay = useHeadGivingWay();
   const recapping = useTimerState((state) => state.recapping);
   const recapFills = recapping && pinned && fit === 'compact';
 
@@ -97,6 +99,7 @@ export function RestingTimer({
   return (
     <SafeAreaView edges={edges} style={styles.page}>
       <ScrollView
+        {...giveWay}
         scrollEnabled={!covered}
         alwaysBounceVertical={false}
         // A sheet opened from here is part of this view, and its Save must work at the first tap.

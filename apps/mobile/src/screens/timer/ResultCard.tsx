@@ -3,7 +3,7 @@ import type { JudgedSplits } from '@cube-timer/core/stats';
 import { checksOf, hasExtraChecks, questionOn } from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { useGoodSolve } from '../../flows/good-solve';
@@ -22,9 +22,12 @@ import { PenaltyEditor, PenaltyQuestion } from './PenaltyEditor';
 import { RETRY_REMARK, remarksOn } from './solve-remarks';
 import { SolveQuestion } from './SolveQuestion';
 import type { SolveSheetPage } from './SolveSheet';
-import { LARGE_TEXT_MAX_SCALE, useTimerLook } from './timer-fit';
+import { LARGE_TEXT_MAX_SCALE, useTimerLook, type TimerFit } from './timer-fit';
 
 const SolveSheet = lazyPart(async () => (await import('./SolveSheet')).SolveSheet);
+
+/** Of the bests after the first. Any more share one chip, without their times. */
+const BESTS_IN_FULL: Record<TimerFit, number> = { sideways: 1, compact: 1, regular: 2, roomy: Infinity };
 
 /** What stands out about a solve. The verdict on its stages waits until nothing is in question. */
 function Remarks({
@@ -37,7 +40,7 @@ function Remarks({
   besideVerdict: ReactNode;
 }): ReactElement | null {
   const styles = useStyles();
-  const { words } = useTimerLook();
+  const { fit, words } = useTimerLook();
   const [best, ...otherBests] = useNewBests(solve);
   const question = questionOn(solve);
   const tags = [
@@ -47,8 +50,13 @@ function Remarks({
       : []),
   ];
   const reasons = remarksOn(solve);
-  // Beside a best, it needn't be said that no stage was slow.
-  const judged = splits && question === null && (splits.marked !== null || !best);
+  // Beside a best, only a slow stage is worth a remark, and only where there is room for it.
+  const hasRoom = fit === 'roomy' || (fit === 'regular' && otherBests.length === 0);
+  const judged = splits && question === null && (!best || (splits.marked !== null && hasRoom));
+  const alsoBest =
+    otherBests.length > BESTS_IN_FULL[fit]
+      ? [`Also ${otherBests.map(({ name }) => name).join(', ')}`]
+      : otherBests.map(({ label }) => label);
   const lines = judged && reasons.length === 0 ? [splits.verdict] : reasons;
   if (!best && tags.length + lines.length === 0) return null;
   const text = { variant: words, maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE };
@@ -61,7 +69,7 @@ function Remarks({
           </AppText>
         </View>
       )}
-      {otherBests.map(({ label }) => (
+      {alsoBest.map((label) => (
         <Chip key={label} inverted label={label} />
       ))}
       {tags.map((label) => (
@@ -80,7 +88,7 @@ function Remarks({
 }
 
 /** What follows the time after a solve. Key it by the solve. */
-export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): ReactElement {
+export const ResultCard = memo(function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { fit, far, gap, split, words } = useTimerLook();
@@ -152,7 +160,7 @@ export function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): 
       {sheet && <SolveSheet solve={solve} opensAt={sheet} onClose={() => setSheet(null)} />}
     </Column>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   card: { flexGrow: 1, alignSelf: 'center', width: '100%', maxWidth: SIZES.sheet },

@@ -12,23 +12,25 @@ import { SCRAMBLE_HOLD, scrambledStickers } from './scramble-picture';
 import { useShownSolve } from './shown-solve';
 import { LARGE_TEXT_MAX_SCALE, useTimerLook } from './timer-fit';
 
-export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
-  const { current, before } = useTimerState((state) => state.scrambles);
-  const { fit, twoColumns, scramble, net } = useTimerLook();
+function ScrambledCube({ moves, width }: { moves: string; width: number }): ReactElement | null {
+  // Its 54 squares follow a frame later, so that a stop shows its time first.
+  const stickers = scrambledStickers(useDeferredValue(moves));
+  return stickers ? <CubeNet stickers={stickers} width={width} /> : null;
+}
+
+const ScrambleCaption = memo(function ScrambleCaption(): ReactElement {
+  const isRetry = useTimerState(({ scrambles }) => scrambles.current.solved);
   const followsResult = useShownSolve() !== undefined;
   const forBeginner = useTimerState(modeOf) === 'beginner';
   const lead = followsResult ? 'Next. ' : forBeginner ? 'Mix up your cube. ' : '';
-  // Its 54 squares follow a frame later, so that a stop shows its time first.
-  const stickers = scrambledStickers(useDeferredValue(current.moves));
-  const picture = net !== null && stickers && <CubeNet stickers={stickers} width={net} />;
-  const caption = (
+  return (
     <AppText
       variant="caption"
       tone="muted"
       maxFontSizeMultiplier={LARGE_TEXT_MAX_SCALE}
       style={styles.caption}
     >
-      {current.solved ? (
+      {isRetry ? (
         <AppText variant="caption" bold>
           {'Retry. '}
         </AppText>
@@ -38,23 +40,35 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
       {SCRAMBLE_HOLD}
     </AppText>
   );
-  const buttons = (
+});
+
+const ScrambleButtons = memo(function ScrambleButtons(): ReactElement {
+  const isFirst = useTimerState(({ scrambles }) => scrambles.before.length === 0);
+  return (
     <Inline style={styles.buttons}>
       <IconButton
         label="Previous scramble"
         icon="arrow-undo-outline"
-        disabled={before.length === 0}
+        disabled={isFirst}
         onPress={() => changeScrambles(previousScramble)}
       />
       <IconButton label="New scramble" icon="refresh" onPress={drawScramble} />
     </Inline>
   );
+});
+
+export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
+  const moves = useTimerState(({ scrambles }) => scrambles.current.moves);
+  const { fit, twoColumns, scramble, net } = useTimerLook();
+  const picture = net !== null && <ScrambledCube moves={moves} width={net} />;
+  const caption = <ScrambleCaption />;
+  const buttons = <ScrambleButtons />;
   // Half of a tablet has height to spare, and no width.
   if (net === null || (twoColumns && fit !== 'sideways')) {
     return (
       <View>
         <ScrambleLines
-          scramble={current.moves}
+          scramble={moves}
           size={scramble}
           fewestALine={net === null ? 7 : 5}
         />
@@ -70,7 +84,7 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
     <Inline style={styles.block}>
       <View style={styles.fill}>
         <ScrambleLines
-          scramble={current.moves}
+          scramble={moves}
           size={scramble}
           fewestALine={5}
           beside={net + SPACE.sm}

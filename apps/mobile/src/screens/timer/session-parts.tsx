@@ -70,9 +70,36 @@ function useLatestSolves(): readonly LatestSolve[] {
   ];
 }
 
+/** The times come as one text, so that a save, which changes none of them, draws nothing again. */
+const TimesRow = memo(function TimesRow({ list, size }: { list: string; size: number }): ReactElement {
+  const { border } = usePalette();
+  const times = list === '' ? [] : list.split(', ');
+  const places = [...Array<string>(LAST_TIMES - times.length).fill(NO_TIME), ...times];
+  return (
+    <Inline
+      accessible
+      role="group"
+      testID="last-times"
+      aria-label={`Last times: ${list || 'none yet'}`}
+      gap="xs"
+      style={[styles.ruled, { borderColor: border }]}
+    >
+      {places.map((text, index) => (
+        <View key={index} style={styles.time}>
+          <ClockDigits
+            text={text}
+            among={places}
+            size={size}
+            tone={index === LAST_TIMES - 1 && text !== NO_TIME ? 'text' : 'muted'}
+          />
+        </View>
+      ))}
+    </Inline>
+  );
+});
+
 /** The newest is last. One whose time is in question carries a question mark. */
 export const LastTimes = memo(function LastTimes(): ReactElement | null {
-  const { border } = usePalette();
   const { fit, far, recent } = useTimerLook();
   const mode = useTimerState(modeOf);
   const times = useLatestSolves()
@@ -82,38 +109,29 @@ export const LastTimes = memo(function LastTimes(): ReactElement | null {
         formatTime(effectiveMs(solve)) + (solve.doubtful && solve.penalty !== 'dnf' ? '?' : ''),
     );
   if (!far && (times.length === 0 || !ROOM_FOR_TIMES[fit].includes(mode))) return null;
-  const places = [...Array<string>(LAST_TIMES - times.length).fill(NO_TIME), ...times];
-  return (
-    <Inline
-      accessible
-      role="group"
-      testID="last-times"
-      aria-label={`Last times: ${times.join(', ') || 'none yet'}`}
-      gap="xs"
-      style={[styles.ruled, { borderColor: border }]}
-    >
-      {places.map((text, index) => (
-        <View key={index} style={styles.time}>
-          <ClockDigits
-            text={text}
-            among={places}
-            size={recent}
-            tone={index === LAST_TIMES - 1 && text !== NO_TIME ? 'text' : 'muted'}
-          />
-        </View>
-      ))}
-    </Inline>
-  );
+  return <TimesRow list={times.join(', ')} size={recent} />;
 });
 
-export const CurrentAverages = memo(function CurrentAverages(): ReactElement {
+function Average({ size }: { size: AverageSize }): ReactElement | null {
   const solves = useLatestSolves();
   const { fit, far } = useTimerLook();
   const variant = fit === 'roomy' ? 'title' : far ? 'heading' : 'body';
   // A first-timer has met no averages, so each appears once it has a value.
   const forBeginner = useTimerState(modeOf) === 'beginner';
-  const sizes = SHOWN_AVERAGES.filter((size) => !forBeginner || solves.length >= size);
+  if (forBeginner && solves.length < size) return null;
   const text = { variant, maxFontSizeMultiplier: LARGE_TEXT_MAX_SCALE } as const;
+  return (
+    <AppText {...text} tone="muted">
+      Ao{size}{' '}
+      <AppText testID={`timer-ao${size}`} {...text} bold tabular>
+        {formatTime(currentAverage(solves, size))}
+      </AppText>
+    </AppText>
+  );
+}
+
+export const CurrentAverages = memo(function CurrentAverages(): ReactElement {
+  const { far } = useTimerLook();
   return (
     <Inline style={far ? styles.withSession : styles.averages}>
       {far && (
@@ -122,13 +140,8 @@ export const CurrentAverages = memo(function CurrentAverages(): ReactElement {
         </View>
       )}
       <Inline wrap gap="lg" style={styles.averages}>
-        {sizes.map((size) => (
-          <AppText key={size} {...text} tone="muted">
-            Ao{size}{' '}
-            <AppText testID={`timer-ao${size}`} {...text} bold tabular>
-              {formatTime(currentAverage(solves, size))}
-            </AppText>
-          </AppText>
+        {SHOWN_AVERAGES.map((size) => (
+          <Average key={size} size={size} />
         ))}
       </Inline>
     </Inline>

@@ -1,7 +1,7 @@
 import { balancedLines } from '@cube-timer/core/timer';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../AppText';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { usePalette } from '../palette';
 import { useMeasuredWidth } from './measured-width';
 
 // The widest system fonts, in ems.
@@ -22,13 +22,14 @@ interface ScrambleLinesProps {
 }
 
 /** Moves in even lines and straight columns, so that a glance back finds its place. */
-export function ScrambleLines({
+export const ScrambleLines = memo(function ScrambleLines({
   scramble,
   size,
   fewestALine,
   beside,
 }: ScrambleLinesProps): ReactElement {
   const [width, onLayout] = useMeasuredWidth(beside);
+  const color = usePalette().text;
   const moves = scramble.trim().split(/\s+/);
   const moveEms = Math.max(2, ...moves.map(({ length }) => length)) * CHARACTER_EMS + GAP_EMS;
   const fitting = Math.floor((width / size + GAP_EMS) / moveEms);
@@ -38,6 +39,7 @@ export function ScrambleLines({
   const fontSize = Math.min(size, Math.floor(width / lineEms));
   const spreadEms = Math.min(SPREAD_EMS, (width / fontSize - lineEms) / columns);
   const cell = {
+    color,
     fontSize,
     lineHeight: Math.ceil(fontSize * LINE_EMS),
     width: fontSize * (moveEms + spreadEms),
@@ -47,16 +49,16 @@ export function ScrambleLines({
       {lines.map((line, row) => (
         <View key={row} style={styles.line}>
           {line.map((move, column) => (
-            <AppText key={column} allowFontScaling={false} style={[styles.move, cell]}>
+            <Text key={column} allowFontScaling={false} style={[styles.move, cell]}>
               {/* The spaces keep it one scramble for whatever reads the page as text. */}
               {row === lines.length - 1 && column === line.length - 1 ? move : `${move} `}
-            </AppText>
+            </Text>
           ))}
         </View>
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
