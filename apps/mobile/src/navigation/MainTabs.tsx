@@ -1,5 +1,6 @@
 import { RADII, SIZES, SPACE, TYPE_SCALE } from '@cube-timer/shared/tokens';
 import {
+  BottomTabBar,
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
@@ -55,15 +56,19 @@ const ICON_RAIL_WIDTH = 80;
 const ABOVE_BAR: PagePlace = { edges: ['top', 'left', 'right'] };
 const BESIDE_RAIL: PagePlace = { edges: ['top', 'right'] };
 
-function TabFrame({
-  wide,
-  solving,
-  children,
-}: {
+interface FrameProps {
   wide: boolean;
-  solving: boolean;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** It hides the bar from outside, so that a start or a stop doesn't render the navigator again. */
+function BarFrame({ wide, children }: FrameProps): ReactElement {
+  const display = useAnyClockRunning() ? 'none' : 'flex';
+  return <View style={{ display, flexDirection: wide ? 'row' : 'column' }}>{children}</View>;
+}
+
+function TabFrame({ wide, children }: FrameProps): ReactElement {
+  const solving = useAnyClockRunning();
   const focused = useIsFocused();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -75,7 +80,7 @@ function TabFrame({
   );
 }
 
-function useBarOptions(wide: boolean, hidden: boolean): BottomTabNavigationOptions {
+function useBarOptions(wide: boolean): BottomTabNavigationOptions {
   const palette = usePalette();
   const { bottom, left } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
@@ -99,21 +104,25 @@ function useBarOptions(wide: boolean, hidden: boolean): BottomTabNavigationOptio
       overflow: 'hidden',
       margin: wide ? 0 : SPACE.xs / 2,
     },
-    tabBarStyle: hidden ? { display: 'none' } : { ...size, backgroundColor: palette.page },
+    tabBarStyle: { ...size, backgroundColor: palette.page },
   };
 }
 
 /** A bottom bar on a phone and a rail on a tablet. Both hide while a clock runs. */
 export function MainTabs(): ReactElement {
   const wide = useIsTablet();
-  const solving = useAnyClockRunning();
   return (
     <Tab.Navigator
       initialRouteName={userProfile().level === 'never' ? 'Learn' : 'Timer'}
       backBehavior="history"
-      screenOptions={useBarOptions(wide, solving)}
+      screenOptions={useBarOptions(wide)}
+      tabBar={(props) => (
+<BarFrame wide={wide}>
+<BottomTabBar {...props} />
+</BarFrame>
+)}
       screenLayout={({ children }) => (
-        <TabFrame wide={wide} solving={solving}>
+        <TabFrame wide={wide}>
           {children}
         </TabFrame>
       )}
