@@ -48,7 +48,9 @@ test('a solve that carries on after an early Stop replaces the saved one', async
   await expectOneSolve(page, 5);
 });
 
-test('on a small phone, a question or several bests leave the penalties in view', async ({ page }) => {
+test('on a small phone, a question or several bests leave the penalties in view', async ({
+  page,
+}) => {
   await page.setViewportSize({ width: 360, height: 700 });
   await arm(page);
   const expectInView = async () => {

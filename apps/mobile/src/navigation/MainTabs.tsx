@@ -117,15 +117,11 @@ export function MainTabs(): ReactElement {
       backBehavior="history"
       screenOptions={useBarOptions(wide)}
       tabBar={(props) => (
-<BarFrame wide={wide}>
-<BottomTabBar {...props} />
-</BarFrame>
-)}
-      screenLayout={({ children }) => (
-        <TabFrame wide={wide}>
-          {children}
-        </TabFrame>
+        <BarFrame wide={wide}>
+          <BottomTabBar {...props} />
+        </BarFrame>
       )}
+      screenLayout={({ children }) => <TabFrame wide={wide}>{children}</TabFrame>}
     >
       {TABS.map(({ name, icon, component }) => (
         <Tab.Screen

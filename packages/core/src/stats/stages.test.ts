@@ -47,7 +47,9 @@ describe('what has changed most', () => {
     expect(await sentence(dayOf(9, 12, 10_000), 'week')).toBe(
       'No solves with splits in the last 7 days.',
     );
-    expect(await sentence(dayOf(0, 9, 10_000), 'week')).toBe('Changes show from 10 solves with splits.');
+    expect(await sentence(dayOf(0, 9, 10_000), 'week')).toBe(
+      'Changes show from 10 solves with splits.',
+    );
     expect(await sentence(dayOf(0, 12, 10_000), 'week')).toBe(
       'No stage is clearly faster or slower than in your first 6 solves this week.',
     );

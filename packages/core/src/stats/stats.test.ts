@@ -97,7 +97,9 @@ describe('a session’s figures', () => {
             expect(tally().meanMs).toBe(new SessionTally(solves).meanMs);
             const split = solves.filter(countsForStages);
             expect(stats.recentSplitSolves(50, undefined, 'any')).toEqual(split.slice(-50));
-            expect(stats.recentSplitSolves()).toEqual(split.filter(({ mode }) => mode === 'voice').slice(-50));
+            expect(stats.recentSplitSolves()).toEqual(
+              split.filter(({ mode }) => mode === 'voice').slice(-50),
+            );
             expect(stats.bestStageMs('oll') ?? Infinity).toBe(
               Math.min(...split.map((solve) => unskippedMs(solve, 'oll'))),
             );
@@ -151,10 +153,7 @@ describe('the weakest stage', () => {
 
   it('is none under ten voice solves, and ignores DNFs', () => {
     const splitsMs = [2000, 12_000, 3000, 3000];
-    const solves = [
-      ...voice(9, splitsMs),
-      ...voice(1, splitsMs, { penalty: 'dnf' }),
-    ];
+    const solves = [...voice(9, splitsMs), ...voice(1, splitsMs, { penalty: 'dnf' })];
     expect(summariseStages(solves.filter(countsForStages))).toMatchObject({
       weakest: 'none',
       solveCount: 9,

@@ -28,10 +28,7 @@ export function WeakestStageCard(): ReactElement {
       title={`Weakest stage: ${STAGE_NAMES[weakest]}`}
       detail={`It took ${percent(meanShare[weakest])} of your last ${solveCount} voice solves. A balanced solve gives it ${percent(REFERENCE_SHARES[weakest])}.`}
     >
-      <Button
-        label="Open today’s routine"
-        onPress={() => openTab(navigation, 'Train')}
-      />
+      <Button label="Open today’s routine" onPress={() => openTab(navigation, 'Train')} />
     </Card>
   );
 }

@@ -29,7 +29,9 @@ interface RestingTimerProps {
 }
 
 /** Armed, the title gives its room to the scramble, and the session's name moves to its figures. */
-const TimerHead = memo(function TimerHead({ voiceBlocked }: Pick<RestingTimerProps, 'voiceBlocked'>): ReactElement {
+const TimerHead = memo(function TimerHead({
+  voiceBlocked,
+}: Pick<RestingTimerProps, 'voiceBlocked'>): ReactElement {
   const styles = useStyles();
   const { far } = useTimerLook();
   const mode = useTimerState(modeOf);

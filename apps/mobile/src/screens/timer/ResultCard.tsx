@@ -27,7 +27,12 @@ import { LARGE_TEXT_MAX_SCALE, useTimerLook, type TimerFit } from './timer-fit';
 const SolveSheet = lazyPart(async () => (await import('./SolveSheet')).SolveSheet);
 
 /** Of the bests after the first. Any more share one chip, without their times. */
-const BESTS_IN_FULL: Record<TimerFit, number> = { sideways: 1, compact: 1, regular: 2, roomy: Infinity };
+const BESTS_IN_FULL: Record<TimerFit, number> = {
+  sideways: 1,
+  compact: 1,
+  regular: 2,
+  roomy: Infinity,
+};
 
 /** What stands out about a solve. The verdict on its stages waits until nothing is in question. */
 function Remarks({
@@ -88,7 +93,13 @@ function Remarks({
 }
 
 /** What follows the time after a solve. Key it by the solve. */
-export const ResultCard = memo(function ResultCard({ solve, hint }: { solve: Solve; hint: ReactNode }): ReactElement {
+export const ResultCard = memo(function ResultCard({
+  solve,
+  hint,
+}: {
+  solve: Solve;
+  hint: ReactNode;
+}): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
   const { fit, far, gap, split, words } = useTimerLook();

@@ -67,11 +67,7 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
   if (net === null || (twoColumns && fit !== 'sideways')) {
     return (
       <View>
-        <ScrambleLines
-          scramble={moves}
-          size={scramble}
-          fewestALine={net === null ? 7 : 5}
-        />
+        <ScrambleLines scramble={moves} size={scramble} fewestALine={net === null ? 7 : 5} />
         <Inline spread style={styles.below}>
           {caption}
           {buttons}
@@ -83,12 +79,7 @@ export const ScrambleBlock = memo(function ScrambleBlock(): ReactElement {
   return (
     <Inline style={styles.block}>
       <View style={styles.fill}>
-        <ScrambleLines
-          scramble={moves}
-          size={scramble}
-          fewestALine={5}
-          beside={net + SPACE.sm}
-        />
+        <ScrambleLines scramble={moves} size={scramble} fewestALine={5} beside={net + SPACE.sm} />
         {caption}
       </View>
       <View style={styles.beside}>

@@ -1,5 +1,10 @@
 import { formatTime } from '@cube-timer/core/results';
-import { confirmation, offeredEarlierMs, questionOn } from '@cube-timer/core/timer';
+import {
+  confirmation,
+  correctedSplits,
+  offeredEarlierMs,
+  questionOn,
+} from '@cube-timer/core/timer';
 import type { Solve } from '@cube-timer/shared/records';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement, ReactNode } from 'react';
@@ -56,9 +61,12 @@ export function SolveQuestion({
   const earlierMs = offeredEarlierMs(solve);
   const confirm = (): Promise<boolean> => editSolve(solve.id, confirmation(solve));
   const yes = <Button kind="primary" label="Yes" onPress={confirm} />;
+  // Checks that came after the earlier Stop show that the solve went on, so "No" is the likelier answer.
+  const wentOn =
+    earlierMs !== null && solve.splitsMs !== null && !correctedSplits(solve, earlierMs, 'stop');
   const earlier = earlierMs !== null && (
     <Button
-      kind={question === 'earlier' ? 'primary' : 'outline'}
+      kind={question === 'earlier' && !wentOn ? 'primary' : 'outline'}
       label={`Use ${formatTime(earlierMs)}`}
       onPress={() => correctTime(solve, earlierMs, 'stop')}
     />
@@ -74,7 +82,11 @@ export function SolveQuestion({
     case 'earlier':
       return (
         <Question text="Did you stop earlier?" words="label">
-          <Button label="No" onPress={() => editSolve(solve.id, { earlierMs: null })} />
+          <Button
+            kind={wentOn ? 'primary' : 'outline'}
+            label="No"
+            onPress={() => editSolve(solve.id, { earlierMs: null })}
+          />
           {earlier}
         </Question>
       );

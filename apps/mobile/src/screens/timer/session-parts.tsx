@@ -71,7 +71,13 @@ function useLatestSolves(): readonly LatestSolve[] {
 }
 
 /** The times come as one text, so that a save, which changes none of them, draws nothing again. */
-const TimesRow = memo(function TimesRow({ list, size }: { list: string; size: number }): ReactElement {
+const TimesRow = memo(function TimesRow({
+  list,
+  size,
+}: {
+  list: string;
+  size: number;
+}): ReactElement {
   const { border } = usePalette();
   const times = list === '' ? [] : list.split(', ');
   const places = [...Array<string>(LAST_TIMES - times.length).fill(NO_TIME), ...times];
