@@ -4,7 +4,6 @@ import { beginnerSteps } from '@cube-timer/core/coach/beginner';
 import { stepsNeedingHelp } from '@cube-timer/core/coach/beginner/help.ts';
 import { coachPlace } from '../store/coach-place';
 import { records } from '../store/records';
-import { userProfile } from '../store/user-profile';
 import type { AppNavigation } from '../types/routes';
 import { openTab } from './app-navigation';
 
@@ -48,7 +47,7 @@ export function readCourse(): Course {
     // Each step teaches what it needs, so Cube Basics comes first only for someone who has begun it.
     basicsIds: basicsIds.some((id) => done.has(id)) ? basicsIds : [],
     stepIds: STEP_ITEMS.map(({ lessonId }) => lessonId),
-    stepsNeedingHelp: userProfile().level === 'never' ? stepsNeedingHelp(done) : [],
+    stepsNeedingHelp: stepsNeedingHelp(done),
     coachedAt: coachPlace.get() ? (records.get('device', 'coach-place')?.updatedAt ?? null) : null,
   };
 }

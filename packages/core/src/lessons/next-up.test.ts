@@ -3,10 +3,9 @@ import { courseTasks } from '.';
 
 const MINUTE_MS = 60_000;
 
-const leftAfter = (ids, { level = 'never', hasTimedSolve = false, ...course } = {}) =>
+const leftAfter = (ids, { hasTimedSolve = false, ...course } = {}) =>
   courseTasks(
     {
-      level,
       hasTimedSolve,
       finished: ids.map((lessonId) => ({ lessonId, updatedAt: 10 * MINUTE_MS })),
     },
@@ -47,5 +46,4 @@ it('has each step done alone after the first solve', () => {
   const needy = { stepsNeedingHelp: [3, 1], hasTimedSolve: true };
   expect(leftAfter(['2'], needy)).toBe('3');
   expect(leftAfter(['3'], needy)).toBe('alone-3 alone-1');
-  expect(leftAfter([], { ...needy, level: 'can' })).toBe('alone-3 alone-1');
 });

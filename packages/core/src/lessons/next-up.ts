@@ -1,4 +1,4 @@
-import type { LessonProgress, SolverLevel } from '@cube-timer/shared/records';
+import type { LessonProgress } from '@cube-timer/shared/records';
 
 /** Something left to do before CFOP. Its id is a lesson's, or stands for one in the routine. */
 export type CourseTask = { id: string } & (
@@ -16,7 +16,6 @@ export interface Course {
 }
 
 export interface Learner {
-  level: SolverLevel;
   finished: readonly Pick<LessonProgress, 'lessonId' | 'updatedAt'>[];
   hasTimedSolve: boolean;
 }
@@ -28,10 +27,7 @@ export function aloneTask(index: number): CourseTask {
 }
 
 /** What is left of the course, in order. Nothing is locked, so it follows those who skip ahead. */
-export function courseTasks(
-  { level, finished, hasTimedSolve }: Learner,
-  course: Course,
-): CourseTask[] {
+export function courseTasks({ finished, hasTimedSolve }: Learner, course: Course): CourseTask[] {
   const { basicsIds, stepIds, coachedAt } = course;
   // The coach ticks off steps as it goes, so only a later lesson shows that its cube was put aside.
   const isCoaching =
@@ -40,7 +36,7 @@ export function courseTasks(
 
   const done = new Set(finished.map(({ lessonId }) => lessonId));
   const step = stepIds.map((id) => done.has(id)).lastIndexOf(true) + 1;
-  if (level !== 'never' || step === stepIds.length) {
+  if (step === stepIds.length) {
     const alone = course.stepsNeedingHelp.map((number) => aloneTask(number - 1));
     return hasTimedSolve ? alone : [...alone, { kind: 'timer', id: 'timer' }];
   }

@@ -14,7 +14,7 @@ import type { RecordStore, SessionSolves } from '../storage';
 import { paceOf, recentAverage, type RecentAverage } from './recent-average';
 import type { CaseProgress, ProgressOf } from './spacing';
 
-/** Over this average, whatever they said at the start, the seven steps are still the work. */
+/** Over this average, even with ten voice solves, the seven steps are still the work. */
 const STILL_LEARNING_OVER_MS = 180_000;
 /** An average that shows someone can solve. A quicker one from a beginner is play with the clock. */
 const FLUENT_MS = { from: 15_000, to: 90_000 };
@@ -48,10 +48,10 @@ export interface Path {
 function isOnCourse({ profile }: PathSources, facts: Omit<Path, 'now' | 'tasks'>): boolean {
   const { paceMs, completedLessonIds } = facts.position;
   const beyond = [PLACEMENT_ID, ...ladderRungs.map(({ lessonId }) => lessonId)];
-  if (beyond.some((id) => completedLessonIds.has(id))) return false;
+  if (profile.level !== 'never' || beyond.some((id) => completedLessonIds.has(id))) return false;
   if (paceMs > STILL_LEARNING_OVER_MS) return true;
   const fluent = paceMs >= FLUENT_MS.from && paceMs <= FLUENT_MS.to;
-  return profile.level === 'never' && facts.weakest === 'none' && !fluent;
+  return facts.weakest === 'none' && !fluent;
 }
 
 /** A day keeps the stage that its routine began with, so that the path doesn't turn mid-session. */
@@ -82,7 +82,7 @@ export function readPath(sources: PathSources): Path {
 
   const hasTimedSolve = sources.sessionSolves.sessionIds().length > 0;
   const tasks = isOnCourse(sources, facts)
-    ? courseTasks({ level: profile.level, finished, hasTimedSolve }, sources.course)
+    ? courseTasks({ finished, hasTimedSolve }, sources.course)
     : [];
   if (tasks.length > 0) return { ...facts, tasks, now: { kind: 'course', task: tasks[0] } };
   const rung = suggestRung(position, weakest);
