@@ -55,9 +55,8 @@ function Remarks({
       : []),
   ];
   const reasons = remarksOn(solve);
-  // Beside a best, only a slow stage is worth a remark, and only where there is room for it.
-  const hasRoom = fit === 'roomy' || (fit === 'regular' && otherBests.length === 0);
-  const judged = splits && question === null && (!best || (splits.marked !== null && hasRoom));
+  // Beside a best, it needn't be said that no stage was slow.
+  const judged = splits && question === null && (splits.marked !== null || !best);
   const alsoBest =
     otherBests.length > BESTS_IN_FULL[fit]
       ? [`Also ${otherBests.map(({ name }) => name).join(', ')}`]
