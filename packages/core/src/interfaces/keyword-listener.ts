@@ -23,10 +23,17 @@ export interface HeardKeyword {
   settled: boolean;
   /** It came together with a later keyword, and nothing tells how long before that it was said. */
   undated?: boolean;
+  /** Either of two sounds could be this word, so its time may be the wrong one's. */
+  ambiguous?: boolean;
   /** It may have been talk, or another voice. The solve's other marks decide what comes of it. */
   doubtful?: boolean;
   /** Its confidence is 0 because it was taken for talk, and not because it was misheard. */
   talk?: boolean;
+  /**
+   * The log of how much likelier it is to sound and read as it did if it was meant than if it was
+   * talk. A word that was taken for talk has this only if later words could still bear it out.
+   */
+  odds?: number;
   /** How loud it was, on the meter's own scale, where that could be measured. */
   levelDb?: number;
   /** For a Stop or Done: the solver said one unrecognised word this long before, perhaps the same. */

@@ -8,17 +8,18 @@ export const CHECKS_A_SOLVE = 3;
 export const isStop = ({ word }: { word: Keyword | null }): boolean =>
   word === 'stop' || word === 'done';
 
+type Gated = Pick<HeardKeyword, 'word' | 'confidence' | 'atMs' | 'doubtful'>;
+
 /** The keywords that count, in the order in which they were said. */
-export function acceptedKeywords<T extends Pick<HeardKeyword, 'confidence' | 'atMs'>>(
-  heard: readonly T[],
-): T[] {
+export function acceptedKeywords<T extends Gated>(heard: readonly T[]): T[] {
   const accepted: T[] = [];
-  let lastMs = -Infinity;
   for (const keyword of [...heard].sort((a, b) => a.atMs - b.atMs)) {
-    if (keyword.confidence >= MIN_CONFIDENCE && keyword.atMs - lastMs >= MIN_GAP_MS) {
-      accepted.push(keyword);
-      lastMs = keyword.atMs;
-    }
+    const last: T | undefined = accepted[accepted.length - 1];
+    // A word that may be someone else's shuts out only itself.
+    const isTooSoon =
+      keyword.atMs - (last?.atMs ?? -Infinity) < MIN_GAP_MS &&
+      (!last.doubtful || last.word === keyword.word);
+    if (keyword.confidence >= MIN_CONFIDENCE && !isTooSoon) accepted.push(keyword);
   }
   return accepted;
 }

@@ -1,6 +1,5 @@
 import type { TypedEmitter } from '../events';
 import type { HeardKeyword, KeywordEvents, Withdrawal, WordReport } from '../interfaces';
-import { isStop } from './accepted';
 
 function sameKeyword(a: HeardKeyword | null, b: HeardKeyword | null): boolean {
   return (
@@ -10,6 +9,8 @@ function sameKeyword(a: HeardKeyword | null, b: HeardKeyword | null): boolean {
     a?.confidence === b?.confidence &&
     a?.undated === b?.undated &&
     a?.doubtful === b?.doubtful &&
+    a?.ambiguous === b?.ambiguous &&
+    a?.odds === b?.odds &&
     a?.repeatsAfterMs === b?.repeatsAfterMs &&
     a?.settled === b?.settled
   );
@@ -18,7 +19,7 @@ function sameKeyword(a: HeardKeyword | null, b: HeardKeyword | null): boolean {
 /** Turns each new reading of the open utterance into events for what has changed. */
 export class Announcer {
   private reports = new Map<number, WordReport>();
-  /** The keyword that stands for each word, by the word's id. */
+  /** The keyword that stands for each word, accepted or held as talk, by the word's id. */
   private standing = new Map<number, HeardKeyword>();
   private lastKeywordId = 0;
   private queue: (() => void)[] = [];
@@ -49,9 +50,13 @@ export class Announcer {
     const old = this.reports.get(id);
     let standing = this.standing.get(id);
 
-    if (standing && (refusal !== null || heard?.word !== standing.word)) {
+    // A word in a sentence may have been the solver's after all, so the solve is told of it.
+    const held = refusal === 'in-sentence' && heard && { ...heard, confidence: 0, talk: true };
+    const next = refusal === null ? heard : held || null;
+
+    if (standing && (next?.word !== standing.word || next.talk !== standing.talk)) {
       const isReplaced = heard !== null && refusal === null;
-      const talk = refusal === 'in-sentence' || refusal === 'other-voice';
+      const talk = standing.talk || refusal === 'in-sentence' || refusal === 'other-voice';
       const withdrawal = { id: standing.id, ...(talk && { talk }) };
       if (standing.word === 'go' && !isReplaced) this.withdrawnGos.push(withdrawal);
       else this.send('withdrawn', withdrawal);
@@ -59,12 +64,9 @@ export class Announcer {
       standing = undefined;
     } else if (heard && refusal === 'low-score' && !old) {
       this.send('keyword', { ...heard, id: ++this.lastKeywordId });
-    } else if (heard && refusal === 'in-sentence' && !old?.heard && isStop(heard)) {
-      // It may have been the solver's after all, and then its time is worth offering.
-      this.send('keyword', { ...heard, id: ++this.lastKeywordId, confidence: 0, talk: true });
     }
-    if (heard && refusal === null && !sameKeyword(standing ?? null, heard)) {
-      const keyword = { ...heard, id: standing?.id ?? ++this.lastKeywordId };
+    if (next && !sameKeyword(standing ?? null, next)) {
+      const keyword = { ...next, id: standing?.id ?? ++this.lastKeywordId };
       this.send(standing ? 'revised' : 'keyword', keyword);
       this.standing.set(id, keyword);
     }

@@ -292,6 +292,16 @@ describe('the listener', () => {
     expect(log).toEqual(['check', 'withdrawn']);
   });
 
+  it('cuts no run short for a Stop that has proved to be talk', async () => {
+    const app = listening();
+    app.hear(2000, 'stop');
+    const settled = app.listener.settle();
+    app.hear(2200, 'stop it');
+    await settled;
+    app.at(4000);
+    expect(app.platform.runs).toHaveLength(1);
+  });
+
   it('is lost when the recogniser never starts', () => {
     const app = listening();
     const lost = [];

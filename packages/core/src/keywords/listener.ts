@@ -32,7 +32,8 @@ interface Hearing {
 }
 
 const RETIME_AFTER_MS = [350, COMMAND_WAIT_MS];
-const FORCE_FINAL_AFTER_MS = 500;
+/** An end that isn't due is given longer to turn into a sentence. */
+const FORCE_FINAL_AFTER_MS = { usual: 500, early: 1000 };
 const SETTLE_WITHIN_MS = 1500;
 /** iOS 17 never closes a transcript by itself, and each result costs more as talk lengthens it. */
 const LONGEST_UTTERANCE_WORDS = 100;
@@ -45,7 +46,7 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
   expecting: Expecting = 'go';
   private hearing: Hearing | null = null;
   private lastWordId = 0;
-  private settling: (() => void)[] = [];
+  private settling: { forEnd: boolean; finish(): void }[] = [];
   private cancelRetime = (): void => {};
   private readonly announcer = new Announcer(this);
   private readonly ownSpeech: OwnSpeech;
@@ -76,9 +77,12 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
       newId: () => ++this.lastWordId,
       command: (heard) => this.emit('command', heard),
       report: (words) => {
+        const waiting = [...this.settling];
         this.announcer.announce(words);
-        if (words.every(({ settled }) => settled))
-          for (const finish of this.settling.splice(0)) finish();
+        // Forcing a final costs the next word, which is too much once the Stop has proved to be talk.
+        const isSettled = words.every(({ settled }) => settled);
+        const over = waiting.filter(({ forEnd }) => forEnd && !spotter.end);
+        for (const wait of isSettled ? [...this.settling] : over) wait.finish();
       },
     });
 
@@ -131,15 +135,20 @@ export class SpeechListener extends TypedEmitter<KeywordEvents> implements Keywo
   settle(): Promise<void> {
     const { hearing, clock } = this;
     if (!hearing || hearing.spotter.openWords === 0) return Promise.resolve();
+    const { end } = hearing.spotter;
+    const isEarly = end?.expecting === 'solve' && !end.due;
+    const forceAfterMs = FORCE_FINAL_AFTER_MS[isEarly ? 'early' : 'usual'];
     return new Promise((resolve) => {
       const waits = [
-        clock.after(FORCE_FINAL_AFTER_MS, () => hearing.supervisor.forceFinal()),
+        clock.after(forceAfterMs, () => hearing.supervisor.forceFinal()),
         clock.after(SETTLE_WITHIN_MS, () => hearing.supervisor.abandon()),
       ];
-      this.settling.push(() => {
+      const finish = (): void => {
+        this.settling = this.settling.filter((wait) => wait.finish !== finish);
         for (const cancel of waits) cancel();
         resolve();
-      });
+      };
+      this.settling.push({ forEnd: end !== undefined, finish });
     });
   }
 

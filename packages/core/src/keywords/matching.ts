@@ -7,8 +7,10 @@ export interface SearchWindow {
   expectedMs: number;
   /** Of several loud sounds in a row, the one that the transcript says it is. */
   place: 'first' | 'last' | null;
-  /** From 0 to 1: how likely it is that the solver said it. The likelier word wins a burst. */
+  /** Up to 1: how likely it is that the solver said it. The likelier word wins a burst. */
   likelihood: number;
+  /** A sound is no likelier to be the word for being louder than this. */
+  enoughDb: number;
 }
 
 interface Fit {
@@ -28,6 +30,9 @@ const SOLITARY_DB = 8;
 const IN_A_ROW_MS = 700;
 /** A shout can be this much louder than the word before it. */
 const SHOUT_DB = 14;
+
+export const isSameSound = (a: Burst, b: Burst | null): boolean =>
+  b !== null && Math.abs(a.vowelMs - b.vowelMs) < CLOSEST_VOWELS_MS;
 
 /** The other sounds that are plainly speech, perhaps by the same voice, and close to this one. */
 export function neighboursOf(burst: Burst, bursts: readonly Burst[]): Burst[] {
@@ -71,10 +76,11 @@ export function matchBursts(
   let fits: Fit[] = [{ score: 0, lastMs: afterMs, matched: [] }];
   const leastLikely = Math.min(...windows.map(({ likelihood }) => likelihood));
   for (const window of windows) {
-    const { fromMs, toMs, expectedMs, likelihood } = window;
+    const { fromMs, toMs, expectedMs, likelihood, enoughDb } = window;
     const earlier = fits;
     const taking = bursts.flatMap((burst) => {
-      const { vowelMs, strengthDb } = burst;
+      const { vowelMs } = burst;
+      const strengthDb = burst.strengthDb - Math.max(0, burst.db - enoughDb);
       if (vowelMs < fromMs || vowelMs > toMs) return [];
       const neighbours = neighboursOf(burst, bursts);
       const fit = bestOf(

@@ -1,7 +1,7 @@
 import { isStop } from './accepted';
 import { meaningOf } from './transcript';
 import type { SpokenWord } from './utterance';
-import type { Vocabulary } from './vocabulary';
+import type { Side, Vocabulary } from './vocabulary';
 
 /** What the transcript says of the words around a keyword or a command. */
 export interface Setting {
@@ -10,6 +10,10 @@ export interface Setting {
   talkAfter: boolean;
   /** The talk within a few seconds, pause or no pause. `word` is one short one, as in "stop it". */
   talkNearby: 'none' | 'word' | 'more';
+  /** The signs that it is part of a sentence: a neighbour that reads on with it, or a form like "stops". */
+  links: number;
+  /** The sides on which it breaks into talk that doesn't read on with it. */
+  clashes: number;
   /** As in "okay, go". */
   ledIn: boolean;
   /** As in "let's go", which is as often talk as not. */
@@ -27,8 +31,10 @@ const BREATH_AFTER_MS = 600;
 const TIMED_BREATH_MS = 700;
 /** A command is several words long, and is acted on for good. */
 const COMMAND_BREATH_MS = 1200;
+/** Two words of a sentence can arrive this far apart. */
+const LINK_MS = 1300;
 const NEARBY_MS = 2000;
-const TALKING_PACE_MS = 300;
+export const TALKING_PACE_MS = 300;
 const FINAL_WAITS_MS = 500;
 const SHORT_WORD_LETTERS = 4;
 
@@ -76,7 +82,7 @@ function takeWhile<T>(items: readonly T[], holds: (item: T) => boolean): T[] {
 export function settingOf(
   words: readonly SpokenWord[],
   index: number,
-  { leadIns, countIns, looseForms, exclamations }: Vocabulary,
+  { leadIns, countIns, looseForms, exclamations, readsOn, names }: Vocabulary,
 ): Setting {
   const word = words[index];
   const [before, after] = [runFrom(words, index, -1), runFrom(words, index, 1)];
@@ -115,9 +121,26 @@ export function settingOf(
   const nearby = words.filter(
     (other) => other !== word && isTalk(other) && Math.abs(other.seenMs - word.seenMs) < NEARBY_MS,
   );
+  const talk = {
+    before: !counted && hasTalk(before),
+    after: exclamation.length === 0 && hasTalk(after),
+  };
+  const linkOn = (side: Side): boolean | undefined => {
+    const other = words[side === 'before' ? index - 1 : index + 1];
+    if (!word.keyword || !other) return undefined;
+    const link = readsOn(word.keyword, side, other.text);
+    if (talk[side]) return link;
+    const apartMs = side === 'before' ? gapMs(other, word) : gapMs(word, other);
+    return link && isTalk(other) && !isAside(other) && apartMs < LINK_MS ? true : undefined;
+  };
+  const links = [linkOn('before'), linkOn('after')];
+  const isInflected = (talk.before || talk.after) && !names.has(word.text);
   return {
-    talkBefore: !counted && hasTalk(before),
-    talkAfter: exclamation.length === 0 && hasTalk(after),
+    talkBefore: talk.before,
+    talkAfter: talk.after,
+    links: links.filter(Boolean).length + Number(isInflected),
+    // A clause can begin with a keyword after any word, as in "hold on, stop it".
+    clashes: links[1] || isInflected ? 0 : links.filter((link) => link === false).length,
     talkNearby: counted || exclamation.length > 0 ? 'none' : amountOf(nearby),
     ledIn: lead.length > 0,
     loose: form !== undefined,

@@ -70,6 +70,12 @@ export class KeywordSpotter {
     return this.open.length;
   }
 
+  /** The open word that counts so far as the end of a solve, if one does. */
+  get end(): Candidate | undefined {
+    const words = this.accepted.map(({ word }) => word);
+    return words.find(({ keyword }) => keyword === 'cancel' || isStop({ word: keyword }));
+  }
+
   /** `forced` says that the recogniser has been asked for its final. */
   hear({ words, final, retracts }: Transcription, forced: boolean): void {
     const { clock, traits, vocabulary, report } = this.parts;
@@ -127,8 +133,8 @@ export class KeywordSpotter {
     const { solver } = this.parts;
     for (const { word } of this.accepted) solver.forget(word.id);
     for (const { word, time, doubtful } of words) {
-      if (time.burst && !(doubtful && time.loudness === 'other'))
-        solver.learn(time.burst.db, word.id);
+      const isSolvers = !doubtful || (time.burst && time.level?.loudness !== 'other');
+      if (time.level && isSolvers) solver.learn(time.level.db, word.id);
     }
     this.accepted = words;
   }
@@ -162,7 +168,7 @@ export class KeywordSpotter {
         times[index],
       );
       const { atMs, source, burst, strayAtMs } = time;
-      const verdict = this.judge.verdictOn(word, time);
+      const { kind: verdict, odds } = this.judge.verdictOn(word, time);
       const confidence = confidenceOf(score, stability, time.sound);
       const isTalk = verdict === 'in-sentence' || verdict === 'other-voice';
       const refusal = isTalk ? verdict : confidence < MIN_CONFIDENCE ? 'low-score' : null;
@@ -186,6 +192,8 @@ export class KeywordSpotter {
         undated,
       };
       if (verdict === 'doubtful') heard.doubtful = true;
+      if (odds !== undefined && confidence >= MIN_CONFIDENCE) heard.odds = odds;
+      if (time.ambiguous) heard.ambiguous = true;
       if (burst) heard.levelDb = burst.db;
       if (isStop(heard) && strayAtMs !== undefined) heard.repeatsAfterMs = atMs - strayAtMs;
       return { ...facts, heard, refusal, delayMs: measuredDelayMs(word, time) };

@@ -179,6 +179,45 @@ describe('another voice', () => {
   });
 });
 
+describe('a keyword said over talk, with no levels', () => {
+  const over = (word, atMs, before, after) => [
+    [before, atMs - WORD_MS],
+    [word, atMs],
+    [after, atMs + WORD_MS],
+  ];
+  const without = (atMs) => Object.fromEntries(Object.entries(SOLVE).filter(([at]) => at != atMs));
+
+  it('counts where it breaks into the sentence', () => {
+    const app = room({ levels: false });
+    for (const [atMs, word] of Object.entries(SOLVE))
+      app.utter(over(word, Number(atMs), 'weather', 'tonight'));
+    expectWhole(app.at(23_000));
+  });
+
+  it('starts nothing where a Go reads on, until a Check bears it out', () => {
+    const app = room({ levels: false });
+    app.script(without(2000));
+    app.utter(over('go', 2000, 'will', 'rain'));
+    expect(app.at(5000).phase).toBe('waiting');
+    expect(app.at(7000)).toMatchObject({ phase: 'solving', startedAtMs: 2000 });
+    expect(app.at(23_000).timing).toMatchObject({ splitsMs: SPLITS_MS, doubtful: true });
+  });
+
+  it('fills a missing stage with a Check that reads on, and queries the splits', () => {
+    const app = room({ levels: false });
+    app.script(without(11_000));
+    app.utter(over('check', 11_000, 'pass', 'the'));
+    expect(app.at(23_000).timing).toMatchObject({ splitsMs: SPLITS_MS, splitsDoubtful: true });
+  });
+
+  it('stops nothing by itself in a language whose sentences are not known', () => {
+    const app = room({ levels: false, locale: 'de-DE' });
+    app.script(SOLVE);
+    app.say(16_000, 'noch nicht fertig');
+    expect(app.at(19_500).phase).toBe('solving');
+  });
+});
+
 describe('dating a keyword', () => {
   it.each([
     ['done', 1100],
@@ -202,6 +241,14 @@ describe('dating a keyword', () => {
     expect(app.at(4000).startedAtMs).toEqual(near(2000));
   });
 
+  it('queries a Done that either of two sounds could be', () => {
+    const app = room();
+    app.script(UP_TO_PLL);
+    for (const atMs of [19_200, 20_000]) app.sound(atMs);
+    app.result(20_400, 'done', 0.9);
+    expect(app.at(22_000).timing.doubtful).toBe(true);
+  });
+
   it('offers the time of a Done that was not recognised, and had to be said again', () => {
     const app = room();
     app.script({ ...UP_TO_PLL, 22_500: 'done' });
@@ -211,7 +258,7 @@ describe('dating a keyword', () => {
 
   it('offers the time of a Done that was taken for talk', () => {
     const app = room({ levels: false });
-    app.script({ ...UP_TO_PLL, 19_700: 'weather done tonight', 23_000: 'done' });
+    app.script({ ...UP_TO_PLL, 19_700: 'nearly done tonight', 23_000: 'done' });
     expect(app.at(22_500)).toMatchObject({ phase: 'solving', missedStop: true });
     expect(app.at(25_000).timing.earlierMs).toBe(18_000);
   });

@@ -4,7 +4,18 @@ import { isInSentence } from './sentence';
 import type { SpokenWord } from './utterance';
 import type { Candidate, WordTime } from './word-timer';
 
-export type Verdict = 'meant' | 'doubtful' | 'in-sentence' | 'other-voice';
+export interface Verdict {
+  kind: 'meant' | 'doubtful' | 'in-sentence' | 'other-voice';
+  /** The log odds of the evidence, for a word that isn't plainly talk. */
+  odds?: number;
+}
+
+// What each piece of evidence adds to the log odds that a word was meant.
+const TRANSCRIPT = { alone: 3, inTalk: -1.2, link: -1.8, clash: 1.7, ledIn: -0.5, loose: -3.5 };
+const COMPANY = { alone: 3.5, near: 1.5, crowded: -3 };
+const QUIETER = { fromDb: 6, toDb: 12, perDb: -1 };
+/** At these odds a word acts with no doubt, acts in doubt, or is held for later words to bear out. */
+const LEAST_ODDS = { meant: 1.5, doubtful: -0.75, held: -4.5 };
 
 /** A person who isn't heard says the word again after about this long. */
 const SAID_AGAIN_MS = { from: 900, to: 6000 };
@@ -18,34 +29,47 @@ export function isDue({ keyword, expecting }: SpokenWord, before: readonly Keywo
   return (keyword === 'check') === (checks < CHECKS_A_SOLVE && !saysNoChecks);
 }
 
+function transcriptOdds({ keyword, setting }: Candidate): number {
+  const { alone, inTalk, link, clash, ledIn, loose } = TRANSCRIPT;
+  const odds =
+    (isInSentence(setting) ? inTalk : alone) + setting.links * link + setting.clashes * clash;
+  if (setting.loose) return odds + loose;
+  return keyword === 'go' && setting.ledIn ? odds + ledIn : odds;
+}
+
+function soundOdds({ setting }: Candidate, { level, company }: WordTime): number {
+  const quieterDb = Math.max(0, Math.min(level?.underDb ?? 0, QUIETER.toDb) - QUIETER.fromDb);
+  // With no words near it in the transcript, sound near it is the cube's.
+  const isCompanyTalk = company && (company !== 'crowded' || setting.talkNearby !== 'none');
+  return quieterDb * QUIETER.perDb + (level?.rarity ?? 0) + (isCompanyTalk ? COMPANY[company] : 0);
+}
+
 /** Weighs the transcript, the pauses and the loudness, to tell a keyword from talk. */
 export class WordJudge {
   private quiet: Candidate[] = [];
 
-  verdictOn(word: Candidate, { loudness, company }: WordTime): Verdict {
+  verdictOn(word: Candidate, time: WordTime): Verdict {
     const { setting, keyword, due } = word;
+    const loudness = time.level?.loudness;
     const inSentence = isInSentence(setting);
+    // A clipped "check" can all but escape the meter, and one too many changes no time.
+    const mayBeClipped = keyword === 'check' && due && setting.links < 2;
+    const held: Verdict = { kind: 'in-sentence', odds: LEAST_ODDS.held };
     if (loudness === 'other') {
-      if (inSentence) return 'other-voice';
-      if (this.isSaidAgain(word)) return 'meant';
-      // A clipped "check" can all but escape the meter, and one too many changes no time.
-      return keyword === 'check' && setting.talkNearby === 'none' ? 'doubtful' : 'other-voice';
+      if (!inSentence && this.isSaidAgain(word)) return { kind: 'meant' };
+      if (keyword === 'check' && setting.talkNearby === 'none') return { kind: 'doubtful' };
+      return mayBeClipped ? held : { kind: 'other-voice' };
     }
+
+    const odds = transcriptOdds(word) + soundOdds(word, time);
+    if (odds < LEAST_ODDS.held) return mayBeClipped ? held : { kind: 'in-sentence' };
+    if (odds < LEAST_ODDS.doubtful) return { kind: 'in-sentence', odds };
     // "Okay, go" is meant, but people also say it to each other.
     const loose = setting.loose || (keyword === 'go' && setting.ledIn);
-
-    if (!inSentence) {
-      if (company === 'crowded' && setting.talkNearby !== 'none') return 'in-sentence';
-      return loose || loudness === 'unsure' ? 'doubtful' : 'meant';
-    }
-    // A clipped "check" can be too faint to date or to pick out, and one too many changes no time.
-    const isFaint = loudness === 'unsure' || (loudness === 'solver' && company === undefined);
-    if (isFaint && due && keyword === 'check') return 'doubtful';
-    // The rest of the sentence is someone else's only if the solver can be heard to say one word.
-    if (company === undefined || company === 'crowded') return 'in-sentence';
-    if (loudness === 'unsure') return 'other-voice';
-    const isClear = company === 'alone' && loudness === 'solver';
-    return isClear && due && !loose ? 'meant' : 'doubtful';
+    // The rest of a sentence is surely someone else's only if the solver can be heard to say one word.
+    const isClear = (!inSentence && setting.links === 0) || (due && time.company === 'alone');
+    const isSure = odds >= LEAST_ODDS.meant && isClear && !loose && loudness !== 'unsure';
+    return { kind: isSure ? 'meant' : 'doubtful', odds };
   }
 
   /** A solver who has moved away or lowered their voice must not be shut out. */

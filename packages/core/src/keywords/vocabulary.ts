@@ -15,7 +15,13 @@ interface Language {
   looseForms: string[];
   /** What people say just after a Stop or Done that they mean. */
   exclamations: string[];
+  /** The kinds of word that come next to each keyword in a sentence, from `wordKinds` or by an ending. */
+  neighbours?: Record<Keyword, Record<Side, string[]>>;
+  /** Each kind's words, with spaces between them. */
+  wordKinds?: Record<string, string>;
 }
+
+export type Side = 'before' | 'after';
 
 /** Words that a user has told the app to take as keywords, by their plain spelling. */
 export type AdoptedWords = Record<string, Keyword>;
@@ -28,6 +34,10 @@ export interface Vocabulary {
   countIns: Set<string>;
   looseForms: string[][];
   exclamations: Set<string>;
+  /** Whether `text` reads on as a sentence with the keyword. Undefined where that isn't known. */
+  readsOn(keyword: Keyword, side: Side, text: string): boolean | undefined;
+  /** The keywords as they are rightly spelt. */
+  names: Set<string>;
   hints: string[];
 }
 
@@ -79,6 +89,15 @@ export function plainWords(text: string): string[] {
   );
 }
 
+function readsOnIn({ neighbours, wordKinds }: Language): Vocabulary['readsOn'] {
+  if (!neighbours || !wordKinds) return () => undefined;
+  const kinds = new Map(Object.entries(wordKinds).map(([kind, list]) => [kind, plainWords(list)]));
+  return (keyword, side, text) =>
+    neighbours[keyword][side].some((kind) =>
+      kind.startsWith('-') ? text.endsWith(kind.slice(1)) : kinds.get(kind)?.includes(text),
+    );
+}
+
 export function vocabularyFor(locale: string, adopted: AdoptedWords = {}): Vocabulary {
   const languages = [ENGLISH, languageOf(locale)];
   const keywords = new Map(Object.entries(adopted));
@@ -107,6 +126,8 @@ export function vocabularyFor(locale: string, adopted: AdoptedWords = {}): Vocab
     countIns: setOf('countIns'),
     looseForms: languages.flatMap(({ looseForms }) => looseForms.map(plainWords)),
     exclamations: setOf('exclamations'),
+    readsOn: readsOnIn(languageOf(locale)),
+    names: new Set(languages.flatMap(({ words }) => Object.values(words).flatMap(plainWords))),
     hints: [...new Set(hints)],
   };
 }

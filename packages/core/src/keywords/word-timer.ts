@@ -1,21 +1,22 @@
 import type { TimeSource } from '@cube-timer/shared/records';
 import { MIN_GAP_MS } from './accepted';
-import { findBursts, isPlainlySpeech, loudnessOf, type Burst } from './bursts';
+import { isPlainlySpeech, type Burst } from './bursts';
 import type { SoundEvidence } from './confidence';
-import { KEPT_MS, type LevelHistory, type LevelTrace } from './levels';
+import { KEPT_MS, type LevelHistory } from './levels';
 import {
-  CLOSEST_VOWELS_MS,
   WORD_TAIL_MS,
+  isSameSound,
   latestBursts,
   matchBursts,
-  neighboursOf,
   type SearchWindow,
 } from './matching';
 import { wordStartMs } from './onset';
-import { isInSentence, type Setting } from './sentence';
-import type { Loudness, SolverVoice } from './solver-voice';
+import { TALKING_PACE_MS, isInSentence, type Setting } from './sentence';
+import type { SolverVoice } from './solver-voice';
+import { asLoudDb, isAmbiguous, soundsIn, strayBefore, type Sounds } from './sounds';
 import { cameWithLater, type SpokenWord } from './utterance';
 import { voicingOf, type Company, type Spoken } from './voicing';
+import { levelOf, loudestWithin, type WordLevel } from './word-level';
 
 /** A word that spells a keyword or a command, and may or may not have been meant as one. */
 export interface Candidate extends SpokenWord {
@@ -31,23 +32,18 @@ export interface WordTime {
   /** The sound that it was matched to, if that is surely speech. */
   burst?: Burst;
   /** Absent where the levels can't tell. */
-  loudness?: Loudness;
+  level?: WordLevel;
   company?: Company;
+  /** Another sound of the solver's, which no likelier word has, could as well be this word. */
+  ambiguous?: boolean;
   /** When the solver last said a single word that is no keyword's, since the keyword before. */
   strayAtMs?: number;
 }
 
 export interface TimedWord {
-  word: SpokenWord;
+  word: Candidate;
   time: WordTime;
   doubtful: boolean;
-}
-
-interface Sounds {
-  trace: LevelTrace;
-  all: Burst[];
-  /** Those loud enough to be the solver's. */
-  near: Burst[];
 }
 
 export const USUAL_DELAY_MS = 700;
@@ -66,8 +62,8 @@ const OPEN_TO_CHANGE_MS = 2500;
 const LEARNING_RATE = 0.04;
 /** For a word so late that the delay in use must be far too short. */
 const SURPRISE_RATE = 0.5;
-/** A meter that sent less than this share of its readings may have missed the word. */
-const COVERED_SHARE = 0.8;
+/** Where a vowel can lie, from the time that the recogniser gives for its word. */
+const TIMED_VOWEL_MS = { before: 250, after: 450 };
 
 /** The recogniser's own time for the word, unless it can't be true. */
 export function claimedStartMs({ startMs, seenMs, followers }: SpokenWord): number | null {
@@ -93,7 +89,8 @@ function placeOf({ keyword, setting }: Candidate): SearchWindow['place'] {
 /** A due Go comes first, since a Check after it is due only for as long as the Go counts. */
 function likelihoodOf({ keyword, due, setting }: Candidate): number {
   const dueShare = keyword === 'go' ? 0.8 : 0.5;
-  return (due ? dueShare : 0) + (isInSentence(setting) ? 0 : 0.2);
+  const standsOut = !isInSentence(setting) || setting.clashes > 0;
+  return (due ? dueShare : 0) + (Number(standsOut) - setting.links) * 0.2;
 }
 
 /** Keeps distinct words apart, unless it was the recogniser that put both so close. */
@@ -132,7 +129,7 @@ export class WordTimer {
     return words.map((word) => {
       const estimate = this.estimates.get(word.id) ?? this.byDelay(word);
       const claimedMs = claimedStartMs(word);
-      return claimedMs === null ? estimate : { ...estimate, atMs: claimedMs, source: 'word' };
+      return claimedMs === null ? estimate : { ...estimate, atMs: claimedMs, source: 'word', ambiguous: false };
     });
   }
 
@@ -153,30 +150,33 @@ export class WordTimer {
     return Math.max(LONGEST_DELAY_MS, this.delayMs * 1.75);
   }
 
-  private byDelay({ seenMs, followers }: SpokenWord): WordTime {
-    const atMs = seenMs - this.delayMs - followers * WORD_PACE_MS;
+  private byDelay({ seenMs, followers, setting }: Candidate): WordTime {
+    const paceMs = isInSentence(setting) ? TALKING_PACE_MS : WORD_PACE_MS;
+    const atMs = seenMs - this.delayMs - followers * paceMs;
     return { atMs, source: 'delay', sound: 'unknown' };
   }
 
   private windowOf(word: Candidate): SearchWindow {
-    const { seenMs, followers } = word;
+    const { seenMs, followers, setting } = word;
+    const claimedMs = claimedStartMs(word);
+    // Only among other words does it matter enough to stake the word on the recogniser's time.
+    const isPinned = claimedMs !== null && setting.talkNearby !== 'none';
+    const pauseMs = isInSentence(setting) ? TALKING_PACE_MS : LONGEST_PAUSE_IN_RESULT_MS;
     return {
-      expectedMs: claimedStartMs(word) ?? this.byDelay(word).atMs,
-      fromMs: seenMs - this.longestDelayMs - followers * LONGEST_PAUSE_IN_RESULT_MS,
-      toMs: seenMs - SHORTEST_DELAY_MS,
+      expectedMs: claimedMs ?? this.byDelay(word).atMs,
+      fromMs: isPinned
+        ? claimedMs - TIMED_VOWEL_MS.before
+        : seenMs - this.longestDelayMs - followers * pauseMs,
+      toMs: isPinned ? claimedMs + TIMED_VOWEL_MS.after : seenMs - SHORTEST_DELAY_MS,
       place: placeOf(word),
       likelihood: likelihoodOf(word),
+      // Among talk, the louder of two sounds may well be the solver's own sentence.
+      enoughDb: setting.talkNearby === 'none' ? Infinity : asLoudDb(this.solver),
     };
   }
 
-  private listen(spanMs?: number): Sounds {
-    const trace = this.levels.trace(spanMs);
-    const all = findBursts(trace);
-    return { trace, all, near: all.filter(({ db }) => this.solver.judge(db) !== 'other') };
-  }
-
   private estimate(words: readonly Candidate[], afterMs: number): void {
-    let sounds = this.listen();
+    let sounds = soundsIn(this.levels.trace(), this.solver);
     let matched = matchBursts(
       words.map((word) => this.windowOf(word)),
       sounds.near,
@@ -189,14 +189,20 @@ export class WordTimer {
     });
     if (isAmiss) {
       // Looks further back, for words that were very late or were held until the next was said.
-      const further = this.listen(KEPT_MS);
+      const further = soundsIn(this.levels.trace(KEPT_MS), this.solver);
       const windows = lone.map((word) => ({
         fromMs: word.seenMs - (cameWithLater(word, words) ? KEPT_MS : LONGEST_SLOW_DELAY_MS),
         toMs: word.seenMs + REPORTED_BEFORE_VOWEL_MS,
       }));
-      const late = latestBursts(windows, further.near.filter(isPlainlySpeech), afterMs);
-      if (late)
-        [sounds, matched] = [further, words.map((word) => late[lone.indexOf(word)] ?? null)];
+      const kept = matched.map((burst, index) => (lone.includes(words[index]) ? null : burst));
+      const free = further.near.filter(
+        (burst) => isPlainlySpeech(burst) && !kept.some((other) => isSameSound(burst, other)),
+      );
+      const late = latestBursts(windows, free, afterMs);
+      if (late) {
+        sounds = further;
+        matched = words.map((word, index) => late[lone.indexOf(word)] ?? kept[index]);
+      }
     }
 
     if (words.length === 1 && !matched[0] && words[0].setting.talkNearby === 'none') {
@@ -212,11 +218,20 @@ export class WordTimer {
     let lastMs = afterMs;
     words.forEach((word, index) => {
       const burst = matched[index];
-      const time = burst
-        ? this.byBurst(word, burst, sounds, spoken)
-        : this.unmatched(word, sounds, takenMs);
-      const strayAtMs = burst ? this.strayBefore(word, burst, sounds, lastMs) : undefined;
-      this.estimates.set(word.id, { ...time, strayAtMs });
+      const time = burst ? this.byBurst(word, burst, sounds, spoken) : this.unmatched(word, sounds);
+      // If nothing as loud as the solver can be its sound, it was another voice.
+      const window = this.windowOf(word);
+      const othersMs = takenMs.filter((vowelMs) => vowelMs !== burst?.vowelMs);
+      const db = time.burst?.db ?? loudestWithin(window, sounds.trace, othersMs);
+      if (db !== undefined) time.level = levelOf(db, window, sounds.trace, this.solver, word.id);
+      const stray = strayBefore(burst?.vowelMs ?? window.fromMs, lastMs, sounds);
+      const claimed = matched.filter((_, other) => words[other].due || other === index);
+      const fromMs = Math.max(window.fromMs, afterMs + WORD_TAIL_MS);
+      this.estimates.set(word.id, {
+        ...time,
+        strayAtMs: stray && wordStartMs(word, stray, sounds.all, sounds.trace),
+        ambiguous: isAmbiguous(word, time.burst, fromMs, claimed, sounds),
+      });
       lastMs = burst?.vowelMs ?? lastMs;
     });
   }
@@ -235,53 +250,14 @@ export class WordTimer {
       this.solver.usualDb(),
     );
     const atMs = wordStartMs(word, { ...burst, vowelMs }, all, trace);
-    if (burst.trust === 1) {
-      const loudness = this.solver.judge(burst.db, word.id);
-      return { atMs, source: 'burst', sound: 'burst', burst, loudness, company };
-    }
+    if (burst.trust === 1) return { atMs, source: 'burst', sound: 'burst', burst, company };
     // A doubtful burst moves the time only part of the way, so that a wrong one does little harm.
     const guess = this.byDelay(word);
     return { ...guess, atMs: guess.atMs + (atMs - guess.atMs) * burst.trust };
   }
 
-  /** If nothing as loud as the solver can be its sound, it was another voice. */
-  private unmatched(word: Candidate, { trace, all }: Sounds, takenMs: readonly number[]): WordTime {
-    const { kind, frames, periodMs } = trace;
-    const { fromMs, toMs } = this.windowOf(word);
-    const within = loudnessOf(trace)
-      .map((db, index) => ({ db, atMs: frames[index].atMs }))
-      .filter(({ atMs }) => atMs >= fromMs && atMs < toMs);
-    const free = within.filter(({ atMs }) =>
-      takenMs.every(
-        (vowelMs) => atMs < vowelMs - CLOSEST_VOWELS_MS || atMs > vowelMs + WORD_TAIL_MS,
-      ),
-    );
-    const covered = within.length * periodMs >= this.longestDelayMs * COVERED_SHARE;
-    const loudestDb = Math.max(...free.map(({ db }) => db));
-    const silent = this.meterHasMatched && kind === 'fine' && all.length === 0;
-    return {
-      ...this.byDelay(word),
-      sound: silent ? 'silence' : 'unknown',
-      loudness: covered && free.length > 0 ? this.solver.judge(loudestDb, word.id) : undefined,
-    };
-  }
-
-  private strayBefore(
-    word: Candidate,
-    { vowelMs }: Burst,
-    { trace, all, near }: Sounds,
-    afterMs: number,
-  ): number | undefined {
-    const stray = near
-      .filter(
-        (burst) =>
-          burst.vowelMs >= afterMs + WORD_TAIL_MS &&
-          burst.vowelMs < vowelMs &&
-          isPlainlySpeech(burst) &&
-          this.solver.judge(burst.db) === 'solver' &&
-          neighboursOf(burst, near).length === 0,
-      )
-      .pop();
-    return stray && wordStartMs(word, stray, all, trace);
+  private unmatched(word: Candidate, { trace, all }: Sounds): WordTime {
+    const silent = this.meterHasMatched && trace.kind === 'fine' && all.length === 0;
+    return { ...this.byDelay(word), sound: silent ? 'silence' : 'unknown' };
   }
 }

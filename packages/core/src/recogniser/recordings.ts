@@ -1,7 +1,8 @@
 // The recogniser on whole recordings, by the same code that listens live.
 import type { Keyword } from '../interfaces';
 import { NO_MARKS, reduceVoice, type VoiceEvent } from '../timer/voice';
-import { checksIn, courseOf } from '../timer/voice-marks';
+import { checksIn } from '../timer/voice-mark';
+import { courseOf } from '../timer/voice-course';
 import { readVoiceSolve, type VoiceMarks } from '../timer/voice-solve';
 import { HOP } from './features';
 import { Spotter, type SpotterEvent } from './spotter';

@@ -50,6 +50,8 @@ export function formatSpokenTime(ms: number): string {
   return minutes > 0 ? `${formatCount(minutes, 'minute')} ${seconds}` : seconds;
 }
 
-export function formatSpokenResult(solve: TimedSolve): string {
-  return solve.penalty === 'dnf' ? 'DNF' : formatSpokenTime(effectiveMs(solve));
+export function formatSpokenResult(solve: TimedSolve & { doubtful?: boolean }): string {
+  if (solve.penalty === 'dnf') return 'DNF';
+  const time = formatSpokenTime(effectiveMs(solve));
+  return solve.doubtful ? `${time}. Is this right?` : time;
 }

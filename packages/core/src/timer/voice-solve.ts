@@ -1,7 +1,8 @@
 import { CHECKS_A_SOLVE } from '../keywords';
 import type { SolveTiming } from './solve-timing';
-import { checksIn, courseOf, type VoiceMarks } from './voice-marks';
-import { likeliestChecks, missedStops, splitsOf, timingOf } from './voice-timing';
+import { courseOf, type VoiceMarks } from './voice-course';
+import { checksIn, isSure } from './voice-mark';
+import { missedStops, splitsOf, timingOf } from './voice-timing';
 
 export { CHECKS_A_SOLVE, type VoiceMarks };
 
@@ -34,18 +35,19 @@ export function readVoiceSolve(marks: VoiceMarks): VoiceSolve {
   if (!course) return { phase: 'waiting' };
   const { start, between, end, earlyStop } = course;
   if (!end) {
+    const checks = checksIn(between);
+    const sure = checks.filter(isSure);
     return {
       phase: 'solving',
       startedAtMs: start.atMs,
-      splitsMs: splitsOf(start, likeliestChecks(checksIn(between)).slice(0, CHECKS_A_SOLVE)),
+      splitsMs: splitsOf(start, (sure.length >= CHECKS_A_SOLVE ? sure : checks).slice(0, CHECKS_A_SOLVE)),
       lost: marks.lost,
       missedStop: missedStops(course, marks).length > 0,
     };
   }
   return {
     phase: end.word === 'cancel' ? 'cancelled' : 'stopped',
-    timing: timingOf(course, end, marks),
-    startedAtMs: start.atMs,
+    ...timingOf(course, end, marks),
     endedAtMs: end.atMs,
     resumed: earlyStop !== undefined,
     endId: end.id ?? null,

@@ -2,36 +2,29 @@ import { SOLVE_MAX_MARKS, type SolveMark, type Splits } from '@cube-timer/shared
 import { CHECKS_A_SOLVE, isStop } from '../keywords';
 import { elapsedMs, plainTiming, type SolveTiming } from './solve-timing';
 import { splitsBetween } from './splits';
-import {
-  SAME_START_MS,
-  checksIn,
-  isStopDue,
-  stageChecks,
-  type Course,
-  type Mark,
-  type VoiceMarks,
-} from './voice-marks';
+import { habitBefore, type Course, type VoiceMarks } from './voice-course';
+import { SAME_START_MS, checksIn, isStopDue, isSure, isUnusualEnd, stageChecks, usualTimeMs, type Habit, type Mark } from './voice-mark';
+import { MISSED_WORD, misfitsOf, oddsInPlace, readingsOf, type Reading } from './voice-reading';
 
-/** A cross that takes more of a solve than this suggests that the clock started too soon. */
-const LONGEST_CROSS_SHARE = 0.45;
-/** A solve that carried on this much longer than the one before may be two solves. */
-const LONGEST_RESUMED = 1.5;
+/** The log odds by which a reading must beat every other, or the user is asked about it. */
+const BEYOND_DOUBT = 4;
+/** A solve that was joined from two parts is queried if it is any less like a usual one. */
+const JOINED_MISFIT = 3;
+/** An end is queried if the solve would be this much more usual had it ended one repeat sooner. */
+const REPEAT_MISFIT = 1.2;
+const SOLVES_TO_A_HABIT = 3;
+/** Two marks this close are one word, dated twice. */
+const SAME_WORD_MS = 600;
 /** An unrecognised word any nearer to the end is too late to be the Check that was missed. */
 const SHORTEST_PLL_SHARE = 0.15;
 /** A solver whose Done was not heard says it again within this time. */
-const SAID_AGAIN_MS = { least: 1800, usual: 3500, most: 8000 };
+const SAID_AGAIN_MS = { least: 1800, typical: 2200, usual: 3500, most: 8000 };
 
 export function splitsOf(start: Mark, ends: readonly Mark[]): number[] {
   return splitsBetween(
     start.atMs,
     ends.map(({ atMs }) => atMs),
   );
-}
-
-/** Where there are too many Checks, the doubtful ones are those to go. */
-export function likeliestChecks(checks: readonly Mark[]): readonly Mark[] {
-  const sure = checks.filter(({ doubtful }) => !doubtful);
-  return sure.length >= CHECKS_A_SOLVE ? sure : checks;
 }
 
 /** The Stops and Dones that didn't stop the clock, and may have been meant to. */
@@ -44,6 +37,7 @@ export function missedStops({ start, between, end }: Course, { heard, habit }: V
   const mayBeEnd = ({ atMs }: Mark): boolean => {
     const { least, usual, most } = SAID_AGAIN_MS;
     const gapMs = endMs - atMs;
+    if (gapMs < SAME_WORD_MS) return false;
     if (isStopDue(between, habit)) return !end || gapMs <= most;
     const isTooLateForCheck = gapMs < (endMs - start.atMs) * SHORTEST_PLL_SHARE;
     return isTooLateForCheck || (gapMs >= least && gapMs <= usual);
@@ -56,32 +50,39 @@ export function missedStops({ start, between, end }: Course, { heard, habit }: V
 
 /** Whether the marks leave it open that the solve began or ended at another time. */
 function isTimeInDoubt(
-  course: Course,
-  end: Mark,
-  checks: readonly Mark[],
-  marks: VoiceMarks,
+  { candidates, earlyStop }: Course,
+  { start, checks, end, misfit, startMisfit }: Reading,
+  rivals: readonly Reading[],
+  habit: Habit,
 ): boolean {
-  const { start, between, restarted, earlyStop } = course;
-  if (start.restored || end.undated || (restarted && start.doubtful)) return true;
+  const timeMs = end.atMs - start.atMs;
+  // If it was talk, then the solver's own word must also have been missed.
+  const isBorneOut = (mark: Mark, against: number): boolean =>
+    !mark.talk &&
+    !mark.ambiguous &&
+    (isSure(mark) || oddsInPlace(mark, timeMs, habit) + MISSED_WORD - against >= BEYOND_DOUBT);
 
-  const crossEndMs = checks[0]?.atMs ?? end.atMs;
-  const isWhole = checks.length >= CHECKS_A_SOLVE;
-  const crossFits = crossEndMs - start.atMs <= (end.atMs - start.atMs) * LONGEST_CROSS_SHARE;
-  if (earlyStop) {
-    const wentOn = checks.some(({ atMs }) => atMs > earlyStop.atMs);
-    const usualMs = marks.closed?.habit.timeMs ?? Infinity;
-    if (end.atMs - start.atMs > usualMs * LONGEST_RESUMED) return true;
-    // After a Stop in the cross, three Checks could also be the next solve with its Go missed.
-    return !isWhole || !wentOn || (crossEndMs > earlyStop.atMs && !crossFits);
-  }
-  const hasOtherStart = between.some(
-    ({ word, atMs, doubtful }) =>
-      word === 'go' &&
-      atMs - start.atMs >= SAME_START_MS &&
-      (checks.length > CHECKS_A_SOLVE || (atMs < crossEndMs && !doubtful)),
-  );
-  const startIsBorneOut = isWhole ? crossFits : isStopDue(between, marks.habit);
-  return hasOtherStart || end.doubtful === true || (start.doubtful === true && !startIsBorneOut);
+  const crossEndMs = (checks.find(Boolean) ?? end).atMs;
+  const fromStartMs = ({ atMs }: Mark): number => Math.abs(atMs - start.atMs);
+  const hasOtherStart =
+    rivals.some((rival) => fromStartMs(rival.start) >= SAME_WORD_MS) ||
+    candidates
+      .filter((mark) => mark.word === 'go' && isSure(mark) && mark.atMs < crossEndMs)
+      .some((go) => fromStartMs(go) >= SAME_START_MS);
+  if (start.restored || hasOtherStart || !isBorneOut(start, startMisfit)) return true;
+
+  const isUnmeasured = end.doubtful && end.odds === undefined;
+  const isOddlyEarly = habit.last.length >= SOLVES_TO_A_HABIT && isUnusualEnd(end, habit) && timeMs < (usualTimeMs(habit) ?? 0);
+  if (end.undated || isUnmeasured || isOddlyEarly || !isBorneOut(end, misfit)) return true;
+
+  // A Done that nothing heard shows only as a PLL that is too long by the wait to say it again.
+  const firstEnd = { ...end, atMs: end.atMs - SAID_AGAIN_MS.typical };
+  const mayBeRepeat = habit.last.length > 0 && firstEnd.atMs > (checks[2] ?? end).atMs;
+  if (mayBeRepeat && misfit - misfitsOf(start, checks, firstEnd, habit).misfit > REPEAT_MISFIT)
+    return true;
+
+  if (!earlyStop) return false;
+  return misfit > JOINED_MISFIT || !checks.some((check) => check && check.atMs > earlyStop.atMs);
 }
 
 function recordOf(start: Mark, deciding: readonly Mark[], others: readonly Mark[]): SolveMark[] {
@@ -92,12 +93,19 @@ function recordOf(start: Mark, deciding: readonly Mark[], others: readonly Mark[
 }
 
 /** All that is saved of a solve that has ended, with a sign on whatever is unsure. */
-export function timingOf(course: Course, end: Mark, marks: VoiceMarks): SolveTiming {
-  const { start, between, earlyStop } = course;
-  const heard = checksIn(between);
-  const called = stageChecks(likeliestChecks(heard), start, end);
+export function timingOf(
+  course: Course,
+  end: Mark,
+  marks: VoiceMarks,
+): { startedAtMs: number; timing: SolveTiming } {
+  const { between, candidates, earlyStop } = course;
+  const habit = habitBefore(course, marks);
+  const [reading, ...less] = readingsOf(course, end, habit);
+  const rivals = less.filter(({ odds }) => reading.odds - odds < BEYOND_DOUBT);
+  const { start } = reading;
+  const heard = checksIn(candidates).filter(({ atMs, talk }) => !talk && atMs > start.atMs);
   // Splits are never invented, so a Check that nothing dates counts as not heard.
-  const checks = called.filter(({ undated }) => !undated).slice(0, CHECKS_A_SOLVE);
+  const checks = reading.checks.flatMap((check) => (check && !check.undated ? check : []));
   const voiceLost = end.source === 'touch';
   const hasSplits = checks.length === CHECKS_A_SOLVE && !voiceLost;
   const missed = missedStops(course, marks);
@@ -106,7 +114,7 @@ export function timingOf(course: Course, end: Mark, marks: VoiceMarks): SolveTim
     ...heard.filter(({ undated }) => !undated),
     ...between.filter(isStop),
     ...missed.filter(({ talk }) => !talk),
-  ];
+  ].filter(({ atMs }) => atMs > start.atMs);
 
   const timing: SolveTiming = {
     ...plainTiming(start.atMs, end.atMs),
@@ -115,14 +123,19 @@ export function timingOf(course: Course, end: Mark, marks: VoiceMarks): SolveTim
     markSources: [start, ...checks, end].map(({ source }) => source),
     marks: recordOf(start, [...checks, end, ...(earlier ? [earlier] : [])], others),
   };
-  if (earlier) timing.earlierMs = elapsedMs(start.atMs, earlier.atMs);
-  if (isTimeInDoubt(course, end, called, marks)) timing.doubtful = true;
-  const isGuessed = checks.some(({ doubtful, source }) => doubtful && source === 'delay');
-  if (hasSplits && (called.length > CHECKS_A_SOLVE || isGuessed)) timing.splitsDoubtful = true;
+  if (earlier && earlier.atMs > start.atMs) timing.earlierMs = elapsedMs(start.atMs, earlier.atMs);
+  if (isTimeInDoubt(course, reading, rivals, habit)) timing.doubtful = true;
+  const isFaint = (check: Mark): boolean =>
+    check.talk === true && oddsInPlace(check, timing.timeMs, habit) < MISSED_WORD;
+  const areSplitsOpen =
+    stageChecks(heard.filter(isSure), start, end).length > CHECKS_A_SOLVE ||
+    checks.some((check) => check.ambiguous || isFaint(check)) ||
+    rivals.some((rival) => rival.checks.some((check, stage) => check !== checks[stage]));
+  if (hasSplits && areSplitsOpen) timing.splitsDoubtful = true;
 
   // A solve cancelled before PLL was probably unfinished, and must not become a false best.
   // Nor may one whose start is unknown.
-  if (start.undated) return { ...timing, penalty: 'dnf', dnfReason: 'undated-start' };
   const isUnfinished = end.word === 'cancel' && heard.length < CHECKS_A_SOLVE;
-  return isUnfinished ? { ...timing, penalty: 'dnf', dnfReason: 'cancelled' } : timing;
+  const dnfReason = start.undated ? 'undated-start' : isUnfinished && 'cancelled';
+  return { startedAtMs: start.atMs, timing: dnfReason ? { ...timing, penalty: 'dnf', dnfReason } : timing };
 }

@@ -223,6 +223,41 @@ describe('a doubtful word', () => {
   });
 });
 
+describe('with the solver’s pace known', () => {
+  const earlier = [180_000, 120_000, 60_000].flatMap((agoMs) => [
+    ...[...IN_PLL, DONE].map(({ heard }) => said(heard.word, heard.atMs - agoMs)),
+    CLOSED,
+  ]);
+  const next = (...events) => after(...earlier, ...events);
+  const held = (word, atMs) => said(word, atMs, { confidence: 0, talk: true, odds: -3 });
+
+  it('ends on a Done that was taken for talk only if it is on time, and queries it', () => {
+    expect(next(...IN_PLL, held('done', 24_410)).timing).toMatchObject({
+      splitsMs: SPLITS_MS,
+      doubtful: true,
+    });
+    expect(next(...IN_PLL, held('done', 20_300)).phase).toBe('solving');
+    expect(next(...IN_PLL, held('stop', 24_410)).phase).toBe('solving');
+  });
+
+  it('queries a quick solve that ends on a word that the solver doesn’t use', () => {
+    expect(next(...IN_PLL, said('stop', 23_000)).timing.doubtful).toBe(true);
+    expect(next(...IN_PLL, said('done', 23_000)).timing.doubtful).toBeUndefined();
+  });
+
+  it('lets a later Done overrule one that left no time for PLL', () => {
+    expect(next(...IN_PLL, said('done', 20_200), CLOSED, DONE)).toMatchObject({
+      resumed: true,
+      timing: { timeMs: 23_410, earlierMs: 19_200, doubtful: true },
+    });
+  });
+
+  it('keeps a whole solve apart from one that was given up before it', () => {
+    const givenUp = [said('go', -9000), said('stop', -7000), CLOSED];
+    expect(next(...givenUp, ...IN_PLL, DONE)).toMatchObject({ resumed: false, startedAtMs: 1000 });
+  });
+});
+
 describe('an early Stop', () => {
   const [, CROSS, F2L, OLL] = IN_PLL;
   const STOPPED = [GO, CROSS, said('stop', 9000), CLOSED];

@@ -2,7 +2,8 @@ import type { HeardKeyword, Withdrawal } from '../interfaces';
 import { MIN_CONFIDENCE, isStop } from '../keywords';
 import { leavesPadClear, type PadEvent } from './solve-timing';
 import { isStrayTouch } from './stray-touch';
-import { checksIn, courseOf, type Mark, type VoiceMarks } from './voice-marks';
+import { courseOf, habitBefore, type VoiceMarks } from './voice-course';
+import { checksIn, type Mark } from './voice-mark';
 import { readVoiceSolve } from './voice-solve';
 
 export const HOLD_TO_STOP_MS = 1000;
@@ -26,8 +27,10 @@ export const NO_MARKS: VoiceMarks = {
   lost: false,
   hand: null,
   closed: null,
-  habit: { saysChecks: false, endWord: 'done', timeMs: Infinity },
+  habit: { saysChecks: false, last: [] },
 };
+
+const HABIT_SOLVES = 5;
 
 type Heard = VoiceMarks['heard'][number];
 
@@ -42,7 +45,7 @@ function amend(marks: VoiceMarks, id: number, amended: (mark: Heard) => Heard): 
     heard: marks.heard.map((other) => (other === old ? mark : other)),
   });
   const course = courseOf(marks);
-  if (course?.start !== old || next.confidence >= MIN_CONFIDENCE) return replacing(next);
+  if (course?.start !== old || old.talk || next.confidence >= MIN_CONFIDENCE) return replacing(next);
 
   // Once a solve is plainly under way, no second thought about its Go can take it back.
   if (marks.lost || course.end || course.between.some(({ word }) => word !== 'go')) {
@@ -62,19 +65,18 @@ function amend(marks: VoiceMarks, id: number, amended: (mark: Heard) => Heard): 
 function close(marks: VoiceMarks): VoiceMarks {
   const course = courseOf(marks);
   if (!course?.end) return marks;
-  const { start, between, end, earlyStop } = course;
+  const { start, between, end } = course;
   // The word that ended the solve stays for the 300 ms rule, and a Go said since then counts.
   const heard = marks.lost ? [] : marks.heard.filter(({ atMs }) => atMs >= end.atMs);
   const next = { ...NO_MARKS, heard, notBeforeMs: end.atMs, habit: marks.habit };
   if (marks.lost || !isStop(end)) return next;
-  const habit = (earlyStop && marks.closed?.habit) ?? marks.habit;
+  const habit = habitBefore(course, marks);
   return {
     ...next,
     closed: { course: { ...course, end }, habit },
     habit: {
       saysChecks: checksIn(between).length > 0,
-      endWord: end.word,
-      timeMs: end.atMs - start.atMs,
+      last: [...habit.last, { endWord: end.word, timeMs: end.atMs - start.atMs }].slice(-HABIT_SOLVES),
     },
   };
 }
@@ -107,6 +109,7 @@ export function reduceVoice(marks: VoiceMarks, event: VoiceEvent): VoiceMarks {
         confidence: 0,
         settled: true,
         talk: event.talk,
+        odds: undefined,
       }));
     case 'lost':
       return solve.phase === 'waiting' ? NO_MARKS : { ...marks, lost: true };

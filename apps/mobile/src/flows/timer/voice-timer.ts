@@ -11,6 +11,7 @@ import { deviceClock } from '../../lib/device/clock';
 import { logError } from '../../lib/device/errors';
 import { onSolveClock, solveClock } from '../../lib/device/solve-clock';
 import { useLastSolve, type FinishedSolve } from '../../store/last-solve';
+import { records } from '../../store/records';
 import {
   drawScramble,
   useTimerState,
@@ -56,6 +57,12 @@ function retimed(first: FinishedSolve, timing: SolveTiming): FinishedSolve {
   return { ...timing, id, mode, scramble, createdAt, sessionId, ...(retry && { retry }) };
 }
 
+/** Only the saved solve says whether it is doubtful against the session's pace. */
+function readAloud(solve: FinishedSolve): void {
+  if (voiceOptions().readResult)
+    void speak(formatSpokenResult(records.get('solve', solve.id) ?? solve));
+}
+
 function closeSolve(draft: FinishedSolve): void {
   const solve = currentSolve();
   if (!('timing' in solve)) return;
@@ -65,8 +72,7 @@ function closeSolve(draft: FinishedSolve): void {
     showToast('Solve cancelled', { label: 'Undo', onPress: () => void saveSolve(settled) });
   } else {
     lastSaved = settled;
-    void saveSolve(settled);
-    if (voiceOptions().readResult) void speak(formatSpokenResult(settled));
+    void saveSolve(settled).then(() => readAloud(settled));
   }
   if (!solve.resumed) drawScramble();
   sendVoice({ type: 'closed' });

@@ -169,6 +169,10 @@ describe('Voice mode', () => {
     expect(createAudioPlayer.mock.results[0].value.play).toHaveBeenCalledTimes(3);
     await say([680, 'done']);
     expect(Speech.speak).toHaveBeenCalledWith('11.41', expect.anything());
+
+    await say(...TO_PLL, [1680, 'done']);
+    await say(...TO_PLL, [680, 'stop']);
+    expect(Speech.speak).toHaveBeenLastCalledWith('10.41. Is this right?', expect.anything());
   });
 
   it('is disabled, with a link to settings, when permission is denied', async () => {
