@@ -59,7 +59,8 @@ export function isAmbiguous(
 ): boolean {
   if (setting.ledIn || setting.exclaimed) return false;
   const { trace, solvers } = sounds;
-  const isAmongTalk = setting.talkNearby !== 'none' && trace.kind === 'fine' && trace.frames.length > 0;
+  const isAmongTalk =
+    setting.talkNearby !== 'none' && trace.kind === 'fine' && trace.frames.length > 0;
   if (!burst) return isAmongTalk;
   const toMs = seenMs - RIVAL_MS.beforeReport;
   // A word that is mostly hiss makes no burst, and then one from the talk is taken for it.

@@ -40,7 +40,9 @@ export function loudestWithin(
   );
   const loudestDb = Math.max(...free.map(({ db }) => db));
   const neededMs = Math.min(COVERED_MS, toMs - fromMs) * COVERED_SHARE;
-  return within.length * trace.periodMs >= neededMs && loudestDb > -Infinity ? loudestDb : undefined;
+  return within.length * trace.periodMs >= neededMs && loudestDb > -Infinity
+    ? loudestDb
+    : undefined;
 }
 
 export function levelOf(

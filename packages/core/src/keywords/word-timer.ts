@@ -129,7 +129,9 @@ export class WordTimer {
     return words.map((word) => {
       const estimate = this.estimates.get(word.id) ?? this.byDelay(word);
       const claimedMs = claimedStartMs(word);
-      return claimedMs === null ? estimate : { ...estimate, atMs: claimedMs, source: 'word', ambiguous: false };
+      return claimedMs === null
+        ? estimate
+        : { ...estimate, atMs: claimedMs, source: 'word', ambiguous: false };
     });
   }
 

@@ -98,7 +98,9 @@ export function readingsOf(
   const isRepeat = ({ atMs }: Mark): boolean =>
     isSure(running) && atMs > running.atMs && atMs - running.atMs < SAME_START_MS;
   const gos =
-    running.source === 'touch' ? [] : before.filter((mark) => mark.word === 'go' && !isRepeat(mark));
+    running.source === 'touch'
+      ? []
+      : before.filter((mark) => mark.word === 'go' && !isRepeat(mark));
   return [...new Set([running, ...likeliest(gos)])]
     .flatMap((start) => {
       const heard = checksIn(before).filter(({ atMs }) => atMs > start.atMs);

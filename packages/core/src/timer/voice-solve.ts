@@ -40,7 +40,10 @@ export function readVoiceSolve(marks: VoiceMarks): VoiceSolve {
     return {
       phase: 'solving',
       startedAtMs: start.atMs,
-      splitsMs: splitsOf(start, (sure.length >= CHECKS_A_SOLVE ? sure : checks).slice(0, CHECKS_A_SOLVE)),
+      splitsMs: splitsOf(
+        start,
+        (sure.length >= CHECKS_A_SOLVE ? sure : checks).slice(0, CHECKS_A_SOLVE),
+      ),
       lost: marks.lost,
       missedStop: missedStops(course, marks).length > 0,
     };

@@ -3,7 +3,17 @@ import { CHECKS_A_SOLVE, isStop } from '../keywords';
 import { elapsedMs, plainTiming, type SolveTiming } from './solve-timing';
 import { splitsBetween } from './splits';
 import { habitBefore, type Course, type VoiceMarks } from './voice-course';
-import { SAME_START_MS, checksIn, isStopDue, isSure, isUnusualEnd, stageChecks, usualTimeMs, type Habit, type Mark } from './voice-mark';
+import {
+  SAME_START_MS,
+  checksIn,
+  isStopDue,
+  isSure,
+  isUnusualEnd,
+  stageChecks,
+  usualTimeMs,
+  type Habit,
+  type Mark,
+} from './voice-mark';
 import { MISSED_WORD, misfitsOf, oddsInPlace, readingsOf, type Reading } from './voice-reading';
 
 /** The log odds by which a reading must beat every other, or the user is asked about it. */
@@ -72,7 +82,10 @@ function isTimeInDoubt(
   if (start.restored || hasOtherStart || !isBorneOut(start, startMisfit)) return true;
 
   const isUnmeasured = end.doubtful && end.odds === undefined;
-  const isOddlyEarly = habit.last.length >= SOLVES_TO_A_HABIT && isUnusualEnd(end, habit) && timeMs < (usualTimeMs(habit) ?? 0);
+  const isOddlyEarly =
+    habit.last.length >= SOLVES_TO_A_HABIT &&
+    isUnusualEnd(end, habit) &&
+    timeMs < (usualTimeMs(habit) ?? 0);
   if (end.undated || isUnmeasured || isOddlyEarly || !isBorneOut(end, misfit)) return true;
 
   // A Done that nothing heard shows only as a PLL that is too long by the wait to say it again.
@@ -137,5 +150,8 @@ export function timingOf(
   // Nor may one whose start is unknown.
   const isUnfinished = end.word === 'cancel' && heard.length < CHECKS_A_SOLVE;
   const dnfReason = start.undated ? 'undated-start' : isUnfinished && 'cancelled';
-  return { startedAtMs: start.atMs, timing: dnfReason ? { ...timing, penalty: 'dnf', dnfReason } : timing };
+  return {
+    startedAtMs: start.atMs,
+    timing: dnfReason ? { ...timing, penalty: 'dnf', dnfReason } : timing,
+  };
 }

@@ -45,7 +45,8 @@ function amend(marks: VoiceMarks, id: number, amended: (mark: Heard) => Heard): 
     heard: marks.heard.map((other) => (other === old ? mark : other)),
   });
   const course = courseOf(marks);
-  if (course?.start !== old || old.talk || next.confidence >= MIN_CONFIDENCE) return replacing(next);
+  if (course?.start !== old || old.talk || next.confidence >= MIN_CONFIDENCE)
+    return replacing(next);
 
   // Once a solve is plainly under way, no second thought about its Go can take it back.
   if (marks.lost || course.end || course.between.some(({ word }) => word !== 'go')) {
@@ -76,7 +77,9 @@ function close(marks: VoiceMarks): VoiceMarks {
     closed: { course: { ...course, end }, habit },
     habit: {
       saysChecks: checksIn(between).length > 0,
-      last: [...habit.last, { endWord: end.word, timeMs: end.atMs - start.atMs }].slice(-HABIT_SOLVES),
+      last: [...habit.last, { endWord: end.word, timeMs: end.atMs - start.atMs }].slice(
+        -HABIT_SOLVES,
+      ),
     },
   };
 }
