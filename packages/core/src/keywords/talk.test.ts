@@ -185,7 +185,8 @@ describe('a keyword said over talk, with no levels', () => {
     [word, atMs],
     [after, atMs + WORD_MS],
   ];
-  const without = (atMs) => Object.fromEntries(Object.entries(SOLVE).filter(([at]) => at != atMs));
+  const without = (atMs) =>
+    Object.fromEntries(Object.entries(SOLVE).filter(([at]) => Number(at) !== atMs));
 
   it('counts where it breaks into the sentence', () => {
     const app = room({ levels: false });

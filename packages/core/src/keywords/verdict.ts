@@ -61,7 +61,10 @@ export class WordJudge {
       return mayBeClipped ? held : { kind: 'other-voice' };
     }
 
-    const odds = transcriptOdds(word) + soundOdds(word, time);
+    // With no talk near it there is no sentence to hold it for, however soft it was.
+    const leastOdds =
+      setting.talkNearby === 'none' && !inSentence ? LEAST_ODDS.doubtful : -Infinity;
+    const odds = Math.max(leastOdds, transcriptOdds(word) + soundOdds(word, time));
     if (odds < LEAST_ODDS.held) return mayBeClipped ? held : { kind: 'in-sentence' };
     if (odds < LEAST_ODDS.doubtful) return { kind: 'in-sentence', odds };
     // "Okay, go" is meant, but people also say it to each other.
