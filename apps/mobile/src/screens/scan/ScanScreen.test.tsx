@@ -5,7 +5,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { lens, photoSizes, views } from 'expo-camera';
 import { savedFiles } from 'expo-image-manipulator';
 import { openSettings } from 'expo-linking';
-import { AppState, Dimensions, Platform } from 'react-native';
+import { Dimensions, Platform } from 'react-native';
+import { setAppState } from '../../../jest/app-state';
 import { startApp } from '../../../jest/start-app';
 
 jest.mock('expo-linking', () => ({
@@ -132,11 +133,7 @@ it('opens settings when denied, and starts the camera on coming back with it all
   await press('Open settings');
   expect(openSettings).toHaveBeenCalled();
   lens.status = 'granted';
-  await act(async () => {
-    for (const [event, listener] of AppState.addEventListener.mock.calls) {
-      if (event === 'change') listener('active');
-    }
-  });
+  await setAppState('active');
   expect(await screen.findByText('Face 1 of 6')).toBeOnTheScreen();
 });
 

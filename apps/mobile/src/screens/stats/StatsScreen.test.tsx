@@ -1,7 +1,7 @@
 import { FIRST_SESSION_ID } from '@cube-timer/core/storage';
 import { sampleHistory, sampleSolve } from '@cube-timer/core/testing';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { setAppState } from '../../../jest/app-state';
 import { startApp } from '../../../jest/start-app';
 import { deviceClock } from '../../lib/device/clock';
 import { records } from '../../store/records';
@@ -37,7 +37,6 @@ describe('the streak and today’s recap', () => {
   const solves = [1, 0].map((back) => sampleSolve(back, { createdAt: NOON_MS - back * DAY_MS }));
   const open = async () => {
     setClock(NOON_MS);
-    AppState.addEventListener.mockClear();
     await startApp({ rows: rowsOf('solve', solves), path: 'stats' });
     await screen.findByText('Streak: 2 days');
     expect(screen.getByTestId('recap-count')).toHaveTextContent('1');
@@ -46,11 +45,7 @@ describe('the streak and today’s recap', () => {
   it('are right when the app resumes days later', async () => {
     await open();
     setClock(NOON_MS + 3 * DAY_MS);
-    await act(async () => {
-      for (const [event, handle] of [...AppState.addEventListener.mock.calls]) {
-        if (event === 'change') handle('active');
-      }
-    });
+    await setAppState('active');
     expect(screen.getByText('Streak: 0 days')).toBeOnTheScreen();
     expect(screen.queryByText('Today')).toBeNull();
   });

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Linking from 'expo-linking';
 import { ExpoSpeechRecognitionModule, recogniser } from 'expo-speech-recognition';
-import { AppState, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { setAppState } from '../../../../jest/app-state';
 import { startApp } from '../../../../jest/start-app';
 import { records } from '../../../store/records';
 import { userProfile } from '../../../store/user-profile';
@@ -20,12 +21,6 @@ const press = async (name, role = 'button') => {
 };
 const say = (...result) => act(async () => recogniser.say(...result));
 const lastOptions = () => ExpoSpeechRecognitionModule.start.mock.lastCall[0];
-const changeAppState = (state) =>
-  act(async () => {
-    for (const [event, handle] of AppState.addEventListener.mock.calls) {
-      if (event === 'change') handle(state);
-    }
-  });
 
 async function startTest() {
   await startApp({ path: 'keyword-test' });
@@ -38,7 +33,6 @@ beforeEach(() => {
   recogniser.reset();
   useVoiceStatus.setState(useVoiceStatus.getInitialState());
   ExpoSpeechRecognitionModule.start.mockClear();
-  AppState.addEventListener.mockClear();
 });
 
 it('shows why a word was refused, adopts a mishearing and stores no transcript', async () => {
@@ -100,7 +94,7 @@ it('links to settings when permission is denied, and recovers on return', async 
   expect(screen.getByRole('button', { name: 'Start test' })).toBeDisabled();
 
   recogniser.permission = 'granted';
-  await changeAppState('active');
+  await setAppState('active');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Start test' })).toBeEnabled());
 });
 
@@ -141,7 +135,7 @@ it('says that a call took the microphone, starts again, and stops in the backgro
   await screen.findByText('Say “Go”');
   expect(screen.queryByText(/A call or another app/)).toBeNull();
 
-  await changeAppState('background');
+  await setAppState('background');
   expect(recogniser.running).toBe(false);
 });
 
