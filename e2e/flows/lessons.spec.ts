@@ -1,5 +1,7 @@
+import { PRIMERS } from '@cube-timer/core/coach/beginner/primers.ts';
 import { basicsLessons, startingStickers } from '@cube-timer/core/lessons';
 import { expectAccessible } from '../support/access';
+import { SAFE_AREAS } from '../support/browser';
 import { VOICE_READY, installFakeSpeech, say } from '../support/fake-speech';
 import { framesDrawn, liveContexts, watchGraphics } from '../support/graphics';
 import { openSeeded } from '../support/seed';
@@ -137,7 +139,7 @@ test('a tap on the cube picks the piece under the finger', async ({ page }) => {
 
 test('only the cube on screen holds a GL context', async ({ page }) => {
   await watchGraphics(page);
-  await openPage(page, 'Meet Righty');
+  await openPage(page, 'Meet Righty', { 'primers-shown': PRIMERS.map(({ id }) => id) });
   for (let turned = 0; turned < 3; turned++) {
     await atRest(page);
     await expect.poll(() => liveContexts(page)).toBe(1);
@@ -203,7 +205,8 @@ test('hands-free stays on through an exercise, where Check turns the page', asyn
 });
 
 test('a phone on its side shows the cube, the move and Play together', async ({ page }) => {
-  await page.setViewportSize({ width: 640, height: 360 });
+  // On its side a phone has no bars above and below, where this page has an upright phone's.
+  await page.setViewportSize({ width: 640, height: 360 + SAFE_AREAS.top + SAFE_AREAS.bottom });
   await openPage(page, 'Meet Righty');
   for (const part of [cube(page), page.getByTestId('move-words'), button(page, 'Play')]) {
     await expect(part).toBeInViewport({ ratio: 1 });

@@ -9,8 +9,10 @@ export function launchOptions(extraArgs: string[] = []): LaunchOptions {
   return { executablePath: findBrowser(), args: ['--disable-quic', LOOPBACK_ONLY, ...extraArgs] };
 }
 
+export const SAFE_AREAS = { top: 59, bottom: 34 };
+
 /** Gives the page a notched phone's safe areas. */
 export async function addSafeAreas(page: Page): Promise<void> {
   const devtools = await page.context().newCDPSession(page);
-  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59, bottom: 34 } });
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREAS });
 }
