@@ -38,10 +38,21 @@ test('a lesson draws its cube in 3D, and turns it', async ({ tab }) => {
   await expect.poll(coloured).not.toBe(before);
 });
 
-test('six photos of a cube with two layers solved give step 5', async ({ tab }) => {
+// WebKitGTK shows only the first frame of a stream that comes from a canvas.
+const STREAM_EACH_PICTURE = `{
+  const context = fakeCamera.canvas.getContext('2d');
+  context.putImageData = (...picture) => {
+    CanvasRenderingContext2D.prototype.putImageData.apply(context, picture);
+    const video = document.querySelector('video');
+    if (video?.srcObject) video.srcObject = fakeCamera.canvas.captureStream();
+  };
+}`;
+
+test('six photos of a cube with two layers solved give step 5', async ({ tab, engine }) => {
   const solved = paintFacelets(SOLVED_FACELETS, YELLOW_ON_TOP);
   const stickers = applyMoves(solved, "F R U R' U' F' U R U R' U R U2 R'");
   await installCamera(tab);
+  if (engine === 'webkit') await tab.addInitScript(STREAM_EACH_PICTURE);
   await openSeeded(tab, '/scan');
   for (let face = 1; face <= 6; face++) {
     await tab.see({ selector: 'body', name: new RegExp(`Face ${face} of 6`) });

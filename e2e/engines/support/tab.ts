@@ -26,12 +26,20 @@ const PRESSABLE_POINT = `${FIND}
   const [element] = found;
   if (!element || element.getAttribute('aria-disabled') === 'true') return null;
   if (document.querySelector('[data-testid="press-shield"]')) return null;
+  const wasAt = element.getBoundingClientRect().top;
   element.scrollIntoView({ block: 'nearest' });
+  // A scroll cancels the press that follows it too closely.
+  if (element.getBoundingClientRect().top !== wasAt) element.stillFromMs = performance.now() + 500;
+  if (performance.now() < element.stillFromMs) return null;
   const { left, top, width, height } = element.getBoundingClientRect();
   const [x, y] = [left + width / 2, top + height / 2].map(Math.round);
   const isAtRest = element.lastSeenAt === [x, y].join();
   element.lastSeenAt = [x, y].join();
-  return isAtRest && element.contains(document.elementFromPoint(x, y)) ? { x, y } : null;`;
+  if (!isAtRest || !element.contains(document.elementFromPoint(x, y))) return null;
+  window.wasPressed = false;
+  addEventListener('pointerdown', ({ target }) => (window.wasPressed = element.contains(target)),
+    { capture: true, once: true });
+  return { x, y };`;
 
 const QUICKLY = { intervals: [50, 50, 100, 200] };
 
@@ -85,18 +93,27 @@ export class Tab {
 
   /** Waits for a match, and gives its label or text. */
   async see(target: Target): Promise<string> {
-    return this.until(target, async () => (await this.namesOf(target))[0]);
+    return this.until(target, async () => (await this.namesOf(target))?.[0]);
   }
 
   /** Waits until a match is enabled, at rest and uncovered, and clicks it. */
   async press(target: Target): Promise<void> {
-    const point = await this.until(target, () => this.search<Point>(PRESSABLE_POINT, target));
-    await this.driver
-      .actions()
-      .move({ ...point, duration: 0 })
-      .press()
-      .release()
-      .perform();
+    // Just after a load or a scroll, a driver's click can miss the page, or land where it was before.
+    await this.until(target, async () => {
+      const point = await this.search<Point | null>(PRESSABLE_POINT, target);
+      if (!point) return null;
+      await this.driver
+        .actions()
+        .move({ ...point, duration: 50 })
+        .press()
+        .release()
+        .perform();
+      return this.evaluate(async () => {
+        for (let look = 0; look < 20 && !window.wasPressed; look++)
+          await new Promise((resolve) => setTimeout(resolve, 100));
+        return window.wasPressed || null;
+      });
+    });
   }
 
   private search<Result>(script: string, { selector, name }: Target): Promise<Result> {

@@ -17,7 +17,9 @@ export function keepAvailableOffline({ onWaiting, onInstalled }: UpdateHandlers)
     nextIsUpdate = true;
     onWaiting(() => worker.messageSkipWaiting());
   };
-  worker.addEventListener('waiting', () => serviceWorker.getRegistration().then(offerUpdate, logError));
+  worker.addEventListener('waiting', () =>
+    serviceWorker.getRegistration().then(offerUpdate, logError),
+  );
   serviceWorker.addEventListener('controllerchange', () => {
     if (nextIsUpdate && serviceWorker.controller !== running)
       onInstalled(() => window.location.reload());
