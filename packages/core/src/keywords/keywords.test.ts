@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   KEYWORDS,
   NEW_TRIAL,
+  SolverVoice,
   SpeechListener,
   VOICE_LOCALES,
   acceptedKeywords,
@@ -267,6 +268,16 @@ describe('times', () => {
     expect(app.words()).toEqual(['go', 'check']);
     app.platform.runs[0].ended(null);
     expect(app.words()).toEqual(['go']);
+  });
+});
+
+describe('the solver’s loudness', () => {
+  it('shuts out no voice while it may be only the cube’s', () => {
+    const solver = new SolverVoice();
+    solver.learn(-10, 1, true);
+    expect(solver.judge(-30)).toBe('unsure');
+    solver.learn(-12, 2);
+    expect(solver.judge(-30)).toBe('other');
   });
 });
 

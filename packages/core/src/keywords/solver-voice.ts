@@ -8,11 +8,14 @@ const OTHER_UNDER_DB = 13;
 
 /** How loud the solver's keywords are. Anyone else in the room is further away, and so quieter. */
 export class SolverVoice {
-  private words: { db: number; id?: number }[] = [];
+  private words: { db: number; id?: number; rough: boolean }[] = [];
 
-  /** With an `id`, the word can be forgotten again, and is not judged against itself. */
-  learn(db: number, id?: number): void {
-    this.words = [...this.words, { db, id }].slice(-WORDS_KEPT);
+  /**
+   * With an `id`, the word can be forgotten again, and is not judged against itself.
+   * A `rough` level is only the room's while the word was said, and may be the cube's.
+   */
+  learn(db: number, id?: number, rough = false): void {
+    this.words = [...this.words, { db, id, rough }].slice(-WORDS_KEPT);
   }
 
   forget(id: number): void {
@@ -29,7 +32,9 @@ export class SolverVoice {
   judge(db: number, id?: number): Loudness | undefined {
     const usualDb = this.usualDb(id);
     if (usualDb === undefined) return undefined;
-    if (usualDb - db > OTHER_UNDER_DB) return 'other';
+    // A cube that is louder than its solver must not shut them out.
+    const isKnown = this.words.some((word) => !word.rough && (id === undefined || word.id !== id));
+    if (isKnown && usualDb - db > OTHER_UNDER_DB) return 'other';
     return usualDb - db > UNSURE_UNDER_DB ? 'unsure' : 'solver';
   }
 }

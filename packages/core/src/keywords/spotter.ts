@@ -134,7 +134,7 @@ export class KeywordSpotter {
     for (const { word } of this.accepted) solver.forget(word.id);
     for (const { word, time, doubtful } of words) {
       const isSolvers = !doubtful || (time.burst && time.level?.loudness !== 'other');
-      if (time.level && isSolvers) solver.learn(time.level.db, word.id);
+      if (time.level && isSolvers) solver.learn(time.level.db, word.id, !time.burst);
     }
     this.accepted = words;
   }
