@@ -1,12 +1,22 @@
 import type { RecordBase } from '../records';
-import { contentFields, editsOf, fieldOf, restamped } from './fields';
+import { contentFields, editsOf, fieldOf, isSameValue, restamped } from './fields';
 
 const LAST_STAMP = 8.64e15;
+
+/** Splits add up to one time. Where two versions differ in that, they go with the time that wins. */
+const DEPENDS_ON: Record<string, string | undefined> = {
+  splitsMs: 'timeMs',
+  splitsDoubtful: 'timeMs',
+};
 
 /** The fields of `record` that the user changed later than they did in `rival`. */
 function laterEdits(record: RecordBase, rival: RecordBase): string[] {
   const [own, rivals] = [editsOf(record).fieldsAt, editsOf(rival).fieldsAt];
-  return contentFields(record).filter((field) => own[field] > (rivals[field] ?? -1));
+  return contentFields(record).filter((field) => {
+    const anchor = DEPENDS_ON[field] ?? field;
+    const deciding = isSameValue(fieldOf(record, anchor), fieldOf(rival, anchor)) ? field : anchor;
+    return own[deciding] > (rivals[deciding] ?? -1);
+  });
 }
 
 /**
@@ -41,7 +51,7 @@ export function mergeVersions<R extends RecordBase>(offered: R, held: R): R {
     updatedAt,
     edits: {
       baseAt,
-      fieldsAt: { ...fieldsAt, ...pick((field) => editsOf(other).fieldsAt[field]) },
+      fieldsAt: { ...fieldsAt, ...pick((field) => editsOf(other).fieldsAt[field] ?? 0) },
     },
   };
 }
