@@ -74,7 +74,7 @@ it('says when the share sheet or the picker is refused', async () => {
   jest.spyOn(console, 'warn').mockImplementation(() => {});
   shareAsync.mockRejectedValueOnce(new Error('Another share request is being processed now.'));
   getDocumentAsync.mockRejectedValueOnce(new Error('Different document picking in progress.'));
-  await startApp({ rows, path: 'settings' });
+  await startApp({ path: 'settings' });
   await press('Export');
   expect(await screen.findByText(/Another share request/)).toBeOnTheScreen();
   await press('OK');
