@@ -6,7 +6,7 @@ cd "$(dirname "$0")"
 
 if [[ $$ != 1 ]]; then
   for program in firefox-esr geckodriver WebKitWebDriver xvfb-run dbus-run-session pulseaudio paplay ip; do
-    command -v "$program" >/dev/null || { echo "$program is missing: see docs/phones.md." >&2; exit 1; }
+    command -v "$program" >/dev/null || { echo "$program is missing: see docs/developers/contributing.md." >&2; exit 1; }
   done
   home=$(mktemp -d)
   trap 'rm -rf "$home"' EXIT
