@@ -85,7 +85,7 @@ test.describe('once installed', () => {
       await openScreen(page, path);
       await expect(page.getByText('Something went wrong')).toBeHidden();
       if (path.startsWith('/lesson')) await expect.poll(() => framesDrawn(page)).toBeGreaterThan(0);
-      if (path === '/stats') await expect(page.getByTestId('painting')).toHaveCount(2);
+      if (path === '/stats') await expect(page.getByTestId('painting')).toHaveCount(3);
     }
     expect([[...origins], failed]).toEqual([[baseURL], []]);
   });

@@ -8,7 +8,7 @@ import { caseProgressIndex } from '../store/case-progress';
 import { records } from '../store/records';
 import { solveStats } from '../store/solve-stats';
 import { useSyncStatus } from '../store/sync-status';
-import { showToast } from '../ui/toasts';
+import { showNews } from '../ui/toasts';
 import { betweenSolves } from './between-solves';
 
 /** Long enough for the result to be drawn first, and for a run of changes to be judged together. */
@@ -36,7 +36,7 @@ async function judge(revoke: boolean): Promise<void> {
     rows.some(({ record }) => record.id === id && !record.deleted),
   ).map(({ name }) => name);
   if (names.length > 0)
-    showToast(`${names.length > 1 ? 'New badges' : 'New badge'}: ${names.join(', ')}`);
+    showNews(`${names.length > 1 ? 'New badges' : 'New badge'}: ${names.join(', ')}`);
 }
 
 function countsTowardsBadges(change: RecordChange): boolean {

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PaletteProvider } from './palette';
-import { ToastHost, showToast } from './toasts';
+import { ToastHost, showNews, showToast } from './toasts';
 import { Touchable } from './Touchable';
 
 const wait = (ms) => act(() => jest.advanceTimersByTime(ms));
@@ -38,6 +38,15 @@ it('keeps an Undo up for its five seconds, with plain news after it', () => {
   wait(4900);
   fireEvent.press(screen.getByText('Undo'));
   expect(undo).toHaveBeenCalledTimes(1);
+  expect(screen.getByText('New badge')).toBeTruthy();
+});
+
+it('holds a badge back until an error has been read', () => {
+  inPalette(<ToastHost />);
+  show('Not saved.');
+  act(() => showNews('New badge'));
+  expect(screen.getByText('Not saved.')).toBeTruthy();
+  wait(6000);
   expect(screen.getByText('New badge')).toBeTruthy();
 });
 

@@ -26,7 +26,7 @@ interface Notice {
   action?: ToastAction;
 }
 
-/** The first is on show. A second is plain news, which waits for an action's five seconds to pass. */
+/** The first is on show, and a second waits for its five seconds to pass. */
 const useNotices = create<{ notices: Notice[] }>(() => ({ notices: [] }));
 let noticeCount = 0;
 
@@ -34,14 +34,26 @@ function remove(id: number): void {
   useNotices.setState(({ notices }) => ({ notices: notices.filter((other) => other.id !== id) }));
 }
 
-/** Shows for 5 s. An action, such as Undo, runs at most once. Returns a function that takes it away. */
-export function showToast(text: string, action?: ToastAction): () => void {
-  const notice = { id: ++noticeCount, text, action };
-  announce(text);
+function add(content: Omit<Notice, 'id'>, waitsFor: (shown: Notice) => boolean): () => void {
+  const notice = { ...content, id: ++noticeCount };
+  announce(notice.text);
   useNotices.setState(({ notices: [shown] }) => ({
-    notices: shown?.action && !action ? [shown, notice] : [notice],
+    notices: shown && waitsFor(shown) ? [shown, notice] : [notice],
   }));
   return () => remove(notice.id);
+}
+
+/**
+ * Shows for 5 s. An action, such as Undo, runs at most once, and only another action cuts it short.
+ * Returns a function that takes the toast away.
+ */
+export function showToast(text: string, action?: ToastAction): () => void {
+  return add({ text, action }, (shown) => Boolean(shown.action) && !action);
+}
+
+/** A toast that answers nothing the user has just done, so it never hides one that does. */
+export function showNews(text: string): void {
+  add({ text }, () => true);
 }
 
 function act({ id, action }: Notice): void {

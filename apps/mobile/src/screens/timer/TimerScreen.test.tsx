@@ -5,7 +5,8 @@ import { createAudioPlayer } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import * as Speech from 'expo-speech';
 import { recogniser } from 'expo-speech-recognition';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
+import { setAppState } from '../../../jest/app-state';
 import {
   TO_PLL,
   armVoice,
@@ -31,16 +32,6 @@ jest.mock('expo-keep-awake', () => ({
 }));
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-
-// The app subscribes as it loads, so the handlers are found among the stand-in's calls.
-const appStateHandlers = () =>
-  AppState.addEventListener.mock.calls
-    .filter((_, index) => {
-      const { remove } = AppState.addEventListener.mock.results[index].value;
-      return remove.mock.calls.length === 0;
-    })
-    .map(([, handle]) => handle);
-const setAppState = (state) => act(() => appStateHandlers().forEach((handle) => handle(state)));
 
 beforeEach(() => {
   recogniser.reset();
@@ -153,7 +144,7 @@ describe('Voice mode', () => {
     await wait(0);
     expect(recogniser.running).toBe(false);
     expect(deactivateKeepAwake).toHaveBeenLastCalledWith(tag);
-    setAppState('active');
+    await setAppState('active');
     await wait(0);
   });
 
@@ -196,9 +187,9 @@ describe('Tap mode', () => {
     await open('tap');
     await tap();
     await wait(3000);
-    setAppState('background');
+    await setAppState('background');
     jest.setSystemTime(Date.now() + 5000);
-    setAppState('active');
+    await setAppState('active');
     await wait(4000);
     expect(screen.getByText('Tap to stop')).toBeOnTheScreen();
     await tap();
@@ -216,7 +207,7 @@ describe('Tap mode', () => {
     AsyncStorage.multiSet.mockImplementation(write);
     expect(screen.getByText('Not saved: 2.00, 3.00. The disk is full.')).toBeOnTheScreen();
     expect(screen.queryByTestId('result-time')).toBeNull();
-    retry();
+    await retry();
     await wait(0);
     expect(solves()).toMatchObject([{ timeMs: 2000 }, { timeMs: 3000 }]);
     expect(screen.queryByText(/Not saved/)).toBeNull();
