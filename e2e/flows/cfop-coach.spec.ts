@@ -4,6 +4,7 @@ import { expectAccessible } from '../support/access';
 import { VOICE_READY, installFakeSpeech, say } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, test } from '../support/test';
+import { storedText } from '../support/timer';
 
 const SCRAMBLE = "D2 L2 U B2 D F2 U' R2 U' R2 F D B L' U2 R2 B2 L D R U'";
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -27,6 +28,23 @@ test('a saved solve opens at the stage that cost most, and its moves solve the s
   const moves = await page.getByTestId('step-moves').allTextContents();
   const result = applyMoves(SOLVED_FACELETS, `${SCRAMBLE} z2 ${spin} ${moves.join(' ')}`);
   expect(namedByCentres(result)).toBe(SOLVED_FACELETS);
+});
+
+test('a small phone shows the moves and the cube, and a reload keeps the very move', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openSeeded(page, `/cfop-coach?scramble=${SCRAMBLE}`);
+  await button(page, 'I made the moves').click();
+  await button(page, 'My cube matches').click();
+  await expect(page.getByText(/^F2L \d+ \(.+\): /)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('cube-3d')).toBeInViewport({ ratio: 1 });
+
+  await button(page, /^Move 3:/).click();
+  await expect.poll(() => storedText(page)).toContain('"move":2');
+  await page.reload();
+  await expect(heading(page, 'F2L: pair 1 of 4')).toBeVisible();
+  await expect(button(page, /^Move 3:.*current/)).toBeVisible();
 });
 
 test('hands-free goes from the question to the hint and the moves', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { STEP_NUMBERS, stepLessonId, type StepNumber } from '@cube-timer/core/coach/beginner';
+import { cfopPlace } from '../store/cfop-place';
 import { coachPlace } from '../store/coach-place';
 import { markLessons, marksUndoing } from '../store/lesson-progress';
 import { reportingFailure } from './report-failure';
@@ -22,6 +23,7 @@ export async function finishStep(
 
 /** A scan found the cube solved. Only someone who had reached the last step is credited with it. */
 export function closeSolvedCube(): void {
+  if (cfopPlace.get()) void reportingFailure(cfopPlace.set(null));
   const step = coachPlace.get()?.step;
   if (step === STEP_NUMBERS.length) void finishStep(step);
   else if (step) void reportingFailure(coachPlace.set(null));

@@ -56,7 +56,6 @@ interface CoachPlayerProps {
 function Directions({ page: { kind, why, recipe, doing } }: { page: PlayerPage }): ReactElement {
   return (
     <>
-      {recipe ? <AppText bold>{recipe}</AppText> : null}
       {kind === 'piece' && <AppText>{why}</AppText>}
       {(doing.length > 1 || !recipe) && (
         <>
@@ -149,6 +148,7 @@ function Player({
             news={comparing ? undefined : (praise ?? news)}
           >
             {prompt && <AppText>{prompt.text}</AppText>}
+            {!prompt && !comparing && recipe !== '' && <AppText>{recipe}</AppText>}
             {page.kind === 'warning' && !comparing && <Banner tone="warning" text={page.why} />}
           </PieceBrief>
         }

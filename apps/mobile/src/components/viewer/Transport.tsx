@@ -1,3 +1,4 @@
+import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton } from '../../ui/Button';
@@ -10,7 +11,7 @@ export function Transport({ viewer: { playback, handsFree } }: { viewer: Viewer 
   const main = playing
     ? ({ label: 'Pause', icon: 'pause' } as const)
     : finished
-      ? ({ label: 'Play again', icon: 'refresh' } as const)
+      ? ({ label: 'Play again' } as const)
       : ({ label: 'Play', icon: 'play' } as const);
   return (
     <>
@@ -24,7 +25,7 @@ export function Transport({ viewer: { playback, handsFree } }: { viewer: Viewer 
           onPress={() => send({ type: 'back' })}
           style={styles.step}
         />
-        <Button {...main} grow onPress={() => send({ type: playing ? 'pause' : 'play' })} />
+        <Button {...main} grow onPress={() => send({ type: playing ? 'pause' : 'play' })} style={styles.main} />
         <IconButton
           label="Step forward"
           icon="play-skip-forward"
@@ -42,5 +43,6 @@ export function Transport({ viewer: { playback, handsFree } }: { viewer: Viewer 
 }
 
 const styles = StyleSheet.create({
+  main: { paddingHorizontal: SPACE.xs },
   step: { alignSelf: 'stretch', width: '16%' },
 });

@@ -9,10 +9,19 @@ const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, largeShare: 0.4, tablet
 /** What a sideways window spends on the page's bars, and on the line under the cube. */
 const SIDEWAYS = { least: 130, bars: 150, line: 64 };
 
+/** Under this, an upright phone can't show a row of tabs as well as the words and the cube. */
+const CRAMPED_UNDER = 600;
+
 export function useWindowShape(): WindowShape {
   const tablet = useIsTablet();
   if (useIsSideways()) return 'sideways';
   return tablet ? 'tablet' : 'upright';
+}
+
+export function useIsCramped(): boolean {
+  const { height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowShape() === 'upright' && height - top - bottom < CRAMPED_UNDER;
 }
 
 /** The height for a 3D cube that leaves its words and controls in sight. */

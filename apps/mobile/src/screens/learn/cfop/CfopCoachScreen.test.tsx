@@ -1,7 +1,9 @@
 import { findCase } from '@cube-timer/core/cases';
 import { SOLVED_FACELETS, YELLOW_ON_TOP, applyMoves, paintFacelets } from '@cube-timer/core/cube';
 import { undone } from '@cube-timer/core/cube/held-cube.ts';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../../../../App';
 import { startApp } from '../../../../jest/start-app';
 import { records } from '../../../store/records';
 
@@ -45,6 +47,39 @@ describe('the CFOP coach', () => {
     await screen.findByText('Learn Ga perm');
     await press('One-look OLL and PLL', 'switch');
     expect(await screen.findByRole('heading', { name: 'Ga perm' })).toBeOnTheScreen();
+  });
+
+  it('plans again once the user has said what they know', async () => {
+    await startApp({ path: `cfop-coach?stickers=${caseCube('PLL-Ga')}` });
+    await press(/^Say what I know/);
+    await press(/^Full PLL/, 'switch');
+    await press('Save');
+    await press('Done');
+    expect(await screen.findByRole('heading', { name: 'Ga perm' })).toBeOnTheScreen();
+    expect(screen.queryByText('Say what I know')).toBeNull();
+  });
+
+  it('keeps its place over a restart, until the cube is solved', async () => {
+    const restart = async () => {
+      await act(() => records.flushed());
+      screen.unmount();
+      Linking.getInitialURL.mockResolvedValue('voicecubetimer://cfop-coach');
+      render(<App />);
+    };
+    await startApp({ path: `cfop-coach?stickers=${caseCube('PLL-Ga')}` });
+    await press('One-look OLL and PLL', 'switch');
+    await press(/^Move 4:/);
+    await restart();
+    expect(await screen.findByRole('button', { name: /^Move 4:.*current/ })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: 'Ga perm' })).toBeOnTheScreen();
+
+    await press('Start with another cube');
+    await press(/^Carry on with your last cube/);
+    await press('I made the moves');
+    await press('My cube matches');
+    await restart();
+    await screen.findByText('Already mixed up, or part solved?');
+    expect(screen.queryByText('Carry on with your last cube')).toBeNull();
   });
 
   it.each([

@@ -1,28 +1,52 @@
 import { startFromScramble, startFromStickers } from '@cube-timer/core/coach/cfop';
 import { STAGES } from '@cube-timer/core/results';
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { cfopPlace } from '../../../store/cfop-place';
 import type { ScreenProps } from '../../../types/routes';
-import { CfopSolve } from './CfopSolve';
+import { CfopSolve, type Opening } from './CfopSolve';
 import { ChooseCfopCube } from './ChooseCfopCube';
 
-export function CfopCoachScreen({ route, navigation }: ScreenProps<'CfopCoach'>): ReactElement {
-  const { scramble, stickers, stage } = route.params ?? {};
-  const start = useMemo(() => {
-    if (stickers !== undefined) return startFromStickers(stickers);
-    return scramble === undefined ? undefined : startFromScramble(scramble);
-  }, [scramble, stickers]);
-  const open = (chosen?: string): void =>
-    navigation.setParams({ scramble: chosen, stickers: undefined, stage: undefined });
+type Link = NonNullable<ScreenProps<'CfopCoach'>['route']['params']>;
+type Showing = Opening | { error?: string };
 
-  if (!start || start.error !== undefined) {
-    return <ChooseCfopCube problem={start?.error} onScramble={open} />;
+function opening({ scramble = '', stickers, stage }: Link): Showing {
+  const start = stickers === undefined ? startFromScramble(scramble) : startFromStickers(stickers);
+  if (start.error !== undefined) return start;
+  return { ...start, opensAt: STAGES.find((name) => name === stage) ?? 'cross' };
+}
+
+function resumed(): Showing {
+  const kept = cfopPlace.get();
+  if (!kept) return {};
+  return { stickers: kept.stickers, scramble: kept.scramble, opensAt: kept.stage, kept };
+}
+
+/** A cube in the address takes over. Without one, the unfinished solve carries on. */
+export function CfopCoachScreen({ route, navigation }: ScreenProps<'CfopCoach'>): ReactElement {
+  const link = route.params ?? {};
+  const linked = link.stickers ?? link.scramble;
+  const [{ showing, opened }, setState] = useState(() => ({ showing: resumed(), opened: 0 }));
+  const show = (next: Showing): void => setState({ showing: next, opened: opened + 1 });
+
+  const [lastLinked, setLastLinked] = useState<string>();
+  if (linked !== lastLinked) {
+    setLastLinked(linked);
+    if (linked !== undefined) show(opening(link));
+  }
+  // Left in the address, the cube would start its solve again on every reload.
+  useEffect(() => {
+    if (linked === undefined) return;
+    navigation.setParams({ scramble: undefined, stickers: undefined, stage: undefined });
+  }, [linked, navigation]);
+
+  if ('opensAt' in showing) {
+    return <CfopSolve key={opened} {...showing} onNewCube={() => show({})} />;
   }
   return (
-    <CfopSolve
-      key={`${start.stickers} ${stage}`}
-      {...start}
-      opensAt={STAGES.find((name) => name === stage) ?? 'cross'}
-      onNewCube={() => open()}
+    <ChooseCfopCube
+      problem={showing.error}
+      onResume={() => show(resumed())}
+      onScramble={(scramble) => show(opening({ scramble }))}
     />
   );
 }

@@ -1,6 +1,9 @@
+import { STAGE_NAMES } from '@cube-timer/core/results';
 import type { ReactElement } from 'react';
+import { LastCubeRow } from '../../../components/coach/LastCubeRow';
 import { ScrambleForm } from '../../../components/coach/ScrambleForm';
 import { useAppNavigation } from '../../../flows/app-navigation';
+import { cfopPlace } from '../../../store/cfop-place';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
@@ -10,11 +13,13 @@ import { Page } from '../../../ui/Page';
 
 interface ChooseCfopCubeProps {
   problem?: string;
+  onResume: () => void;
   onScramble: (scramble: string) => void;
 }
 
-export function ChooseCfopCube({ problem, onScramble }: ChooseCfopCubeProps): ReactElement {
+export function ChooseCfopCube({ problem, onResume, onScramble }: ChooseCfopCubeProps): ReactElement {
   const navigation = useAppNavigation();
+  const place = cfopPlace.useValue();
   return (
     <Page title="CFOP coach">
       {problem !== undefined && <Banner tone="warning" text={problem} />}
@@ -22,6 +27,7 @@ export function ChooseCfopCube({ problem, onScramble }: ChooseCfopCubeProps): Re
         See a good solve of your own cube: a shortest cross, each pair and why it comes next, then
         the last layer in the algorithms that you know.
       </AppText>
+      {place && <LastCubeRow stickers={place.now} reached={STAGE_NAMES[place.stage]} onPress={onResume} />}
       <TwoPanes
         first={
           <ScrambleForm

@@ -3,16 +3,16 @@ import type { Colour } from '@cube-timer/core/cube';
 import type { Stage } from '@cube-timer/core/results';
 import { useDeferredValue, useMemo } from 'react';
 
-/** The first render has the pages only as far as the one that opens. The rest follow its paint. */
+/** Given `opensAt`, the first render has the pages only that far, and the rest follow its paint. */
 export function useCfopPlan(
   stickers: string,
   cross: Colour,
   solver: Solver,
-  opensAt: Stage,
+  opensAt?: Stage,
 ): CfopPage[] {
   const painted = useDeferredValue(true, false);
   return useMemo(() => {
     const pages = cfopPages(stickers, cross, solver);
-    return painted ? [...pages] : pagesInto(opensAt, pages);
+    return painted || !opensAt ? [...pages] : pagesInto(opensAt, pages);
   }, [stickers, cross, solver, opensAt, painted]);
 }

@@ -1,5 +1,6 @@
 import { beginnerSteps, type CoachPlace } from '@cube-timer/core/coach/beginner';
 import type { ReactElement } from 'react';
+import { LastCubeRow } from '../../../components/coach/LastCubeRow';
 import { ScrambleForm } from '../../../components/coach/ScrambleForm';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { useCoachPlace } from '../../../store/coach-place';
@@ -7,12 +8,8 @@ import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
-import { CubePicture } from '../../../ui/cube/CubePicture';
 import { TwoPanes } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
-import { LinkRow } from '../../../ui/rows';
-
-const THUMBNAIL_SIZE = 56;
 
 interface ChooseCubeProps {
   problem?: string;
@@ -31,10 +28,9 @@ export function ChooseCube({ problem, onResume, onScramble }: ChooseCubeProps): 
         seven steps.
       </AppText>
       {place && (
-        <LinkRow
-          label="Carry on with your last cube"
-          help={`Step ${place.step}: ${beginnerSteps[place.step - 1].title}`}
-          leading={<CubePicture stickers={place.now} size={THUMBNAIL_SIZE} label={null} />}
+        <LastCubeRow
+          stickers={place.now}
+          reached={`Step ${place.step}: ${beginnerSteps[place.step - 1].title}`}
           onPress={() => onResume(place)}
         />
       )}
@@ -45,7 +41,7 @@ export function ChooseCube({ problem, onResume, onScramble }: ChooseCubeProps): 
               kind="primary"
               icon="camera-outline"
               label="Scan my cube"
-              onPress={() => navigation.navigate('Scan')}
+              onPress={() => navigation.navigate('Scan', { method: 'beginner' })}
             />
           </Card>
         }
