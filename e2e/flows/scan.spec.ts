@@ -5,6 +5,7 @@ import {
   applyMoves,
   paintFacelets,
 } from '@cube-timer/core/cube';
+import { SCAN_VIEWS, inViewOrder } from '@cube-timer/core/scan';
 import { expectAccessible } from '../support/access';
 import {
   faceAskedFor,
@@ -105,6 +106,24 @@ test('with the camera denied there is a way to settings, and a cube takes 48 tap
   }
   await press(page, 'Looks right');
   await expect(page.getByRole('heading', { name: 'You are on step 5' })).toBeVisible();
+});
+
+test('a typed cube with white opposite blue is coached in its own colours', async ({ page }) => {
+  const cube = TWO_LAYERS.replace(/[YB]/g, (colour) => (colour === 'Y' ? 'B' : 'Y'));
+  await openScan(page, 'absent');
+  await press(page, 'Enter by hand');
+  for (const [view, face] of inViewOrder(cube).entries()) {
+    if (face[4] !== SCAN_VIEWS[view].centres.F) {
+      await page.getByRole('radio', { name: /^Centre:/ }).click();
+      await press(page, COLOUR_NAMES[face[4]]);
+      await page.getByRole('radio', { name: /^Top left:/ }).click();
+    }
+    for (const colour of [...face].toSpliced(4, 1)) await press(page, COLOUR_NAMES[colour]);
+  }
+  await press(page, 'Looks right');
+  await expect(page.getByRole('heading', { name: 'You are on step 5' })).toBeVisible();
+  await press(page, 'Show me, on my cube');
+  await expect(page.getByTestId('coach-hold')).toContainText('blue on top');
 });
 
 test('with no camera it says so, and Back from an empty grid asks nothing', async ({ page }) => {

@@ -3,7 +3,7 @@ import { STAGES } from '@cube-timer/core/results';
 import { useMemo, type ReactElement } from 'react';
 import { useAppNavigation } from '../../flows/app-navigation';
 import { useRepertoire } from '../../flows/cfop-solver';
-import { crossColour } from '../../store/cfop-coach-options';
+import { crossColour, tryFirst } from '../../store/cfop-coach-options';
 import { AppText } from '../../ui/AppText';
 import { Card } from '../../ui/Card';
 import { OutcomePage, type OutcomeProps } from './OutcomePage';
@@ -17,6 +17,8 @@ export function CfopOutcome({ stickers, ...frame }: OutcomeProps): ReactElement 
     const [first] = cfopPages(stickers, cross, solverWith(knownIds, ownAlgorithms));
     return first;
   }, [stickers, knownIds, ownAlgorithms]);
+  const asks = tryFirst.useValue();
+  const prompt = asks ? next.prompts.at(0) : undefined;
   const { title, news } = placeWords([next], 0);
   return (
     <OutcomePage
@@ -30,11 +32,11 @@ export function CfopOutcome({ stickers, ...frame }: OutcomeProps): ReactElement 
         onPress: () => navigation.popTo('CfopCoach', { stickers }),
       }}
     >
-      <Card testID="next-instruction" title={`Next: ${next.title}`}>
+      <Card testID="next-instruction" title={`Next: ${(prompt ?? next).title}`}>
         <AppText>
-          {next.hold.words} {next.why}
+          {next.hold.words} {prompt?.text ?? next.why}
         </AppText>
-        <AppText bold>{next.recipe}</AppText>
+        {!prompt && <AppText bold>{next.recipe}</AppText>}
       </Card>
     </OutcomePage>
   );

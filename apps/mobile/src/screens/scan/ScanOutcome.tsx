@@ -38,6 +38,7 @@ function NextInstruction({ next }: { next: CoachInstruction }): ReactElement {
 
 /** Where a legal cube stands in the seven steps, and the first thing to do with it. */
 function BeginnerOutcome({ stickers, ...frame }: OutcomeProps): ReactElement {
+  const timerParams = useUsualMethod() === 'beginner' ? ({ mode: 'beginner' } as const) : undefined;
   const navigation = useAppNavigation();
   const next = useMemo(() => planForStickers(stickers).at(0), [stickers]);
   useEffect(() => {
@@ -45,7 +46,7 @@ function BeginnerOutcome({ stickers, ...frame }: OutcomeProps): ReactElement {
   }, [next]);
   const onward = next
     ? { label: 'Show me, on my cube', onPress: () => navigation.popTo('Coach', { stickers }) }
-    : { label: 'Time a solve', onPress: () => openTab(navigation, 'Timer', { mode: 'beginner' }) };
+    : { label: 'Time a solve', onPress: () => openTab(navigation, 'Timer', timerParams) };
   const total = beginnerSteps.length;
   return (
     <OutcomePage

@@ -8,6 +8,7 @@ import { openSettings } from 'expo-linking';
 import { Dimensions, Platform } from 'react-native';
 import { setAppState } from '../../../jest/app-state';
 import { startApp } from '../../../jest/start-app';
+import { tryFirst } from '../../store/cfop-coach-options';
 
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -66,6 +67,34 @@ it('asks for the camera, reads six photos, keeps none, and gives the step', asyn
   await press('Go back');
   await press('Looks right');
   expect(await screen.findByText('You are on step 5')).toBeOnTheScreen();
+});
+
+it('gives a scan in either method, and hands the cube to the CFOP coach', async () => {
+  await openScan();
+  await photographCube(TWO_LAYERS);
+  await press('Looks right');
+  await screen.findByText('You are on step 5');
+  fireEvent.press(screen.getByRole('radio', { name: 'CFOP' }));
+  await screen.findByText('You are on OLL');
+  expect(screen.getByTestId('next-instruction')).toHaveTextContent(/R' U'/);
+  await act(() => tryFirst.set(true));
+  expect(screen.getByTestId('next-instruction')).not.toHaveTextContent(/R' U'/);
+  await press('Show me, on my cube');
+  expect(await screen.findByRole('radio', { name: 'OLL' })).toBeChecked();
+});
+
+it.each([
+  ['Seven steps', 'Step 5 of 7: Yellow cross'],
+  ['CFOP', 'OLL'],
+])('coaches a cube with white opposite blue: %s', async (method, title) => {
+  const cube = TWO_LAYERS.replace(/[YB]/g, (colour) => (colour === 'Y' ? 'B' : 'Y'));
+  await openScan();
+  await photographCube(cube);
+  await press('Looks right');
+  fireEvent.press(await screen.findByRole('radio', { name: method }));
+  await press('Show me, on my cube');
+  expect(await screen.findByRole('heading', { name: title })).toBeOnTheScreen();
+  expect(screen.getByTestId('coach-hold')).toHaveTextContent(/blue on top/i);
 });
 
 it('asks again after Android’s “Only this time”, where iOS can only open settings', async () => {

@@ -91,7 +91,7 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
   };
   const scan = (): void => {
     open(undefined);
-    navigation.navigate('Scan');
+    navigation.navigate('Scan', { method: 'beginner' });
   };
 
   if (interlude?.kind === 'won') {
