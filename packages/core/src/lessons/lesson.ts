@@ -36,6 +36,8 @@ export interface LessonCube {
 }
 
 interface PageBase {
+  /** The name of the part of a long lesson that begins with this page. */
+  part?: string;
   title: string;
   text: string;
   cube: LessonCube;

@@ -1,7 +1,7 @@
 import { routinePlanSchema } from '@cube-timer/shared/records';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { findRung, ladderCaseIds, ladderRungs } from '../lessons/ladder';
+import { findRung, ladderCaseIds, ladderRungs, sittingId } from '../lessons/ladder';
 import { sampleSolve } from '../testing';
 import { practisingDevice, voiceSolve } from '../testing/training';
 import { ROUTINE_MINUTES, deriveProgress, nextGoalMs, planBlocks, remainderOf } from '.';
@@ -105,9 +105,22 @@ describe('the day’s plan', () => {
     await solve(3, WEAK.f2l);
     const pointed = await openTrain();
     expect(pointed.plan).toMatchObject({ weakestStage: 'f2l', goalMs: 30_000 });
-    expect(outline(pointed)).toEqual(['warmUp 3', 'solves 7', 'rung-f2l 5', 'learn 5']);
-    expect(pointed.done).toEqual([3, 7, 0, 0]);
-    expect(blockOf(pointed, 'learn').caseIds).toEqual(['F2L-1', 'F2L-2']);
+    expect(outline(pointed)).toEqual(['warmUp 3', 'solves 7', 'rung-f2l 10']);
+    expect(pointed.done).toEqual([3, 7, 0]);
+  });
+
+  it('takes a long lesson a sitting a day, and drills its cases only after the last', async () => {
+    const { solve, finish, openTrain, clock } = await solver();
+    await solve(12, WEAK.f2l);
+    for (const read of [sittingId('rung-f2l'), sittingId('rung-f2l'), 'rung-f2l']) {
+      clock.advance(DAY_MS);
+      const day = await openTrain();
+      expect([outline(day), day.done[1]]).toEqual([['warmUp 3', 'rung-f2l 10', 'solves 7'], 0]);
+      await finish(read);
+      expect((await openTrain()).done[1]).toBe(1);
+    }
+    clock.advance(DAY_MS);
+    expect(blockOf(await openTrain(), 'learn').caseIds.slice(0, 2)).toEqual(['F2L-1', 'F2L-2']);
   });
 
   it('keeps its stage for the day', async () => {
@@ -172,7 +185,8 @@ describe('the day’s plan', () => {
   });
 
   it('offers other stages’ due cases as a review, until they are drilled', async () => {
-    const { solve, drill, openTrain, clock } = await solver();
+    const { solve, drill, finish, openTrain, clock } = await solver();
+    await finish('rung-f2l');
     await solve(12, WEAK.f2l);
     await drill(['PLL-T', 'F2L-9']);
     clock.advance(DAY_MS);

@@ -88,7 +88,9 @@ function pathBlocks(minutes: number, trainee: Trainee): RoutineBlock[] {
   const rung = suggestRung(trainee.position, trainee.weakest);
   if (!rung || trainee.position.completedLessonIds.has(rung.lessonId))
     return drillBlocks(minutes, rung, trainee);
-  const { lessonId } = rung;
+  const { lessonId, lessonInParts } = rung;
+  // It may not be finished today, so nothing that depends on it is planned after it.
+  if (lessonInParts) return [routineBlock('lesson', minutes, 1, { lessonId })];
   const lesson = routineBlock('lesson', Math.min(minutes, MINUTES_A_LESSON), 1, { lessonId });
   const position = afterLesson(trainee.position, lessonId);
   return [lesson, ...pathBlocks(minutes - lesson.minutes, { ...trainee, position })];

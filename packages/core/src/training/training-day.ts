@@ -1,5 +1,5 @@
 import type { RoutinePlan } from '@cube-timer/shared/records';
-import { ladderCaseIds } from '../lessons/ladder';
+import { ladderCaseIds, sittingId } from '../lessons/ladder';
 import { madeOn } from '../results';
 import { STAGE_SAMPLE_SOLVES } from '../stats';
 import { compareSolves, type Draft } from '../storage';
@@ -45,14 +45,14 @@ function reachedGoal(goalMs: number | null, { average }: Path): ReachedGoal | nu
 }
 
 function workOf({ sessionSolves, progressOf, today, course }: PathSources, path: Path): DayOfWork {
-  const { completedLessonIds } = path.position;
+  const { completedLessonIds, todaysLessonIds } = path.position;
   return {
     progressOf,
     solves: sessionSolves
       .sessionIds()
       .flatMap((id) => madeOn(today, sessionSolves.of(id).solves))
       .sort(compareSolves),
-    isLessonDone: (id) => (id === 'coach' ? course.coachedAt === null : completedLessonIds.has(id)),
+    isLessonDone: (id) => (id === 'coach' ? course.coachedAt === null : completedLessonIds.has(id) || todaysLessonIds.has(sittingId(id))),
   };
 }
 

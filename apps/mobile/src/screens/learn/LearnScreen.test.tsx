@@ -137,6 +137,6 @@ it('steps through the moves on a flat picture when there is no GL', async () => 
 
 it('offers the list of lessons for an address that names none', async () => {
   await startApp({ path: 'lesson/nothing' });
-  await press('See all lessons');
+  await press('Open Learn');
   expect(await screen.findByRole('heading', { name: 'Learn' })).toBeOnTheScreen();
 });

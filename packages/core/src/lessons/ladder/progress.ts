@@ -4,6 +4,11 @@ import { findRung, ladderRungs, type Rung } from './rungs';
 /** Stored as a finished lesson once the user has said which sets they know. */
 export const PLACEMENT_ID = 'placement';
 
+/** Stored as a finished lesson, again each time, when one part of a long lesson has been read. */
+export function sittingId(lessonId: string): string {
+  return `${lessonId}-sitting`;
+}
+
 const DRILL_MAX_NEW_CASES = 3;
 /** The rungs from here down refine what the earlier ones teach, and wait for the solver's times. */
 const REFINING_FROM_MS = 30_000;

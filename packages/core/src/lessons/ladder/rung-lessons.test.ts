@@ -9,6 +9,7 @@ import {
   parseMoves,
   permutationOf,
 } from '../../cube';
+import { partsOf } from '../parts';
 import { findRung, ladderRungs } from '.';
 import { lessonErrors, startingStickers } from '..';
 import { movesOf, pushFor } from '../../playback';
@@ -16,6 +17,7 @@ import { seededRandom } from '../../testing';
 
 it.each(ladderRungs)('does on the cube what the $id lesson says', (rung) => {
   const lesson = rungLesson(rung, seededRandom(1));
+  expect(partsOf(lesson).length > 1).toBe(rung.lessonInParts === true);
   expect(lessonErrors(lesson)).toEqual([]);
   const kinds = lesson.pages.map(({ kind }) => kind);
   expect(kinds).toEqual(expect.arrayContaining(['watch', 'check']));

@@ -28,7 +28,7 @@ interface CasePage {
   view?: LessonCube['view'];
 }
 
-type RungPages = readonly (LessonPage | CasePage | PairEntry)[];
+type RungPages = readonly ((LessonPage | CasePage | PairEntry) & Pick<LessonPage, 'part'>)[];
 
 /** JSON has no literal types, so tests vouch for the cast. */
 const PAGES = {
@@ -75,8 +75,8 @@ function demonstrate({ caseId, title, text, names, edgesOnly, view }: CasePage):
 export function rungLesson({ id, lessonId, title, summary }: Rung, random: Random): Lesson {
   const pairPage = pairPageMaker(random);
   const pages = PAGES[id].map((page) => {
-    if (page.kind === 'case') return demonstrate(page);
-    return 'cube' in page ? page : pairPage(page);
+    if ('cube' in page) return page;
+    return { ...(page.kind === 'case' ? demonstrate(page) : pairPage(page)), part: page.part };
   });
   return { id: lessonId, title, summary, pages };
 }

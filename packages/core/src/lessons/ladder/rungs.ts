@@ -23,6 +23,8 @@ export interface Rung {
   endsAtMs: number;
   /** A solver who averages less than this is taken to have learnt it. */
   outgrownBelowMs: number;
+  /** Its lesson takes several sittings. */
+  lessonInParts?: boolean;
   /** The stage that it speeds up. The first lessons serve them all. */
   stage: Stage | null;
   /** The rung that has to be learnt first. */
@@ -158,6 +160,7 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 45_000,
     endsAtMs: 30_000,
     outgrownBelowMs: 25_000,
+    lessonInParts: true,
     stage: 'f2l',
     after: 'four-stages',
     practice: 'cases',

@@ -9,6 +9,7 @@ import {
   type BeginnerStep,
 } from '@cube-timer/core/coach/beginner';
 import { useState, type ReactElement } from 'react';
+import { NoSuchPage } from '../../../components/NoSuchPage';
 import { ChoiceOfWays } from '../../../components/coach/parts';
 import { finishStep } from '../../../flows/first-solve';
 import { reportingFailure } from '../../../flows/report-failure';
@@ -16,7 +17,6 @@ import { markLessons, useCompletedLessons } from '../../../store/lesson-progress
 import type { ScreenProps } from '../../../types/routes';
 import { Page } from '../../../ui/Page';
 import { LinkRow } from '../../../ui/rows';
-import { NoSuchStep } from '../steps/NoSuchStep';
 import { StepCheck } from '../steps/StepCheck';
 import { StepWon } from '../steps/StepWon';
 import { AloneStep } from './AloneStep';
@@ -33,9 +33,8 @@ interface AlonePagesProps extends Pick<ScreenProps<'Alone'>, 'navigation'> {
 }
 
 function preparationFor({ number }: BeginnerStep): string {
-  return number === 1
-    ? 'Mix up your cube.'
-    : `Mix up your cube, and solve it up to step ${number}.`;
+  if (number === 1) return 'Mix up your cube.';
+  return `Mix up your cube, and solve it to the end of step ${number - 1}.`;
 }
 
 function AlonePages({ step, part, navigation }: AlonePagesProps): ReactElement {
@@ -112,6 +111,6 @@ function AlonePages({ step, part, navigation }: AlonePagesProps): ReactElement {
 /** One step with no coaching, then its check. The app doesn't know the cube, so it takes their word. */
 export function AloneScreen({ route: { params }, navigation }: ScreenProps<'Alone'>): ReactElement {
   const step = stepNumbered(params.step);
-  if (!step) return <NoSuchStep />;
+  if (!step) return <NoSuchPage thing="Step" />;
   return <AlonePages key={step.number} step={step} part={params.part} navigation={navigation} />;
 }

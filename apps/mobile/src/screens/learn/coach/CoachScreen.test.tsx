@@ -81,8 +81,8 @@ describe('the coach', () => {
     ['coach?stickers=WWW', /No cube has those colours/],
     [`coach?stickers=${cubeAfter('')}`, /already solved/],
     ['coach?scramble=hello', /is not a move/],
-    ['step/9', /no such page/],
-    ['step/2/nothing', /no such page/],
+    ['step/9', /no such step/],
+    ['step/2/nothing', /no such step/],
   ])('explains the bad link %s', async (path, message) => {
     await startApp({ path });
     expect(await screen.findByText(message)).toBeOnTheScreen();

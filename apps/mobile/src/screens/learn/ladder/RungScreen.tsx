@@ -10,6 +10,7 @@ import {
 import { formatCount, formatTime } from '@cube-timer/core/results';
 import { stepId } from '@cube-timer/core/training';
 import type { ReactElement } from 'react';
+import { NoSuchPage } from '../../../components/NoSuchPage';
 import { openTab, useAppNavigation } from '../../../flows/app-navigation';
 import { usePath } from '../../../flows/path';
 import { markKnown } from '../../../flows/train/mark-known';
@@ -25,8 +26,7 @@ import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { LinkRow, RowGroup } from '../../../ui/rows';
 import { CaseGroup } from '../library/CaseGroup';
-import { RungLessonRow } from './RungLessonRow';
-import { UnknownRung } from './UnknownRung';
+import { RungLessonRows } from './RungLessonRows';
 
 function practiceOf(
   rung: Rung,
@@ -114,7 +114,7 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
                 )}
               </Column>
             )}
-            <RungLessonRow rung={rung} done={taught} onPress={openLesson} />
+            <RungLessonRows rung={rung} done={taught} onOpen={openLesson} />
           </>
         }
         second={
@@ -141,5 +141,5 @@ function RungPage({ rung }: { rung: Rung }): ReactElement {
 
 export function RungScreen({ route }: ScreenProps<'Rung'>): ReactElement {
   const rung = findRung(route.params.rungId);
-  return rung ? <RungPage key={rung.id} rung={rung} /> : <UnknownRung />;
+  return rung ? <RungPage key={rung.id} rung={rung} /> : <NoSuchPage thing="Rung" />;
 }

@@ -1,8 +1,6 @@
-import { basicsLessons, type Lesson } from '@cube-timer/core/lessons';
 import { SIZES } from '@cube-timer/shared/tokens';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCompletedLessons } from '../../../store/lesson-progress';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Icon } from '../../../ui/Icon';
@@ -11,18 +9,27 @@ import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
 
 interface LessonFinishedProps {
-  lesson: Lesson;
+  /** For the top bar. */
+  title: string;
+  heading: string;
+  detail: string;
+  progress: ComponentProps<typeof ProgressBar>;
   next: { title: string; open: () => void };
   onLeave: () => void;
 }
 
-export function LessonFinished({ lesson, next, onLeave }: LessonFinishedProps): ReactElement {
-  const completed = useCompletedLessons();
-  const done = basicsLessons.filter(({ id }) => completed.has(id)).length;
-  const total = basicsLessons.length;
+/** A place to stop, after a lesson or one part of a long one. */
+export function LessonFinished({
+  title,
+  heading,
+  detail,
+  progress,
+  next,
+  onLeave,
+}: LessonFinishedProps): ReactElement {
   return (
     <Page
-      title={lesson.title}
+      title={title}
       footer={
         <>
           <Button label={`Next: ${next.title}`} kind="primary" onPress={next.open} />
@@ -33,15 +40,13 @@ export function LessonFinished({ lesson, next, onLeave }: LessonFinishedProps): 
       <Column style={styles.centre}>
         <Icon name="checkmark-circle" size={72} tone="success" />
         <AppText role="heading" aria-level={2} variant="title" centred>
-          {done === total ? 'You know the basics' : 'Lesson done'}
+          {heading}
         </AppText>
         <AppText tone="muted" centred>
-          {done === total
-            ? 'Now solve your own cube, in seven steps.'
-            : `That is ${done} of the ${total} lessons in Cube Basics.`}
+          {detail}
         </AppText>
         <View style={styles.bar}>
-          <ProgressBar label="Cube Basics" done={done} total={total} />
+          <ProgressBar {...progress} />
         </View>
       </Column>
     </Page>

@@ -1,4 +1,4 @@
-import { startingStickers, type Lesson } from '@cube-timer/core/lessons';
+import { partAt, partsOf, startingStickers, type Lesson } from '@cube-timer/core/lessons';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reportingFailure } from '../../../flows/report-failure';
@@ -6,7 +6,7 @@ import { HandsFreeScope } from '../../../components/viewer/hands-free';
 import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import { useNarration } from '../../../components/viewer/narration';
 import { SpokenPaging } from '../../../components/viewer/VoiceOptions';
-import { lessonPlaces } from '../../../store/lesson-place';
+import { lessonPlaces, setLessonPlace } from '../../../store/lesson-place';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
@@ -17,12 +17,15 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { CheckQuestion } from './CheckQuestion';
 import type { Verdict } from './exercise-props';
 import { FindExercise } from './FindExercise';
+import { LessonFinished } from './LessonFinished';
 import { TryExercise } from './TryExercise';
 
 interface LessonPlayerProps {
   lesson: Lesson;
   /** The last page was passed. Recording that the lesson is complete is the caller's job. */
   onDone: () => void;
+  /** For a lesson in parts, which offers to stop after each. */
+  breaks?: { onPartDone: () => void; onStop: () => void };
   /** For the button that passes the last page. */
   doneLabel?: string;
   /** A small picture to stand beside a page's words. */
@@ -30,20 +33,25 @@ interface LessonPlayerProps {
 }
 
 function keepPlace(lessonId: string, index: number): void {
-  void reportingFailure(lessonPlaces.update((places) => ({ ...places, [lessonId]: index })));
+  void reportingFailure(setLessonPlace(lessonId, index));
 }
 
 /** A whole screen that takes the learner through a lesson, from the page where they left it. */
 export function LessonPlayer({
   lesson,
   onDone,
+  breaks,
   doneLabel = 'Finish',
   figure,
 }: LessonPlayerProps): ReactElement {
   const { id, title, pages } = lesson;
   const [index, setIndex] = useState(() => Math.min(lessonPlaces.get()[id] ?? 0, pages.length - 1));
   const [verdict, setVerdict] = useState<Verdict | null>(null);
+  const [pausing, setPausing] = useState(false);
   const page = pages[index];
+  const parts = partsOf(lesson);
+  const part = partAt(parts, index);
+  const pageOfPart = index - part.start + 1;
   const isLast = index === pages.length - 1;
 
   const open = (target: number): void => {
@@ -53,6 +61,10 @@ export function LessonPlayer({
   };
   const previous = (): void => open(Math.max(0, index - 1));
   const next = (): void => {
+    if (breaks && !isLast && pageOfPart === part.length) {
+      breaks.onPartDone();
+      setPausing(true);
+    }
     if (!isLast) return open(index + 1);
     keepPlace(id, 0);
     onDone();
@@ -74,7 +86,21 @@ export function LessonPlayer({
   const narration = `${page.title}. ${page.text}`;
   const isExercise = page.kind !== 'look' && page.kind !== 'watch';
   const exerciseWords = verdict?.text ?? narration;
-  useNarration({ cue: isExercise ? exerciseWords : null, words: () => exerciseWords });
+  useNarration({ cue: isExercise && !pausing ? exerciseWords : null, words: () => exerciseWords });
+  if (pausing && breaks) {
+    const done = part.number - 1;
+    return (
+      <LessonFinished
+        title={title}
+        heading={`Part ${done} of ${parts.length} done`}
+        detail="Try it on your own cube before you go on. Your place is kept."
+        progress={{ label: 'Parts done', done, total: parts.length }}
+        next={{ title: part.title, open: () => setPausing(false) }}
+        onLeave={breaks.onStop}
+      />
+    );
+  }
+
   const unanswered = isExercise && !verdict?.right;
   const exercise = {
     intro,
@@ -86,11 +112,11 @@ export function LessonPlayer({
   );
   return (
     <Page
-      title={title}
+      title={part.title}
       scrollKey={index}
       actions={
         <AppText variant="label" tone="muted" tabular>
-          {index + 1} of {pages.length}
+          {pageOfPart} of {part.length}
         </AppText>
       }
       footer={
@@ -109,7 +135,7 @@ export function LessonPlayer({
         </>
       }
     >
-      <ProgressBar label="Lesson" done={index + 1} total={pages.length} />
+      <ProgressBar label="Lesson" done={pageOfPart} total={part.length} />
       <HandsFreeScope>
         {page.kind === 'try' ? (
           <TryExercise key={index} page={page} {...exercise} />

@@ -1,29 +1,19 @@
 import { basicsLessons } from '@cube-timer/core/lessons';
 import { beginnerSteps } from '@cube-timer/core/coach/beginner';
 import { useState, type ReactElement } from 'react';
+import { NoSuchPage } from '../../../components/NoSuchPage';
 import { openTab } from '../../../flows/app-navigation';
 import { reportingFailure } from '../../../flows/report-failure';
-import { completeLesson } from '../../../store/lesson-progress';
+import { completeLesson, useCompletedLessons } from '../../../store/lesson-progress';
 import type { ScreenProps } from '../../../types/routes';
-import { EmptyNotice } from '../../../ui/EmptyNotice';
-import { Page } from '../../../ui/Page';
 import { LessonFinished } from './LessonFinished';
 import { LessonPlayer } from './LessonPlayer';
 
 export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): ReactElement {
   const [finishedId, setFinishedId] = useState<string>();
   const index = basicsLessons.findIndex(({ id }) => id === route.params.lessonId);
-  const openLearn = (): void => openTab(navigation, 'Learn');
-  if (index < 0) {
-    return (
-      <Page title="Lesson">
-        <EmptyNotice
-          title="There is no such lesson"
-          action={{ label: 'See all lessons', onPress: openLearn }}
-        />
-      </Page>
-    );
-  }
+  const completed = useCompletedLessons();
+  if (index < 0) return <NoSuchPage thing="Lesson" />;
 
   const lesson = basicsLessons[index];
   if (finishedId !== lesson.id) {
@@ -37,5 +27,20 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
   const next = following
     ? { title: following.title, open: () => navigation.setParams({ lessonId: following.id }) }
     : { title: beginnerSteps[0].title, open: () => navigation.replace('Step', { step: '1' }) };
-  return <LessonFinished lesson={lesson} next={next} onLeave={openLearn} />;
+  const done = basicsLessons.filter(({ id }) => completed.has(id)).length;
+  const total = basicsLessons.length;
+  return (
+    <LessonFinished
+      title={lesson.title}
+      heading={done === total ? 'You know the basics' : 'Lesson done'}
+      detail={
+        done === total
+          ? 'Now solve your own cube, in seven steps.'
+          : `That is ${done} of the ${total} lessons in Cube Basics.`
+      }
+      progress={{ label: 'Cube Basics', done, total }}
+      next={next}
+      onLeave={() => openTab(navigation, 'Learn')}
+    />
+  );
 }

@@ -94,6 +94,21 @@ describe('a rung', () => {
     await waitFor(() => expect(screen.getByTestId('rung-lesson')).toHaveTextContent(/Done/));
   });
 
+  it('gives a long lesson in parts, each with a place to stop', async () => {
+    await startApp({ path: 'rung/f2l' });
+    fireEvent.press(await screen.findByRole('button', { name: /^Part 3: The harder cases/ }));
+    for (let page = 1; page <= 5; page++) {
+      await screen.findByText(`${page} of 5`);
+      await act(async () => press('button', /^(Next|Skip)$/));
+    }
+    expect(screen.getByText('Part 3 of 5 done')).toBeOnTheScreen();
+    await waitFor(() => expect(records.get('lessonProgress', 'rung-f2l-sitting')).toBeDefined());
+    press('button', 'Stop for now');
+    expect(await screen.findByRole('button', { name: /^Part 4/ })).toHaveTextContent(/Next/);
+    press('button', 'Open lesson');
+    expect(await screen.findByRole('heading', { name: 'All four slots' })).toBeOnTheScreen();
+  });
+
   it('counts its known cases, and marks a group known with Undo', async () => {
     await startApp({ path: 'rung/two-look-oll' });
     await screen.findByRole('button', { name: 'Learn 3 cases' });

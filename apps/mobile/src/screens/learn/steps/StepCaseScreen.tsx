@@ -3,13 +3,13 @@ import { startingStickers } from '@cube-timer/core/lessons';
 import { movesOf } from '@cube-timer/core/playback';
 import { casesOfStep, demonstrationOf, stepNumbered } from '@cube-timer/core/coach/beginner';
 import type { ReactElement } from 'react';
+import { NoSuchPage } from '../../../components/NoSuchPage';
 import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import type { ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Page } from '../../../ui/Page';
 import { Afterwards } from '../../../components/coach/parts';
-import { NoSuchStep } from './NoSuchStep';
 
 export function StepCaseScreen({
   route: { params },
@@ -17,7 +17,7 @@ export function StepCaseScreen({
 }: ScreenProps<'StepCase'>): ReactElement {
   const step = stepNumbered(params.step);
   const stepCase = step && casesOfStep(step).find(({ id }) => id === params.caseId);
-  if (!stepCase) return <NoSuchStep />;
+  if (!stepCase) return <NoSuchPage thing="Step" />;
 
   const { title, text, after, cube } = stepCase;
   const stickers = startingStickers(cube);

@@ -6,6 +6,7 @@ import {
   type BeginnerStep,
 } from '@cube-timer/core/coach/beginner';
 import { useState, type ReactElement } from 'react';
+import { NoSuchPage } from '../../../components/NoSuchPage';
 import { ChoiceOfWays } from '../../../components/coach/parts';
 import { finishStep } from '../../../flows/first-solve';
 import { reportingFailure } from '../../../flows/report-failure';
@@ -19,7 +20,6 @@ import { Page } from '../../../ui/Page';
 import { Selector } from '../../../ui/Selector';
 import { LessonPlayer } from '../lessons/LessonPlayer';
 import { CasePicker } from './CasePicker';
-import { NoSuchStep } from './NoSuchStep';
 import { StepCheck } from './StepCheck';
 import { StepGoal } from './StepGoal';
 import { StepWon } from './StepWon';
@@ -73,14 +73,14 @@ function StepPages({ step, part, navigation }: StepPagesProps): ReactElement {
         main={{ label: 'Show me the moves', onPress: () => show('cases') }}
         other={{
           label: 'Coach my own cube',
-          onPress: () => (coached ? navigation.popTo('Coach') : navigation.navigate('Scan')),
+          onPress: () => (coached ? navigation.popTo('Coach') : navigation.navigate('Scan', { method: 'beginner' })),
         }}
       />
     ),
     cases: (
       <ChoiceOfWays
         main={{ label: 'I think it’s done', onPress: () => show('check') }}
-        other={{ label: 'Stuck? Scan your cube', onPress: () => navigation.navigate('Scan') }}
+        other={{ label: 'Stuck? Scan your cube', onPress: () => navigation.navigate('Scan', { method: 'beginner' }) }}
       />
     ),
     check: (
@@ -121,7 +121,7 @@ function StepPages({ step, part, navigation }: StepPagesProps): ReactElement {
 
 export function StepScreen({ route: { params }, navigation }: ScreenProps<'Step'>): ReactElement {
   const step = stepNumbered(params.step);
-  if (!step) return <NoSuchStep />;
+  if (!step) return <NoSuchPage thing="Step" />;
   const part = PARTS.find(({ value }) => value === params.part)?.value ?? 'goal';
   return <StepPages key={step.number} step={step} part={part} navigation={navigation} />;
 }

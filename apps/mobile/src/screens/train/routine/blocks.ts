@@ -38,7 +38,7 @@ function lessonOf(lessonId: string): Lesson | undefined {
   if (rung) {
     return {
       title: `Lesson: ${rung.title}`,
-      detail: rung.summary,
+      detail: rung.lessonInParts ? `${rung.summary} One part is enough for today.` : rung.summary,
       open: (navigation) => navigation.navigate('RungLesson', { rungId: rung.id, from: 'routine' }),
     };
   }
