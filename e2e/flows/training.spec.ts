@@ -59,7 +59,7 @@ test('acceptance 11: twelve voice solves with a slow F2L change the routine that
   await openTab(page, 'Train');
   await expect(page.getByText('F2L is your weakest stage')).toBeVisible();
   await expect(page.getByText(/Your last 12 voice solves/)).toBeVisible();
-  await expect(block(page, 'Lesson: F2L pairs')).toContainText('5 min');
+  await expect(block(page, 'Lesson: F2L pairs')).toContainText('One part is enough for today');
   await expect(block(page, 'Timed solves')).toContainText('Done');
 });
 

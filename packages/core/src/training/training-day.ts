@@ -52,7 +52,10 @@ function workOf({ sessionSolves, progressOf, today, course }: PathSources, path:
       .sessionIds()
       .flatMap((id) => madeOn(today, sessionSolves.of(id).solves))
       .sort(compareSolves),
-    isLessonDone: (id) => (id === 'coach' ? course.coachedAt === null : completedLessonIds.has(id) || todaysLessonIds.has(sittingId(id))),
+    isLessonDone: (id) =>
+      id === 'coach'
+        ? course.coachedAt === null
+        : completedLessonIds.has(id) || todaysLessonIds.has(sittingId(id)),
   };
 }
 

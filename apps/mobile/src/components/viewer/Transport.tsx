@@ -25,7 +25,12 @@ export function Transport({ viewer: { playback, handsFree } }: { viewer: Viewer 
           onPress={() => send({ type: 'back' })}
           style={styles.step}
         />
-        <Button {...main} grow onPress={() => send({ type: playing ? 'pause' : 'play' })} style={styles.main} />
+        <Button
+          {...main}
+          grow
+          onPress={() => send({ type: playing ? 'pause' : 'play' })}
+          style={styles.main}
+        />
         <IconButton
           label="Step forward"
           icon="play-skip-forward"

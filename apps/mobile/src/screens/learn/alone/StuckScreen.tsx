@@ -17,7 +17,10 @@ export function StuckScreen({ route, navigation }: ScreenProps<'Stuck'>): ReactE
       title={step ? `Stuck on step ${step.number}?` : 'Stuck?'}
       footer={
         <ChoiceOfWays
-          main={{ label: 'Scan my cube', onPress: () => navigation.navigate('Scan', { method: 'beginner' }) }}
+          main={{
+            label: 'Scan my cube',
+            onPress: () => navigation.navigate('Scan', { method: 'beginner' }),
+          }}
           other={{ label: 'The seven steps', onPress: () => navigation.navigate('Reminder') }}
         />
       }

@@ -1,4 +1,12 @@
-import { crossColourOf, placeOn, placeWords, positionOf, solverWith, startOfStage, type CfopPlace } from '@cube-timer/core/coach/cfop';
+import {
+  crossColourOf,
+  placeOn,
+  placeWords,
+  positionOf,
+  solverWith,
+  startOfStage,
+  type CfopPlace,
+} from '@cube-timer/core/coach/cfop';
 import type { Colour } from '@cube-timer/core/cube';
 import type { Stage } from '@cube-timer/core/results';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';

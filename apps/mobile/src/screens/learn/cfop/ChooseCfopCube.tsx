@@ -17,7 +17,11 @@ interface ChooseCfopCubeProps {
   onScramble: (scramble: string) => void;
 }
 
-export function ChooseCfopCube({ problem, onResume, onScramble }: ChooseCfopCubeProps): ReactElement {
+export function ChooseCfopCube({
+  problem,
+  onResume,
+  onScramble,
+}: ChooseCfopCubeProps): ReactElement {
   const navigation = useAppNavigation();
   const place = cfopPlace.useValue();
   return (
@@ -27,7 +31,9 @@ export function ChooseCfopCube({ problem, onResume, onScramble }: ChooseCfopCube
         See a good solve of your own cube: a shortest cross, each pair and why it comes next, then
         the last layer in the algorithms that you know.
       </AppText>
-      {place && <LastCubeRow stickers={place.now} reached={STAGE_NAMES[place.stage]} onPress={onResume} />}
+      {place && (
+        <LastCubeRow stickers={place.now} reached={STAGE_NAMES[place.stage]} onPress={onResume} />
+      )}
       <TwoPanes
         first={
           <ScrambleForm

@@ -25,7 +25,8 @@ export function RungLessonRows({ rung, done, onOpen }: RungLessonRowsProps): Rea
   const isWhole = parts.length === 1;
   const current = partAt(parts, place);
   const open = async (part: LessonPart): Promise<void> => {
-    if (part === current || (await reportingFailure(setLessonPlace(lesson.id, part.start)))) onOpen();
+    if (part === current || (await reportingFailure(setLessonPlace(lesson.id, part.start))))
+      onOpen();
   };
   const row = (part: LessonPart): ReactElement => {
     const { number, start, length } = part;

@@ -26,6 +26,15 @@ export function RungLessonScreen({ route, navigation }: ScreenProps<'RungLesson'
     if (await reportingFailure(completeLesson(lesson.id))) leave();
   };
   return (
-    <LessonPlayer key={lesson.id} lesson={lesson} figure={figure} onDone={() => void finish()} breaks={{ onPartDone: () => void reportingFailure(completeLesson(sittingId(lesson.id))), onStop: leave }} />
+    <LessonPlayer
+      key={lesson.id}
+      lesson={lesson}
+      figure={figure}
+      onDone={() => void finish()}
+      breaks={{
+        onPartDone: () => void reportingFailure(completeLesson(sittingId(lesson.id))),
+        onStop: leave,
+      }}
+    />
   );
 }

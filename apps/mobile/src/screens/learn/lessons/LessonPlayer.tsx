@@ -112,10 +112,11 @@ export function LessonPlayer({
   );
   return (
     <Page
-      title={part.title}
+      title={title}
       scrollKey={index}
       actions={
         <AppText variant="label" tone="muted" tabular>
+          {parts.length > 1 && `Part ${part.number} · `}
           {pageOfPart} of {part.length}
         </AppText>
       }

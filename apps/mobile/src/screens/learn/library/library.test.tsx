@@ -98,7 +98,7 @@ describe('a rung', () => {
     await startApp({ path: 'rung/f2l' });
     fireEvent.press(await screen.findByRole('button', { name: /^Part 3: The harder cases/ }));
     for (let page = 1; page <= 5; page++) {
-      await screen.findByText(`${page} of 5`);
+      await screen.findByText(`Part 3 · ${page} of 5`);
       await act(async () => press('button', /^(Next|Skip)$/));
     }
     expect(screen.getByText('Part 3 of 5 done')).toBeOnTheScreen();
@@ -106,7 +106,7 @@ describe('a rung', () => {
     press('button', 'Stop for now');
     expect(await screen.findByRole('button', { name: /^Part 4/ })).toHaveTextContent(/Next/);
     press('button', 'Open lesson');
-    expect(await screen.findByRole('heading', { name: 'All four slots' })).toBeOnTheScreen();
+    expect(await screen.findByText('Part 4 · 1 of 10')).toBeOnTheScreen();
   });
 
   it('counts its known cases, and marks a group known with Undo', async () => {

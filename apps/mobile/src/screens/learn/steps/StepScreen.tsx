@@ -73,14 +73,20 @@ function StepPages({ step, part, navigation }: StepPagesProps): ReactElement {
         main={{ label: 'Show me the moves', onPress: () => show('cases') }}
         other={{
           label: 'Coach my own cube',
-          onPress: () => (coached ? navigation.popTo('Coach') : navigation.navigate('Scan', { method: 'beginner' })),
+          onPress: () =>
+            coached
+              ? navigation.popTo('Coach')
+              : navigation.navigate('Scan', { method: 'beginner' }),
         }}
       />
     ),
     cases: (
       <ChoiceOfWays
         main={{ label: 'I think it’s done', onPress: () => show('check') }}
-        other={{ label: 'Stuck? Scan your cube', onPress: () => navigation.navigate('Scan', { method: 'beginner' }) }}
+        other={{
+          label: 'Stuck? Scan your cube',
+          onPress: () => navigation.navigate('Scan', { method: 'beginner' }),
+        }}
       />
     ),
     check: (
