@@ -50,8 +50,9 @@ export class Announcer {
     const old = this.reports.get(id);
     let standing = this.standing.get(id);
 
-    // A word in a sentence may have been the solver's after all, so the solve is told of it.
-    const held = refusal === 'in-sentence' && heard && { ...heard, confidence: 0, talk: true };
+    // A word that was taken for talk may have been the solver's after all, so the solve is told of it.
+    const isOpen = refusal === 'in-sentence' || (refusal === 'other-voice' && heard?.odds !== undefined);
+    const held = isOpen && heard && { ...heard, confidence: 0, talk: true };
     const next = refusal === null ? heard : held || null;
 
     if (standing && (next?.word !== standing.word || next.talk !== standing.talk)) {

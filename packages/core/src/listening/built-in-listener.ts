@@ -169,7 +169,8 @@ export class BuiltInListener extends TypedEmitter<BuiltInEvents> implements Keyw
 
     const heard = { ...detail, id: earlier?.id ?? ++this.lastId, atMs };
     // A near miss is sent once, and nothing follows it.
-    if (heard.settled || heard.confidence < MIN_CONFIDENCE) unsettled.delete(detail.id);
+    const isNearMiss = heard.confidence < MIN_CONFIDENCE && !heard.talk;
+    if (heard.settled || isNearMiss) unsettled.delete(detail.id);
     else unsettled.set(detail.id, heard);
     this.emit(earlier ? 'revised' : 'keyword', heard);
   }

@@ -1,7 +1,7 @@
-import type { Expecting, IgnoredReason } from '../interfaces';
+import type { Expecting } from '../interfaces';
 import { MIN_CONFIDENCE } from '../keywords/accepted';
-import { SolverVoice } from '../keywords/solver-voice';
 import { FRAME_MS, peakDbOf, type Frame } from './frame';
+import { Loudness } from './loudness';
 import { Matcher } from './matcher';
 import {
   NEARBY_AFTER_MS,
@@ -13,17 +13,15 @@ import {
 } from './surroundings';
 import { templateOf } from './take';
 import { isCommand, taughtWords, type TaughtVoice, type TaughtWord } from './taught-voice';
+import { ACCEPT, verdictOf, type Verdict } from './verdict';
 
 /** A taught word that may have been said. A later reading of the same one has the same id. */
-export interface Reading {
+export interface Reading extends Omit<Verdict, 'score'> {
   id: number;
   word: TaughtWord;
   atMs: number;
   peakDb: number;
   confidence: number;
-  /** Why its confidence is under the gate, if it is. */
-  refusal: IgnoredReason | null;
-  doubtful: boolean;
   settled: boolean;
 }
 
@@ -34,21 +32,12 @@ interface Candidate extends Span {
   acts: boolean;
 }
 
-interface Verdict {
-  /** Its cost with all that counts for and against it. */
-  score: number;
-  refusal: IgnoredReason | null;
-  doubtful: boolean;
-}
-
 interface Decided extends Candidate, Verdict {
   id: number;
   atMs: number;
   settled: boolean;
 }
 
-/** A score under this is accepted, so it is where the confidence is 0.6. */
-const ACCEPT = 0.37;
 /** A score under this is reported, so that a Stop that was nearly heard can be offered. */
 const NEAR_MISS = 0.44;
 /** No allowance brings a match that is worse than this under NEAR_MISS. */
@@ -57,17 +46,12 @@ const WORST_COST = 0.5;
 const HOLD_MS = 40;
 /** For a word that would do nothing just now, so that a like one that would is preferred. */
 const IDLE_WORD_COST = 0.05;
-/** A word this far under the quietest take is someone else's, unless the phone is now further away. */
-const UNDER_TAKES_DB = 6;
-/** For a word that may be in someone else's voice. */
-const QUIET_COST = 0.07;
-/** A word is doubtful with this much against it besides its sound, or with a score past SURE. */
-const DOUBT = 0.06;
+/** A match this good is surely a word, whoever said it. */
 const SURE = 0.33;
 /** Speech just after a word may be the next keyword, which can take this long to show itself. */
 const FOLLOWER_MS = 1100;
-/** With less than this against it for what follows, a word was followed by a pause. */
-const PAUSE_COST = 0.02;
+/** With less speech than this after it, a word was followed by a pause. */
+const PAUSE_SHARE = 0.03;
 const OVERLAP_MS = 100;
 const REMEMBERED_MS = 5000;
 
@@ -83,15 +67,14 @@ export class Decider {
   private decided: Decided[] = [];
   private lastId = 0;
   private expected = { now: 'go' as Expecting, sinceMs: -Infinity };
-  private readonly takesDb: number;
-  private readonly solver = new SolverVoice();
+  private readonly loudness: Loudness;
 
   constructor(voice: TaughtVoice) {
     const words = taughtWords(voice);
     if (words.length === 0) throw new Error('No word has been taught to this recogniser.');
     this.words = words.map(([word]) => word);
     this.matcher = new Matcher(words.map(([, takes]) => templateOf(takes)));
-    this.takesDb = Math.min(...words.flatMap(([, takes]) => takes.map(({ peakDb }) => peakDb)));
+    this.loudness = new Loudness(words);
   }
 
   expect(expecting: Expecting): void {
@@ -159,7 +142,7 @@ export class Decider {
   }
 
   private judge(candidate: Candidate): Verdict {
-    const { cost, acts, startMs, endMs, peakDb } = candidate;
+    const { word, cost, acts, startMs, endMs, peakDb } = candidate;
     // A weak match right beside a keyword is likelier a piece of that word than a second one.
     const overlapMs = cost < SURE ? OVERLAP_MS : -NEAR_MS;
     const keywords = this.decided.filter(
@@ -167,23 +150,9 @@ export class Decider {
         other.refusal === null &&
         (other.endMs - startMs <= overlapMs || endMs - other.startMs <= overlapMs),
     );
-    const { before, after, nearby, allowance } = surroundingsOf(candidate, this.frames, keywords);
-    const quiet = this.quietCost(peakDb);
-    const against = before + after + quiet;
-    const score = cost + against + nearby - allowance + (acts ? 0 : IDLE_WORD_COST);
-    let refusal: IgnoredReason | null = null;
-    if (score - against > ACCEPT) refusal = 'low-score';
-    else if (score > ACCEPT) refusal = quiet > before + after ? 'other-voice' : 'in-sentence';
-    const doubtful = against + nearby / 3 > DOUBT || score > SURE;
-    return { score, refusal, doubtful };
-  }
-
-  /** The takes say how loud the solver is only until their words in this sitting say better. */
-  private quietCost(peakDb: number): number {
-    const loudness = this.solver.judge(peakDb);
-    if (peakDb > this.takesDb - UNDER_TAKES_DB) return loudness === 'other' ? QUIET_COST : 0;
-    if (loudness === 'other') return 1;
-    return loudness === 'solver' ? 0 : QUIET_COST;
+    const level = this.loudness.levelOf(word, peakDb);
+    const around = surroundingsOf({ startMs, endMs, peakDb: level.voiceDb }, this.frames, keywords);
+    return verdictOf(cost + (acts ? 0 : IDLE_WORD_COST), around, level);
   }
 
   private isPlain(word: Decided, nowMs: number): boolean {
@@ -191,16 +160,16 @@ export class Decider {
     // Talk after a pause can overturn only a weak match, so a strong one needn't wait for it.
     const isStrong = word.score + NEARBY_COST < ACCEPT;
     if (waitedMs < (isStrong ? NEAR_MS : NEARBY_AFTER_MS)) return false;
-    return waitedMs >= FOLLOWER_MS || surroundingsOf(word, this.frames, []).after < PAUSE_COST;
+    return waitedMs >= FOLLOWER_MS || surroundingsOf(word, this.frames, []).later < PAUSE_SHARE;
   }
 
   private read(settling: readonly Decided[]): Reading[] {
     const open = this.decided.filter(({ settled }) => !settled);
     for (const word of settling) {
       Object.assign(word, this.judge(word), { settled: true });
-      if (word.score < SURE) this.solver.learn(word.peakDb);
+      if (word.score < SURE) this.loudness.learn(word.word, word.peakDb);
     }
-    return open.map(({ id, word, atMs, peakDb, score, refusal, doubtful, settled }) => ({
+    return open.map(({ id, word, atMs, peakDb, score, refusal, doubtful, odds, settled }) => ({
       id,
       word,
       atMs,
@@ -208,6 +177,7 @@ export class Decider {
       confidence: confidenceOf(score),
       refusal,
       doubtful,
+      odds,
       settled,
     }));
   }

@@ -123,6 +123,24 @@ describe('telling a keyword from talk', () => {
     expect(wordsIn(spaced(say('go'), say('stop', -20)))).toEqual(['go']);
   });
 
+  it('doubts a voice a little quieter than the solver’s, however often it speaks', () => {
+    const spotter = new Spotter(VOICE);
+    const audio = spaced(say('go'), ...Array(5).fill(say('go', -12)), say('go'));
+    const settled = spotter
+      .push(audio)
+      .filter(({ name, detail }) => name === 'word' && detail.settled)
+      .map(({ detail }) => detail.heard.odds);
+    expect(settled).toHaveLength(7);
+    expect(Math.max(...settled.slice(1, -1))).toBeLessThan(Math.min(settled[0], settled[6]) - 3);
+  });
+
+  it('hears a soft solver over a quieter talker', () => {
+    const solve = ['go', 'check', 'check', 'check', 'done'];
+    const talk = scaled(babble(...Array(8).fill(['cancel', 'go', 'done']).flat()), -14);
+    const words = solve.map((word, at) => [1000 + at * 1500, say(word, -5)]);
+    expect(wordsIn(roomWith(9000, [[0, talk.subarray(0, 16 * 8500)], ...words]))).toEqual(solve);
+  });
+
   it('hears a solver who is further off than when they taught it', () => {
     const audio = spaced(say('go', -18), say('check', -18), say('stop', -18));
     expect(wordsIn(audio)).toEqual(['go', 'check', 'stop']);

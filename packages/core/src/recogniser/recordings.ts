@@ -2,7 +2,8 @@
 import type { Keyword } from '../interfaces';
 import { NO_MARKS, reduceVoice, type VoiceEvent } from '../timer/voice';
 import { checksIn } from '../timer/voice-mark';
-import { courseOf } from '../timer/voice-course';
+import { courseOf, habitBefore } from '../timer/voice-course';
+import { readingsOf } from '../timer/voice-reading';
 import { readVoiceSolve, type VoiceMarks } from '../timer/voice-solve';
 import { HOP } from './features';
 import { Spotter, type SpotterEvent } from './spotter';
@@ -61,7 +62,11 @@ export function spotKeywords(voice: TaughtVoice, audio: Float32Array): SpottedKe
   function keepMarks(untilMs: number): void {
     const course = courseOf(marks);
     if (!course) return;
-    const ids = [course.start, ...checksIn(course.between), course.end].map((mark) => mark?.id);
+    // Once it has ended, words that were held as talk may be borne out by the rest.
+    const { start, checks } = course.end
+      ? readingsOf(course, course.end, habitBefore(course, marks))[0]
+      : { start: course.start, checks: [] };
+    const ids = [start, ...checks, ...checksIn(course.between), course.end].map((mark) => mark?.id);
     for (const { id, word, atMs, doubtful = false } of marks.heard) {
       if (!ids.includes(id) || atMs > untilMs) continue;
       accepted.set(id, { word, atMs, decidedAtMs: decidedAtMs.get(id)!, doubtful });

@@ -79,13 +79,13 @@ export class Spotter {
   }
 
   private reportOf(reading: Reading): WordReport {
-    const { id, word, atMs, peakDb, confidence, refusal, doubtful, settled } = reading;
+    const { id, word, atMs, peakDb, confidence, refusal, doubtful, odds, settled } = reading;
     return {
       id,
       text: word,
       heard: isCommand(word)
         ? null
-        : { id, word, confidence, atMs, source: 'word', settled, doubtful, levelDb: peakDb },
+        : { id, word, confidence, atMs, source: 'word', settled, doubtful, odds, levelDb: peakDb },
       refusal,
       score: confidence,
       delayMs: this.delaysMs.get(id) ?? null,

@@ -8,7 +8,7 @@ export interface Span {
   peakDb: number;
 }
 
-/** What the speech around a word says of it, as amounts to add to the cost of its match. */
+/** What the speech around a word says of it, mostly as amounts to add to the cost of its match. */
 export interface Surroundings {
   /** For speech as loud as the word that leads up to it. */
   before: number;
@@ -18,6 +18,8 @@ export interface Surroundings {
   nearby: number;
   /** Taken off for a quieter voice behind the word, which blurs even a true one. */
   allowance: number;
+  /** The share of the time just after the word that is speech as loud as it. */
+  later: number;
 }
 
 /** The match may miss a little of the word's own start and end. */
@@ -44,7 +46,7 @@ const NEARBY_SHARE = 0.4;
 /** What follows counts only so far, since it may be a cheer or the next keyword. */
 const MOST_LATER_SHARE = 0.3;
 export const NEARBY_COST = 0.3;
-const BLUR_ALLOWANCE = 0.15;
+const BLUR_ALLOWANCE = 0.1;
 
 function framesBetween(frames: readonly Frame[], fromMs: number, toMs: number): Frame[] {
   const indexAfter = (ms: number): number =>
@@ -89,6 +91,7 @@ export function surroundingsOf(
     after: justAfter * (RUN_ON_COST + wellAfter * SENTENCE_COST),
     nearby: nearby * NEARBY_COST,
     allowance: behind * (1 - nearby) * BLUR_ALLOWANCE,
+    later,
   };
 }
 

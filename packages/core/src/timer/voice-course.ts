@@ -12,7 +12,7 @@ import {
   type Habit,
   type Mark,
 } from './voice-mark';
-import { oddsInPlace, readingsOf } from './voice-reading';
+import { BEYOND_DOUBT, oddsInPlace, readingsOf } from './voice-reading';
 
 /** When the clock ran, and what was heard meanwhile. */
 export interface Course {
@@ -60,6 +60,10 @@ const ODDS_TO_JOIN = { usual: -1.5, pastGo: 3 };
 const upTo = (marks: readonly Mark[], end: Mark | null): Mark[] =>
   marks.filter(({ atMs }) => atMs < (end?.atMs ?? Infinity));
 
+/** The longer a solve runs, the more talk it holds, and so the clearer a word in it must be. */
+const isBeyondDoubt = (mark: Mark, timeMs: number, habit: Habit): boolean =>
+  isSure(mark) && oddsInPlace(mark, timeMs, habit) >= BEYOND_DOUBT;
+
 function courseFrom(start: Mark, heard: readonly Mark[], marks: VoiceMarks): Course {
   const { touchStopAtMs, habit } = marks;
   const shadowed = ({ atMs, source }: Mark): boolean =>
@@ -80,9 +84,9 @@ function courseFrom(start: Mark, heard: readonly Mark[], marks: VoiceMarks): Cou
     oddsInPlace(stop, stop.atMs - start.atMs, habit) >
       readingsOf({ start, candidates }, stop, habit)[0].misfit;
   const ends = (mark: Mark): boolean =>
-    isSure(mark)
-      ? isStop(mark) || mark.word === 'cancel'
-      : isStop(mark) && mayBeOver(mark) && (!mark.talk || isOnTime(mark));
+    isStop(mark)
+      ? isSure(mark) || (mayBeOver(mark) && (!mark.talk || isOnTime(mark)))
+      : mark.word === 'cancel' && isBeyondDoubt(mark, mark.atMs - start.atMs, habit);
   const touch: Mark | null =
     touchStopAtMs === null ? null : { word: 'stop', atMs: touchStopAtMs, source: 'touch' };
   const end = later.find(ends) ?? touch;
@@ -142,11 +146,12 @@ function carriesOn(
 ): boolean {
   const { start, between, end } = joined;
   const early = course.end;
-  const sureChecks = stageChecks(checksIn(between).filter(isSure), start, end);
+  const isClear = (check: Mark): boolean => isBeyondDoubt(check, end.atMs - start.atMs, habit);
+  const clearChecks = stageChecks(checksIn(between).filter(isClear), start, end);
   const wentOn = checksIn(between).some((check) => isSure(check) && check.atMs > early.atMs);
-  const hadAll = checksIn(course.between).filter(isSure).length >= CHECKS_A_SOLVE;
+  const hadAll = checksIn(course.between).filter(isClear).length >= CHECKS_A_SOLVE;
   // Any more Checks are the next solve's, whose Go was missed.
-  if (wentOn && (hadAll || sureChecks.length > CHECKS_A_SOLVE)) return false;
+  if (wentOn && (hadAll || clearChecks.length > CHECKS_A_SOLVE)) return false;
   const isRepeated = isSure(early) && early.word === end.word && !wentOn;
   if (isRepeated && end.atMs - early.atMs < SAID_TWICE_MS) return false;
 

@@ -29,6 +29,8 @@ export interface Reading {
 const STAGE_SHARES = [0.12, 0.5, 0.165, 0.215];
 /** Standard deviations of the log, for a stage against its share and for a time against the usual. */
 const SPREAD = { stage: 0.45, solve: 0.2 };
+/** The log odds by which a reading must beat every other, or the user is asked about it. */
+export const BEYOND_DOUBT = 4;
 /** About one word in twenty is not heard. */
 export const MISSED_WORD = 3;
 const UNUSUAL_END_WORD = 2;

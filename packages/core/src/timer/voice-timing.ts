@@ -14,10 +14,8 @@ import {
   type Habit,
   type Mark,
 } from './voice-mark';
-import { MISSED_WORD, misfitsOf, oddsInPlace, readingsOf, type Reading } from './voice-reading';
+import { BEYOND_DOUBT, MISSED_WORD, misfitsOf, oddsInPlace, readingsOf, type Reading } from './voice-reading';
 
-/** The log odds by which a reading must beat every other, or the user is asked about it. */
-const BEYOND_DOUBT = 4;
 /** A solve that was joined from two parts is queried if it is any less like a usual one. */
 const JOINED_MISFIT = 3;
 /** An end is queried if the solve would be this much more usual had it ended one repeat sooner. */
@@ -66,11 +64,14 @@ function isTimeInDoubt(
   habit: Habit,
 ): boolean {
   const timeMs = end.atMs - start.atMs;
-  // If it was talk, then the solver's own word must also have been missed.
-  const isBorneOut = (mark: Mark, against: number): boolean =>
-    !mark.talk &&
-    !mark.ambiguous &&
-    (isSure(mark) || oddsInPlace(mark, timeMs, habit) + MISSED_WORD - against >= BEYOND_DOUBT);
+  const isBorneOut = (mark: Mark, against: number): boolean => {
+    if (mark.talk || mark.ambiguous) return false;
+    const odds = oddsInPlace(mark, timeMs, habit) - against;
+    // Even a clear word is in doubt if it makes a solve that is less likely than its being talk.
+    if (isSure(mark)) return mark.odds === undefined || odds >= 0;
+    // If it was talk, then the solver's own word must also have been missed.
+    return odds + MISSED_WORD >= BEYOND_DOUBT;
+  };
 
   const crossEndMs = (checks.find(Boolean) ?? end).atMs;
   const fromStartMs = ({ atMs }: Mark): number => Math.abs(atMs - start.atMs);

@@ -258,6 +258,28 @@ describe('with the solver’s pace known', () => {
   });
 });
 
+describe('a solve of minutes, with no pace known', () => {
+  const at = (word, seconds, odds = 5) => said(word, seconds * 1000, { odds });
+  const IN_F2L = [at('go', 0), at('check', 45)];
+  const REST = [at('check', 220), at('check', 280), at('done', 360)];
+
+  it('is queried when it ends on a clear Stop where no solve would', () => {
+    expect(after(...IN_F2L, at('stop', 70, 3)).timing.doubtful).toBe(true);
+    expect(after(...IN_F2L, ...REST).timing.doubtful).toBeUndefined();
+  });
+
+  it('carries on after a false Stop, though talk added a Check', () => {
+    const events = [...IN_F2L, at('stop', 70), CLOSED, at('check', 120, 1), ...REST];
+    expect(after(...events)).toMatchObject({ resumed: true, timing: { timeMs: 360_000 } });
+  });
+
+  it('is not cancelled by a word that would cancel a short one', () => {
+    expect(after(...IN_F2L, at('cancel', 150, 1)).phase).toBe('solving');
+    expect(after(...IN_F2L, at('cancel', 150)).phase).toBe('cancelled');
+    expect(after(at('go', 0), at('cancel', 10, 1)).phase).toBe('cancelled');
+  });
+});
+
 describe('an early Stop', () => {
   const [, CROSS, F2L, OLL] = IN_PLL;
   const STOPPED = [GO, CROSS, said('stop', 9000), CLOSED];
