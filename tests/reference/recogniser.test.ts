@@ -17,16 +17,16 @@ const oneEach = taughtSittings(speakers, 1);
 describe('the built-in recogniser, on the test speakers', { timeout: 600_000 }, () => {
   it('times whole solves over clatter, accurately and promptly', () => {
     const scores = scoreSolves(sittings, 'clatter', talk);
-    expect(scores.wordsHit).toBeGreaterThanOrEqual(0.96);
-    expect(scores.whole).toBeGreaterThanOrEqual(0.88);
+    expect(scores.wordsHit).toBeGreaterThanOrEqual(0.97);
+    expect(scores.whole).toBeGreaterThanOrEqual(0.92);
     expect(scores.medianErrorMs).toBeLessThanOrEqual(30);
     expect(scores.error95Ms).toBeLessThanOrEqual(150);
     expect(scores.medianDecisionMs).toBeLessThanOrEqual(200);
   });
 
   it.each([
-    ['talker', 0.5],
-    ['echo', 0.7],
+    ['talker', 0.68],
+    ['echo', 0.78],
   ])('keeps most solves whole with %s as well', (room, floor) => {
     expect(scoreSolves(sittings, room, talk).whole).toBeGreaterThanOrEqual(floor);
   });

@@ -51,7 +51,8 @@ export class Announcer {
     let standing = this.standing.get(id);
 
     // A word that was taken for talk may have been the solver's after all, so the solve is told of it.
-    const isOpen = refusal === 'in-sentence' || (refusal === 'other-voice' && heard?.odds !== undefined);
+    const isOpen =
+      refusal === 'in-sentence' || (refusal === 'other-voice' && heard?.odds !== undefined);
     const held = isOpen && heard && { ...heard, confidence: 0, talk: true };
     const next = refusal === null ? heard : held || null;
 

@@ -14,7 +14,14 @@ import {
   type Habit,
   type Mark,
 } from './voice-mark';
-import { BEYOND_DOUBT, MISSED_WORD, misfitsOf, oddsInPlace, readingsOf, type Reading } from './voice-reading';
+import {
+  BEYOND_DOUBT,
+  MISSED_WORD,
+  misfitsOf,
+  oddsInPlace,
+  readingsOf,
+  type Reading,
+} from './voice-reading';
 
 /** A solve that was joined from two parts is queried if it is any less like a usual one. */
 const JOINED_MISFIT = 3;
