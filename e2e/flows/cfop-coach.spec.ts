@@ -45,6 +45,7 @@ test('a small phone shows the moves and the cube, and a reload keeps the very mo
   await page.reload();
   await expect(heading(page, 'F2L: pair 1 of 4')).toBeVisible();
   await expect(button(page, /^Move 3:.*current/)).toBeVisible();
+  await expect(page.getByText('To follow on your cube')).toBeVisible();
 });
 
 test('hands-free goes from the question to the hint and the moves', async ({ page }) => {

@@ -60,8 +60,9 @@ export function CfopSolve({
       (scramble === undefined ? crossColourOf(stickers, crossColour.get()) : crossColour.get()),
   );
   const pages = useCfopPlan(stickers, cross, solver, kept ? undefined : opensAt);
+  // The real cube may have been mixed up since the solve was left.
   const [position, setPosition] = useState(() =>
-    kept ? positionOf(kept, pages) : startOfStage(opensAt, pages),
+    kept ? { ...positionOf(kept, pages), jumped: true } : startOfStage(opensAt, pages),
   );
   const [listing, setListing] = useState(false);
   const cramped = useIsCramped();
