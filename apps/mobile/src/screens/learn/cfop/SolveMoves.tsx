@@ -1,13 +1,10 @@
 import { notationOf, type CfopPage } from '@cube-timer/core/coach/cfop';
-import { SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../../ui/AppText';
 import { Card } from '../../../ui/Card';
-import { Icon } from '../../../ui/Icon';
 import { Column } from '../../../ui/layout';
-import { themedStyles } from '../../../ui/palette';
-import { Touchable } from '../../../ui/Touchable';
+import { LinkRow } from '../../../ui/rows';
 
 interface SolveMovesProps {
   scramble?: string;
@@ -19,7 +16,6 @@ interface SolveMovesProps {
 
 /** A solve written out as cubers do, to be followed on a real cube. */
 export function SolveMoves({ scramble, first, pages, onOpen }: SolveMovesProps): ReactElement {
-  const styles = useStyles();
   return (
     <Column gap="sm">
       {scramble !== undefined && (
@@ -33,30 +29,18 @@ export function SolveMoves({ scramble, first, pages, onOpen }: SolveMovesProps):
       </AppText>
       <View>
         {pages.map((page, index) => (
-          <Touchable key={page.before} onPress={() => onOpen(index)} style={styles.row}>
-            <View style={styles.words}>
-              <AppText variant="caption" tone="muted" bold>
-                {page.title}
+          <LinkRow
+            key={page.before}
+            label={page.title}
+            below={
+              <AppText bold testID="step-moves">
+                {notationOf(page)}
               </AppText>
-              <AppText testID="step-moves">{notationOf(page)}</AppText>
-            </View>
-            <Icon name="chevron-forward" size={18} tone="muted" />
-          </Touchable>
+            }
+            onPress={() => onOpen(index)}
+          />
         ))}
       </View>
     </Column>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
-    minHeight: SIZES.touchTarget,
-    paddingVertical: SPACE.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: palette.border,
-  },
-  words: { flex: 1 },
-}));
