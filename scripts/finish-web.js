@@ -1,11 +1,9 @@
 import { readFile, readdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, constants } from 'node:zlib';
+import { brotliCompress } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
-// Higher settings take several times as long, for files a tenth smaller.
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
 
 /** Turns the bundle into an app that works offline, with compressed copies for the server. */
 export async function finishWeb(folder) {
@@ -27,7 +25,7 @@ export async function finishWeb(folder) {
   await Promise.all(
     files.map(async (name) => {
       const path = join(folder, name);
-      await writeFile(`${path}.br`, await promisify(brotliCompress)(await readFile(path), BROTLI));
+      await writeFile(`${path}.br`, await promisify(brotliCompress)(await readFile(path)));
     }),
   );
 }
