@@ -17,3 +17,14 @@ test('a screen opened by its address has a way back', async ({ page }) => {
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('heading', { name: 'Timer' })).toBeVisible();
 });
+
+test('the first load stays light enough for a slow network', async ({ request }) => {
+  const page = await (await request.get('/')).text();
+  let bytes = 0;
+  for (const [path] of page.matchAll(/\/assets\/[^"]+/g)) {
+    const reply = await request.head(path, { headers: { 'accept-encoding': 'br' } });
+    bytes += Number(reply.headers()['content-length']);
+  }
+  expect(bytes).toBeGreaterThan(100_000);
+  expect(bytes).toBeLessThan(250_000);
+});

@@ -1,4 +1,5 @@
-import { SOLVE_MAX_MARKS, type SolveMark, type Splits } from '@cube-timer/shared/records';
+import { SOLVE_MAX_MARKS } from '@cube-timer/shared/limits';
+import type { SolveMark, Splits } from '@cube-timer/shared/records';
 import { CHECKS_A_SOLVE, isStop } from '../keywords';
 import { elapsedMs, plainTiming, type SolveTiming } from './solve-timing';
 import { splitsBetween } from './splits';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { NOTE_MAX_CHARS, SCRAMBLE_MAX_CHARS, SESSION_NAME_MAX_CHARS } from '../limits';
+import { NOTE_MAX_CHARS, SCRAMBLE_MAX_CHARS, SESSION_NAME_MAX_CHARS, SOLVE_MAX_MARKS } from '../limits';
 import { PENALTIES, SOLVE_MODES, TIME_SOURCES } from '../record-types';
 import {
   datetimeSchema,
@@ -17,8 +17,6 @@ export const sessionSchema = recordBaseSchema.extend({
   practice: z.boolean().optional(),
 });
 
-/** Past this many, a solve keeps only the marks that decide its times. */
-export const SOLVE_MAX_MARKS = 50;
 
 const timeSourceSchema = z.enum(TIME_SOURCES);
 
