@@ -4,7 +4,6 @@ import { promisify } from 'node:util';
 import { brotliCompress } from 'node:zlib';
 import { generateSW } from 'workbox-build';
 
-
 /** Turns the bundle into an app that works offline, with compressed copies for the server. */
 export async function finishWeb(folder) {
   const { warnings } = await generateSW({

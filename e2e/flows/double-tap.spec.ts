@@ -1,4 +1,5 @@
 import { sampleHistory } from '@cube-timer/core/testing';
+import { VOICE_READY, installFakeSpeech, say } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, openTab, test } from '../support/test';
 import { doubleTap, outlastStrayTouches, tapSolve } from '../support/timer';
@@ -71,4 +72,20 @@ test('an Undo is withdrawn once it would overwrite a newer algorithm', async ({ 
   await saveOwn("R U' R U R U R U' R' U' R2");
   await expect(button(page, 'Remove')).toBeVisible();
   expect(await button(page, 'Undo').count()).toBe(0);
+});
+
+test('a toast stays above the mode switcher and the scramble of an armed Timer', async ({
+  page,
+}) => {
+  await installFakeSpeech(page);
+  await openSeeded(page, '/timer', { badges: true, device: VOICE_READY });
+  await button(page, 'Arm').click();
+  await say(page, 'go');
+  await page.waitForTimeout(600);
+  await say(page, 'cancel');
+  const toast = page.getByRole('status').filter({ hasText: 'Solve cancelled' });
+  await button(page, 'Undo').click({ trial: true });
+  const { y, height } = await toast.boundingBox();
+  const switcher = await page.getByRole('radiogroup', { name: 'Mode' }).boundingBox();
+  expect(y + height).toBeLessThanOrEqual(switcher.y);
 });

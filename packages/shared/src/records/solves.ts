@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { NOTE_MAX_CHARS, SCRAMBLE_MAX_CHARS, SESSION_NAME_MAX_CHARS, SOLVE_MAX_MARKS } from '../limits';
+import {
+  NOTE_MAX_CHARS,
+  SCRAMBLE_MAX_CHARS,
+  SESSION_NAME_MAX_CHARS,
+  SOLVE_MAX_MARKS,
+} from '../limits';
 import { PENALTIES, SOLVE_MODES, TIME_SOURCES } from '../record-types';
 import {
   datetimeSchema,
@@ -16,7 +21,6 @@ export const sessionSchema = recordBaseSchema.extend({
   /** It keeps its own figures, and gives no personal best, badge or pace. */
   practice: z.boolean().optional(),
 });
-
 
 const timeSourceSchema = z.enum(TIME_SOURCES);
 

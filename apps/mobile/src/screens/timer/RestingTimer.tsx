@@ -28,11 +28,10 @@ interface RestingTimerProps {
   control: ReactNode;
 }
 
-/** Armed, the title gives its room to the scramble, and the session's name moves to its figures. */
+/** Its first row is where toasts show. Armed, that holds the session's figures in place of the title. */
 const TimerHead = memo(function TimerHead({
   voiceBlocked,
 }: Pick<RestingTimerProps, 'voiceBlocked'>): ReactElement {
-  const styles = useStyles();
   const { far } = useTimerLook();
   const mode = useTimerState(modeOf);
   const outcome = useTimerState((state) => state.outcome);
@@ -42,8 +41,8 @@ const TimerHead = memo(function TimerHead({
     greyed: value === 'voice' && voiceBlocked,
   }));
   return (
-    <View style={far && styles.untitled}>
-      {!far && <TimerTitle />}
+    <View>
+      {far ? <CurrentAverages /> : <TimerTitle />}
       {outcome ? (
         <CommandBar {...outcome} />
       ) : (
@@ -84,12 +83,10 @@ export function RestingTimer({
       {notice}
     </>
   );
-  // Armed on its side, a phone has height left only under the scramble.
-  const averagesLeft = far && fit === 'sideways';
   const figures = (
     <View>
       <LastTimes />
-      {!averagesLeft && <CurrentAverages />}
+      {!far && <CurrentAverages />}
     </View>
   );
   const foot = (
@@ -117,10 +114,7 @@ export function RestingTimer({
             >
               <Column gap={gap} style={styles.column}>
                 {setup}
-                <Column gap={gap}>
-                  {averagesLeft && <CurrentAverages />}
-                  {control}
-                </Column>
+                {control}
               </Column>
               <Column gap={gap} style={styles.column}>
                 {readout}
@@ -157,7 +151,6 @@ const useStyles = themedStyles((palette) => ({
     paddingBottom: SPACE.sm,
   },
   flush: { paddingBottom: 0 },
-  untitled: { paddingTop: SPACE.xs },
   columns: { alignItems: 'stretch' },
   column: { flex: 1, justifyContent: 'space-between' },
 }));

@@ -169,6 +169,5 @@ const styles = StyleSheet.create({
   time: { flex: 1 },
   leftOver: { flex: 1, flexDirection: 'row', minWidth: SIZES.touchTarget },
   averages: { flexShrink: 1, justifyContent: 'center', rowGap: 0 },
-  // The link keeps its full touch area, and overlaps the empty space around the averages.
-  withSession: { marginVertical: -SPACE.sm },
+  withSession: { minHeight: SIZES.touchTarget + SPACE.xs },
 });
