@@ -76,7 +76,8 @@ function isTimeInDoubt(
     if (mark.talk || mark.ambiguous) return false;
     const odds = oddsInPlace(mark, timeMs, habit) - against;
     // Even a clear word is in doubt if it makes a solve that is less likely than its being talk.
-    if (isSure(mark)) return mark.odds === undefined || odds >= 0;
+    // With no level, every lone word has the same odds, which are too rough to overrule it.
+    if (isSure(mark)) return mark.levelDb === undefined || odds >= 0;
     // If it was talk, then the solver's own word must also have been missed.
     return odds + MISSED_WORD >= BEYOND_DOUBT;
   };

@@ -259,7 +259,7 @@ describe('with the solver’s pace known', () => {
 });
 
 describe('a solve of minutes, with no pace known', () => {
-  const at = (word, seconds, odds = 5) => said(word, seconds * 1000, { odds });
+  const at = (word, seconds, odds = 5) => said(word, seconds * 1000, { odds, levelDb: -20 });
   const IN_F2L = [at('go', 0), at('check', 45)];
   const REST = [at('check', 220), at('check', 280), at('done', 360)];
 
