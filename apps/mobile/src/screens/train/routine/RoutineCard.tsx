@@ -67,7 +67,7 @@ function Now({ day }: { day: TrainingDay }): ReactElement {
           {title}
         </AppText>
       </Inline>
-      {!day.plan.blocks.some((block) => blockWords(block).detail === detail) && (
+      {!day.plan.blocks.some((block) => blockWords(block).detail.startsWith(detail)) && (
         <AppText variant="label" tone="muted">
           {detail}
         </AppText>
