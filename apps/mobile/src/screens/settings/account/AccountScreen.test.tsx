@@ -46,6 +46,8 @@ async function signedUp() {
     records.edited('device', { id: 'serverUrl', value: SERVER }),
   ];
   await startApp({ path: 'account', rows });
+  // The solve's badges come a moment later, and would be left unsent.
+  await waitFor(() => expect(records.list('badge')).not.toHaveLength(0));
   await enter('Sign up', 'cuber');
   await shown(/^Last synced today/);
 }
