@@ -6,9 +6,6 @@ configure({ asyncUtilTimeout: 60_000 });
 // Node has these, and Hermes can't be counted on for them.
 for (const name of ['toSorted', 'toReversed', 'toSpliced', 'with']) delete Array.prototype[name];
 
-// The toast library uses React Native's deprecated SafeAreaView, which would warn in every test.
-jest.mock('react-native/Libraries/Utilities/warnOnce');
-
 // Skia's own Jest set-up replaces the whole package, and would hide a part that can't load on a
 // phone. Here only its native module is replaced, by CanvasKit.
 jest.mock('@shopify/react-native-skia/lib/module/specs/NativeSkiaModule', () => ({

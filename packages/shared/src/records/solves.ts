@@ -69,4 +69,3 @@ export type Penalty = Solve['penalty'];
 export type Splits = NonNullable<Solve['splitsMs']>;
 export type TimeSource = z.infer<typeof timeSourceSchema>;
 export type SolveMark = z.infer<typeof solveMarkSchema>;
-export type DnfReason = NonNullable<Solve['dnfReason']>;
