@@ -92,6 +92,34 @@ test('the viewer opens paused, steps, jumps and plays, all in view on a small ph
   await expect(cube(page)).toHaveAccessibleName(/Top: all yellow.*Front: all green/);
 });
 
+test('a small phone keeps Play in reach of the longest words, and shows the cube as it turns', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openPage(page, 'B is the back layer');
+  for (const part of [cube(page), currentMove(page), button(page, 'Play')]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+  await page.addStyleTag({ content: '[tabindex="0"] > * > * [dir="auto"] { line-height: 64px }' });
+  await expect(cube(page)).not.toBeInViewport();
+  await expect(button(page, 'Play')).toBeInViewport({ ratio: 1 });
+  await button(page, 'Play').click();
+  await expect(cube(page)).toBeInViewport({ ratio: 0.95 });
+});
+
+test('wrong turns on a small phone leave the buttons under the thumb, and Undo in sight', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openPage(page, 'Make a Righty');
+  const place = await button(page, 'U').boundingBox();
+  for (let press = 0; press < 25; press++) await button(page, 'U').dispatchEvent('click');
+  await expect(page.getByText('Not that way. Tap Undo and try again.')).toBeVisible();
+  expect(await button(page, 'U').boundingBox()).toEqual(place);
+  await expect(button(page, 'Undo')).toBeInViewport({ ratio: 1 });
+  await expect(cube(page)).toBeInViewport({ ratio: 0.95 });
+});
+
 test('each key press on the speed counts, however slowly it is stored', async ({ page }) => {
   await slowDisk(page.context(), 300);
   await openPage(page, 'Undo it backwards');

@@ -1,6 +1,7 @@
 import { TYPE_SCALE } from '@cube-timer/shared/tokens';
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useIsSideways, useIsTablet } from './layout';
 import { usePalette } from './palette';
 
 export type Tone = 'text' | 'muted' | 'onPrimary' | 'danger' | 'success' | 'warning' | 'info';
@@ -14,8 +15,15 @@ export interface AppTextProps extends TextProps {
   tabular?: boolean;
 }
 
-/** Caps the system's text size within a part that never scrolls away. */
-export const TextScaleLimit = createContext<number | undefined>(undefined);
+const TextScaleLimit = createContext<number | undefined>(undefined);
+const LIMITED_SCALE = 1.3;
+
+/** Caps the system's text size in a part that would otherwise crowd out the rest of a phone's page. */
+export function LimitedText({ children }: { children: ReactNode }): ReactElement {
+  const sideways = useIsSideways();
+  const roomy = useIsTablet() && !sideways;
+  return <TextScaleLimit value={roomy ? undefined : LIMITED_SCALE}>{children}</TextScaleLimit>;
+}
 
 export function AppText({
   variant = 'body',

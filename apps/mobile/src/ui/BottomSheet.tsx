@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from './AppText';
+import { AppText, LimitedText } from './AppText';
 import { Banner } from './Banner';
 import { Button, IconButton } from './Button';
 import { Inline, useIsTablet } from './layout';
@@ -59,9 +59,11 @@ export function BottomSheet({ title, onClose, unsaved, children }: BottomSheetPr
         />
         <View style={[styles.panel, wide ? styles.floating : { paddingBottom: bottom }]}>
           <Inline style={styles.head}>
-            <AppText role="heading" variant="heading" style={styles.title}>
-              {title}
-            </AppText>
+            <LimitedText>
+              <AppText role="heading" variant="heading" style={styles.title}>
+                {title}
+              </AppText>
+            </LimitedText>
             <IconButton label="Close" icon="close" onPress={dismiss} />
           </Inline>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>

@@ -4,14 +4,17 @@ import {
   useContext,
   useEffect,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
-import { AppText } from './AppText';
+import { createStore, useStore } from 'zustand';
+import { AppText, LimitedText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Inline } from './layout';
+import { PageRoomContext, usePageRoom, type PageRoom } from './page-room';
 import { themedStyles } from './palette';
 
 export interface PagePlace {
@@ -27,12 +30,15 @@ export const PagePlaceContext = createContext<PagePlace>({
 
 /** The bar never scrolls away, so a larger title would take the content's room. */
 const TITLE_MAX_SCALE = 1.3;
+const SCROLL_REPORT_MS = 100;
 
 interface PageProps {
   /** Leave it out for a page with no top bar. */
   title?: string;
   /** Controls at the right of the top bar. */
   actions?: ReactNode;
+  /** Heads the footer, so that no control moves when it appears. */
+  notice?: ReactNode;
   /** The main action, which stays in view below the content. */
   footer?: ReactNode;
   /** Puts the footer to the right of the content, where a tall one would leave no room above it. */
@@ -44,9 +50,23 @@ interface PageProps {
   children?: ReactNode;
 }
 
+function PinnedSlot(): ReactNode {
+  const styles = useStyles();
+  const pinned = useStore(usePageRoom(), (room) => room.pinned);
+  return (
+    pinned && (
+      <>
+        <View style={styles.rule} />
+        {pinned}
+      </>
+    )
+  );
+}
+
 export function Page({
   title,
   actions,
+  notice,
   footer,
   footerBeside,
   scroll = true,
@@ -56,6 +76,17 @@ export function Page({
   const styles = useStyles();
   const { edges, goBack } = useContext(PagePlaceContext);
   const scroller = useRef<ScrollView>(null);
+  const scrolled = useRef(0);
+  const [room] = useState(() =>
+    createStore<PageRoom>((_set, get) => ({
+      height: Infinity,
+      pinned: null,
+      reveal(bottom, animated) {
+        const y = bottom - get().height;
+        if (y > scrolled.current) scroller.current?.scrollTo({ y, animated });
+      },
+    })),
+  );
   useEffect(() => {
     scroller.current?.scrollTo({ y: 0, animated: false });
   }, [scrollKey]);
@@ -72,28 +103,40 @@ export function Page({
           >
             {title}
           </AppText>
-          {actions}
+          <LimitedText>{actions}</LimitedText>
         </Inline>
       )}
-      <KeyboardAvoidingView behavior="padding" style={[styles.fill, footerBeside && styles.row]}>
-        {scroll ? (
-          <ScrollView
-            ref={scroller}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.measure, styles.content]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[styles.measure, styles.content, styles.fill]}>{children}</View>
-        )}
-        {footer ? (
-          <Column gap="sm" style={[styles.measure, styles.footer, footerBeside && styles.beside]}>
-            {footer}
-          </Column>
-        ) : null}
-      </KeyboardAvoidingView>
+      <PageRoomContext value={room}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.fill, footerBeside && styles.row]}>
+          {scroll ? (
+            <ScrollView
+              ref={scroller}
+              tabIndex={0}
+              // A browser gives a covered page no height.
+              onLayout={({ nativeEvent }) =>
+                room.setState({ height: nativeEvent.layout.height || Infinity })
+              }
+              onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y)}
+              scrollEventThrottle={SCROLL_REPORT_MS}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.measure, styles.content]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={[styles.measure, styles.content, styles.fill]}>{children}</View>
+          )}
+          {footer ? (
+            <Column gap="sm" style={[styles.measure, styles.footer, footerBeside && styles.beside]}>
+              <LimitedText>
+                {notice}
+                <PinnedSlot />
+                {footer}
+              </LimitedText>
+            </Column>
+          ) : null}
+        </KeyboardAvoidingView>
+      </PageRoomContext>
     </SafeAreaView>
   );
 }
@@ -112,5 +155,13 @@ const useStyles = themedStyles((palette) => ({
   barWithBack: { paddingLeft: SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.md, paddingTop: SPACE.xs, paddingBottom: SPACE.md },
   footer: { paddingTop: SPACE.sm, paddingBottom: SPACE.md },
+  rule: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    backgroundColor: palette.border,
+  },
   beside: { width: '42%', alignSelf: 'flex-end', paddingLeft: 0 },
 }));

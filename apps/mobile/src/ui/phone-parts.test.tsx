@@ -1,6 +1,6 @@
 import { graphics } from '@react-three/fiber';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo, Dimensions, Platform } from 'react-native';
 import { startApp } from '../../jest/start-app';
 import { Banner } from './Banner';
 import { PaletteProvider } from './palette';
@@ -11,6 +11,21 @@ it('lets no touch reach the 3D canvas, which would stop the page scrolling', asy
   await startApp({ path: 'case/PLL-T' });
   fireEvent.press(await screen.findByTestId('gl-view'));
   expect(graphics.claimTouch).not.toHaveBeenCalled();
+});
+
+it.each([
+  ['a phone', { width: 360, height: 640 }, 1.3],
+  ['a tablet', { width: 820, height: 1180 }, undefined],
+])('on %s, large text is limited only where it would crowd the page', async (_, size, limit) => {
+  const before = Dimensions.get('window');
+  Dimensions.set({ window: { ...before, ...size } });
+  await startApp({ path: 'lesson/basics-pieces' });
+  await screen.findByText('Next');
+  act(() => showToast('Not saved.'));
+  const limitOf = (text) => screen.getByText(text).props.maxFontSizeMultiplier;
+  expect(['Next', /^1 of/, 'Not saved.'].map(limitOf)).toEqual([limit, limit, limit]);
+  expect(limitOf('This is your cube')).toBeUndefined();
+  act(() => Dimensions.set({ window: before }));
 });
 
 describe('on iOS, which has no live regions, VoiceOver is told of', () => {

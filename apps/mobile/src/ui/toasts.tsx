@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-notifications/lib/module/toast';
 import { create } from 'zustand';
 import { announce } from './announce';
-import { AppText } from './AppText';
+import { AppText, LimitedText } from './AppText';
 import { Inline } from './layout';
 import { themedStyles } from './palette';
 import { Touchable } from './Touchable';
@@ -101,7 +101,11 @@ export function ToastHost(): ReactElement | null {
         duration={TOAST_MS}
         onHide={close}
         onDestroy={close}
-        renderToast={() => <ToastBody notice={notice} />}
+        renderToast={() => (
+          <LimitedText>
+            <ToastBody notice={notice} />
+          </LimitedText>
+        )}
       />
     </View>
   );

@@ -1,29 +1,23 @@
 import { holdNow, type PlayerPage, type Prompt } from '@cube-timer/core/coach/page.ts';
 import { applyMoves } from '@cube-timer/core/cube';
 import { movesOf } from '@cube-timer/core/playback';
-import { SPACE } from '@cube-timer/shared/tokens';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useScreenAwake } from '../../lib/device/keep-awake';
-import { AppText, TextScaleLimit } from '../../ui/AppText';
+import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { IconButton } from '../../ui/Button';
 import { Cube3D } from '../../ui/cube/Cube3D';
-import { useWindowShape } from '../../ui/cube/stage-room';
-import { Column } from '../../ui/layout';
 import { NumberedList } from '../../ui/NumberedList';
 import { Page } from '../../ui/Page';
-import { themedStyles } from '../../ui/palette';
 import { ProgressBar } from '../../ui/ProgressBar';
-import { CurrentMove } from '../viewer/CurrentMove';
 import { HandsFreeScope } from '../viewer/hands-free';
-import { Transport } from '../viewer/Transport';
+import { PlayerPanes } from '../viewer/PlayerPanes';
 import { useViewer } from '../viewer/use-viewer';
 import { ViewerExtras } from '../viewer/ViewerExtras';
-import { ViewerPanes } from '../viewer/ViewerPanes';
 import { OnwardFooter } from './OnwardFooter';
 import { SubHeading, type Way } from './parts';
-import { AROUND_CUBE_MAX_SCALE, PieceBrief } from './PieceBrief';
+import { PieceBrief } from './PieceBrief';
 import { PromptFooter } from './PromptFooter';
 import { usePrompts } from './use-prompts';
 
@@ -83,7 +77,6 @@ function Player({
   progress = <ProgressBar label="Your solve" done={index} total={total} />,
   children,
 }: CoachPlayerProps): ReactElement {
-  const styles = useStyles();
   // Both hands are on the cube, often for longer than the screen stays on untouched.
   useScreenAwake(useIsFocused());
   const prompting = usePrompts(prompts, page.before, onHelped);
@@ -105,26 +98,14 @@ function Player({
   const hasMoves = !prompt && moves.length > 0;
   const comparing = hasMoves && finished;
 
-  // On an upright phone the words above the cube can be long, so these stay out of the scroll.
-  const pinned = useWindowShape() === 'upright';
-  const currentMove = hasMoves && <CurrentMove viewer={viewer} />;
-  const transport = hasMoves && <Transport viewer={viewer} />;
   const footer = prompt ? (
     <PromptFooter prompt={prompt} prompting={prompting} other={other} />
   ) : (
-    <>
-      {pinned && hasMoves && (
-        <Column gap="sm" style={styles.dock}>
-          {currentMove}
-          {transport}
-        </Column>
-      )}
-      <OnwardFooter
-        played={finished}
-        onNext={finished ? onNext : () => send({ type: 'jump', position: moves.length })}
-        other={other}
-      />
-    </>
+    <OnwardFooter
+      played={finished}
+      onNext={finished ? onNext : () => send({ type: 'jump', position: moves.length })}
+      other={other}
+    />
   );
   const praise = prompting.reply?.right ? prompting.reply.text : undefined;
 
@@ -137,10 +118,12 @@ function Player({
         )
       }
       scrollKey={`${page.before} ${prompting.passed} ${comparing}`}
-      footer={<TextScaleLimit value={AROUND_CUBE_MAX_SCALE}>{footer}</TextScaleLimit>}
+      footer={footer}
     >
       {progress}
-      <ViewerPanes
+      <PlayerPanes
+        pinned
+        viewer={viewer}
         intro={
           <PieceBrief
             title={comparing ? 'Does yours look like this?' : (prompt ?? page).title}
@@ -152,25 +135,21 @@ function Player({
             {page.kind === 'warning' && !comparing && <Banner tone="warning" text={page.why} />}
           </PieceBrief>
         }
-        stage={
-          <>
-            <Cube3D
-              {...cube}
-              large={!hasMoves && !prompt?.choices}
-              stickers={comparing ? page.after : cube.stickers}
-              view={page.view}
-              onStickerPress={prompt?.find && prompting.tap}
-            />
-            {!pinned && currentMove}
-          </>
+        cube={
+          <Cube3D
+            {...cube}
+            large={!hasMoves && !prompt?.choices}
+            stickers={comparing ? page.after : cube.stickers}
+            view={page.view}
+            onStickerPress={prompt?.find && prompting.tap}
+          />
         }
-        controls={!pinned && transport}
       >
         {comparing && <AppText>Drag the cube to check the other sides too.</AppText>}
         {!prompt && !comparing && <Directions page={page} />}
         <ViewerExtras viewer={viewer} offerHandsFree />
         {children?.(prompt !== undefined)}
-      </ViewerPanes>
+      </PlayerPanes>
     </Page>
   );
 }
@@ -186,12 +165,3 @@ export function CoachPlayer(props: CoachPlayerProps): ReactElement {
     </HandsFreeScope>
   );
 }
-
-const useStyles = themedStyles((palette) => ({
-  dock: {
-    marginTop: -SPACE.sm,
-    paddingTop: SPACE.xs,
-    borderTopWidth: 1,
-    borderColor: palette.border,
-  },
-}));

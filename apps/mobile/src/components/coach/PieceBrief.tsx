@@ -2,13 +2,10 @@ import type { PlayerPage } from '@cube-timer/core/coach/page.ts';
 import { RADII, SPACE, STICKER_FILLS } from '@cube-timer/shared/tokens';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { AppText, TextScaleLimit } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { Column, Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { SubHeading } from './parts';
-
-/** Larger text above and below the cube would leave no room for it on a small phone. */
-export const AROUND_CUBE_MAX_SCALE = 1.3;
 
 interface PieceBriefProps extends Pick<PlayerPage, 'title' | 'hold'> {
   news?: string;
@@ -20,7 +17,7 @@ export function PieceBrief({ title, hold, news, children }: PieceBriefProps): Re
   const styles = useStyles();
   return (
     <Column gap="xs" aria-live="polite">
-      <TextScaleLimit value={AROUND_CUBE_MAX_SCALE}>
+      <LimitedText>
         {news !== undefined && (
           <AppText variant="label" tone="muted">
             {news}
@@ -38,8 +35,8 @@ export function PieceBrief({ title, hold, news, children }: PieceBriefProps): Re
             {hold.words}
           </AppText>
         </Inline>
-      </TextScaleLimit>
-      {children}
+        {children}
+      </LimitedText>
     </Column>
   );
 }

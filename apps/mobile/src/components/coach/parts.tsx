@@ -24,7 +24,13 @@ export function StillCube(props: ComponentProps<typeof CubePicture>): ReactEleme
     <View>
       <CubePicture {...props} />
       {props.view === 'bottom' && (
-        <AppText variant="caption" tone="muted" centred style={{ width: props.size }}>
+        <AppText
+          variant="caption"
+          tone="muted"
+          centred
+          maxFontSizeMultiplier={1.3}
+          style={{ width: props.size }}
+        >
           From below
         </AppText>
       )}
@@ -63,7 +69,7 @@ export interface Way {
 /** A footer: the way on, beside the way out for someone who is stuck. */
 export function ChoiceOfWays({ main, other }: { main: Way; other: Way }): ReactElement {
   return (
-    <Inline wrap style={styles.ways}>
+    <Inline style={styles.ways}>
       <Button {...other} style={styles.way} />
       <Button {...main} kind="primary" style={styles.way} />
     </Inline>

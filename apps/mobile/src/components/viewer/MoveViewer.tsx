@@ -1,18 +1,13 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Cube3D, type Cube3DProps } from '../../ui/cube/Cube3D';
-import { CurrentMove } from './CurrentMove';
 import { HandsFreeScope } from './hands-free';
-import { Transport } from './Transport';
+import { PlayerPanes, type PlayerPanesProps } from './PlayerPanes';
 import { useViewer, type ViewerOptions } from './use-viewer';
 import { ViewerExtras } from './ViewerExtras';
-import { ViewerPanes } from './ViewerPanes';
 
-interface MoveViewerProps
-  extends ViewerOptions, Pick<Cube3DProps, 'view' | 'caption' | 'labels' | 'height'> {
-  /** Above the cube on a phone, and beside it on a tablet. */
-  intro?: ReactNode;
-  children?: ReactNode;
-}
+type MoveViewerProps = ViewerOptions &
+  Pick<Cube3DProps, 'view' | 'caption' | 'labels' | 'height'> &
+  Pick<PlayerPanesProps, 'intro' | 'pinned' | 'children'>;
 
 function Panes({
   view,
@@ -20,26 +15,20 @@ function Panes({
   labels,
   height,
   intro,
+  pinned,
   children,
   ...options
 }: MoveViewerProps): ReactElement {
   const viewer = useViewer(options);
   const { cube, moves } = viewer.playback;
-  const hasMoves = moves.length > 0;
   return (
-    <ViewerPanes
-      intro={intro}
-      stage={
-        <>
-          <Cube3D large={!hasMoves} {...cube} {...{ view, caption, labels, height }} />
-          {hasMoves && <CurrentMove viewer={viewer} />}
-        </>
-      }
-      controls={hasMoves && <Transport viewer={viewer} />}
+    <PlayerPanes
+      {...{ viewer, intro, pinned }}
+      cube={<Cube3D large={moves.length === 0} {...cube} {...{ view, caption, labels, height }} />}
     >
       <ViewerExtras viewer={viewer} />
       {children}
-    </ViewerPanes>
+    </PlayerPanes>
   );
 }
 

@@ -17,7 +17,7 @@ import { SPACE } from '@cube-timer/shared/tokens';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button, IconButton } from '../../ui/Button';
 import { CubeNet } from '../../ui/cube/CubeNet';
@@ -108,7 +108,7 @@ export function CheckColours({
   const confirm = (): void =>
     verdict.kind === 'mistake' ? setSelected(firstNeedy(everySquare)) : onConfirm(verdict.stickers);
 
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const tablet = useIsTablet();
   const wide = tablet || width > height;
@@ -139,9 +139,11 @@ export function CheckColours({
       onPick={(at) => setSelected(firstNeedy(SCAN_VIEWS[at].squares))}
     />
   );
+  // Large text leaves no room for the picker above the grid.
+  const gridFirst = fontScale > 1;
   const face = (
     <Column gap="sm">
-      {!wide && picker}
+      {!wide && !gridFirst && picker}
       <AppText testID="scan-hold" aria-live="polite" variant="label" centred>
         {viewHold(SCAN_VIEWS[view], 'you')}
       </AppText>
@@ -153,6 +155,7 @@ export function CheckColours({
         statusOf={(facelet) => statusOf([facelet])}
         onSelect={setSelected}
       />
+      {!wide && gridFirst && picker}
     </Column>
   );
   return (
@@ -199,10 +202,10 @@ export function CheckColours({
           </Column>
         </Inline>
       ) : (
-        <>
+        <LimitedText>
           {status}
           {face}
-        </>
+        </LimitedText>
       )}
     </Page>
   );

@@ -15,7 +15,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLiveCamera } from '../../lib/camera/live-camera';
 import { causeOf, logError } from '../../lib/device/errors';
 import { useScreenAwake } from '../../lib/device/keep-awake';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { LoopingCube } from '../../ui/cube/LoopingCube';
@@ -94,15 +94,17 @@ export function TakePhotos({
   );
   const words = (
     <Column gap="xs" aria-live="polite" style={turnBesideWords && styles.fill}>
-      <AppText variant="caption" tone="muted" bold>
-        Face {view + 1} of {SCAN_VIEWS.length}
-      </AppText>
-      <AppText testID="scan-hold" variant={turnBesideWords ? 'label' : 'heading'} bold>
-        {viewHold(shown, 'the camera')}
-      </AppText>
-      <AppText variant={turnBesideWords ? 'caption' : 'label'} tone="muted">
-        {turning ? 'Turn the whole cube.' : 'Fill the grid with that face.'}
-      </AppText>
+      <LimitedText>
+        <AppText variant="caption" tone="muted" bold>
+          Face {view + 1} of {SCAN_VIEWS.length}
+        </AppText>
+        <AppText testID="scan-hold" variant={turnBesideWords ? 'label' : 'heading'} bold>
+          {viewHold(shown, 'the camera')}
+        </AppText>
+        <AppText variant={turnBesideWords ? 'caption' : 'label'} tone="muted">
+          {turning ? 'Turn the whole cube.' : 'Fill the grid with that face.'}
+        </AppText>
+      </LimitedText>
     </Column>
   );
   const guidance = turnBesideWords ? (

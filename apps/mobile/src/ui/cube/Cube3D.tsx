@@ -67,7 +67,8 @@ export function Cube3D({
 }: Cube3DProps): ReactElement {
   const styles = useStyles();
   const { surface } = usePalette();
-  const fittingHeight = useStageHeight(large);
+  const [captionHeight, setCaptionHeight] = useState(0);
+  const fittingHeight = useStageHeight(large, caption === undefined ? 0 : captionHeight);
   const height = fixedHeight ?? fittingHeight;
   const cubeSize = height * CUBE_SHARE;
   const { orbit, gesture, isHome, reset, showOtherSide } = useOrbit(VIEWPOINTS[view], subject);
@@ -131,7 +132,12 @@ export function Cube3D({
         </AppText>
       )}
       {caption !== undefined && (
-        <AppText variant="caption" centred style={styles.caption}>
+        <AppText
+          variant="caption"
+          centred
+          onLayout={({ nativeEvent }) => setCaptionHeight(nativeEvent.layout.height)}
+          style={styles.caption}
+        >
           {caption}
         </AppText>
       )}

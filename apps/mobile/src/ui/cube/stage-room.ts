@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsSideways, useIsTablet } from '../layout';
@@ -6,6 +7,8 @@ import { useIsSideways, useIsTablet } from '../layout';
 type WindowShape = 'upright' | 'sideways' | 'tablet';
 
 const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, largeShare: 0.4, tabletShare: 0.5 };
+/** The smallest that a cube becomes, to make room for long words. */
+export const SQUEEZED_HEIGHT = 112;
 /** What a sideways window spends on the page's bars, and on the line under the cube. */
 const SIDEWAYS = { least: 130, bars: 150, line: 64 };
 
@@ -24,8 +27,12 @@ export function useIsCramped(): boolean {
   return useWindowShape() === 'upright' && height - top - bottom < CRAMPED_UNDER;
 }
 
-/** The height for a 3D cube that leaves its words and controls in sight. */
-export function useStageHeight(large: boolean): number {
+/** The height left for a cube between the words above it and the page's footer. */
+export const StageRoomContext = createContext(Infinity);
+
+/** The height for a 3D cube that leaves its words, its caption and its controls in sight. */
+export function useStageHeight(large: boolean, captionHeight: number): number {
+  const room = useContext(StageRoomContext) - captionHeight;
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
   const shape = useWindowShape();
@@ -37,5 +44,6 @@ export function useStageHeight(large: boolean): number {
     shape === 'tablet'
       ? Math.min(height, width * 0.9) * HEIGHT.tabletShare
       : (height - top - bottom) * (large ? HEIGHT.largeShare : HEIGHT.phoneShare);
-  return Math.round(Math.max(HEIGHT.least, Math.min(HEIGHT.most, fitting)));
+  const usual = Math.max(HEIGHT.least, Math.min(HEIGHT.most, fitting));
+  return Math.floor(Math.min(usual, Math.max(SQUEEZED_HEIGHT, room)));
 }

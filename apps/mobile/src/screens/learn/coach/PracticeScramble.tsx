@@ -41,6 +41,7 @@ export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): Rea
       }
     >
       <MoveViewer
+        pinned
         stickers={cube.solved}
         moves={cube.scramble}
         intro={<AppText>{DIRECTIONS}</AppText>}

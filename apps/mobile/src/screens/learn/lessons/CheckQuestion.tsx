@@ -2,6 +2,7 @@ import { startingStickers, type CheckPage } from '@cube-timer/core/lessons';
 import { describeMove } from '@cube-timer/core/playback';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Pinned } from '../../../components/viewer/Pinned';
 import { ViewerPanes } from '../../../components/viewer/ViewerPanes';
 import { Button } from '../../../ui/Button';
 import { Cube3D } from '../../../ui/cube/Cube3D';
@@ -29,22 +30,24 @@ export function CheckQuestion({
   const { view, labels } = page.cube;
   return (
     <ViewerPanes intro={intro} stage={<Cube3D {...cube} view={view} labels={labels} />}>
-      <Inline wrap role="radiogroup" aria-label="Answers">
-        {page.choices.map(({ label, reply }) => (
-          <Button
-            key={label}
-            label={label}
-            role="radio"
-            aria-checked={label === chosen}
-            kind={label === chosen ? 'primary' : 'outline'}
-            onPress={() => {
-              setChosen(label);
-              onVerdict({ right: label === page.answer, text: reply });
-            }}
-            style={styles.choice}
-          />
-        ))}
-      </Inline>
+      <Pinned>
+        <Inline wrap role="radiogroup" aria-label="Answers">
+          {page.choices.map(({ label, reply }) => (
+            <Button
+              key={label}
+              label={label}
+              role="radio"
+              aria-checked={label === chosen}
+              kind={label === chosen ? 'primary' : 'outline'}
+              onPress={() => {
+                setChosen(label);
+                onVerdict({ right: label === page.answer, text: reply });
+              }}
+              style={styles.choice}
+            />
+          ))}
+        </Inline>
+      </Pinned>
       {moves.length > 0 && (
         <Button
           label="Watch again"

@@ -7,6 +7,7 @@ import {
   type FindPage,
 } from '@cube-timer/core/lessons';
 import { useState, type ReactElement } from 'react';
+import { Pinned } from '../../../components/viewer/Pinned';
 import { ViewerPanes } from '../../../components/viewer/ViewerPanes';
 import { Button } from '../../../ui/Button';
 import { Cube3D } from '../../../ui/cube/Cube3D';
@@ -36,6 +37,7 @@ export function FindExercise({
   return (
     <ViewerPanes
       intro={intro}
+      turns={Number(found !== undefined)}
       stage={
         <Cube3D
           large
@@ -45,7 +47,9 @@ export function FindExercise({
         />
       }
     >
-      <Button label="Show me" icon="bulb-outline" kind="quiet" onPress={reveal} />
+      <Pinned>
+        <Button label="Show me" icon="bulb-outline" kind="quiet" onPress={reveal} />
+      </Pinned>
       {children}
     </ViewerPanes>
   );

@@ -120,20 +120,18 @@ export function LessonPlayer({
           {pageOfPart} of {part.length}
         </AppText>
       }
+      notice={!sideways && banner}
       footer={
-        <>
-          {!sideways && banner}
-          <Inline>
-            {sideways && banner && <View style={styles.verdict}>{banner}</View>}
-            {index > 0 && <Button label="Previous" onPress={previous} />}
-            <Button
-              label={unanswered ? 'Skip' : isLast ? doneLabel : 'Next'}
-              kind={unanswered ? 'outline' : 'primary'}
-              grow
-              onPress={next}
-            />
-          </Inline>
-        </>
+        <Inline>
+          {sideways && banner && <View style={styles.verdict}>{banner}</View>}
+          {index > 0 && <Button label="Previous" onPress={previous} />}
+          <Button
+            label={unanswered ? 'Skip' : isLast ? doneLabel : 'Next'}
+            kind={unanswered ? 'outline' : 'primary'}
+            grow
+            onPress={next}
+          />
+        </Inline>
       }
     >
       <ProgressBar label="Lesson" done={pageOfPart} total={part.length} />
@@ -146,6 +144,7 @@ export function LessonPlayer({
           <CheckQuestion key={index} page={page} {...exercise} />
         ) : (
           <MoveViewer
+            pinned
             stickers={startingStickers(page.cube)}
             moves={page.kind === 'watch' ? page.moves : ''}
             view={page.cube.view}

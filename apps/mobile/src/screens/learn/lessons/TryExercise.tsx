@@ -3,6 +3,7 @@ import { judgeAttempt, startingStickers, type TryPage } from '@cube-timer/core/l
 import { SIZES } from '@cube-timer/shared/tokens';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { Pinned } from '../../../components/viewer/Pinned';
 import { ViewerPanes } from '../../../components/viewer/ViewerPanes';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
@@ -13,6 +14,8 @@ import type { ExerciseProps, Verdict } from './exercise-props';
 
 const SINGLE_MOVE_SPEED = 1.25;
 const SEQUENCE_SPEED = 2.5;
+/** How many of the latest presses fit beside Undo. More would push the buttons from under the thumb. */
+const RECALLED = { letters: 8, names: 1 };
 
 function verdictOn(page: TryPage, pressed: readonly string[]): Verdict | null {
   const { status } = judgeAttempt(page, pressed);
@@ -48,10 +51,14 @@ export function TryExercise({
   const hint = hinting && attempt.status === 'going' ? attempt.next : undefined;
   const nameOf = (move: string): string =>
     page.buttons.find((button) => button.move === move)?.label ?? move;
+  const named = page.buttons.some(({ label }) => label !== undefined);
+  const recent = pressed.slice(-RECALLED[named ? 'names' : 'letters']).map(nameOf);
+  const soFar = `${recent.length < pressed.length ? '…' : 'So far:'} ${recent.join(' ')}`;
   const { view, labels } = page.cube;
   return (
     <ViewerPanes
       intro={intro}
+      turns={pressed.length + Number(hinting)}
       stage={
         <Cube3D
           {...cube}
@@ -62,40 +69,46 @@ export function TryExercise({
         />
       }
     >
-      <Inline wrap role="group" aria-label="Turns">
-        {page.buttons.map(({ move }) => (
+      <Pinned>
+        <Inline wrap role="group" aria-label="Turns">
+          {page.buttons.map(({ move }) => (
+            <Button
+              key={move}
+              repeatable
+              label={nameOf(move)}
+              kind={move === hint ? 'primary' : 'outline'}
+              onPress={() => make(move, [...pressed, move])}
+              style={styles.turn}
+            />
+          ))}
+        </Inline>
+        <Inline wrap>
+          <AppText
+            variant="label"
+            tone="muted"
+            aria-live="polite"
+            numberOfLines={2}
+            style={styles.soFar}
+          >
+            {hint ? `Next: ${nameOf(hint)}` : pressed.length > 0 && soFar}
+          </AppText>
           <Button
-            key={move}
-            repeatable
-            label={nameOf(move)}
-            kind={move === hint ? 'primary' : 'outline'}
-            onPress={() => make(move, [...pressed, move])}
-            style={styles.turn}
+            label="Hint"
+            icon="bulb-outline"
+            kind="quiet"
+            disabled={attempt.status !== 'going'}
+            onPress={() => setHinting(true)}
           />
-        ))}
-      </Inline>
-      <Inline wrap>
-        <AppText variant="label" tone="muted" aria-live="polite" style={styles.soFar}>
-          {hint
-            ? `Next: ${nameOf(hint)}`
-            : pressed.length > 0 && `So far: ${pressed.map(nameOf).join('  ')}`}
-        </AppText>
-        <Button
-          label="Hint"
-          icon="bulb-outline"
-          kind="quiet"
-          disabled={attempt.status !== 'going'}
-          onPress={() => setHinting(true)}
-        />
-        <Button
-          label="Undo"
-          repeatable
-          icon="arrow-undo-outline"
-          kind={attempt.status === 'astray' ? 'primary' : 'quiet'}
-          disabled={pressed.length === 0}
-          onPress={undo}
-        />
-      </Inline>
+          <Button
+            label="Undo"
+            repeatable
+            icon="arrow-undo-outline"
+            kind={attempt.status === 'astray' ? 'primary' : 'quiet'}
+            disabled={pressed.length === 0}
+            onPress={undo}
+          />
+        </Inline>
+      </Pinned>
       {children}
     </ViewerPanes>
   );

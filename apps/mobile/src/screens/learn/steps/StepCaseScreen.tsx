@@ -32,6 +32,7 @@ export function StepCaseScreen({
       footer={<Button kind="primary" label="Done. Look at my cube again" onPress={lookAgain} />}
     >
       <MoveViewer
+        pinned
         stickers={stickers}
         moves={moves}
         view={cube.view}
