@@ -68,6 +68,20 @@ test('an import shows its sessions first, says what it did, and leads to the sol
   expect(JSON.parse(await exportedText(page)).records.solve).toHaveLength(253);
 });
 
+test('after an import at onboarding, the Timer is in the session that was last used', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await importFile(page, { text: csTimerExport });
+  await expect(page.getByText(/carry on in “Everyday”/)).toBeVisible();
+  await button(page, 'OK').click();
+  await page.reload();
+  await page.getByRole('radio', { name: 'Can solve' }).click();
+  await button(page, 'Continue').click();
+  await openTab(page, 'Stats');
+  await expect(page.getByTestId('solve-count')).toHaveText('41');
+});
+
 test('an export restores an erased device, and offers back what was deleted since', async ({
   page,
 }) => {

@@ -19,6 +19,7 @@ import { isReminderDue, restartReminder } from '../store/export-reminder';
 import { records, sessionSolves } from '../store/records';
 import { showToast } from '../ui/toasts';
 import { pacedProgress } from './paced-progress';
+import { resumeLastSession } from './session-choice';
 
 export type ImportReport = ImportOutcome &
   Pick<ImportFile, 'source' | 'cutNotes'> & { broughtBack: number };
@@ -68,12 +69,12 @@ export async function previewFile(picked: PickedFile): Promise<void> {
  */
 async function keepingSession<Result>(work: () => Promise<Result>): Promise<Result> {
   const current = currentSession();
-  if (!current) return work();
-  if (chosenSessionId.get() !== current.id) await chosenSessionId.set(current.id);
+  if (current && chosenSessionId.get() !== current.id) await chosenSessionId.set(current.id);
   const deleted = records.rows('session').filter(({ record }) => record.deleted);
   const result = await work();
+  await resumeLastSession();
   const revived = deleted.flatMap(({ record }) => records.get('session', record.id) ?? []);
-  if (revived.length > 0 && sessionSolves.of(current.id).solves.length === 0) {
+  if (current && revived.length > 0 && sessionSolves.of(current.id).solves.length === 0) {
     const namesake = revived.find(({ name }) => name === current.name);
     await chosenSessionId.set((namesake ?? revived[0]).id);
     if (namesake) await records.edit('session', current.id, { deleted: true });

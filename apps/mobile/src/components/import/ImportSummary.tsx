@@ -8,7 +8,9 @@ import {
   headlineOf,
   type ImportReport,
 } from '../../flows/file-import';
+import { useCurrentSession } from '../../store/current-session';
 import { records } from '../../store/records';
+import { useOnboarded } from '../../store/user-profile';
 import { AppText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -25,6 +27,8 @@ export function ImportSummary({
   onOpenSession?: (sessionId: string) => void;
 }): ReactElement {
   const { addedBySession } = report;
+  const onboarded = useOnboarded();
+  const current = useCurrentSession();
   const deleted = report.deletedHere.solves.length;
   const remarks: [count: number, text: string][] = [
     [report.broughtBack, `Brought back ${solves(report.broughtBack)}.`],
@@ -44,6 +48,9 @@ export function ImportSummary({
     <>
       <AppText bold>{headlineOf(report)}</AppText>
       {remarks.map(([count, text]) => count > 0 && <AppText key={text}>{text}</AppText>)}
+      {!onboarded && current && (
+        <AppText>{`Now choose your level, and you carry on in “${current.name}”.`}</AppText>
+      )}
       {deleted > 0 && (
         <Banner text={`The file holds ${solves(deleted)} that you deleted here.`}>
           <Button label="Bring them back" onPress={() => bringBackDeleted(report)} />

@@ -18,6 +18,7 @@ import { newId } from '../../lib/device/ids';
 import { records } from '../../store/records';
 import { NO_SYNC_YET, useSyncStatus } from '../../store/sync-status';
 import { betweenSolves } from '../between-solves';
+import { keepSessionInUse, resumeLastSession } from '../session-choice';
 
 const AFTER_CHANGE_MS = 1500;
 const POLL_MS = 60_000;
@@ -39,8 +40,12 @@ const syncClient = new SyncClient(parts);
 const queries = new QueryClient();
 
 async function syncOnce(): Promise<SyncOutcome> {
+  const { cursor = 0, lastSyncAt } = checkpointIn(records) ?? {};
+  const isHalfFetched = cursor > 0 && !lastSyncAt;
   try {
+    if (!isHalfFetched) await keepSessionInUse();
     const outcome = await syncClient.sync((progress) => useSyncStatus.setState({ progress }));
+    if (outcome.kind === 'synced') await resumeLastSession();
     const unsendable = outcome.kind === 'synced' ? outcome.unsendable : 0;
     useSyncStatus.setState({ ...NO_SYNC_YET, unsendable });
     return outcome;

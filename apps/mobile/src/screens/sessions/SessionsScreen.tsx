@@ -1,4 +1,4 @@
-import { strandedSessionIds } from '@cube-timer/core/sessions';
+import { byLastUse, strandedSessionIds } from '@cube-timer/core/sessions';
 import { formatCount } from '@cube-timer/core/results';
 import type { Session } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
@@ -14,7 +14,6 @@ import {
   sessionSolves,
   useFromRecords,
   useHistoryLoaded,
-  useRecordList,
 } from '../../store/records';
 import type { ScreenProps } from '../../types/routes';
 import { AppText } from '../../ui/AppText';
@@ -34,11 +33,13 @@ interface Entry extends Pick<Session, 'id' | 'name' | 'practice'> {
 }
 
 export function SessionsScreen({ navigation }: ScreenProps<'Sessions'>): ReactElement {
-  const sessions = useRecordList('session');
+  const sessions = useFromRecords(
+    useShallow(() => byLastUse(records.list('session'), sessionSolves)),
+  );
   const stranded = useFromRecords(useShallow(() => strandedSessionIds(records, sessionSolves)));
   const entries = useMemo(
     (): Entry[] => [
-      ...[...sessions].sort((a, b) => b.createdAt - a.createdAt),
+      ...sessions,
       ...stranded.map((id) => ({
         id,
         name: 'Recovered',

@@ -22,7 +22,7 @@ function countEverySolve(): number {
     .reduce((sum, id) => sum + sessionSolves.of(id).solves.length, 0);
 }
 
-/** After an import or a restore the current session is often the only empty one, so it points to the rest. */
+/** The current session may be the only empty one, so it points to the rest. */
 export function EmptySession({
   sessionId,
   ready,
