@@ -1,6 +1,7 @@
 import type { HeardKeyword } from '../interfaces';
 import { CHECKS_A_SOLVE, acceptedKeywords, isStop } from '../keywords';
 import {
+  NEARER_DB,
   SAME_START_MS,
   checksIn,
   isHeld,
@@ -48,8 +49,6 @@ export interface VoiceMarks {
 
 /** A word dated this soon after a tap may have been said before it, and have arrived late. */
 const TAP_SHADOW_MS = 600;
-/** A Go this much louder than the one that started the clock is a nearer voice. */
-const NEARER_DB = 9;
 /** Until the solver's pace is known, the word that bears out a held Go must come within this. */
 const LONGEST_CROSS_MS = 60_000;
 /** The same word this soon after a sure Stop is that Stop said again. */

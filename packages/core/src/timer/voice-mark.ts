@@ -19,6 +19,8 @@ export interface Habit {
 
 /** A Go this soon after the start is the same call, said twice. */
 export const SAME_START_MS = 1500;
+/** A word this much louder than another is from a nearer voice. */
+export const NEARER_DB = 9;
 /** For a listener that says only whether a word is doubtful. */
 const PLAIN_ODDS = { sure: 4, doubtful: -1 };
 /** The Check that ends PLL comes at most this long before the Stop, more in a slower solve. */

@@ -5,6 +5,7 @@ import { elapsedMs, plainTiming, type SolveTiming } from './solve-timing';
 import { splitsBetween } from './splits';
 import { habitBefore, type Course, type VoiceMarks } from './voice-course';
 import {
+  NEARER_DB,
   SAME_START_MS,
   checksIn,
   isStopDue,
@@ -97,6 +98,10 @@ function isTimeInDoubt(
     isUnusualEnd(end, habit) &&
     timeMs < (usualTimeMs(habit) ?? 0);
   if (end.undated || isUnmeasured || isOddlyEarly || !isBorneOut(end, misfit)) return true;
+
+  // Short of its Checks, only the voice ties an end to this solve.
+  const isFartherVoice = (start.levelDb ?? -Infinity) - (end.levelDb ?? Infinity) >= NEARER_DB;
+  if (isFartherVoice && checks.includes(null)) return true;
 
   // A Done that nothing heard shows only as a PLL that is too long by the wait to say it again.
   const firstEnd = { ...end, atMs: end.atMs - SAID_AGAIN_MS.typical };

@@ -268,6 +268,13 @@ describe('a solve of minutes, with no pace known', () => {
     expect(after(...IN_F2L, ...REST).timing.doubtful).toBeUndefined();
   });
 
+  it('is queried when a farther voice ends it, unless every Check came first', () => {
+    const farther = (seconds) => said('done', seconds * 1000, { odds: 2, levelDb: -34 });
+    expect(after(at('go', 0), farther(57)).timing.doubtful).toBe(true);
+    expect(after(at('go', 0), at('done', 57, 2)).timing.doubtful).toBeUndefined();
+    expect(after(...IN_F2L, ...REST.slice(0, 2), farther(360)).timing.doubtful).toBeUndefined();
+  });
+
   it('carries on after a false Stop, though talk added a Check', () => {
     const events = [...IN_F2L, at('stop', 70), CLOSED, at('check', 120, 1), ...REST];
     expect(after(...events)).toMatchObject({ resumed: true, timing: { timeMs: 360_000 } });
