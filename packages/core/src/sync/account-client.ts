@@ -22,7 +22,8 @@ export interface JoinQuestion {
 export interface PendingSignIn {
   username: string;
   question: JoinQuestion | null;
-  accept(): Promise<void>;
+  /** `prepare` runs once the server has agreed, and before anything can sync. */
+  accept(prepare?: () => Promise<void>): Promise<void>;
   decline(): void;
 }
 
@@ -53,7 +54,11 @@ export class AccountClient {
     return {
       username,
       question: mustAsk ? { otherOwner: owner?.username ?? null, solves } : null,
-      accept: async () => this.admit(grant ?? (await request()), { username, joining }, serverUrl),
+      accept: async (prepare) => {
+        const granted = grant ?? (await request());
+        await prepare?.();
+        await this.admit(granted, { username, joining }, serverUrl);
+      },
       decline: () => void (grant && backend.signOut(grant.token).catch(onError)),
     };
   }

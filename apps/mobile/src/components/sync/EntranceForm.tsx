@@ -3,7 +3,9 @@ import { PASSWORD_MIN_CHARS, signInSchema, signUpSchema } from '@cube-timer/shar
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { reportingFailure } from '../../flows/report-failure';
 import { loadSyncEngine } from '../../flows/sync/load-engine';
+import { signInAfresh } from '../../flows/sync/sign-in-afresh';
 import { reachableAddressSchema } from '../../lib/api/server-address';
 import { causeOf } from '../../lib/device/errors';
 import { useServerUrl } from '../../store/sync-status';
@@ -49,11 +51,10 @@ export function EntranceForm({ entrance, firstUsername = '' }: EntranceFormProps
       .catch(showError),
   );
   const submitByKeyboard = blocked ? undefined : () => submit();
-  const answer = (pending: PendingSignIn, adds: boolean): void => {
+  const join = (signIn: () => Promise<unknown>): void => {
     setAsking(null);
     // Through the form, so that it shows as busy while a sign-up is made.
-    if (adds) void handleSubmit(() => pending.accept().catch(showError))();
-    else pending.decline();
+    void handleSubmit(() => signIn().catch(showError))();
   };
 
   return (
@@ -101,8 +102,13 @@ export function EntranceForm({ entrance, firstUsername = '' }: EntranceFormProps
         <JoinSheet
           username={asking.username}
           question={asking.question}
-          onAdd={() => answer(asking, true)}
-          onCancel={() => answer(asking, false)}
+          onAdd={() => join(() => asking.accept())}
+          // The erase takes this form away, so a failure can't be shown on it.
+          onErase={() => join(() => reportingFailure(signInAfresh(asking), 'Not signed in.'))}
+          onCancel={() => {
+            setAsking(null);
+            asking.decline();
+          }}
         />
       )}
     </>

@@ -9,12 +9,7 @@ import { startSession } from '../../flows/active-session';
 import { reportingFailure } from '../../flows/report-failure';
 import { deleteSessionWithSolves, nameSession } from '../../flows/sessions';
 import { chosenSessionId, useCurrentSession } from '../../store/current-session';
-import {
-  records,
-  sessionSolves,
-  useFromRecords,
-  useHistoryLoaded,
-} from '../../store/records';
+import { records, sessionSolves, useFromRecords, useHistoryLoaded } from '../../store/records';
 import type { ScreenProps } from '../../types/routes';
 import { AppText } from '../../ui/AppText';
 import { ConfirmSheet } from '../../ui/BottomSheet';

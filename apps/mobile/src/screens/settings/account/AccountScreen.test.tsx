@@ -7,6 +7,7 @@ import { keychain } from 'expo-secure-store';
 import { startApp } from '../../../../jest/start-app';
 import { reachableAddressSchema } from '../../../lib/api/server-address';
 import { chosenServerUrl } from '../../../store/sync-status';
+import { currentSession } from '../../../store/current-session';
 import { records } from '../../../store/records';
 
 const SERVER = 'https://cube.invalid';
@@ -125,20 +126,76 @@ it('asks before adding this device’s data to another account', async () => {
   await press('Sign out');
   const before = requests.length;
   await enter('Sign up', 'third');
-  await press('Cancel and keep them out');
+  await press('Keep them out');
+  await press('Stay signed out');
   expect(requests).toHaveLength(before);
   await enter('Sign up', 'other');
   await press('Add and sync');
   await shown('That username is taken.');
   await enter('Sign in', 'other');
   await shown(/1 solve.*a different account, cuber/);
-  await press('Cancel and keep them out');
+  await press('Close');
   expect(backend.recordsOf('other')).toEqual([]);
 
   await press('Sign in');
   await press('Add and sync');
   await shown(/^Last synced today/);
   expect(solvesOf('other')).toHaveLength(1);
+});
+
+/** An account whose last solve is in "Evenings", and whose newest session is empty. */
+async function accountWithSessions() {
+  const other = await syncingDevice(backend.transport);
+  const sessionId = '00000000-0000-4000-8000-00000000000a';
+  const newest = { id: sessionId.replace(/a$/, 'b'), name: 'Newest', createdAt: Date.now() + 1e6 };
+  await other.records.save('session', { id: sessionId, name: 'Evenings', createdAt: 1 });
+  await other.records.save('session', newest);
+  await other.records.save('solve', sampleSolve(5000, { sessionId }));
+  await other.join('signup', 'other');
+  await other.client.sync();
+}
+
+const startOnAccount = (solves) =>
+  startApp({
+    path: 'account',
+    rows: [
+      ...solves.map((record) => ({ type: 'solve', record, unsent: true })),
+      records.edited('device', { id: 'serverUrl', value: SERVER }),
+    ],
+  });
+
+it('stays in the session that is in use when others arrive', async () => {
+  await accountWithSessions();
+  await startOnAccount([sampleSolve(1)]);
+  await enter('Sign in', 'other');
+  await press('Add and sync');
+  await shown(/^Last synced today/);
+  expect(currentSession().name).toBe('Main');
+});
+
+it('signs in without the device’s solves, and carries on in the account’s last session', async () => {
+  await accountWithSessions();
+  await startOnAccount([sampleSolve(1)]);
+  await enter('Sign in', 'other');
+  await press('Keep them out');
+  await shown('1 solve has not been backed up.');
+  await press('Erase and sign in');
+  await waitFor(() => expect(currentSession()?.name).toBe('Evenings'));
+  const kept = [sampleSolve(5000).id];
+  expect(records.list('solve').map(({ id }) => id)).toEqual(kept);
+  expect(solvesOf('other').map(({ id }) => id)).toEqual(kept);
+  expect(chosenServerUrl.get()).toBe(SERVER);
+});
+
+it('erases nothing if the new account is refused', async () => {
+  await accountWithSessions();
+  await signedUp();
+  await press('Sign out');
+  await enter('Sign up', 'other');
+  await press('Keep them out');
+  await press('Erase and sign in');
+  await shown(/That username is taken/);
+  expect(records.list('solve')).toHaveLength(1);
 });
 
 it('deletes the account with its password, and keeps the local data', async () => {
