@@ -13,6 +13,7 @@ export const cfopPlace = deviceValue<CfopPlace | null>(
       scramble: parse.optional(parse.string),
       cross: parseColour,
       oneLook: parse.boolean,
+      untouched: parse.optional(parse.boolean),
       stage: parse.oneOf(STAGES),
       now: parse.string,
       moves: parse.string,

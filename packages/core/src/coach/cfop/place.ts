@@ -18,6 +18,8 @@ export interface CfopPlace extends PagePlace {
   scramble?: string;
   cross: Colour;
   oneLook: boolean;
+  /** It has only been opened, so another solve may take its place without a question. */
+  untouched?: boolean;
 }
 
 export interface Position {

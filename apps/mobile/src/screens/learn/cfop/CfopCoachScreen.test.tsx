@@ -13,6 +13,13 @@ const caseCube = (id) => applyMoves(SOLVED, undone(findCase(id).defaultAlg));
 const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, { name }));
 
+async function restart(query = '') {
+  await act(() => records.flushed());
+  screen.unmount();
+  Linking.getInitialURL.mockResolvedValue(`voicecubetimer://cfop-coach${query}`);
+  render(<App />);
+}
+
 afterEach(() => act(() => records.flushed()));
 
 describe('the CFOP coach', () => {
@@ -59,13 +66,26 @@ describe('the CFOP coach', () => {
     expect(screen.queryByText('Say what I know')).toBeNull();
   });
 
+  it('asks before a scramble replaces a solve that was begun, but not one only opened', async () => {
+    await startApp({ path: `cfop-coach?stickers=${caseCube('PLL-Ua')}` });
+    await screen.findByRole('heading', { name: 'Ua perm' });
+    await restart(`?scramble=${encodeURIComponent(SCRAMBLE)}`);
+    await screen.findByText('The white cross');
+    await press(/^Move 3:/);
+
+    await restart('?scramble=R');
+    await screen.findByText('Replace your unfinished solve?');
+    await restart('?scramble=R');
+    await press(/^Carry on with your last cube/);
+    expect(await screen.findByRole('button', { name: /^Move 3:.*current/ })).toBeOnTheScreen();
+
+    await restart('?scramble=R');
+    await press('Open the new solve');
+    await press('See the whole solve');
+    expect(await screen.findByText('Solved in 1 turn')).toBeOnTheScreen();
+  });
+
   it('keeps its place over a restart, until the cube is solved', async () => {
-    const restart = async () => {
-      await act(() => records.flushed());
-      screen.unmount();
-      Linking.getInitialURL.mockResolvedValue('voicecubetimer://cfop-coach');
-      render(<App />);
-    };
     await startApp({ path: `cfop-coach?stickers=${caseCube('PLL-Ga')}` });
     await press('One-look OLL and PLL', 'switch');
     await press(/^Move 4:/);

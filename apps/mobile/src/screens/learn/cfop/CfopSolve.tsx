@@ -64,6 +64,7 @@ export function CfopSolve({
   const [position, setPosition] = useState(() =>
     kept ? { ...positionOf(kept, pages), jumped: true } : startOfStage(opensAt, pages),
   );
+  const [openedAt] = useState(position);
   const [listing, setListing] = useState(false);
   const cramped = useIsCramped();
   const asks = tryFirst.useValue();
@@ -80,9 +81,10 @@ export function CfopSolve({
       setPosition({ ...found, jumped: jumped || found.jumped });
     }
   }
+  const untouched = position === openedAt && (!kept || kept.untouched);
   useEffect(() => {
-    if (page) keepPlace({ stickers, scramble, cross, oneLook, ...placeOn(page, move) });
-  }, [stickers, scramble, cross, oneLook, page, move]);
+    if (page) keepPlace({ stickers, scramble, cross, oneLook, untouched, ...placeOn(page, move) });
+  }, [stickers, scramble, cross, oneLook, untouched, page, move]);
 
   const step = (to: number): void =>
     setPosition({ index: Math.max(0, to), move: 0, jumped: false });
