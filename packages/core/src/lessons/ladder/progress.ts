@@ -44,14 +44,24 @@ export function rungProgress(rung: Rung, learning: LadderLearning): RungProgress
 
 /** A slip brings its case back for review, and doesn't send the solver back down the ladder. */
 export function isLearnt(rung: Rung, position: LadderPosition): boolean {
-  const knownCaseIds = new Set([...position.knownCaseIds, ...position.lapsedCaseIds]);
-  return rungProgress(rung, { ...position, knownCaseIds }).finished;
+  const { knownCaseIds, lapsedCaseIds, completedLessonIds } = position;
+  return rung.caseIds.length > 0
+    ? rung.caseIds.every((id) => knownCaseIds.has(id) || lapsedCaseIds.has(id))
+    : completedLessonIds.has(rung.lessonId);
 }
 
-/** Whether the solver's times stand in for a rung. Once they have said what they know, that holds. */
-export function isOutgrown(rung: Rung, { paceMs, completedLessonIds }: LadderPosition): boolean {
+/**
+ * Whether the solver's times, or the sets that they know, stand in for a rung. Once they have said
+ * what they know, that holds.
+ */
+export function isOutgrown(rung: Rung, position: LadderPosition): boolean {
+  const { paceMs, completedLessonIds } = position;
   const answered = rung.caseIds.length > 0 && completedLessonIds.has(PLACEMENT_ID);
-  return paceMs < rung.outgrownBelowMs && !answered && !completedLessonIds.has(rung.lessonId);
+  if (answered || completedLessonIds.has(rung.lessonId)) return false;
+  return (
+    paceMs < rung.outgrownBelowMs ||
+    ladderRungs.some((other) => rung.impliedBy?.includes(other.id) && isLearnt(other, position))
+  );
 }
 
 function isPassed(rung: Rung, position: LadderPosition): boolean {

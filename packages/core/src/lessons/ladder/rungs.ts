@@ -23,13 +23,15 @@ export interface Rung {
   endsAtMs: number;
   /** A solver who averages less than this is taken to have learnt it. */
   outgrownBelowMs: number;
+  /** So is a solver who knows the cases of any of these rungs. */
+  impliedBy?: string[];
   /** Its lesson takes several sittings. */
   lessonInParts?: boolean;
   /** The stage that it speeds up. The first lessons serve them all. */
   stage: Stage | null;
   /** The rung that has to be learnt first. */
   after?: string;
-  /** A rung that it is of little use without, and that therefore follows it. */
+  /** A rung that it is of little use without, so that its stage needs that one too. */
   pairedWith?: string;
   /** Why it can come before the weakest stage's own rung. */
   why?: string;
@@ -71,6 +73,7 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 90_000,
     endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
+    impliedBy: ['two-look-oll', 'two-look-pll', 'f2l'],
     stage: null,
     why: 'It shows the stages that everything else builds on.',
     practice: 'solves',
@@ -88,6 +91,7 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 90_000,
     endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
+    impliedBy: ['full-pll'],
     stage: 'cross',
     after: 'four-stages',
     practice: 'cross',
@@ -105,6 +109,7 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     startsAtMs: 90_000,
     endsAtMs: 60_000,
     outgrownBelowMs: 45_000,
+    impliedBy: ['full-pll'],
     stage: null,
     after: 'four-stages',
     why: 'An algorithm is best learnt with the right fingers from the start.',
@@ -142,6 +147,7 @@ const RUNGS: Omit<Rung, 'lessonId' | 'caseIds'>[] = [
     outgrownBelowMs: 30_000,
     stage: 'pll',
     after: 'two-look-oll',
+    pairedWith: 'two-look-oll',
     why: 'Without it, steps 6 and 7 spoil the yellow top.',
     practice: 'cases',
     batches: [

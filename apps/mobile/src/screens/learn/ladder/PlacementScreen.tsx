@@ -35,8 +35,12 @@ const SET_WORDS: Record<string, string> = {
 function Questions({ path, onSaved }: { path: Path; onSaved: () => void }): ReactElement {
   const navigation = useAppNavigation();
   const { position, average } = path;
-  const [answers, setAnswers] = useState<readonly Rung[]>();
-  const sets = answers ?? likelyKnownSets(position);
+  // Only the changes are held, so that a set marked in the library meanwhile is not forgotten.
+  const [answers, setAnswers] = useState<readonly { rung: Rung; known: boolean }[]>([]);
+  const sets = answers.reduce(
+    (before, { rung, known }) => withAnswer(before, rung, known),
+    likelyKnownSets(position),
+  );
   const suggested = average && !position.completedLessonIds.has(PLACEMENT_ID);
   const save = async (): Promise<void> => {
     if (await reportingFailure(savePlacement(sets))) onSaved();
@@ -57,7 +61,7 @@ function Questions({ path, onSaved }: { path: Path; onSaved: () => void }): Reac
             label={rung.title}
             help={SET_WORDS[rung.id]}
             value={sets.includes(rung)}
-            onChange={(known) => setAnswers(withAnswer(sets, rung, known))}
+            onChange={(known) => setAnswers([...answers, { rung, known }])}
           />
         ))}
       </View>
