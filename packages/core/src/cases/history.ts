@@ -16,12 +16,17 @@ export function isFalseStart({ caseId, timeMs }: TimedAttempt): boolean {
 }
 
 /** The times that count, in order. A miss has none, and nor has a false start. */
-export function countedDrillTimes(attempts: readonly TimedAttempt[]): number[] {
+function countedDrillTimes(attempts: readonly TimedAttempt[]): number[] {
   return attempts.flatMap((attempt) =>
     attempt.correct && attempt.timeMs !== null && !isFalseStart(attempt)
       ? cutToHundredths(attempt.timeMs)
       : [],
   );
+}
+
+export function meanDrillMs(attempts: readonly TimedAttempt[]): number | null {
+  const times = countedDrillTimes(attempts);
+  return times.length > 0 ? times.reduce((sum, ms) => sum + ms) / times.length : null;
 }
 
 export interface DrillTimes {

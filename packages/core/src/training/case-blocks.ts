@@ -1,5 +1,4 @@
 import type { RoutineBlock } from '@cube-timer/shared/records';
-import { recentMs } from './drill';
 import { KNOWN_AFTER_RUN, needsReview, reviewDay, type CaseProgress } from './spacing';
 
 /** Setting a case up, recognising it and solving it takes about 30 s. */
@@ -26,8 +25,10 @@ const idsOf = (cases: readonly CaseProgress[]): string[] => cases.map(({ caseId 
 
 /** The longest overdue first. Ties keep their order. */
 function soonestDue(cases: readonly CaseProgress[]): CaseProgress[] {
-  const dayOf = (progress: CaseProgress): string => reviewDay(progress) ?? '';
-  return [...cases].sort((a, b) => +(dayOf(a) > dayOf(b)) - +(dayOf(a) < dayOf(b)));
+  return cases
+    .map((progress) => ({ progress, day: reviewDay(progress) ?? '' }))
+    .sort((a, b) => +(a.day > b.day) - +(a.day < b.day))
+    .map(({ progress }) => progress);
 }
 
 export interface CasePool {
@@ -50,15 +51,14 @@ function timedReview(
   known: readonly CaseProgress[],
   today: string,
 ): Partial<RoutineBlock> {
-  const times = new Map(known.map((progress) => [progress, recentMs(progress)]));
-  const slowestFirst = [...known].sort((a, b) => (times.get(b) ?? 0) - (times.get(a) ?? 0));
+  const slowestFirst = [...known].sort((a, b) => (b.recentMs ?? 0) - (a.recentMs ?? 0));
   const slowest = slowestFirst
-    .filter((progress) => times.get(progress) !== null)
+    .filter(({ recentMs }) => recentMs !== null)
     .slice(0, Math.ceil(target / ATTEMPTS_A_SLOW_CASE));
   const chosen = new Set([
     ...slowest,
-    ...soonestDue(slowestFirst).filter((progress) => needsReview(progress, today)),
-    ...known.filter((progress) => times.get(progress) === null),
+    ...soonestDue(slowestFirst.filter((progress) => needsReview(progress, today))),
+    ...known.filter(({ recentMs }) => recentMs === null),
   ]);
   return {
     caseIds: idsOf([...chosen]).slice(0, target),

@@ -85,7 +85,7 @@ export class CaseProgressIndex {
   }
 
   private recordOf(caseId: string): AlgProgress {
-    const { run, history, learnt, followUpAt, ...fields } = this.of(caseId);
+    const { run, history, learnt, followUpAt, recentMs, ...fields } = this.of(caseId);
     const stored = this.records.find('algProgress', caseId);
     return {
       ...stored,

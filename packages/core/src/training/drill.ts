@@ -1,9 +1,8 @@
-import { countedDrillTimes } from '../cases';
+import { meanDrillMs } from '../cases';
 import type { Random } from '../interfaces';
 import type { DrillAnswer } from './case-progress-index';
-import type { CaseProgress, ProgressOf } from './spacing';
+import type { ProgressOf } from './spacing';
 
-const RECENT_ATTEMPTS = 5;
 /** A case is slow when it takes this much longer than the middle case of its drill. */
 const SLOW_RATIO = 1.2;
 
@@ -12,16 +11,6 @@ export interface Drill {
   /** What is left of this round. The first is the case on show. */
   round: readonly string[];
   answers: readonly DrillAnswer[];
-}
-
-function meanCorrectMs(answers: readonly DrillAnswer[]): number | null {
-  const times = countedDrillTimes(answers);
-  return times.length > 0 ? times.reduce((sum, ms) => sum + ms) / times.length : null;
-}
-
-/** The mean of the times among a case's last five attempts. */
-export function recentMs({ history }: CaseProgress): number | null {
-  return meanCorrectMs(history.slice(-RECENT_ATTEMPTS));
 }
 
 /** The cases that take clearly longer than the middle one, from the slowest. */
@@ -38,7 +27,7 @@ function dealRound(caseIds: readonly string[], progressOf: ProgressOf, random: R
   const cases = caseIds.map(progressOf).map((progress) => ({
     caseId: progress.caseId,
     missed: progress.history.length > 0 && progress.run === 0,
-    meanMs: recentMs(progress),
+    meanMs: progress.recentMs,
     luck: random(),
   }));
   const slow = slowCaseIds(cases).reverse();
@@ -91,7 +80,7 @@ function tally(answers: readonly DrillAnswer[]): DrillTally {
   return {
     attempts: answers.length,
     correct: answers.filter(({ correct }) => correct).length,
-    meanMs: meanCorrectMs(answers),
+    meanMs: meanDrillMs(answers),
   };
 }
 

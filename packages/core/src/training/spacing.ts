@@ -1,6 +1,7 @@
 import type { AlgProgress, DrillAttempt } from '@cube-timer/shared/records';
 import { addDays } from 'date-fns/addDays';
 import { parseISO } from 'date-fns/parseISO';
+import { meanDrillMs } from '../cases';
 import { ladderCaseIds } from '../lessons/ladder';
 import { localDayOf } from '../results';
 
@@ -11,6 +12,7 @@ const DUE_IN_DAYS = [1, 1, 3, 7, 14];
 const SPREAD_DAYS = 14;
 /** After a case became known in one sitting: the next day, and three days after that. */
 const FOLLOW_UP_DAYS = [1, 4];
+const RECENT_ATTEMPTS = 5;
 
 export interface CaseProgress extends Pick<
   AlgProgress,
@@ -29,6 +31,8 @@ export interface CaseProgress extends Pick<
   learnt: boolean;
   /** When the routine reviews it ahead of its due date. */
   followUpAt: string | null;
+  /** The mean of the times among its last five attempts. */
+  recentMs: number | null;
   /** Oldest first. */
   history: readonly DrillAttempt[];
 }
@@ -101,6 +105,7 @@ export function deriveProgress(
     attempts: history.length,
     successes,
     lastDrilledAt: history[history.length - 1]?.at ?? null,
+    recentMs: meanDrillMs(history.slice(-RECENT_ATTEMPTS)),
     history,
   };
 }
