@@ -216,6 +216,17 @@ test('a timed drill keeps its case and Show algorithm in sight on a small phone'
     await expect(part).toBeInViewport({ ratio: 1 });
 });
 
+test('a small phone shows Start with the routine, and Play with a case that is taught', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openSeeded(page, '/train', { solves: slowF2lSolves(12) });
+  await expect(button(page, 'Start')).toBeInViewport({ ratio: 1 });
+  await page.goto('/drill?caseIds=PLL-Y&mode=teach');
+  await button(page, 'Next').click();
+  await expect(button(page, 'Play')).toBeInViewport({ ratio: 1 });
+});
+
 test('F2L practice runs by voice, and leaves the solves alone', async ({ page }) => {
   await installFakeSpeech(page);
   await page.clock.install({ time: new Date(2027, 0, 6, 12) });

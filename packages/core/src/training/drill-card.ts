@@ -35,16 +35,25 @@ const STARTS: Record<CaseSet, string> = {
   PLL: 'Start from a solved cube.',
 };
 
+const TWO_LOOK_IDS = findRung('two-look-oll')?.caseIds ?? [];
+
 /** Until full OLL is under way, the three cases that make the cross are known by their edges. */
 export function usesFirstLook(progressOf: ProgressOf): boolean {
   return findRung('full-oll')?.caseIds.every((id) => progressOf(id).status === 'new') ?? true;
+}
+
+/** In two-look OLL, everyone calls the corner cases by name. Other OLLs' names are shared or rare. */
+function namesOf(algCase: AlgCase, firstLook: boolean): Pick<DrillCard, 'title' | 'nickname'> {
+  const [title, nickname] = [caseTitle(algCase), caseNickname(algCase)];
+  const byName = firstLook && nickname !== null && TWO_LOOK_IDS.includes(algCase.id);
+  return byName ? { title: nickname, nickname: title } : { title, nickname };
 }
 
 export function drillCard(algCase: AlgCase, firstLook: boolean): DrillCard {
   const shape = firstLook ? EDGE_SHAPES[algCase.id] : undefined;
   if (!shape) {
     const { recognition, set } = algCase;
-    const names = { title: caseTitle(algCase), nickname: caseNickname(algCase) };
+    const names = namesOf(algCase, firstLook);
     return { algCase, byEdges: false, ...names, recognition, start: STARTS[set] };
   }
   return {
@@ -55,6 +64,11 @@ export function drillCard(algCase: AlgCase, firstLook: boolean): DrillCard {
     recognition: `Ignore the corners. ${shape.hold}`,
     start: 'Start with two layers and a yellow cross. The corners can stay mixed.',
   };
+}
+
+/** "OLL 27, Sune", or "Line". */
+export function cardName({ title, nickname, byEdges }: DrillCard): string {
+  return nickname === null || byEdges ? title : `${title}, ${nickname}`;
 }
 
 /** A setup at a random angle. A line or a dot needs less lining up than the whole case would. */

@@ -1,4 +1,10 @@
-import { caseNickname, caseTitle, casesOfSet, type AlgCase } from '@cube-timer/core/cases';
+import { casesOfSet, type AlgCase } from '@cube-timer/core/cases';
+import {
+  cardName,
+  drillCard,
+  usesFirstLook,
+  type DrillCard,
+} from '@cube-timer/core/training/drill-card.ts';
 import {
   QUIZ_CHOICES,
   QUIZ_SETS,
@@ -13,7 +19,7 @@ import { reportingFailure } from '../../flows/report-failure';
 import { useCaseProgress } from '../../store/case-progress';
 import { quizRuns } from '../../store/training';
 import type { ScreenProps } from '../../types/routes';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { CaseDiagram } from '../../ui/cases/CaseDiagram';
@@ -27,41 +33,45 @@ const SET_CHOICES = QUIZ_SETS.map((value) => ({ value, label: value }));
 const PICTURE = { shareOfHeight: 0.27, least: 140, most: 300 };
 const ANSWER_DIAGRAM_SIZE = 72;
 
-const nameOf = (algCase: AlgCase): string =>
-  [caseTitle(algCase), caseNickname(algCase)].filter(Boolean).join(', ');
-
-function Picture({ question: { answer, stickers } }: { question: QuizQuestion }): ReactElement {
+function Picture({ card, stickers }: { card: DrillCard; stickers: string }): ReactElement {
+  const { algCase, byEdges, recognition } = card;
   const wanted = Math.round(useWindowDimensions().height * PICTURE.shareOfHeight);
   const size = Math.min(PICTURE.most, Math.max(PICTURE.least, wanted));
   return (
     <View style={styles.picture}>
-      {answer.set === 'PLL' ? (
+      {algCase.set === 'PLL' ? (
         <CubePicture stickers={stickers} size={size} />
       ) : (
-        <View accessible role="img" aria-label={`Seen from any side: ${answer.recognition}`}>
-          <CaseDiagram decorative algCase={answer} stickers={stickers} size={size} />
+        <View accessible role="img" aria-label={`Seen from any side: ${recognition}`}>
+          <CaseDiagram
+            decorative
+            algCase={algCase}
+            byEdges={byEdges}
+            stickers={stickers}
+            size={size}
+          />
         </View>
       )}
     </View>
   );
 }
 
-function Verdict({ answer, chosen }: { answer: AlgCase; chosen: AlgCase }): ReactElement {
-  const right = chosen === answer;
+function Verdict({ answer, chosen }: { answer: DrillCard; chosen: DrillCard }): ReactElement {
+  return chosen.algCase === answer.algCase ? (
+    <Banner tone="success" text={`Right: ${cardName(answer)}`} />
+  ) : (
+    <Banner tone="danger" text={`Not ${chosen.title}. It is ${cardName(answer)}.`} />
+  );
+}
+
+function HowToTell({ card: { algCase, byEdges, recognition } }: { card: DrillCard }): ReactElement {
   return (
-    <Banner
-      tone={right ? 'success' : 'danger'}
-      text={
-        right ? `Right: ${nameOf(answer)}` : `It is ${nameOf(answer)}, not ${caseTitle(chosen)}.`
-      }
-    >
-      <Inline gap="md">
-        <CaseDiagram decorative algCase={answer} size={ANSWER_DIAGRAM_SIZE} />
-        <AppText variant="label" tone="muted" style={styles.words}>
-          {`As the library holds it: ${answer.recognition}`}
-        </AppText>
-      </Inline>
-    </Banner>
+    <Inline gap="md">
+      <CaseDiagram decorative algCase={algCase} byEdges={byEdges} size={ANSWER_DIAGRAM_SIZE} />
+      <AppText variant="label" tone="muted" style={styles.words}>
+        {`As the library holds it: ${recognition}`}
+      </AppText>
+    </Inline>
   );
 }
 
@@ -69,17 +79,17 @@ function Choices({
   choices,
   onChoose,
 }: {
-  choices: AlgCase[];
+  choices: DrillCard[];
   onChoose: (algCase: AlgCase) => void;
 }): ReactElement {
   return (
     <Inline wrap>
-      {choices.map((algCase) => (
+      {choices.map((card) => (
         <Button
-          key={algCase.id}
+          key={card.algCase.id}
           testID="quiz-choice"
-          label={nameOf(algCase)}
-          onPress={() => onChoose(algCase)}
+          label={cardName(card)}
+          onPress={() => onChoose(card.algCase)}
           style={styles.choice}
         />
       ))}
@@ -99,7 +109,10 @@ function Quiz({ set, onSet }: { set: QuizSet; onSet: (set: QuizSet) => void }): 
   const [question, setQuestion] = useState(() => deal(narrowed));
   const [chosen, setChosen] = useState<AlgCase | null>(null);
   const [score, setScore] = useState({ right: 0, asked: 0 });
-  const { answer, choices } = question;
+  const { answer, choices, stickers } = question;
+  // Their own cases are asked as they learnt them: in two-look OLL, as a line, an L and a dot.
+  const firstLook = narrowed && canNarrow && usesFirstLook(progressOf);
+  const cardOf = (algCase: AlgCase): DrillCard => drillCard(algCase, firstLook);
 
   const choose = (algCase: AlgCase): void => {
     const right = algCase === answer;
@@ -128,11 +141,11 @@ function Quiz({ set, onSet }: { set: QuizSet; onSet: (set: QuizSet) => void }): 
       footer={
         chosen ? (
           <>
-            <Verdict answer={answer} chosen={chosen} />
+            <Verdict answer={cardOf(answer)} chosen={cardOf(chosen)} />
             <Button kind="primary" label="Next" onPress={() => ask(narrowed)} />
           </>
         ) : (
-          <Choices choices={choices} onChoose={choose} />
+          <Choices choices={choices.map(cardOf)} onChoose={choose} />
         )
       }
     >
@@ -140,14 +153,17 @@ function Quiz({ set, onSet }: { set: QuizSet; onSet: (set: QuizSet) => void }): 
         stacked={sideways}
         first={
           <>
-            <AppText role="heading" aria-level={2} variant="heading" centred>
-              {set === 'PLL' ? 'Which PLL, from these two sides?' : 'Which OLL is it?'}
-            </AppText>
-            <Picture question={question} />
+            <LimitedText>
+              <AppText role="heading" aria-level={2} variant="heading" centred>
+                {set === 'PLL' ? 'Which PLL, from these two sides?' : 'Which OLL is it?'}
+              </AppText>
+            </LimitedText>
+            <Picture card={cardOf(answer)} stickers={stickers} />
           </>
         }
         second={
           <>
+            {chosen && <HowToTell card={cardOf(answer)} />}
             <Selector label="Set" choices={SET_CHOICES} value={set} onChange={onSet} />
             {canNarrow && (
               <SwitchRow

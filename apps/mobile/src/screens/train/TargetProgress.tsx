@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { Inline } from '../../ui/layout';
 import { ProgressBar } from '../../ui/ProgressBar';
 
@@ -11,9 +11,11 @@ export function TargetProgress({ done, target }: { done: number; target: number 
       <View style={styles.bar}>
         <ProgressBar label="Progress" done={Math.min(done, target)} total={target} />
       </View>
-      <AppText variant="caption" tone={done < target ? 'muted' : 'success'} tabular>
-        {done < target ? `${done} of ${target}` : `All ${target} done`}
-      </AppText>
+      <LimitedText>
+        <AppText variant="caption" tone={done < target ? 'muted' : 'success'} tabular>
+          {done < target ? `${done} of ${target}` : `All ${target} done`}
+        </AppText>
+      </LimitedText>
     </Inline>
   );
 }

@@ -1,4 +1,5 @@
 import { findCase } from '@cube-timer/core/cases';
+import { findRung } from '@cube-timer/core/lessons/ladder';
 import { bestWhiteCross } from '@cube-timer/core/cross';
 import { SOLVED_FACELETS, applyMoves } from '@cube-timer/core/cube';
 import { voiceSolve } from '@cube-timer/core/testing/training.ts';
@@ -6,7 +7,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { recogniser } from 'expo-speech-recognition';
 import { startApp } from '../../../jest/start-app';
 import { primaryDisk } from '../../lib/storage/disks';
-import { setUserAlg } from '../../store/case-progress';
+import { caseProgressIndex, setUserAlg } from '../../store/case-progress';
 import { records } from '../../store/records';
 import { quizRuns } from '../../store/training';
 import { voiceIntroduced } from '../../store/voice-setup';
@@ -84,6 +85,15 @@ describe('Train', () => {
     await sees('1 of 6');
   });
 
+  it('keeps a set that was marked known while placement was open', async () => {
+    await startApp({ path: 'placement' });
+    await press('F2L pairs', 'switch');
+    await act(() => caseProgressIndex.setStatuses(findRung('two-look-oll').caseIds, 'known'));
+    await press('Save');
+    await sees('Sweep Two-look OLL');
+    await sees('Sweep F2L pairs');
+  });
+
   it('times a stage by itself, with a metronome for slow solves, and saves no solve', async () => {
     await startApp({ path: 'practice/slow' });
     await sees('Metronome, in turns a second');
@@ -102,6 +112,15 @@ describe('Train', () => {
     expect(screen.getByTestId('quiz-score')).toHaveTextContent(/^[01] of 1$/);
     expect(Object.keys(quizRuns.get())).toHaveLength(1);
     expect([records.list('drillAttempt'), records.list('algProgress')]).toEqual([[], []]);
+  });
+
+  it('quizzes someone on two-look OLL by the names that they learnt', async () => {
+    await startApp({ path: 'quiz' });
+    const learnt = ['OLL-45', 'OLL-44', 'OLL-2', 'OLL-27'];
+    await act(() => caseProgressIndex.setStatuses(learnt, 'known'));
+    await press('OLL', 'radio');
+    for (const name of ['Line', 'L', 'Dot', 'Sune, OLL 27'])
+      expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
   });
 
   it('explains an empty set, and drills a hand-picked one', async () => {
@@ -143,6 +162,14 @@ describe('a drill', () => {
     expect(screen.getByTestId('drill-case')).toHaveTextContent('Line');
     await press('Got it');
     await sees('Learn: L');
+  });
+
+  it('calls a corner case of two-look OLL by its name throughout', async () => {
+    await startApp({ path: `${path}&look=first&target=1` });
+    expect(await screen.findByTestId('drill-case')).toHaveTextContent('Sune');
+    await press('Got it');
+    await sees('Sune: got it');
+    await sees('Sune');
   });
 
   it('can hide the name until the algorithm is shown, and plays those very moves', async () => {

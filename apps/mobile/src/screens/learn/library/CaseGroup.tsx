@@ -3,7 +3,7 @@ import { drillCard } from '@cube-timer/core/training/drill-card.ts';
 import type { CaseStatus } from '@cube-timer/shared/records';
 import { SPACE } from '@cube-timer/shared/tokens';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { markKnown } from '../../../flows/train/mark-known';
 import { useCaseProgress } from '../../../store/case-progress';
@@ -17,6 +17,8 @@ import { Touchable } from '../../../ui/Touchable';
 import { openDrill } from '../../../flows/train/open';
 
 const DIAGRAM_SIZE = 76;
+/** The least room for a heading beside its buttons, before they drop below it. */
+const TITLE_MIN_WIDTH = 120;
 
 interface CaseRowProps {
   algCase: AlgCase;
@@ -80,11 +82,17 @@ export const CaseGroup = memo(function CaseGroup({
   const styles = useStyles();
   const navigation = useAppNavigation();
   const progressOf = useCaseProgress();
+  const flexBasis = TITLE_MIN_WIDTH * useWindowDimensions().fontScale;
   const ids = cases.map(({ id }) => id);
   return (
     <View>
-      <Inline gap="xs" style={styles.head}>
-        <AppText role="heading" aria-level={2} variant="heading" style={styles.fill}>
+      <Inline gap="xs" wrap style={styles.head}>
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="heading"
+          style={[styles.title, { flexBasis }]}
+        >
           {title}
         </AppText>
         {ids.some((id) => progressOf(id).status !== 'known') && (
@@ -116,7 +124,8 @@ export const CaseGroup = memo(function CaseGroup({
 });
 
 const useStyles = themedStyles((palette) => ({
-  head: { paddingTop: SPACE.sm },
+  head: { paddingTop: SPACE.sm, justifyContent: 'flex-end' },
+  title: { flexGrow: 1, flexShrink: 1 },
   drill: { paddingRight: 0 },
   rows: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   row: {

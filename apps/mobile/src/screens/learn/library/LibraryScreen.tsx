@@ -76,7 +76,7 @@ export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>): Re
           {elsewhere && ` outside ${set}`}
         </AppText>
         {groups.length > 1 && (
-          <Inline wrap>
+          <Inline wrap style={styles.actions}>
             {caseIds.some((id) => progressOf(id).status !== 'known') && (
               <Button kind="quiet" label="Mark all known" onPress={() => markKnown(caseIds)} />
             )}
@@ -124,6 +124,7 @@ export function LibraryScreen({ route, navigation }: ScreenProps<'Library'>): Re
 }
 
 const styles = StyleSheet.create({
+  actions: { flexShrink: 1 },
   status: { flexGrow: 1, justifyContent: 'flex-end' },
   // Out to the page's edges, so that the scroll bar doesn't lie over the chips.
   list: { marginHorizontal: -SPACE.lg, marginBottom: -SPACE.md },

@@ -6,6 +6,7 @@ import { useDrill, type DrillControls } from '../../../flows/train/drill';
 import type { DrillRequest } from '../../../flows/train/open';
 import { useCaseProgress } from '../../../store/case-progress';
 import { drillHidesNames, drillTiming } from '../../../store/training';
+import { LimitedText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Inline, useIsSideways } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
@@ -73,16 +74,21 @@ function Answering({ request, drill, onFinish, onTeach }: AnsweringProps): React
       >
         {target !== undefined && <TargetProgress done={turn.count} target={target} />}
         {notice}
-        <CaseOnShow showing={turn.task} asked={clock.phase === 'running' && clock.asked}>
-          {onTeach && <Button icon="school-outline" label="Teach me this case" onPress={onTeach} />}
-          {chooser}
-          <SwitchRow
-            label="Hide the name"
-            help="Recognise each case by yourself"
-            value={drillHidesNames.useValue()}
-            onChange={(hidden) => void reportingFailure(drillHidesNames.set(hidden))}
-          />
-        </CaseOnShow>
+        {/* With both hands on the cube, nobody can scroll from the case to its setup. */}
+        <LimitedText>
+          <CaseOnShow showing={turn.task} asked={clock.phase === 'running' && clock.asked}>
+            {onTeach && (
+              <Button icon="school-outline" label="Teach me this case" onPress={onTeach} />
+            )}
+            {chooser}
+            <SwitchRow
+              label="Hide the name"
+              help="Recognise each case by yourself"
+              value={drillHidesNames.useValue()}
+              onChange={(hidden) => void reportingFailure(drillHidesNames.set(hidden))}
+            />
+          </CaseOnShow>
+        </LimitedText>
       </Page>
       {overlay}
     </View>

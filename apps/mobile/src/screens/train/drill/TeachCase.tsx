@@ -1,12 +1,17 @@
 import { algorithmFor, setupsOf, viewerGroups } from '@cube-timer/core/cases';
 import { applyMoves } from '@cube-timer/core/cube';
 import { movesOf, type Sequence } from '@cube-timer/core/playback';
-import { cardCube, triggersToCopy, type DrillCard } from '@cube-timer/core/training/drill-card.ts';
+import {
+  cardCube,
+  cardName,
+  triggersToCopy,
+  type DrillCard,
+} from '@cube-timer/core/training/drill-card.ts';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { MoveViewer } from '../../../components/viewer/MoveViewer';
 import { useCaseProgress } from '../../../store/case-progress';
-import { AppText } from '../../../ui/AppText';
+import { AppText, LimitedText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
 import { Column, Inline } from '../../../ui/layout';
@@ -65,7 +70,7 @@ export function TeachCase({
   const previous = (): void => setPlace(Math.max(0, index - 1));
   return (
     <Page
-      title={`Learn: ${[card.title, !byEdges && card.nickname].filter(Boolean).join(', ')}`}
+      title={`Learn: ${cardName(card)}`}
       scrollKey={index}
       footer={
         <Inline>
@@ -80,6 +85,7 @@ export function TeachCase({
     >
       <ProgressBar label="Progress" done={index + 1} total={pages.length} />
       <MoveViewer
+        pinned
         stickers={stickers}
         moves={moves}
         view={algCase.set === 'F2L' ? 'top' : 'above'}
@@ -87,19 +93,21 @@ export function TeachCase({
         onPastEnd={next}
         onBeforeStart={previous}
         intro={
-          <Inline gap="md">
-            <Column gap="xs" style={styles.words}>
-              <AppText role="heading" aria-level={2} variant="heading">
-                {title}
-              </AppText>
-              <AppText variant="label" tone="muted">
-                {text}
-              </AppText>
-            </Column>
-            {index === 0 && (
-              <CaseDiagram decorative algCase={algCase} byEdges={byEdges} size={DIAGRAM_SIZE} />
-            )}
-          </Inline>
+          <LimitedText>
+            <Inline gap="md">
+              <Column gap="xs" style={styles.words}>
+                <AppText role="heading" aria-level={2} variant="heading">
+                  {title}
+                </AppText>
+                <AppText variant="label" tone="muted">
+                  {text}
+                </AppText>
+              </Column>
+              {index === 0 && (
+                <CaseDiagram decorative algCase={algCase} byEdges={byEdges} size={DIAGRAM_SIZE} />
+              )}
+            </Inline>
+          </LimitedText>
         }
       />
     </Page>

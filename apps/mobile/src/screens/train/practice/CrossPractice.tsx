@@ -61,7 +61,7 @@ export function CrossPractice({ target }: { target: number | undefined }): React
         actions={<DoneButton run={run} target={target} />}
         footer={<Button kind="primary" label="Next scramble" onPress={() => setRevealed(null)} />}
       >
-        <CrossSolution scramble={revealed} cross={bestWhiteCross(revealed)} />
+        <CrossSolution pinned scramble={revealed} cross={bestWhiteCross(revealed)} />
       </Page>
     );
   }
@@ -78,24 +78,20 @@ export function CrossPractice({ target }: { target: number | undefined }): React
           <Button grow kind="primary" label="Show solution" onPress={showSolution} />
         </>
       }
+      setting={
+        <Column gap="xs">
+          <AppText variant="caption" tone="muted">
+            Turns in the best cross
+          </AppText>
+          <Selector
+            label="Turns in the best cross"
+            choices={LENGTH_CHOICES}
+            value={length}
+            onChange={chooseLength}
+          />
+        </Column>
+      }
     >
-      <Column gap="xs">
-        <AppText variant="caption" tone="muted">
-          Turns in the best cross
-        </AppText>
-        <Selector
-          label="Turns in the best cross"
-          choices={LENGTH_CHOICES}
-          value={length}
-          onChange={chooseLength}
-        />
-      </Column>
-      <View style={styles.net}>
-        <CubeNet
-          stickers={paintFacelets(applyMoves(SOLVED_FACELETS, scramble), WHITE_ON_TOP)}
-          width={netWidth}
-        />
-      </View>
       {last && (
         <Button
           kind="quiet"
@@ -103,6 +99,12 @@ export function CrossPractice({ target }: { target: number | undefined }): React
           onPress={() => setRevealed(last.turn.task.scramble)}
         />
       )}
+      <View style={styles.net}>
+        <CubeNet
+          stickers={paintFacelets(applyMoves(SOLVED_FACELETS, scramble), WHITE_ON_TOP)}
+          width={netWidth}
+        />
+      </View>
     </PracticePage>
   );
 }

@@ -1,14 +1,15 @@
 import type { WhiteCross } from '@cube-timer/core/cross';
 import { formatCount } from '@cube-timer/core/results';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { MoveViewer } from '../../../components/viewer/MoveViewer';
-import { AppText } from '../../../ui/AppText';
+import { AppText, LimitedText } from '../../../ui/AppText';
 import { Column } from '../../../ui/layout';
 
 export function CrossSolution({
   scramble,
   cross: { stickers, rotation, solution, turns },
-}: {
+  pinned,
+}: Pick<ComponentProps<typeof MoveViewer>, 'pinned'> & {
   scramble: string;
   cross: WhiteCross;
 }): ReactElement {
@@ -18,20 +19,23 @@ export function CrossSolution({
   ].filter(({ moves }) => moves !== '');
   return (
     <MoveViewer
+      pinned={pinned}
       stickers={stickers}
       moves={groups}
       view="bottom"
       intro={
-        <Column gap="xs">
-          <AppText variant="heading" testID="cross-solution">
-            {turns > 0
-              ? `${formatCount(turns, 'turn')}: ${rotation} ${solution}`
-              : 'The white cross is already solved'}
-          </AppText>
-          <AppText variant="label" tone="muted">
-            {`Start as you scrambled, with white on top and green in front.${rotation === 'z2' ? ' z2 turns the cube over, keeping green in front.' : ''}`}
-          </AppText>
-        </Column>
+        <LimitedText>
+          <Column gap="xs">
+            <AppText variant="heading" testID="cross-solution">
+              {turns > 0
+                ? `${formatCount(turns, 'turn')}: ${rotation} ${solution}`
+                : 'The white cross is already solved'}
+            </AppText>
+            <AppText variant="label" tone="muted">
+              {`Start as you scrambled, with white on top and green in front.${rotation === 'z2' ? ' z2 turns the cube over, keeping green in front.' : ''}`}
+            </AppText>
+          </Column>
+        </LimitedText>
       }
     >
       <Column gap="xs">

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { PRACTICE_WORDS } from '../../../flows/train/open';
-import { AppText } from '../../../ui/AppText';
+import { AppText, LimitedText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Column, Inline, TwoPanes, useIsSideways } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
@@ -18,6 +18,8 @@ interface PracticePageProps {
   task: string;
   /** The ways on to the next scramble. */
   buttons: ReactNode;
+  /** Goes with the choice of timing. */
+  setting?: ReactNode;
   children?: ReactNode;
 }
 
@@ -37,6 +39,7 @@ export function PracticePage({
   hold,
   task,
   buttons,
+  setting,
   children,
 }: PracticePageProps): ReactElement {
   const { practice, turn } = run;
@@ -62,20 +65,23 @@ export function PracticePage({
           stacked={sideways}
           first={
             <>
-              <Column gap="xs">
-                <AppText variant="caption" tone="muted">
-                  {hold}
-                </AppText>
-                <AppText variant="title" testID={`${practice}-scramble`}>
-                  {turn.task.scramble}
-                </AppText>
-              </Column>
+              <LimitedText>
+                <Column gap="xs">
+                  <AppText variant="caption" tone="muted">
+                    {hold}
+                  </AppText>
+                  <AppText variant="title" testID={`${practice}-scramble`}>
+                    {turn.task.scramble}
+                  </AppText>
+                </Column>
+              </LimitedText>
               <AppText variant="label">{task}</AppText>
               {children}
             </>
           }
           second={
             <>
+              {setting}
               {run.chooser}
               <PracticeTrendCard practice={practice} turns={turn.task.turns} />
             </>

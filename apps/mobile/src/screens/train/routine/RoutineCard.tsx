@@ -2,14 +2,13 @@ import { stepLessonId } from '@cube-timer/core/coach/beginner/help.ts';
 import { STAGE_NAMES, formatCount } from '@cube-timer/core/results';
 import { ROUTINE_MINUTES, type TrainingDay } from '@cube-timer/core/training';
 import { SPACE } from '@cube-timer/shared/tokens';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../flows/app-navigation';
 import { nowItem } from '../../../flows/path';
 import { reportingFailure } from '../../../flows/report-failure';
 import { routineByVoice, routineMinutes } from '../../../store/training';
 import { AppText } from '../../../ui/AppText';
-import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { CaseDiagram } from '../../../ui/cases/CaseDiagram';
 import { Chip } from '../../../ui/Chip';
@@ -17,13 +16,12 @@ import { Icon } from '../../../ui/Icon';
 import { Column, Inline } from '../../../ui/layout';
 import { LinkRow, RowGroup, SwitchRow } from '../../../ui/rows';
 import { Selector } from '../../../ui/Selector';
-import { blockWords, cardsOf, namedCases, openBlock, openReview } from './blocks';
+import { CASES_SHOWN, blockWords, cardsOf, namedCases, openBlock, openReview } from './blocks';
 import { goalSeconds, seconds, tenths } from './seconds';
 
 const MINUTE_CHOICES = ROUTINE_MINUTES.map((value) => ({ value, label: String(value) }));
 
 const PICTURE_SIZE = 40;
-const CASES_PICTURED = 4;
 
 function headline({ path: { now, weakest, position } }: TrainingDay): string {
   if (now.kind === 'course' && now.task.kind !== 'timer') {
@@ -44,7 +42,7 @@ function CasePictures({ caseIds }: { caseIds: readonly string[] }): ReactElement
   if (caseIds.length === 0) return null;
   return (
     <Inline gap="xs" wrap>
-      {cardsOf(caseIds.slice(0, CASES_PICTURED)).map(({ algCase, byEdges }) => (
+      {cardsOf(caseIds.slice(0, CASES_SHOWN)).map(({ algCase, byEdges }) => (
         <CaseDiagram
           key={algCase.id}
           decorative
@@ -110,11 +108,31 @@ function BlockRow({ day, index }: { day: TrainingDay; index: number }): ReactEle
   );
 }
 
-export function RoutineCard({ day }: { day: TrainingDay }): ReactElement {
+/** Opens the first block that is not finished. */
+export function StartButton({ day }: { day: TrainingDay }): ReactElement {
   const navigation = useAppNavigation();
-  const { plan, done, reviewCaseIds } = day;
-  const brief = reasonInBrief(day);
+  const { plan, done } = day;
   const next = plan.blocks.findIndex(({ target }, index) => done[index] < target);
+  return (
+    <Button
+      kind="primary"
+      label={done.some((count) => count > 0) ? 'Continue' : 'Start'}
+      onPress={() => openBlock(navigation, day, next)}
+    />
+  );
+}
+
+/** `children` go under the blocks. */
+export function RoutineCard({
+  day,
+  children,
+}: {
+  day: TrainingDay;
+  children: ReactNode;
+}): ReactElement {
+  const navigation = useAppNavigation();
+  const { plan, reviewCaseIds } = day;
+  const brief = reasonInBrief(day);
   return (
     <RowGroup label="Today’s routine">
       <View>
@@ -131,15 +149,7 @@ export function RoutineCard({ day }: { day: TrainingDay }): ReactElement {
           <BlockRow key={`${type}${lessonId}${index}`} day={day} index={index} />
         ))}
       </View>
-      {next >= 0 ? (
-        <Button
-          kind="primary"
-          label={done.some((count) => count > 0) ? 'Continue' : 'Start'}
-          onPress={() => openBlock(navigation, day, next)}
-        />
-      ) : (
-        <Banner tone="success" text="Today’s routine is done. There is a new one tomorrow." />
-      )}
+      {children}
       {reviewCaseIds.length > 0 && (
         <LinkRow
           label={`Optional review: ${formatCount(reviewCaseIds.length, 'case')} due`}

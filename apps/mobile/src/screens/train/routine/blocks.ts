@@ -1,5 +1,5 @@
 import { casesWithIds } from '@cube-timer/core/cases';
-import { findRung, ladderRungs } from '@cube-timer/core/lessons/ladder';
+import { ladderRungs } from '@cube-timer/core/lessons/ladder';
 import { formatCount } from '@cube-timer/core/results';
 import {
   practiceOfBlock,
@@ -18,7 +18,8 @@ import { routineByVoice } from '../../../store/training';
 import type { AppNavigation } from '../../../types/routes';
 import { announceWhenDone } from './announce-block';
 
-const CASES_NAMED = 3;
+/** A block names and pictures this many of its cases. */
+export const CASES_SHOWN = 4;
 
 const PRACTICE_COUNTS: Record<Practice, (count: number) => string> = {
   cross: (count) => `${formatCount(count, 'cross', 'crosses')}, with a shortest way for each`,
@@ -53,16 +54,12 @@ export function cardsOf(caseIds: readonly string[]): DrillCard[] {
   return casesWithIds(caseIds).map((algCase) => drillCard(algCase, byEdges));
 }
 
-/** Everyone calls the corner cases of two-look OLL by name. Other OLLs' names are shared or rare. */
-function shortName({ algCase, title, nickname }: DrillCard): string {
-  const named = findRung('two-look-oll')?.batches[1].caseIds.includes(algCase.id);
-  return named ? (nickname ?? title) : title;
-}
-
-/** "Line, L, Dot and 4 more". */
+/** "Line, L, Dot, Sune and 4 more". */
 export function namedCases(caseIds: readonly string[]): string {
-  const named = cardsOf(caseIds.slice(0, CASES_NAMED)).map(shortName).join(', ');
-  return caseIds.length > CASES_NAMED ? `${named} and ${caseIds.length - CASES_NAMED} more` : named;
+  const named = cardsOf(caseIds.slice(0, CASES_SHOWN))
+    .map(({ title }) => title)
+    .join(', ');
+  return caseIds.length > CASES_SHOWN ? `${named} and ${caseIds.length - CASES_SHOWN} more` : named;
 }
 
 function drillTitle({ type, timed, caseIds }: RoutineBlock): string {

@@ -5,6 +5,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { LevelMeter } from '../../../components/voice/LevelMeter';
 import { touchTimeMs } from '../../../lib/device/solve-clock';
 import { AppText } from '../../../ui/AppText';
+import { useIsCramped } from '../../../ui/cube/stage-room';
 import { themedStyles } from '../../../ui/palette';
 import { ClockDigits } from '../../../ui/timer/ClockDigits';
 import { RunningClock } from '../../../ui/timer/RunningClock';
@@ -35,6 +36,7 @@ interface ClockPadProps {
 
 export function ClockPad({ controls, words, onArm }: ClockPadProps): ReactElement {
   const styles = useStyles();
+  const cramped = useIsCramped();
   const { clock, microphone } = controls;
   if (clock.phase === 'waiting') {
     const { action, hint } = {
@@ -47,7 +49,7 @@ export function ClockPad({ controls, words, onArm }: ClockPadProps): ReactElemen
     return (
       <Touchable
         onPress={onArm ?? ((event) => tap(controls, event))}
-        style={[styles.slab, live && styles.live]}
+        style={[styles.slab, cramped && styles.low, live && styles.live]}
       >
         <AppText variant="title" tone={live ? 'onPrimary' : 'text'} centred>
           {action}
@@ -98,6 +100,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.outline,
     borderRadius: RADII.card,
   },
+  low: { minHeight: SIZES.touchTarget + SPACE.xl },
   live: { gap: 2, backgroundColor: palette.primary, borderColor: palette.primary },
   timing: { backgroundColor: palette.surface, borderColor: palette.surface },
 }));
