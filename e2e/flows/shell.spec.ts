@@ -26,5 +26,23 @@ test('the first load stays light enough for a slow network', async ({ request })
     bytes += Number(reply.headers()['content-length']);
   }
   expect(bytes).toBeGreaterThan(100_000);
-  expect(bytes).toBeLessThan(250_000);
+  expect(bytes).toBeLessThan(240_000);
+});
+
+test('the first load is served with the hint to compile it ahead, where Chromium looks for it', async ({
+  request,
+}) => {
+  const paths = (await (await request.get('/')).text()).match(/\/assets\/[^"]+\.js/g) ?? [];
+  expect(paths.length).toBeGreaterThan(1);
+  for (const path of paths) {
+    const [firstLine] = (await (await request.get(path)).text()).split('\n', 1);
+    expect(firstLine).toBe('//# allFunctionsCalledOnLoad');
+  }
+});
+
+test('icons are drawn in their own font', async ({ page }) => {
+  await onboard(page);
+  await expect
+    .poll(() => page.evaluate(() => [...document.fonts].map((font) => [font.family, font.status])))
+    .toEqual([['ionicons', 'loaded']]);
 });

@@ -1,10 +1,12 @@
 import type { Recovery } from '@cube-timer/core/storage';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { betweenSolves } from '../flows/between-solves';
 import { dismissRecovery, openRecords, useStartup } from '../flows/startup';
+import { deviceClock } from '../lib/device/clock';
 import { logError } from '../lib/device/errors';
 import { useHistoryLoaded } from '../store/records';
+import { useOnboarded } from '../store/user-profile';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Button } from '../ui/Button';
@@ -25,9 +27,23 @@ const RECOVERY_NOTICES: Record<Recovery, string> = {
     'Some stored records were damaged, and there was no sound second copy. Every record that could be read was kept. Importing an export, or syncing, can bring back the rest.',
 };
 
+/** How long onboarding has a slow phone and its network to itself. */
+const HEAD_START_MS = 3000;
+
+function useReadyForBackgroundWork(): boolean {
+  const loaded = useHistoryLoaded();
+  const onboarded = useOnboarded();
+  const [started, setStarted] = useState(false);
+  if (onboarded && !started) setStarted(true);
+  useEffect(() => {
+    if (!started) return deviceClock.after(HEAD_START_MS, () => setStarted(true));
+  }, [started]);
+  return loaded && started;
+}
+
 export function AppRoot(): ReactElement | null {
   const { opened, failure, recovery } = useStartup();
-  const loaded = useHistoryLoaded();
+  const inBackground = useReadyForBackgroundWork();
   if (failure !== null) {
     return (
       <Page>
@@ -43,7 +59,7 @@ export function AppRoot(): ReactElement | null {
   return (
     <>
       <MainStack />
-      {loaded && (
+      {inBackground && (
         <ErrorBoundary fallback={null} onError={logError}>
           <BackgroundWork />
         </ErrorBoundary>

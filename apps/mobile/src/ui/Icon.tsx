@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ComponentProps, ReactElement } from 'react';
 import type { Tone } from './AppText';
+import { IconFont } from './IconFont';
 import { usePalette } from './palette';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = ComponentProps<typeof IconFont>['name'];
 
 /** Always decoration: the control around it carries the label. */
 export function Icon({
@@ -15,5 +15,5 @@ export function Icon({
   size?: number;
   tone?: Tone;
 }): ReactElement {
-  return <Ionicons aria-hidden name={name} size={size} color={usePalette()[tone]} />;
+  return <IconFont aria-hidden name={name} size={size} color={usePalette()[tone]} />;
 }
