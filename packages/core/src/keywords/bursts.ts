@@ -1,4 +1,5 @@
-import type { LevelReading, MeterKind } from '../interfaces';
+import type { MeterKind } from '../interfaces';
+import { memoized } from '../memo';
 import { quantile, type LevelTrace } from './levels';
 
 export interface Burst {
@@ -72,40 +73,59 @@ const LOUD_FOR = { vowelMs: 40, hissMs: 60, leastFrames: 2 };
 /** By this much a short sound must be louder than one that stays, to count as much. */
 const SHORT_SOUND_DB = 15;
 
-function heldFor(ms: number, band: keyof LevelReading, { frames, periodMs }: LevelTrace): number[] {
-  const span = Math.max(LOUD_FOR.leastFrames, Math.round(ms / periodMs));
-  return frames.map((_, from) => {
-    let db = Infinity;
-    for (let at = from; at < from + span; at++) db = Math.min(db, frames[at]?.[band] ?? -Infinity);
-    return db;
-  });
+// A trace is up to 2,000 frames and is read at every word, so these loops make no arrays of their own.
+function quietestOf(levels: readonly number[], from: number, span: number): number {
+  if (from + span > levels.length) return -Infinity;
+  let db = Infinity;
+  for (let at = from; at < from + span; at++) if (levels[at] < db) db = levels[at];
+  return db;
 }
 
-/** For each frame, how loud the sound that begins there is, whether it is a vowel or a hiss. */
-export function loudnessOf(trace: LevelTrace): number[] {
-  const hisses = heldFor(LOUD_FOR.hissMs, 'hissDb', trace);
-  return heldFor(LOUD_FOR.vowelMs, 'db', trace).map((db, at) => Math.max(db, hisses[at]));
+function meanOf(levels: readonly number[], from: number, span: number): number {
+  let sum = 0;
+  for (let at = from; at < from + span; at++) sum += levels[at];
+  return sum / span;
 }
+
+/** Each is for the sound that begins at that frame. */
+interface HeldLevels {
+  levels: number[];
+  vowels: number[];
+  /** How loud it is, whether it is a vowel or a hiss. */
+  loudness: number[];
+}
+
+export const heldLevelsOf = memoized(({ frames, periodMs }: LevelTrace): HeldLevels => {
+  const spanOf = (ms: number): number => Math.max(LOUD_FOR.leastFrames, Math.round(ms / periodMs));
+  const [vowelSpan, hissSpan] = [spanOf(LOUD_FOR.vowelMs), spanOf(LOUD_FOR.hissMs)];
+  const levels = frames.map(({ db }) => db);
+  const hisses = frames.map(({ hissDb }) => hissDb ?? -Infinity);
+  const vowels = levels.map((_, at) => quietestOf(levels, at, vowelSpan));
+  const loudness = vowels.map((db, at) => Math.max(db, quietestOf(hisses, at, hissSpan)));
+  return { levels, vowels, loudness };
+});
 
 /** The sounds that last as a vowel does. A cube's clicks are as loud, but die away. */
 export function findBursts(trace: LevelTrace): Burst[] {
   const { kind, frames, periodMs } = trace;
-  const loudness = loudnessOf(trace);
-  const vowels = heldFor(LOUD_FOR.vowelMs, 'db', trace);
+  const { levels, vowels, loudness } = heldLevelsOf(trace);
   const rule = RULES[kind];
   const span = Math.max(2, Math.round(rule.stayMs / periodMs));
   const reach = Math.round(WORD_MS / periodMs);
-  const levels = frames.map(({ db }) => db);
   const stays = levels.slice(span - 1).map((_, index) => {
-    const stretch = levels.slice(index, index + span);
-    const mean = stretch.reduce((sum, db) => sum + db) / span;
-    const stay = mean + (Math.min(...stretch) - mean) * rule.quietestWeight;
+    const mean = meanOf(levels, index, span);
+    const stay = mean + (quietestOf(levels, index, span) - mean) * rule.quietestWeight;
     return Math.max(stay, vowels[index] - SHORT_SOUND_DB);
   });
   const near = Math.round(BACKGROUND_WITHIN_MS / periodMs);
 
-  return stays.flatMap((stay, peak) => {
-    if (stay <= stays[peak - 1] || stay < stays[peak + 1]) return [];
+  const peaks: number[] = [];
+  stays.forEach((stay, at) => {
+    if (!(stay <= stays[at - 1] || stay < stays[at + 1])) peaks.push(at);
+  });
+
+  return peaks.flatMap((peak) => {
+    const stay = stays[peak];
     const reachFrom = Math.max(0, peak - reach);
     const loudestDb = Math.max(...stays.slice(reachFrom, peak + reach + 1));
     let [from, to] = [peak, peak];

@@ -18,7 +18,7 @@ export const KEPT_MS = 20_000;
 
 /** The value that `share` of the others lie under. */
 export function quantile(values: readonly number[], share: number): number {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = new Float64Array(values).sort();
   return sorted[Math.min(sorted.length - 1, Math.floor(share * sorted.length))];
 }
 
@@ -45,7 +45,7 @@ export class LevelHistory {
       const { reading, arrivedMs } = this.readings[index];
       if (arrivedMs < fromMs) break;
       atMs = Math.min(atMs, arrivedMs) - periodMs;
-      frames.push({ ...reading, atMs });
+      frames.push({ db: reading.db, hissDb: reading.hissDb, atMs });
     }
     return { kind: this.kind, frames: frames.reverse(), periodMs };
   }

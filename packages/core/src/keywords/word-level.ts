@@ -1,4 +1,4 @@
-import { loudnessOf } from './bursts';
+import { heldLevelsOf } from './bursts';
 import type { LevelTrace } from './levels';
 import { CLOSEST_VOWELS_MS, WORD_TAIL_MS, type SearchWindow } from './matching';
 import type { Loudness, SolverVoice } from './solver-voice';
@@ -24,8 +24,9 @@ const LEAST_CHANCE = 0.15;
 /** Readings any closer together rise and fall as one. */
 const ONE_SOUND_MS = 200;
 
-function levelsOf(trace: LevelTrace): { db: number; atMs: number }[] {
-  return loudnessOf(trace).map((db, index) => ({ db, atMs: trace.frames[index].atMs }));
+/** How loud the sounds are that begin at the times which pass. */
+function loudnessWhere(trace: LevelTrace, passes: (atMs: number) => boolean): number[] {
+  return heldLevelsOf(trace).loudness.filter((_, index) => passes(trace.frames[index].atMs));
 }
 
 /** The loudest sound in the span that isn't the word at one of `takenMs`, if the meter covered it. */
@@ -34,11 +35,11 @@ export function loudestWithin(
   trace: LevelTrace,
   takenMs: readonly number[],
 ): number | undefined {
-  const within = levelsOf(trace).filter(({ atMs }) => atMs >= fromMs && atMs < toMs);
-  const free = within.filter(({ atMs }) =>
-    takenMs.every((vowelMs) => atMs < vowelMs - CLOSEST_VOWELS_MS || atMs > vowelMs + WORD_TAIL_MS),
-  );
-  const loudestDb = Math.max(...free.map(({ db }) => db));
+  const isWithin = (atMs: number): boolean => atMs >= fromMs && atMs < toMs;
+  const isFree = (atMs: number): boolean =>
+    takenMs.every((vowelMs) => atMs < vowelMs - CLOSEST_VOWELS_MS || atMs > vowelMs + WORD_TAIL_MS);
+  const within = loudnessWhere(trace, isWithin);
+  const loudestDb = Math.max(...loudnessWhere(trace, (atMs) => isWithin(atMs) && isFree(atMs)));
   const neededMs = Math.min(COVERED_MS, toMs - fromMs) * COVERED_SHARE;
   return within.length * trace.periodMs >= neededMs && loudestDb > -Infinity
     ? loudestDb
@@ -52,8 +53,8 @@ export function levelOf(
   solver: SolverVoice,
   id: number,
 ): WordLevel {
-  const outside = levelsOf(trace).filter(({ atMs }) => atMs < fromMs || atMs >= toMs);
-  const loudShare = outside.filter((level) => level.db >= db).length / Math.max(1, outside.length);
+  const outside = loudnessWhere(trace, (atMs) => atMs < fromMs || atMs >= toMs);
+  const loudShare = outside.filter((otherDb) => otherDb >= db).length / Math.max(1, outside.length);
   const chance = 1 - (1 - loudShare) ** ((toMs - fromMs) / ONE_SOUND_MS);
   const usualDb = solver.usualDb(id);
   return {
