@@ -1,4 +1,5 @@
 import { localDayOf } from '@cube-timer/core/results';
+import { paceSolves } from '@cube-timer/core/sessions';
 import type { Row } from '@cube-timer/core/storage';
 import {
   isDoubtfulAfter,
@@ -43,7 +44,8 @@ function rowFor(solve: FinishedSolve, sessionId: string): Row {
   const stored = records.get('solve', solve.id);
   const { solves } = sessionSolves.of(sessionId);
   const earlier = stored ? solves.slice(0, -1) : solves;
-  const doubtful = solve.doubtful || isDoubtfulAfter(earlier, solve.timeMs);
+  const pace = paceSolves(records, sessionSolves, sessionId, earlier);
+  const doubtful = solve.doubtful || isDoubtfulAfter(pace, solve.timeMs);
   return records.edited('solve', {
     ...(stored && NO_DOUBTS),
     ...withInspection(solve, solve.inspectionMs ?? stored?.inspectionMs ?? null),
