@@ -1,4 +1,4 @@
-import { parseGoal } from '@cube-timer/core/results';
+import { formatCount, parseGoal } from '@cube-timer/core/results';
 import type { SolverLevel } from '@cube-timer/shared/records';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useState, type ReactElement } from 'react';
@@ -8,7 +8,8 @@ import { ImportButton } from '../../components/import/ImportButton';
 import { finishOnboarding } from '../../flows/onboarding';
 import { preloadCube } from '../../flows/preload-cube';
 import { logError } from '../../lib/device/errors';
-import { AppText } from '../../ui/AppText';
+import { sessionSolves, useFromRecords } from '../../store/records';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Column, Inline } from '../../ui/layout';
 import { lazyPart } from '../../ui/lazy-part';
@@ -33,12 +34,16 @@ const LEVELS: { level: SolverLevel; label: string; detail: string }[] = [
   },
 ];
 
+const countSolves = (): number =>
+  sessionSolves.sessionIds().reduce((sum, id) => sum + sessionSolves.of(id).solves.length, 0);
+
 export function OnboardingScreen(): ReactElement {
   const styles = useStyles();
   const [level, setLevel] = useState<SolverLevel | null>(null);
   const [goalText, setGoalText] = useState('');
   const [goalError, setGoalError] = useState<string>();
   const [signingIn, setSigningIn] = useState(false);
+  const solveCount = useFromRecords(countSolves);
   const asksForGoal = level === 'can' || level === 'subGoal';
 
   const choose = (chosen: SolverLevel): void => {
@@ -71,12 +76,14 @@ export function OnboardingScreen(): ReactElement {
       <Column gap="lg" style={[styles.measure, styles.sheet]}>
         <Inline>
           <Column gap="xs" style={styles.name}>
-            <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
-              Voice Cube Timer
-            </AppText>
-            <AppText variant="label" tone="muted">
-              Learn to solve the cube, then time yourself by voice. Any cube works, even offline.
-            </AppText>
+            <LimitedText>
+              <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+                Voice Cube Timer
+              </AppText>
+              <AppText variant="label" tone="muted">
+                Learn to solve the cube, then time yourself by voice. Any cube works, even offline.
+              </AppText>
+            </LimitedText>
           </Column>
           <View style={styles.cube}>
             <ErrorBoundary fallback={null} onError={logError}>
@@ -121,7 +128,9 @@ export function OnboardingScreen(): ReactElement {
         )}
         <Column gap="sm">
           <AppText variant="label" tone="muted">
-            Already have solves? Bring them from your account, a backup or another timer.
+            {solveCount > 0
+              ? `${formatCount(solveCount, 'solve')} brought in. Choose your level to go on.`
+              : 'Already have solves? Bring them from your account, a backup or another timer.'}
           </AppText>
           <Inline>
             <Button grow icon="log-in-outline" label="Sign in" onPress={() => setSigningIn(true)} />
