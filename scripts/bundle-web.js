@@ -22,7 +22,9 @@ const firstLoadOf = (bundle) => {
 const pageFrom = (template) => ({
   name: 'page',
   generateBundle(_options, bundle) {
-    const tags = firstLoadOf(bundle).map((name) => `<script type="module" src="/${name}"></script>`);
+    const tags = firstLoadOf(bundle).map(
+      (name) => `<script type="module" src="/${name}"></script>`,
+    );
     const source = readFileSync(template, 'utf8').replace('</title>', `</title>${tags.join('')}`);
     this.emitFile({ type: 'asset', fileName: 'index.html', source });
   },
@@ -58,12 +60,20 @@ export function bundleWeb(app) {
     root: app,
     configFile: false,
     logLevel: 'error',
-    plugins: [usedIconsOnly(app), pageFrom(join(app, 'public/index.html')), withoutAnimatedLists, compileHint],
+    plugins: [
+      usedIconsOnly(app),
+      pageFrom(join(app, 'public/index.html')),
+      withoutAnimatedLists,
+      compileHint,
+    ],
     resolve: {
       alias: [
         { find: /^react-native$/, replacement: 'react-native-web' },
         // Its built copy is CommonJS, which would bring in the whole of react-native-web.
-        { find: /^@react-native-community\/slider$/, replacement: '@react-native-community/slider/src/Slider' },
+        {
+          find: /^@react-native-community\/slider$/,
+          replacement: '@react-native-community/slider/src/Slider',
+        },
       ],
       extensions: [...EXTENSIONS.map((extension) => `.web${extension}`), ...EXTENSIONS, '.json'],
     },

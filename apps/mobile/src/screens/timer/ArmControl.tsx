@@ -1,5 +1,5 @@
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { arm, finishPractice } from '../../flows/timer/timer-input';
 import { useKeywordNames } from '../../flows/voice/names';
@@ -11,21 +11,25 @@ import { Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { Touchable } from '../../ui/Touchable';
 import { useShownSolve } from './shown-solve';
-import { LARGE_TEXT_MAX_SCALE, useTimerFit } from './timer-fit';
+import { LARGE_TEXT_MAX_SCALE, useTimerLook } from './timer-fit';
+import { ListeningContext } from './TimerStage';
 
 interface ArmControlProps {
   gate: { blocked: boolean; request(): Promise<boolean> };
-  listening: boolean;
+}
+
+/** Covered by a solve, it would only take time from the clock. */
+function RestingMeter(): ReactElement | null {
+  return useTimerState(isTiming) ? null : <LevelMeter inverted />;
 }
 
 /** The microphone slab, inverted while live. */
-export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
+export function ArmControl({ gate }: ArmControlProps): ReactElement {
   const styles = useStyles();
   const armed = useTimerState((state) => state.armed);
-  const recapping = useTimerState((state) => state.recapping);
-  const covered = useTimerState(isTiming);
+  const listening = useContext(ListeningContext);
   const { go } = useKeywordNames();
-  const fit = useTimerFit();
+  const { fit, recapping } = useTimerLook();
   // A result takes the place of the hint under the clock, so the slab gives it.
   const live = useShownSolve() ? `Say "${go}"` : 'Listening';
   const status = listening ? live : 'Starting';
@@ -33,10 +37,10 @@ export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
   const armIfAllowed = async (): Promise<void> => {
     if (await gate.request()) arm();
   };
-  // A phone's room goes first to what must be read from afar, or to the recap.
+  // Room goes first to what must be read from afar, or to the recap.
   const slab = [
     styles.slab,
-    (fit === 'roomy' || (fit === 'regular' && !armed && !recapping)) && styles.tall,
+    (fit === 'roomy' || (fit === 'regular' && !armed)) && !recapping && styles.tall,
   ];
   const headline = (
     <Inline>
@@ -66,7 +70,7 @@ export function ArmControl({ gate, listening }: ArmControlProps): ReactElement {
         <View style={[slab, styles.untouchable]}>
           <View style={[styles.status, styles.metered]}>
             {headline}
-            {!covered && <LevelMeter inverted />}
+            <RestingMeter />
           </View>
           <AppText variant="caption" tone={tone} style={styles.disarm}>
             Tap to disarm

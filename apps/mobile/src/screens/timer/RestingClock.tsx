@@ -2,22 +2,22 @@ import { COMMANDS, commandName } from '@cube-timer/core/keywords';
 import { formatResult, formatTime } from '@cube-timer/core/results';
 import { questionOn } from '@cube-timer/core/timer';
 import { SPACE } from '@cube-timer/shared/tokens';
-import { useMemo, type ReactElement } from 'react';
+import { useContext, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useKeywordNames } from '../../flows/voice/names';
 import { KEYBOARD_AT_HAND } from '../../lib/device/timer-keys';
 import { useLastSolve } from '../../store/last-solve';
 import { isPoised, isTiming, modeOf, useTimerState } from '../../store/timer-state';
 import { useUserProfile } from '../../store/user-profile';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { ClockDigits } from '../../ui/timer/ClockDigits';
 import { ClockSlot } from './ClockSlot';
 import { ResultCard } from './ResultCard';
 import { useShownSolve } from './shown-solve';
 import { LARGE_TEXT_MAX_SCALE, useClockSize, useTimerFit } from './timer-fit';
+import { ListeningContext } from './TimerStage';
 
 interface VoiceStatus {
-  listening: boolean;
   voiceBlocked: boolean;
 }
 
@@ -48,7 +48,8 @@ function CommandsHint(): ReactElement {
   );
 }
 
-function StartHint({ listening, voiceBlocked }: VoiceStatus): ReactElement | null {
+function StartHint({ voiceBlocked }: VoiceStatus): ReactElement | null {
+  const listening = useContext(ListeningContext);
   const mode = useTimerState(modeOf);
   const poised = useTimerState(isPoised);
   const { go } = useKeywordNames();
@@ -72,20 +73,18 @@ function StartHint({ listening, voiceBlocked }: VoiceStatus): ReactElement | nul
 }
 
 /** The clock between solves: zero and how to start, or the last result with its card. */
-export function RestingClock({ listening, voiceBlocked }: VoiceStatus): ReactElement {
+export function RestingClock({ voiceBlocked }: VoiceStatus): ReactElement {
   const mode = useTimerState(modeOf);
   const covered = useTimerState(isTiming);
   const poised = useTimerState(isPoised);
   const shown = useShownSolve();
   const unsaved = useLastSolve((state) => state.unsaved.find(({ id }) => id === state.shown));
   const last = shown ?? unsaved;
-  const size = useClockSize(mode, last ? 'result' : 'resting');
+  const resultMoment = useTimerState(({ recapping }) => (recapping ? 'recap' : 'result'));
+  const size = useClockSize(mode, last ? resultMoment : 'resting');
   const poisedTone = mode === 'tournament' ? 'warning' : 'success';
   const restingTone = shown && questionOn(shown) === 'time' ? 'warning' : 'text';
-  const hint = useMemo(
-    () => <StartHint listening={listening} voiceBlocked={voiceBlocked} />,
-    [listening, voiceBlocked],
-  );
+  const hint = useMemo(() => <StartHint voiceBlocked={voiceBlocked} />, [voiceBlocked]);
   const roomForHint = useTimerFit() !== 'sideways' && mode !== 'voice';
   return (
     <View style={styles.middle}>
@@ -99,7 +98,7 @@ export function RestingClock({ listening, voiceBlocked }: VoiceStatus): ReactEle
         />
       </ClockSlot>
       {shown && <ResultCard key={shown.id} solve={shown} hint={roomForHint && hint} />}
-      {!last && hint}
+      <LimitedText>{!last && hint}</LimitedText>
     </View>
   );
 }

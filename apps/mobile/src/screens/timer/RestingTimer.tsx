@@ -1,27 +1,28 @@
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { memo, useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { chooseMode } from '../../flows/timer/timer-input';
 import { PAD_HANDLERS } from '../../flows/timer/timer-pad';
-import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
+import { modeOf, useTimerState } from '../../store/timer-state';
+import { LimitedText } from '../../ui/AppText';
 import { Column, Inline } from '../../ui/layout';
 import { PagePlaceContext } from '../../ui/Page';
 import { themedStyles } from '../../ui/palette';
 import { Selector } from '../../ui/Selector';
 import { CommandBar } from './CommandBar';
-import { useHeadGivingWay } from './giving-way';
 import { MODES, MODE_NAMES } from './modes';
 import { RecapCard } from './RecapCard';
 import { RestingClock } from './RestingClock';
+import { RestingScroll } from './RestingScroll';
 import { ScrambleBlock } from './ScrambleBlock';
 import { CurrentAverages, LastTimes, TimerTitle } from './session-parts';
+import { useHasOpenQuestion } from './shown-solve';
 import { useTimerLook } from './timer-fit';
 import { UnsavedBanner } from './UnsavedBanner';
 
 interface RestingTimerProps {
   voiceBlocked: boolean;
-  listening: boolean;
   /** Failure that the mode needs to explain. */
   notice: ReactNode;
   /** The mode's main control, if it has one. */
@@ -42,44 +43,40 @@ const TimerHead = memo(function TimerHead({
   }));
   return (
     <View>
-      {far ? <CurrentAverages /> : <TimerTitle />}
-      {outcome ? (
-        <CommandBar {...outcome} />
-      ) : (
-        <Selector label="Mode" choices={choices} value={mode} onChange={chooseMode} />
-      )}
+      <LimitedText>
+        {far ? <CurrentAverages /> : <TimerTitle />}
+        {outcome ? (
+          <CommandBar {...outcome} />
+        ) : (
+          <Selector label="Mode" choices={choices} value={mode} onChange={chooseMode} />
+        )}
+      </LimitedText>
     </View>
   );
 });
 
 /** The Timer between solves. All of it but the controls is the pad, so it can't be a plain Page. */
-export function RestingTimer({
-  voiceBlocked,
-  listening,
-  notice,
-  control,
-}: RestingTimerProps): ReactElement {
+export function RestingTimer({ voiceBlocked, notice, control }: RestingTimerProps): ReactElement {
   const styles = useStyles();
   const { edges } = useContext(PagePlaceContext);
-  const { fit, far, gap, twoColumns } = useTimerLook();
-  // Thumbs that drift during a long inspection must not become a scroll.
-  const covered = useTimerState(isTiming);
+  const { fit, far, gap, twoColumns, recapping } = useTimerLook();
   // Whatever has to scroll, the microphone and the last times stay in view.
   const pinned = useTimerState(modeOf) === 'voice' && !twoColumns;
-  const giveWay = useHeadGivingWay();
-  const recapping = useTimerState((state) => state.recapping);
-  const recapFills = recapping && pinned && fit === 'compact';
+  // Above the result, the recap would push a question about it out of sight.
+  const recapFollows = useHasOpenQuestion() && recapping && !twoColumns;
+  const recapFills = recapping && !recapFollows && pinned && fit === 'compact';
 
   const setup = (
     <Column gap={fit === 'roomy' ? 'xl' : 'sm'}>
       <TimerHead voiceBlocked={voiceBlocked} />
-      {recapping ? <RecapCard /> : <ScrambleBlock />}
+      {recapping ? !recapFollows && <RecapCard /> : <ScrambleBlock />}
     </Column>
   );
   const readout = (
     <>
       <UnsavedBanner />
-      {!recapFills && <RestingClock listening={listening} voiceBlocked={voiceBlocked} />}
+      {!recapFills && <RestingClock voiceBlocked={voiceBlocked} />}
+      {recapFollows && <RecapCard />}
       {notice}
     </>
   );
@@ -90,21 +87,14 @@ export function RestingTimer({
     </View>
   );
   const foot = (
-    <>
+    <LimitedText>
       {figures}
       {control}
-    </>
+    </LimitedText>
   );
   return (
     <SafeAreaView edges={edges} style={styles.page}>
-      <ScrollView
-        {...giveWay}
-        scrollEnabled={!covered}
-        alwaysBounceVertical={false}
-        // A sheet opened from here is part of this view, and its Save must work at the first tap.
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.grow}
-      >
+      <RestingScroll>
         {/* Inside the scroll view: iOS won't scroll one whose ancestor holds the touch. */}
         <View {...PAD_HANDLERS} style={styles.pad}>
           {twoColumns ? (
@@ -114,7 +104,7 @@ export function RestingTimer({
             >
               <Column gap={gap} style={styles.column}>
                 {setup}
-                {control}
+                <LimitedText>{control}</LimitedText>
               </Column>
               <Column gap={gap} style={styles.column}>
                 {readout}
@@ -129,7 +119,7 @@ export function RestingTimer({
             </Column>
           )}
         </View>
-      </ScrollView>
+      </RestingScroll>
       {pinned && (
         <Column gap={gap} style={[styles.content, { paddingTop: SPACE[gap] }]}>
           {foot}

@@ -10,7 +10,7 @@ import { useGoodSolve } from '../../flows/good-solve';
 import { useJudgedSplits, useNewBests } from '../../flows/stats';
 import { deleteSolve } from '../../flows/timer/edit-solve';
 import { isTiming, useTimerState } from '../../store/timer-state';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { Column, Inline } from '../../ui/layout';
@@ -34,7 +34,7 @@ const BESTS_IN_FULL: Record<TimerFit, number> = {
   roomy: Infinity,
 };
 
-/** What stands out about a solve. The verdict on its stages waits until nothing is in question. */
+/** What stands out about a solve. The verdict on its stages gives way to a question, or to the recap. */
 function Remarks({
   solve,
   splits,
@@ -45,7 +45,7 @@ function Remarks({
   besideVerdict: ReactNode;
 }): ReactElement | null {
   const styles = useStyles();
-  const { fit, words } = useTimerLook();
+  const { fit, words, recapping } = useTimerLook();
   const [best, ...otherBests] = useNewBests(solve);
   const question = questionOn(solve);
   const tags = [
@@ -56,7 +56,7 @@ function Remarks({
   ];
   const reasons = remarksOn(solve);
   // Beside a best, it needn't be said that no stage was slow.
-  const judged = splits && question === null && (splits.marked !== null || !best);
+  const judged = splits && question === null && !recapping && (splits.marked !== null || !best);
   const alsoBest =
     otherBests.length > BESTS_IN_FULL[fit]
       ? [`Also ${otherBests.map(({ name }) => name).join(', ')}`]
@@ -101,7 +101,7 @@ export const ResultCard = memo(function ResultCard({
 }): ReactElement {
   const styles = useStyles();
   const navigation = useAppNavigation();
-  const { fit, far, gap, split, words } = useTimerLook();
+  const { fit, far, gap, split, words, recapping } = useTimerLook();
   const [asking, setAsking] = useState(solve.mode === 'beginner');
   const [sheet, setSheet] = useState<SolveSheetPage | null>(null);
   // A spoken Go starts a solve even under a sheet, which must not hide it.
@@ -116,6 +116,7 @@ export const ResultCard = memo(function ResultCard({
   const hasSpareRow =
     (fit === 'roomy' || fit === 'regular') &&
     !far &&
+    !recapping &&
     solve.mode !== 'beginner' &&
     !questionOn(solve);
   return (
@@ -125,48 +126,52 @@ export const ResultCard = memo(function ResultCard({
       gap={gap}
       style={[styles.card, fit === 'roomy' && styles.wide]}
     >
-      {splits && (
-        <Column gap="xs">
-          <SplitBar {...splits} />
-          <SplitTimes {...splits} size={split} />
-        </Column>
-      )}
-      <Remarks
-        solve={solve}
-        splits={splits}
-        besideVerdict={
-          goodSolve &&
-          !hasSpareRow && <IconButton {...goodSolve} icon="school-outline" style={styles.inLine} />
-        }
-      />
-      {!asking && hint}
-      <Column gap={gap} style={!asking && styles.controls}>
-        <SolveQuestion solve={solve} words={words} onCorrect={() => setSheet('time')} />
-        {hasSpareRow && goodSolve && <Button {...goodSolve} kind="quiet" icon="school-outline" />}
-        {asking ? (
-          <PenaltyQuestion solve={solve} onAnswered={() => setAsking(false)} />
-        ) : (
-          <Inline wrap style={styles.actions}>
-            <View style={styles.penalty}>
-              <PenaltyEditor solve={solve} />
-            </View>
-            {fit !== 'sideways' && (
-              <Button
-                kind="quiet"
-                label="Details"
-                onPress={() => navigation.navigate('SolveDetail', { solveId: solve.id })}
-                style={styles.details}
-              />
-            )}
-            <IconButton label="Delete" icon="trash-outline" onPress={() => deleteSolve(solve)} />
-            <IconButton
-              label="More"
-              icon="ellipsis-horizontal"
-              onPress={() => setSheet('actions')}
-            />
-          </Inline>
+      <LimitedText>
+        {splits && (
+          <Column gap="xs">
+            <SplitBar {...splits} />
+            <SplitTimes {...splits} size={split} />
+          </Column>
         )}
-      </Column>
+        <Remarks
+          solve={solve}
+          splits={splits}
+          besideVerdict={
+            goodSolve &&
+            !hasSpareRow && (
+              <IconButton {...goodSolve} icon="school-outline" style={styles.inLine} />
+            )
+          }
+        />
+        {!asking && hint}
+        <Column gap={gap} style={!asking && styles.controls}>
+          <SolveQuestion solve={solve} words={words} onCorrect={() => setSheet('time')} />
+          {hasSpareRow && goodSolve && <Button {...goodSolve} kind="quiet" icon="school-outline" />}
+          {asking ? (
+            <PenaltyQuestion solve={solve} onAnswered={() => setAsking(false)} />
+          ) : (
+            <Inline wrap style={styles.actions}>
+              <View style={styles.penalty}>
+                <PenaltyEditor solve={solve} />
+              </View>
+              {fit !== 'sideways' && (
+                <Button
+                  kind="quiet"
+                  label="Details"
+                  onPress={() => navigation.navigate('SolveDetail', { solveId: solve.id })}
+                  style={styles.details}
+                />
+              )}
+              <IconButton label="Delete" icon="trash-outline" onPress={() => deleteSolve(solve)} />
+              <IconButton
+                label="More"
+                icon="ellipsis-horizontal"
+                onPress={() => setSheet('actions')}
+              />
+            </Inline>
+          )}
+        </Column>
+      </LimitedText>
       {sheet && <SolveSheet solve={solve} opensAt={sheet} onClose={() => setSheet(null)} />}
     </Column>
   );

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PAD_HANDLERS } from '../../flows/timer/timer-pad';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { themedStyles } from '../../ui/palette';
 import { ClockSlot } from './ClockSlot';
 import { useTimerFit } from './timer-fit';
@@ -22,7 +22,9 @@ export function RunFrame({ above, clock, hint, below }: RunFrameProps): ReactEle
   return (
     <View {...PAD_HANDLERS} style={[StyleSheet.absoluteFill, styles.pad]}>
       <SafeAreaView style={styles.fill}>
-        <View style={styles.side}>{above}</View>
+        <View style={styles.side}>
+          <LimitedText>{above}</LimitedText>
+        </View>
         <ClockSlot>{clock}</ClockSlot>
         <View style={sideways && below ? styles.row : styles.side}>
           <AppText

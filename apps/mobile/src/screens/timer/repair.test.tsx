@@ -1,6 +1,6 @@
 import { sampleSolve } from '@cube-timer/core/testing';
 import { RECORD_SCHEMAS } from '@cube-timer/shared/records';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Speech from 'expo-speech';
 import { recogniser } from 'expo-speech-recognition';
 import {
@@ -16,6 +16,7 @@ import {
   textOf,
   wait,
 } from '../../../jest/drive-timer';
+import { startSession } from '../../flows/active-session';
 
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 
@@ -42,6 +43,15 @@ describe('a doubtful time', () => {
     await choose('Yes');
     expect(screen.queryByText('Is this right?')).toBeNull();
     expect(screen.getByText('New best')).toBeOnTheScreen();
+  });
+
+  it('is asked about in a new session too, by the pace of the one before', async () => {
+    await open('tap', { rows: USUAL });
+    await act(() => startSession('Evening'));
+    await tapSolve(4200);
+    expect(last().sessionId).not.toBe(USUAL[0].record.sessionId);
+    expect(screen.getByText('Is this right?')).toBeOnTheScreen();
+    expect(screen.queryByText('New best')).toBeNull();
   });
 
   it('is asked about in Beginner mode, and can be corrected by hand and put back', async () => {
@@ -167,6 +177,9 @@ it('keeps the last five times in view while armed, and sums up the day on Disarm
   expect(screen.getByLabelText('Last times: 20.00, 20.00, 20.00, 20.00, 11.41?')).toBeOnTheScreen();
   await choose('Disarm');
   expect(await screen.findByTestId('recap-count')).toHaveTextContent('1');
+  const headings = () =>
+    screen.getAllByText(/^(Today|Is this right\?)$/).map(({ props }) => props.children);
+  expect(headings()).toEqual(['Is this right?', 'Today']);
   await choose('Close recap');
   expect(screen.getByTestId('scramble')).toBeOnTheScreen();
 });

@@ -66,6 +66,8 @@ export interface TimerLook extends Sizes {
   far: boolean;
   /** The scramble stands beside the result, and not above it. */
   twoColumns: boolean;
+  /** The day's recap shares the screen with the result. */
+  recapping: boolean;
   /** Between the Timer's blocks. */
   gap: (typeof GAPS)[TimerFit];
   /** For a remark on the result. */
@@ -76,6 +78,7 @@ export function useTimerLook(): TimerLook {
   const fit = useTimerFit();
   const { width, height, fontScale } = useWindowDimensions();
   const far = useTimerState((state) => state.armed);
+  const recapping = useTimerState((state) => state.recapping);
   const byVoice = useTimerState(modeOf) === 'voice';
   const landscape = useIsTablet() && width > height;
   const { scramble, split, recent, net } = SIZES[fit][far ? 'far' : 'near'];
@@ -86,7 +89,8 @@ export function useTimerLook(): TimerLook {
     fit,
     far,
     twoColumns: fit === 'sideways' || (landscape && byVoice),
-    gap: GAPS[fit],
+    recapping,
+    gap: GAPS[recapping ? 'compact' : fit],
     words: far ? farWords : nearWords,
     scramble: scramble * scale,
     split: split * scale,
@@ -101,13 +105,13 @@ const BEGINNER_SCALE = 1.4;
 const SHORTEST = 600;
 const RESULT_GROWTH = 0.25;
 
-type ClockMoment = 'resting' | 'result' | 'countdown' | 'running';
+type ClockMoment = 'resting' | 'result' | 'recap' | 'countdown' | 'running';
 
 const CLOCK_SIZES: Record<TimerFit, Record<ClockMoment, number>> = {
-  sideways: { resting: CLOCK, result: 52, countdown: 128, running: CLOCK },
-  compact: { resting: CLOCK, result: 56, countdown: 160, running: CLOCK },
-  regular: { resting: CLOCK, result: CLOCK, countdown: 160, running: CLOCK },
-  roomy: { resting: 160, result: 128, countdown: 280, running: 200 },
+  sideways: { resting: CLOCK, result: 52, recap: 52, countdown: 128, running: CLOCK },
+  compact: { resting: CLOCK, result: 56, recap: 56, countdown: 160, running: CLOCK },
+  regular: { resting: CLOCK, result: CLOCK, recap: 56, countdown: 160, running: CLOCK },
+  roomy: { resting: 160, result: 128, recap: CLOCK, countdown: 280, running: 200 },
 };
 
 export function useClockSize(mode: SolveMode, moment: ClockMoment): number {
