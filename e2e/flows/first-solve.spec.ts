@@ -191,6 +191,9 @@ test('hands-free, Check carries on into the next instruction and Cancel comes ba
   await say(page, 'check');
   await expect(progress(page)).toHaveAttribute('aria-valuenow', '1');
   await say(page, 'cancel');
+  await expect(heading(page, 'Does yours look like this?')).toBeVisible();
+  await expect(progress(page)).toHaveAttribute('aria-valuenow', '0');
+  await say(page, 'cancel');
   await expect(heading(page, 'Before the last step')).toBeVisible();
 });
 

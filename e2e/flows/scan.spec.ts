@@ -161,3 +161,15 @@ test('photos are taken from a video that never says it has enough data, and Back
   await press(page, 'Looks right');
   await expect(page.getByRole('heading', { name: 'You are on step 5' })).toBeVisible();
 });
+
+test('a cube with blue opposite white is scanned in holds that it has', async ({ page }) => {
+  await openScan(page);
+  await page.getByRole('switch', { name: 'Blue is opposite white on my cube' }).click();
+  await expect(page.getByTestId('scan-hold')).toContainText('yellow centre on top');
+  await photographCube(
+    page,
+    TWO_LAYERS.replace(/[YB]/g, (colour) => (colour === 'Y' ? 'B' : 'Y')),
+  );
+  await press(page, 'Looks right');
+  await expect(page.getByText('Blue cross', { exact: true })).toBeVisible();
+});

@@ -1,8 +1,10 @@
 import { aloneTask, basicsLessons, startingStickers, type Course } from '@cube-timer/core/lessons';
 import type { Viewpoint } from '@cube-timer/core/playback';
-import { beginnerSteps } from '@cube-timer/core/coach/beginner';
+import type { Colour } from '@cube-timer/core/cube';
+import { beginnerSteps, retold } from '@cube-timer/core/coach/beginner';
 import { stepsNeedingHelp } from '@cube-timer/core/coach/beginner/help.ts';
 import { coachPlace } from '../store/coach-place';
+import { lastLayerColour } from '../store/cube-colours';
 import { records } from '../store/records';
 import type { AppNavigation } from '../types/routes';
 import { openTab } from './app-navigation';
@@ -17,36 +19,48 @@ export interface CourseItem {
   open: (navigation: AppNavigation) => void;
 }
 
-export const BASICS_ITEMS: readonly CourseItem[] = basicsLessons.map(
-  ({ id, title, summary, cover = {} }) => ({
-    lessonId: id,
-    title,
-    detail: summary,
-    stickers: startingStickers(cover),
-    view: cover.view,
-    open: (navigation) => navigation.navigate('Lesson', { lessonId: id }),
-  }),
-);
+type CourseItems = Record<'basics' | 'steps', readonly CourseItem[]>;
 
-export const STEP_ITEMS: readonly CourseItem[] = beginnerSteps.map(
-  ({ lessonId, number, title, goal }) => ({
-    lessonId,
-    title,
-    detail: goal.text.slice(0, goal.text.indexOf('.')),
-    stickers: startingStickers(goal.cube),
-    view: goal.cube.view,
-    open: (navigation) => navigation.navigate('Step', { step: `${number}` }),
-  }),
-);
+function listCourse(lastLayer: Colour): CourseItems {
+  return {
+    basics: retold(basicsLessons, lastLayer).map(
+      ({ id, title, summary, cover = { lastLayer } }) => ({
+        lessonId: id,
+        title,
+        detail: summary,
+        stickers: startingStickers(cover),
+        view: cover.view,
+        open: (navigation) => navigation.navigate('Lesson', { lessonId: id }),
+      }),
+    ),
+    steps: retold(beginnerSteps, lastLayer).map(({ lessonId, number, title, goal }) => ({
+      lessonId,
+      title,
+      detail: goal.text.slice(0, goal.text.indexOf('.')),
+      stickers: startingStickers(goal.cube),
+      view: goal.cube.view,
+      open: (navigation) => navigation.navigate('Step', { step: `${number}` }),
+    })),
+  };
+}
+
+const listed: Partial<Record<Colour, CourseItems>> = {};
+
+/** In the colours of the learner's cube. */
+export function courseItems(): CourseItems {
+  const colour = lastLayerColour.get();
+  return (listed[colour] ??= listCourse(colour));
+}
 
 export function readCourse(): Course {
+  const { basics, steps } = courseItems();
   const finished = records.list('lessonProgress').filter(({ completed }) => completed);
   const done = new Set(finished.map(({ lessonId }) => lessonId));
-  const basicsIds = BASICS_ITEMS.map(({ lessonId }) => lessonId);
+  const basicsIds = basics.map(({ lessonId }) => lessonId);
   return {
     // Each step teaches what it needs, so Cube Basics comes first only for someone who has begun it.
     basicsIds: basicsIds.some((id) => done.has(id)) ? basicsIds : [],
-    stepIds: STEP_ITEMS.map(({ lessonId }) => lessonId),
+    stepIds: steps.map(({ lessonId }) => lessonId),
     stepsNeedingHelp: stepsNeedingHelp(done),
     coachedAt: coachPlace.get() ? (records.get('device', 'coach-place')?.updatedAt ?? null) : null,
   };
@@ -60,11 +74,12 @@ export interface TaskItem extends CourseItem {
 }
 
 function coachItem(): TaskItem {
-  const { step, now } = coachPlace.get() ?? { step: STEP_ITEMS.length, now: startingStickers({}) };
+  const { steps } = courseItems();
+  const { step, now } = coachPlace.get() ?? { step: steps.length, now: startingStickers({}) };
   return {
-    lessonId: STEP_ITEMS[step - 1].lessonId,
+    lessonId: steps[step - 1].lessonId,
     section: 'steps',
-    place: `With the coach, step ${step} of ${STEP_ITEMS.length}`,
+    place: `With the coach, step ${step} of ${steps.length}`,
     title: 'Your cube',
     detail: 'Carry on from where you stopped',
     stickers: now,
@@ -86,17 +101,18 @@ export function findTaskItem(id: string): TaskItem | undefined {
       open: (navigation) => openTab(navigation, 'Timer', { mode: 'beginner' }),
     };
   }
-  const basic = BASICS_ITEMS.findIndex(({ lessonId }) => lessonId === id);
+  const { basics, steps } = courseItems();
+  const basic = basics.findIndex(({ lessonId }) => lessonId === id);
   if (basic >= 0) {
-    const place = `Cube Basics, lesson ${basic + 1} of ${BASICS_ITEMS.length}`;
-    return { ...BASICS_ITEMS[basic], section: 'basics', place };
+    const place = `Cube Basics, lesson ${basic + 1} of ${basics.length}`;
+    return { ...basics[basic], section: 'basics', place };
   }
-  const step = STEP_ITEMS.findIndex(({ lessonId }, index) =>
+  const step = steps.findIndex(({ lessonId }, index) =>
     [lessonId, aloneTask(index).id].includes(id),
   );
   if (step < 0) return undefined;
-  const item = { ...STEP_ITEMS[step], section: 'steps' } as const;
-  const ofSeven = `step ${step + 1} of ${STEP_ITEMS.length}`;
+  const item = { ...steps[step], section: 'steps' } as const;
+  const ofSeven = `step ${step + 1} of ${steps.length}`;
   if (id === item.lessonId) return { ...item, place: `First solve, ${ofSeven}` };
   return {
     ...item,

@@ -1,7 +1,6 @@
 import { TYPE_SCALE } from '@cube-timer/shared/tokens';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useIsSideways, useIsTablet } from './layout';
+import { StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
 import { usePalette } from './palette';
 
 export type Tone = 'text' | 'muted' | 'onPrimary' | 'danger' | 'success' | 'warning' | 'info';
@@ -16,12 +15,13 @@ export interface AppTextProps extends TextProps {
 }
 
 const TextScaleLimit = createContext<number | undefined>(undefined);
-const LIMITED_SCALE = 1.3;
+export const LIMITED_SCALE = 1.3;
+/** An upright tablet has room for text of any size. */
+const UNLIMITED_FROM_HEIGHT = 1000;
 
-/** Caps the system's text size in a part that would otherwise crowd out the rest of a phone's page. */
+/** Caps the system's text size in a part that would otherwise crowd out the rest of the page. */
 export function LimitedText({ children }: { children: ReactNode }): ReactElement {
-  const sideways = useIsSideways();
-  const roomy = useIsTablet() && !sideways;
+  const roomy = useWindowDimensions().height >= UNLIMITED_FROM_HEIGHT;
   return <TextScaleLimit value={roomy ? undefined : LIMITED_SCALE}>{children}</TextScaleLimit>;
 }
 

@@ -11,7 +11,7 @@ import {
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
-import { AppText, LimitedText } from './AppText';
+import { AppText, LIMITED_SCALE, LimitedText } from './AppText';
 import { IconButton } from './Button';
 import { Column, Inline } from './layout';
 import { PageRoomContext, usePageRoom, type PageRoom } from './page-room';
@@ -28,8 +28,6 @@ export const PagePlaceContext = createContext<PagePlace>({
   edges: ['top', 'right', 'bottom', 'left'],
 });
 
-/** The bar never scrolls away, so a larger title would take the content's room. */
-const TITLE_MAX_SCALE = 1.3;
 const SCROLL_REPORT_MS = 100;
 
 interface PageProps {
@@ -98,7 +96,7 @@ export function Page({
           <AppText
             role="heading"
             variant={goBack ? 'heading' : 'title'}
-            maxFontSizeMultiplier={TITLE_MAX_SCALE}
+            maxFontSizeMultiplier={LIMITED_SCALE}
             style={styles.fill}
           >
             {title}

@@ -65,7 +65,11 @@ const useStyles = themedStyles((palette) => ({
   option: {
     flexGrow: 1,
     minWidth: SIZES.touchTarget,
-    minHeight: SIZES.touchTarget,
+    // A rule between rows that have wrapped. The first row's is clipped away.
+    minHeight: SIZES.touchTarget + 1,
+    marginTop: -1,
+    borderTopWidth: 1,
+    borderColor: palette.outline,
     justifyContent: 'center',
     paddingHorizontal: SPACE.sm,
   },

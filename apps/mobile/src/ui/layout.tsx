@@ -6,6 +6,19 @@ export function useIsTablet(): boolean {
   return useWindowDimensions().width >= SIZES.tabletFrom;
 }
 
+/** Widths at the usual text size. Larger text needs more in proportion. */
+const WIDTH_FOR = { pictureBesideWords: 270, twoColumns: 660 };
+
+export function useHasWidthFor(layout: keyof typeof WIDTH_FOR): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width >= WIDTH_FOR[layout] * fontScale;
+}
+
+export function useHasTwoColumns(): boolean {
+  const tablet = useIsTablet();
+  return useHasWidthFor('twoColumns') && tablet;
+}
+
 const SIDEWAYS_UNDER_HEIGHT = 520;
 
 /** A phone on its side, which may be as wide as a tablet but has little height. */
@@ -50,9 +63,9 @@ interface TwoPanesProps {
   stacked?: boolean;
 }
 
-/** Side by side on a tablet, and one above the other on a phone. */
+/** Side by side on a tablet, and one above the other on a phone or where large text needs the width. */
 export function TwoPanes({ first, second, stacked }: TwoPanesProps): ReactElement {
-  const wide = useIsTablet() && !stacked;
+  const wide = useHasTwoColumns() && !stacked;
   return (
     <Column gap={wide ? 'xxl' : 'md'} style={wide && styles.panes}>
       <Column style={wide && styles.pane}>{first}</Column>

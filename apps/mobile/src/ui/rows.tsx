@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { Column } from './layout';
+import { Column, Inline, useHasWidthFor } from './layout';
 import { themedStyles } from './palette';
 import { Touchable } from './Touchable';
 
@@ -71,11 +71,21 @@ export function LinkRow({
   testID,
 }: LinkRowProps): ReactElement {
   const styles = useStyles();
+  const beside = useHasWidthFor('pictureBesideWords');
   return (
     <Touchable onPress={onPress} testID={testID} style={[styles.row, styles.ruled]}>
       {leading}
-      <RowWords label={label} help={help} below={below} />
-      {trailing}
+      <RowWords
+        label={label}
+        help={help}
+        below={
+          <>
+            {below}
+            {!beside && trailing ? <Inline wrap>{trailing}</Inline> : null}
+          </>
+        }
+      />
+      {beside && trailing}
       <Icon name="chevron-forward" size={18} tone="muted" />
     </Touchable>
   );

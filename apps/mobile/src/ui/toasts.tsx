@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-notifications/lib/module/toast';
 import { create } from 'zustand';
 import { announce } from './announce';
-import { AppText, LimitedText } from './AppText';
+import { AppText, LIMITED_SCALE } from './AppText';
 import { Inline } from './layout';
 import { themedStyles } from './palette';
 import { Touchable } from './Touchable';
@@ -66,12 +66,23 @@ function ToastBody({ notice }: { notice: Notice }): ReactElement {
   const styles = useStyles();
   return (
     <Inline role="status" aria-live="polite" style={styles.toast}>
-      <AppText variant="label" tone="onPrimary" style={styles.text}>
+      <AppText
+        variant="label"
+        tone="onPrimary"
+        maxFontSizeMultiplier={LIMITED_SCALE}
+        style={styles.text}
+      >
         {notice.text}
       </AppText>
       {notice.action && (
         <Touchable style={styles.action} onPress={() => act(notice)}>
-          <AppText variant="label" tone="onPrimary" bold style={styles.actionText}>
+          <AppText
+            variant="label"
+            tone="onPrimary"
+            maxFontSizeMultiplier={LIMITED_SCALE}
+            bold
+            style={styles.actionText}
+          >
             {notice.action.label}
           </AppText>
         </Touchable>
@@ -101,11 +112,7 @@ export function ToastHost(): ReactElement | null {
         duration={TOAST_MS}
         onHide={close}
         onDestroy={close}
-        renderToast={() => (
-          <LimitedText>
-            <ToastBody notice={notice} />
-          </LimitedText>
-        )}
+        renderToast={() => <ToastBody notice={notice} />}
       />
     </View>
   );

@@ -9,6 +9,7 @@ import {
   dimStickers,
   paintFacelets,
   stickersAt,
+  type Colour,
 } from '../cube';
 import type { Sequence, Viewpoint } from '../playback';
 
@@ -33,6 +34,8 @@ export interface LessonCube {
   /** Labels the faces with their names or their letters, or each move with the finger that makes it. */
   labels?: 'names' | 'letters' | 'fingers';
   starts?: Claim;
+  /** Shown in place of yellow, which takes its place. Focus, targets and claims keep the usual colours. */
+  lastLayer?: Colour;
 }
 
 interface PageBase {
@@ -119,10 +122,28 @@ export function focusedFacelets(stickers: string, focus: string): number[] {
   ).flat();
 }
 
+/** The same cube, with yellow and `lastLayer` in each other's places. */
+export function withLastLayer(stickers: string, lastLayer: Colour): string {
+  const dimmed = lastLayer.toLowerCase();
+  const swaps: Record<string, string> = {
+    Y: lastLayer,
+    [lastLayer]: 'Y',
+    y: dimmed,
+    [dimmed]: 'y',
+  };
+  return Array.from(stickers, (letter) => swaps[letter] ?? letter).join('');
+}
+
 /** The stickers that a page opens with. */
-export function startingStickers({ setup = '', focus }: LessonCube): string {
-  const stickers = applyMoves(paintFacelets(SOLVED_FACELETS, YELLOW_ON_TOP), setup);
+export function startingStickers({ setup = '', focus, lastLayer = 'Y' }: LessonCube): string {
+  const usual = applyMoves(paintFacelets(SOLVED_FACELETS, YELLOW_ON_TOP), setup);
+  const stickers = withLastLayer(usual, lastLayer);
   if (!focus) return stickers;
-  const lit = new Set(focus.flatMap((entry) => focusedFacelets(stickers, entry)));
+  const lit = new Set(focus.flatMap((entry) => focusedFacelets(usual, entry)));
   return dimStickers(stickers, (index) => lit.has(index));
+}
+
+/** The facelets on which a tap is right. */
+export function targetFacelets({ cube, target }: FindPage): number[] {
+  return focusedFacelets(startingStickers({ setup: cube.setup }), target);
 }

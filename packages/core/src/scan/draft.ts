@@ -1,4 +1,5 @@
 import { FACES, validateCube, type Colour, type Face } from '../cube';
+import { withLastLayer } from '../lessons/lesson';
 import { CENTRES } from './assignments';
 import { photoOf } from './colour-model';
 import { nameColours } from './colour-names';
@@ -37,13 +38,17 @@ export function doubtsOf({ squares }: CubeDraft): number[] {
 }
 
 /** Only the centres, which never move, are filled in. */
-export function blankDraft(): CubeDraft {
+export function blankDraft(lastLayer: Colour = 'Y'): CubeDraft {
   return {
-    squares: Array.from(SOLVED_STICKERS, (colour, facelet) => ({
+    squares: Array.from(withLastLayer(SOLVED_STICKERS, lastLayer), (colour, facelet) => ({
       colour: CENTRES.includes(facelet) ? (colour as Colour) : BLANK,
       from: 'user',
     })),
   };
+}
+
+export function isBlank({ squares }: CubeDraft): boolean {
+  return squares.every(({ colour }, facelet) => colour === BLANK || CENTRES.includes(facelet));
 }
 
 type SeenSquare = DraftSquare & { sample: Rgb };

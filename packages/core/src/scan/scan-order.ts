@@ -47,6 +47,12 @@ export const SCAN_VIEWS: readonly ScanView[] = TURNS.map((turn, view) => {
   };
 });
 
+/** The view with this cube's own centres, unless they can't all be right. */
+export function viewOn(stickers: string, view: ScanView): ScanView {
+  const centres = centresOf(applyMoves(stickers, view.hold));
+  return new Set(Object.values(centres)).size === FACES.length ? { ...view, centres } : view;
+}
+
 export const colourTitle = (colour: Colour): string => capitalised(COLOUR_NAMES[colour]);
 
 /** In colours, because left and right depend on which side of the cube the camera is. */

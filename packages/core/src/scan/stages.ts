@@ -1,7 +1,8 @@
+import type { Colour } from '../cube';
 import {
   blankDraft,
+  isBlank,
   draftFromPhotos,
-  stickersOf,
   withRetake,
   withStickers,
   type CubeDraft,
@@ -32,7 +33,8 @@ export type ScanEvent =
   | { type: 'aim'; view: number }
   | { type: 'edit'; draft: CubeDraft }
   | { type: 'confirm'; stickers: string }
-  | { type: 'by-hand' | 'rescan' | 'repair' | 'back' };
+  | { type: 'by-hand'; lastLayer?: Colour }
+  | { type: 'rescan' | 'repair' | 'back' };
 
 export type CameraStage = Extract<ScanStage, { name: 'camera' }>;
 
@@ -76,7 +78,7 @@ function confirmed(stage: ScanStage, stickers: string): ScanStage {
 /** Whether leaving now would lose photos or colours that have led to no answer yet. */
 export function holdsWork(stage: ScanStage): boolean {
   if (stage.name === 'camera') return stage.draft !== undefined || stage.photos.some(Boolean);
-  return stage.name !== 'outcome' && stickersOf(stage.draft) !== stickersOf(blankDraft());
+  return stage.name !== 'outcome' && !isBlank(stage.draft);
 }
 
 /** Whether going back to the earlier colours would lose photos of a scan that was started again. */
@@ -103,7 +105,7 @@ export function reduceScan(stage: ScanStage, event: ScanEvent): ScanStage {
     case 'confirm':
       return confirmed(stage, event.stickers);
     case 'by-hand':
-      return { name: 'grid', draft: stage.draft ?? blankDraft() };
+      return { name: 'grid', draft: stage.draft ?? blankDraft(event.lastLayer) };
     case 'rescan':
       return { ...FIRST_STAGE, draft: stage.draft };
     case 'repair':

@@ -37,6 +37,8 @@ interface CoachPlayerProps {
   onMove: (move: number) => void;
   onNext: () => void;
   onPrevious: () => void;
+  /** “Cancel” was said before the first move. By default it is `onPrevious`. */
+  onBackOne?: () => void;
   /** A question was answered wrongly, or passed over. */
   onHelped?: () => void;
   /** The footer's second button, once the moves are shown. */
@@ -72,6 +74,7 @@ function Player({
   onMove,
   onNext,
   onPrevious,
+  onBackOne = onPrevious,
   onHelped,
   other,
   progress = <ProgressBar label="Your solve" done={index} total={total} />,
@@ -92,7 +95,7 @@ function Player({
     narration: `${(prompt ?? page).title}. ${hold.words} ${prompt?.text ?? `${page.why} ${recipe}`}`,
     onPosition: (position) => position !== move && onMove(position),
     onPastEnd: prompt ? prompting.pass : onNext,
-    onBeforeStart: prompting.passed > 0 ? prompting.back : onPrevious,
+    onBeforeStart: prompting.passed > 0 ? prompting.back : onBackOne,
   });
   const { cube, finished, send } = viewer.playback;
   const hasMoves = !prompt && moves.length > 0;

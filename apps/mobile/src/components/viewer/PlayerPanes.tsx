@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { LimitedText } from '../../ui/AppText';
 import { useWindowShape } from '../../ui/cube/stage-room';
 import { CurrentMove } from './CurrentMove';
 import { Pinned } from './Pinned';
@@ -26,8 +27,16 @@ export function PlayerPanes({
 }: PlayerPanesProps): ReactElement {
   const { moves, position, turning } = viewer.playback;
   const inFooter = useWindowShape() === 'upright' && pinned;
-  const move = moves.length > 0 && <CurrentMove viewer={viewer} />;
-  const transport = moves.length > 0 && <Transport viewer={viewer} />;
+  const move = moves.length > 0 && (
+    <LimitedText>
+      <CurrentMove viewer={viewer} />
+    </LimitedText>
+  );
+  const transport = moves.length > 0 && (
+    <LimitedText>
+      <Transport viewer={viewer} />
+    </LimitedText>
+  );
   return (
     <ViewerPanes
       intro={intro}

@@ -6,7 +6,7 @@ declare global {
     StepCase: { step: string; caseId: string };
     Coach: { stickers?: string; scramble?: string } | undefined;
     FirstSolve: undefined;
-    Alone: { step: string; part?: string };
+    Alone: { step: string; part?: string; helped?: string };
     Stuck: { step?: string } | undefined;
     Reminder: undefined;
     Sequences: undefined;

@@ -9,7 +9,7 @@ import { TwoPanes, useIsTablet } from '../../ui/layout';
 import { Page } from '../../ui/Page';
 import { MemoryLinks } from './alone/MemoryLinks';
 import { ContinueCard } from './home/ContinueCard';
-import { BASICS_ITEMS, STEP_ITEMS, type CourseItem } from '../../flows/course';
+import { courseItems, type CourseItem } from '../../flows/course';
 import { CourseRows } from './home/CourseRows';
 import { CubeHelp } from './home/CubeHelp';
 import { FoldingSection } from './home/FoldingSection';
@@ -20,6 +20,7 @@ import { LibrarySection } from './library/LibrarySection';
 export function LearnScreen(): ReactElement {
   useEffect(() => preloadCube(), []);
   const path = usePath();
+  const { basics, steps } = courseItems();
   const action = nowItem(path);
   const completed = path.position.completedLessonIds;
   const progressOf = (items: readonly CourseItem[]): { done: number; total: number } => ({
@@ -43,17 +44,17 @@ export function LearnScreen(): ReactElement {
             <FoldingSection
               title="First solve in 7 steps"
               current={action.section === 'steps'}
-              {...progressOf(STEP_ITEMS)}
+              {...progressOf(steps)}
             >
-              <CourseRows items={STEP_ITEMS} currentId={action.lessonId} />
+              <CourseRows items={steps} currentId={action.lessonId} />
               <MemoryLinks />
             </FoldingSection>
             <FoldingSection
               title="Cube Basics"
-              current={!fast && progressOf(STEP_ITEMS).done === 0}
-              {...progressOf(BASICS_ITEMS)}
+              current={!fast && progressOf(steps).done === 0}
+              {...progressOf(basics)}
             >
-              <CourseRows items={BASICS_ITEMS} currentId={action.lessonId} />
+              <CourseRows items={basics} currentId={action.lessonId} />
             </FoldingSection>
             <FoldingSection
               title="Get faster"

@@ -1,11 +1,14 @@
 import type { Colour } from '@cube-timer/core/cube';
 import {
   SCAN_VIEWS,
+  blankDraft,
   doubtsOf,
+  isBlank,
   judgeStickers,
   nextOpenSquare,
   stickersOf,
   viewHold,
+  viewOn,
   viewShowing,
   wasPhotographed,
   withColour,
@@ -27,6 +30,7 @@ import { BarButton } from './BarButton';
 import { ColourKeys } from './ColourKeys';
 import { FaceGrid } from './FaceGrid';
 import { FacePicker } from './FacePicker';
+import { OtherColoursSwitch } from './OtherColoursSwitch';
 import type { StatusKind } from './StatusIcon';
 
 const SQUARE = { least: 48, most: 96 };
@@ -145,7 +149,7 @@ export function CheckColours({
     <Column gap="sm">
       {!wide && !gridFirst && picker}
       <AppText testID="scan-hold" aria-live="polite" variant="label" centred>
-        {viewHold(SCAN_VIEWS[view], 'you')}
+        {viewHold(viewOn(stickers, SCAN_VIEWS[view]), 'you')}
       </AppText>
       <FaceGrid
         stickers={stickers}
@@ -156,6 +160,7 @@ export function CheckColours({
         onSelect={setSelected}
       />
       {!wide && gridFirst && picker}
+      {isBlank(draft) && <OtherColoursSwitch onChange={(colour) => onChange(blankDraft(colour))} />}
     </Column>
   );
   return (

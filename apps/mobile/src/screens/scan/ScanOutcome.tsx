@@ -8,6 +8,7 @@ import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { openTab, useAppNavigation } from '../../flows/app-navigation';
 import { useUsualMethod } from '../../flows/cfop-solver';
 import { closeSolvedCube } from '../../flows/first-solve';
+import { useLearnColoursOf, useOwnColours } from '../../flows/own-colours';
 import { AppText } from '../../ui/AppText';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -47,13 +48,14 @@ function BeginnerOutcome({ stickers, ...frame }: OutcomeProps): ReactElement {
   const onward = next
     ? { label: 'Show me, on my cube', onPress: () => navigation.popTo('Coach', { stickers }) }
     : { label: 'Time a solve', onPress: () => openTab(navigation, 'Timer', timerParams) };
-  const total = beginnerSteps.length;
+  const steps = useOwnColours(beginnerSteps);
+  const total = steps.length;
   return (
     <OutcomePage
       {...frame}
       stickers={next?.held ?? stickers}
       title={next ? `You are on step ${next.step}` : 'Your cube is solved'}
-      detail={next ? beginnerSteps[next.step - 1].title : 'Mix it up and solve it again.'}
+      detail={next ? steps[next.step - 1].title : 'Mix it up and solve it again.'}
       progress={{ label: 'Steps done', done: next ? next.step - 1 : total, total }}
       onward={onward}
     >
@@ -72,6 +74,8 @@ export function ScanOutcome({
     METHODS.find(({ value }) => value === asked)?.value ?? usual,
   );
   const isSolved = startFromStickers(outcome.stickers).error !== undefined;
+  // Plain faces could have been shown in any order, so they say nothing of which is opposite which.
+  useLearnColoursOf(isSolved ? undefined : outcome.stickers);
   if (isSolved) return <BeginnerOutcome {...outcome} />;
   const Outcome = method === 'cfop' ? CfopOutcome : BeginnerOutcome;
   const picker = <Selector label="Method" choices={METHODS} value={method} onChange={setMethod} />;

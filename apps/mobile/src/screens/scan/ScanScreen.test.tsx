@@ -84,7 +84,7 @@ it('gives a scan in either method, and hands the cube to the CFOP coach', async 
 });
 
 it.each([
-  ['Seven steps', 'Step 5 of 7: Yellow cross'],
+  ['Seven steps', 'Step 5 of 7: Blue cross'],
   ['CFOP', 'OLL'],
 ])('coaches a cube with white opposite blue: %s', async (method, title) => {
   const cube = TWO_LAYERS.replace(/[YB]/g, (colour) => (colour === 'Y' ? 'B' : 'Y'));
@@ -180,4 +180,17 @@ it('takes colours by hand when the camera won’t start, and asks before losing 
   await press('Back');
   await press('Leave');
   expect(screen.queryByText(/40 to go/)).toBeNull();
+});
+
+it('takes a cube with blue opposite white by hand', async () => {
+  await openScan({ status: 'denied' });
+  await press('Enter by hand');
+  fireEvent.press(await screen.findByRole('switch', { name: /^Blue is opposite white/ }));
+  await screen.findByText('White centre facing you, yellow centre on top');
+  await screen.findByRole('switch', { checked: true });
+  await press('Back');
+  await press('Enter by hand');
+  expect(
+    await screen.findByText('White centre facing you, yellow centre on top'),
+  ).toBeOnTheScreen();
 });

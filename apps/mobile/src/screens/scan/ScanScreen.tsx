@@ -11,6 +11,7 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useEffect, useReducer, useState, type ReactElement } from 'react';
 import { useCameraGate } from '../../lib/camera/camera-access';
 import { askBeforeClosing } from '../../lib/device/closing';
+import { lastLayerColour } from '../../store/cube-colours';
 import type { ScreenProps } from '../../types/routes';
 import { ConfirmSheet } from '../../ui/BottomSheet';
 import { CheckColours } from './CheckColours';
@@ -47,7 +48,7 @@ export function ScanScreen({ route, navigation }: ScreenProps<'Scan'>): ReactEle
   });
   useEffect(() => askBeforeClosing(() => holdsWork(stage)), [stage]);
   const rescan = (): void => send({ type: 'rescan' });
-  const byHand = (): void => send({ type: 'by-hand' });
+  const byHand = (): void => send({ type: 'by-hand', lastLayer: lastLayerColour.get() });
 
   const page = (): ReactElement => {
     switch (stage.name) {

@@ -1,3 +1,4 @@
+import { retold } from '@cube-timer/core/coach/beginner/colour-scheme.ts';
 import { applyMoves } from '@cube-timer/core/cube';
 import {
   SCAN_VIEWS,
@@ -6,6 +7,7 @@ import {
   sampleFace,
   stickersOf,
   viewHold,
+  viewOn,
   type FacePhotos,
   type Rgb,
 } from '@cube-timer/core/scan';
@@ -15,6 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLiveCamera } from '../../lib/camera/live-camera';
 import { causeOf, logError } from '../../lib/device/errors';
 import { useScreenAwake } from '../../lib/device/keep-awake';
+import { lastLayerColour } from '../../store/cube-colours';
 import { AppText, LimitedText } from '../../ui/AppText';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -24,11 +27,10 @@ import { Page } from '../../ui/Page';
 import { FEEDBACK } from '../../ui/palette';
 import { BarButton } from './BarButton';
 import { FacePicker } from './FacePicker';
+import { OtherColoursSwitch } from './OtherColoursSwitch';
 import { BY_HAND, SCAN_TITLE } from './scan-words';
 import { useCaptureLayout } from './use-capture-layout';
 import { Viewfinder } from './Viewfinder';
-
-const CENTRES_ONLY = stickersOf(blankDraft());
 
 type Shutter =
   { state: 'ready' | 'busy' } | { state: 'refused'; view: number; text: string; colours?: Rgb[] };
@@ -61,6 +63,9 @@ export function TakePhotos({
   const { panes, viewfinderSize, turnHeight, turnBesideWords, viewfinderFirst } =
     useCaptureLayout();
   useScreenAwake(focused);
+  const lastLayer = lastLayerColour.useValue();
+  const centresOnly = stickersOf(blankDraft(lastLayer));
+  const untouched = !photos.some(Boolean);
 
   const accept = (colours: Rgb[]): void => {
     setShutter({ state: 'ready' });
@@ -71,7 +76,7 @@ export function TakePhotos({
     setShutter({ state: 'busy' });
     try {
       const sample = sampleFace(await take());
-      const text = photoWarning(sample, view, photos);
+      const text = retold(photoWarning(sample, view, photos), lastLayer);
       if (text) setShutter({ state: 'refused', view, text, colours: sample.colours });
       else accept(sample.colours);
     } catch (error) {
@@ -80,12 +85,12 @@ export function TakePhotos({
     }
   };
 
-  const shown = SCAN_VIEWS[view];
+  const shown = viewOn(centresOnly, SCAN_VIEWS[view]);
   const refusal = shutter.state === 'refused' && shutter.view === view ? shutter : undefined;
   const unsure = refusal?.colours;
   const turn = (
     <LoopingCube
-      stickers={applyMoves(CENTRES_ONLY, SCAN_VIEWS[turning ? view - 1 : view].hold)}
+      stickers={applyMoves(centresOnly, SCAN_VIEWS[turning ? view - 1 : view].hold)}
       moves={turning ? shown.turn : ''}
       view="front"
       plain
@@ -121,7 +126,7 @@ export function TakePhotos({
   const guidanceFirst = !panes && !viewfinderFirst;
   const picker = (
     <FacePicker
-      stickers={CENTRES_ONLY}
+      stickers={centresOnly}
       view={view}
       statusOf={(at) => (at !== view && photos[at] ? 'taken' : undefined)}
       onPick={(at) => shutter.state !== 'busy' && onPickView(at)}
@@ -130,7 +135,7 @@ export function TakePhotos({
   return (
     <Page
       title={retake ? 'Retake a face' : SCAN_TITLE}
-      actions={!photos.some(Boolean) && <BarButton label={BY_HAND} onPress={onByHand} />}
+      actions={untouched && <BarButton label={BY_HAND} onPress={onByHand} />}
       footer={
         <>
           {refusal && <Banner tone="warning" text={refusal.text} />}
@@ -159,6 +164,7 @@ export function TakePhotos({
         <Column style={panes && styles.fill}>
           {!guidanceFirst && guidance}
           {(panes || !refusal) && picker}
+          {untouched && <OtherColoursSwitch />}
         </Column>
       </Column>
     </Page>

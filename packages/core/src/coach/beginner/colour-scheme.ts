@@ -10,12 +10,18 @@ import type { ColourNames } from './wording';
 export interface ColourScheme {
   names: ColourNames;
   reword: (text: string) => string;
-  /** What to tell the owner of such a cube, whose lessons and pictures still show yellow. */
-  note?: string;
+}
+
+/** The colour opposite white. */
+export function lastLayerOf(stickers: string): Colour {
+  return centreOf(turned(stickers, holdsWith(stickers, 'W', 'D')[0]), 'U') as Colour;
 }
 
 export function colourSchemeOf(stickers: string): ColourScheme {
-  const last = centreOf(turned(stickers, holdsWith(stickers, 'W', 'D')[0]), 'U') as Colour;
+  return schemeWith(lastLayerOf(stickers));
+}
+
+function schemeWith(last: Colour): ColourScheme {
   if (last === 'Y') return { names: COLOUR_NAMES, reword: (text) => text };
   const name = COLOUR_NAMES[last];
   const swap = (word: string): string => {
@@ -27,7 +33,27 @@ export function colourSchemeOf(stickers: string): ColourScheme {
     reword: (text) =>
       text
         .replace(new RegExp(`\\b(yellow|${name})\\b`, 'gi'), swap)
-        .replace(/\ba orange/g, 'an orange'),
-    note: `Your cube has ${name} opposite white. Where a lesson says yellow, use ${name}.`,
+        .replace(/\b(a) orange/gi, '$1n orange')
+        .replace(/\b(a)n yellow/gi, '$1 yellow'),
   };
+}
+
+/** Keys whose strings name things, and are never shown. */
+const IDENTIFIERS = ['id', 'lessonId', 'cases'];
+const LESSON_CUBES = ['cube', 'cover'];
+
+/** A step, a lesson or a text, with its words and pictures made for a cube that has `lastLayer` opposite white. */
+export function retold<Content>(content: Content, lastLayer: Colour): Content {
+  if (lastLayer === 'Y') return content;
+  const { reword } = schemeWith(lastLayer);
+  const retell = (value: unknown, key = ''): unknown => {
+    if (typeof value === 'string') return IDENTIFIERS.includes(key) ? value : reword(value);
+    if (Array.isArray(value)) return value.map((item) => retell(item, key));
+    if (typeof value !== 'object' || value === null) return value;
+    if (LESSON_CUBES.includes(key)) return { ...value, lastLayer };
+    return Object.fromEntries(
+      Object.entries(value).map(([name, part]) => [name, retell(part, name)]),
+    );
+  };
+  return retell(content) as Content;
 }

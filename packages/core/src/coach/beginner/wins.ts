@@ -53,5 +53,5 @@ export function winOf(step: StepNumber, stickers: string, next: number = step + 
 
 /** For a learner whose own cube the app hasn't seen. */
 export function pictureWin({ number, goal }: BeginnerStep): Win {
-  return winOf(number, startingStickers({ setup: goal.cube.setup }));
+  return winOf(number, startingStickers({ ...goal.cube, focus: undefined }));
 }

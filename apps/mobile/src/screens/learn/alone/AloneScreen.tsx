@@ -12,6 +12,7 @@ import { useState, type ReactElement } from 'react';
 import { NoSuchPage } from '../../../components/NoSuchPage';
 import { ChoiceOfWays } from '../../../components/coach/parts';
 import { finishStep } from '../../../flows/first-solve';
+import { useOwnColours } from '../../../flows/own-colours';
 import { reportingFailure } from '../../../flows/report-failure';
 import { markLessons, useCompletedLessons } from '../../../store/lesson-progress';
 import type { ScreenProps } from '../../../types/routes';
@@ -30,6 +31,8 @@ interface AlonePagesProps extends Pick<ScreenProps<'Alone'>, 'navigation'> {
   step: BeginnerStep;
   /** Left out when coming from Learn or Train, with no solve under way. */
   part: string | undefined;
+  /** Kept in the address, so that a reload doesn't pass the step as done alone. */
+  helped: boolean;
 }
 
 function preparationFor({ number }: BeginnerStep): string {
@@ -37,10 +40,9 @@ function preparationFor({ number }: BeginnerStep): string {
   return `Mix up your cube, and solve it to the end of step ${number - 1}.`;
 }
 
-function AlonePages({ step, part, navigation }: AlonePagesProps): ReactElement {
+function AlonePages({ step, part, helped, navigation }: AlonePagesProps): ReactElement {
   const help = helpWith(step.number, useCompletedLessons());
-  const [begun, setBegun] = useState(part !== undefined || help !== 'asked');
-  const [helped, setHelped] = useState(false);
+  const [begun, setBegun] = useState(part !== undefined || helped || help !== 'asked');
   const [finished, setFinished] = useState<{ undo: () => void }>();
   const isLast = step.number === beginnerSteps.length;
 
@@ -49,7 +51,7 @@ function AlonePages({ step, part, navigation }: AlonePagesProps): ReactElement {
       ? navigation.replace('FirstSolve')
       : navigation.replace('Alone', { step: String(step.number + 1), part: 'do' });
   const askForHelp = (): void => {
-    setHelped(true);
+    navigation.setParams({ helped: 'yes' });
     void reportingFailure(markLessons(lessonsAfter(step.number, 'helped')));
     navigation.navigate('Stuck', { step: String(step.number) });
   };
@@ -110,7 +112,15 @@ function AlonePages({ step, part, navigation }: AlonePagesProps): ReactElement {
 
 /** One step with no coaching, then its check. The app doesn't know the cube, so it takes their word. */
 export function AloneScreen({ route: { params }, navigation }: ScreenProps<'Alone'>): ReactElement {
-  const step = stepNumbered(params.step);
+  const step = useOwnColours(stepNumbered(params.step));
   if (!step) return <NoSuchPage thing="Step" />;
-  return <AlonePages key={step.number} step={step} part={params.part} navigation={navigation} />;
+  return (
+    <AlonePages
+      key={step.number}
+      step={step}
+      part={params.part}
+      helped={params.helped !== undefined}
+      navigation={navigation}
+    />
+  );
 }

@@ -2,6 +2,7 @@ import { NAMED_SEQUENCES, beginnerSteps, pictureWin } from '@cube-timer/core/coa
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useOwnColours } from '../../../flows/own-colours';
 import type { ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
 import { CubePicture } from '../../../ui/cube/CubePicture';
@@ -13,7 +14,7 @@ import { Touchable } from '../../../ui/Touchable';
 /** The whole method, to be read without scrolling while both hands are on the cube. */
 export function ReminderScreen({ navigation }: ScreenProps<'Reminder'>): ReactElement {
   const styles = useStyles();
-  const steps = beginnerSteps.map((step) => {
+  const steps = useOwnColours(beginnerSteps).map((step) => {
     const { stickers, view } = pictureWin(step);
     return (
       <Touchable

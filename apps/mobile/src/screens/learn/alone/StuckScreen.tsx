@@ -1,6 +1,7 @@
 import { beginnerSteps, pictureWin, stepNumbered } from '@cube-timer/core/coach/beginner';
 import type { ReactElement } from 'react';
 import { ChoiceOfWays, SubHeading } from '../../../components/coach/parts';
+import { useOwnColours } from '../../../flows/own-colours';
 import type { ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
@@ -10,7 +11,8 @@ import { PictureChoices } from '../steps/PictureChoices';
 
 /** The pictures come first: of a step's cases, or of the steps if it isn't known which they are on. */
 export function StuckScreen({ route, navigation }: ScreenProps<'Stuck'>): ReactElement {
-  const step = stepNumbered(route.params?.step ?? '');
+  const step = useOwnColours(stepNumbered(route.params?.step ?? ''));
+  const steps = useOwnColours(beginnerSteps);
   const openStep = (number: number): void => navigation.push('Stuck', { step: String(number) });
   return (
     <Page
@@ -37,7 +39,7 @@ export function StuckScreen({ route, navigation }: ScreenProps<'Stuck'>): ReactE
           <SubHeading>How far have you got?</SubHeading>
           <AppText tone="muted">Tap the last thing that you finished.</AppText>
           <PictureChoices
-            choices={beginnerSteps.slice(0, -1).map((finished) => ({
+            choices={steps.slice(0, -1).map((finished) => ({
               ...pictureWin(finished),
               label: finished.title,
               onPress: () => openStep(finished.number + 1),

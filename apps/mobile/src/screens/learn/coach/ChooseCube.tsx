@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { LastCubeRow } from '../../../components/coach/LastCubeRow';
 import { ScrambleForm } from '../../../components/coach/ScrambleForm';
 import { useAppNavigation } from '../../../flows/app-navigation';
+import { useOwnColours } from '../../../flows/own-colours';
 import { useCoachPlace } from '../../../store/coach-place';
 import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
@@ -20,6 +21,7 @@ interface ChooseCubeProps {
 export function ChooseCube({ problem, onResume, onScramble }: ChooseCubeProps): ReactElement {
   const navigation = useAppNavigation();
   const place = useCoachPlace();
+  const steps = useOwnColours(beginnerSteps);
   return (
     <Page title="Coach">
       {problem !== undefined && <Banner tone="warning" text={problem} />}
@@ -30,7 +32,7 @@ export function ChooseCube({ problem, onResume, onScramble }: ChooseCubeProps): 
       {place && (
         <LastCubeRow
           stickers={place.now}
-          reached={`Step ${place.step}: ${beginnerSteps[place.step - 1].title}`}
+          reached={`Step ${place.step}: ${steps[place.step - 1].title}`}
           onPress={() => onResume(place)}
         />
       )}

@@ -3,6 +3,7 @@ import { startingStickers } from '@cube-timer/core/lessons';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startApp } from '../../../../jest/start-app';
 import { coachPlace } from '../../../store/coach-place';
+import { lastLayerColour } from '../../../store/cube-colours';
 import { primersShown } from '../../../store/lesson-place';
 import { records } from '../../../store/records';
 
@@ -55,6 +56,13 @@ describe('the coach', () => {
     await screen.findByText('Before the last step');
   });
 
+  it('goes back from a step won too soon to the comparison, not to moves already made', async () => {
+    await startApp({ path: `coach?stickers=${startingStickers({ setup: "F2 R2 B2 L2 U' R'" })}` });
+    await onward();
+    await press('Not done yet');
+    expect(await screen.findByText('Does yours look like this?')).toBeOnTheScreen();
+  });
+
   it('goes on, and says so, when the place cannot be saved', async () => {
     await startApp({ path: `coach?stickers=${TWISTED}` });
     await screen.findByText('Before the last step');
@@ -63,6 +71,27 @@ describe('the coach', () => {
     await screen.findByText(/Your place was not saved/);
     expect(screen.getByText(/^Hold white on top/)).toBeOnTheScreen();
     saving.mockRestore();
+  });
+
+  it('teaches in the colours of a cube with white opposite blue, and remembers them', async () => {
+    const line = startingStickers({ setup: "F U R U' R' F'", lastLayer: 'B' });
+    await startApp({
+      path: `coach?stickers=${line}`,
+      profile: { level: 'never' },
+      rows: finished('basics-pieces', 'basics-prime', 'basics-righty'),
+    });
+    for (const label of ['Front', 'Righty', 'Front back']) await press(label);
+    await screen.findByText(/^The blue line became a cross/);
+    await press('I’m ready');
+    await screen.findByText('Step 5 of 7: Blue cross');
+    const kept = records.edited('device', {
+      id: 'last-layer-colour',
+      value: lastLayerColour.get(),
+    });
+    screen.unmount();
+
+    await startApp({ path: 'learn', profile: { level: 'never' }, rows: [kept] });
+    expect(await screen.findByText('5. Blue cross')).toBeOnTheScreen();
   });
 
   it('coaches a typed scramble, and says why it refuses one', async () => {
@@ -191,6 +220,13 @@ describe('after the first solve', () => {
     await press('My cube matches');
     await screen.findByText('Next time, try it with no help.');
     expect([has('alone-1'), has('alone-2')]).toEqual([true, false]);
+  });
+
+  it('still knows after a reload that a step needed help', async () => {
+    await learner('alone/2?part=check&helped=yes');
+    await press('My cube matches');
+    await screen.findByText('Next time, try it with no help.');
+    expect(has('alone-2')).toBe(false);
   });
 
   it('leads from “I’m stuck” on the Beginner timer to the pictures and the reminder', async () => {

@@ -1,6 +1,5 @@
 import {
   beginnerSteps,
-  colourSchemeOf,
   helpWith,
   lessonsAfter,
   lessonsDoneBy,
@@ -16,9 +15,11 @@ import {
   type Slip,
   type Win,
 } from '@cube-timer/core/coach/beginner';
+import { movesOf } from '@cube-timer/core/playback';
 import { useMemo, useState, type ReactElement } from 'react';
 import { CoachPlayer } from '../../../components/coach/CoachPlayer';
 import { useAppNavigation } from '../../../flows/app-navigation';
+import { useLearnColoursOf, useOwnColours } from '../../../flows/own-colours';
 import { reportingFailure } from '../../../flows/report-failure';
 import { coachPlace } from '../../../store/coach-place';
 import { markLessons, marksUndoing, useCompletedLessons } from '../../../store/lesson-progress';
@@ -50,7 +51,8 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
     pages.findIndex(({ before }) => before === now),
   );
   const page = pages[index];
-  const step = beginnerSteps[page.step - 1];
+  useLearnColoursOf(start);
+  const step = useOwnColours(beginnerSteps[page.step - 1]);
   const params = { step: String(step.number) };
   const help = helpWith(step.number, useCompletedLessons());
   const primer = usePrimer(step, page);
@@ -66,6 +68,12 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
   };
   const previous = (): void =>
     goTo(placeAt(place, slip === undefined ? pages[Math.max(0, index - 1)] : page));
+  // The real cube has made the last page's moves, and would be spoilt by making them again.
+  const backOne = (): void => {
+    if (slip !== undefined || index === 0) return previous();
+    const last = pages[index - 1];
+    goTo({ ...placeAt(place, last), move: movesOf(last.groups).length });
+  };
   const next = (): void => {
     const following = pages.at(index + 1);
     const endsStep = following?.step !== step.number;
@@ -97,7 +105,7 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
   if (interlude?.kind === 'won') {
     const notYet = (): void => {
       void reportingFailure(markLessons(interlude.undoing));
-      previous();
+      backOne();
     };
     return <StepWon win={interlude.win} onNext={() => open(undefined)} onNotYet={notYet} />;
   }
@@ -130,11 +138,11 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
         index={index}
         total={pages.length}
         prompts={help === 'told' || slip !== undefined ? [] : questionsOn(page)}
-        news={index === 0 ? colourSchemeOf(start).note : undefined}
         move={move}
         onMove={(made) => onPlace({ ...place, move: made })}
         onNext={next}
         onPrevious={previous}
+        onBackOne={backOne}
         onHelped={noteHelp}
         other={{ label: 'Mine looks different', onPress: looksDifferent }}
       >
@@ -148,7 +156,7 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
             )}
             <LinkRow
               label={`Read about step ${step.number}`}
-              help={colourSchemeOf(start).reword(step.goal.text)}
+              help={step.goal.text}
               onPress={() => navigation.push('Step', params)}
             />
             <LinkRow label="Start with another cube" onPress={onNewCube} />

@@ -1,7 +1,8 @@
 import { movesOf } from '@cube-timer/core/playback';
-import { practiceCube } from '@cube-timer/core/coach/beginner';
+import { practiceCube, retold } from '@cube-timer/core/coach/beginner';
 import { useState, type ReactElement } from 'react';
 import { MoveViewer } from '../../../components/viewer/MoveViewer';
+import { lastLayerColour } from '../../../store/cube-colours';
 import { AppText } from '../../../ui/AppText';
 import { EmptyNotice } from '../../../ui/EmptyNotice';
 import { Page } from '../../../ui/Page';
@@ -19,7 +20,9 @@ interface PracticeScrambleProps {
 
 export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): ReactElement {
   const [made, setMade] = useState(0);
-  const cube = practiceCube(typed);
+  const lastLayer = lastLayerColour.useValue();
+  const cube = practiceCube(typed, lastLayer);
+  const directions = retold(DIRECTIONS, lastLayer);
   const another = { label: 'Choose another', onPress: () => onLeave() };
   if (cube.error !== undefined) {
     return (
@@ -44,8 +47,8 @@ export function PracticeScramble({ typed, onLeave }: PracticeScrambleProps): Rea
         pinned
         stickers={cube.solved}
         moves={cube.scramble}
-        intro={<AppText>{DIRECTIONS}</AppText>}
-        narration={DIRECTIONS}
+        intro={<AppText>{directions}</AppText>}
+        narration={directions}
         onPosition={setMade}
         onPastEnd={begin}
       >

@@ -29,7 +29,7 @@ export function CheckQuestion({
   }, [send]);
   const { view, labels } = page.cube;
   return (
-    <ViewerPanes intro={intro} stage={<Cube3D {...cube} view={view} labels={labels} />}>
+    <ViewerPanes intro={intro} stage={<Cube3D large {...cube} view={view} labels={labels} />}>
       <Pinned>
         <Inline wrap role="radiogroup" aria-label="Answers">
           {page.choices.map(({ label, reply }) => (

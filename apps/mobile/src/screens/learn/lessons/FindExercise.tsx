@@ -1,9 +1,9 @@
 import { dimStickers } from '@cube-timer/core/cube';
 import {
-  focusedFacelets,
   namePiece,
   pieceAt,
   startingStickers,
+  targetFacelets,
   type FindPage,
 } from '@cube-timer/core/lessons';
 import { useState, type ReactElement } from 'react';
@@ -20,7 +20,7 @@ export function FindExercise({
   children,
 }: ExerciseProps<FindPage>): ReactElement {
   const stickers = startingStickers(page.cube);
-  const targets = focusedFacelets(stickers.toUpperCase(), page.target);
+  const targets = targetFacelets(page);
   const [found, setFound] = useState<readonly number[]>();
   const choose = (facelet: number): void => {
     const piece = pieceAt(facelet);

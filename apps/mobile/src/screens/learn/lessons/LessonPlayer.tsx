@@ -11,7 +11,7 @@ import { AppText } from '../../../ui/AppText';
 import { Banner } from '../../../ui/Banner';
 import { Button } from '../../../ui/Button';
 import { useWindowShape } from '../../../ui/cube/stage-room';
-import { Column, Inline } from '../../../ui/layout';
+import { Column, Inline, useHasWidthFor } from '../../../ui/layout';
 import { Page } from '../../../ui/Page';
 import { ProgressBar } from '../../../ui/ProgressBar';
 import { CheckQuestion } from './CheckQuestion';
@@ -70,11 +70,12 @@ export function LessonPlayer({
     onDone();
   };
 
-  const sideways = useWindowShape() === 'sideways';
+  const shape = useWindowShape();
+  const figureBeside = useHasWidthFor('pictureBesideWords');
 
   const intro = (
-    <Inline gap="md">
-      <Column gap="xs" aria-live="polite" style={styles.words}>
+    <Inline gap="md" wrap={!figureBeside}>
+      <Column gap="xs" aria-live="polite" style={figureBeside ? styles.words : styles.allWidth}>
         <AppText role="heading" aria-level={2} variant="heading">
           {page.title}
         </AppText>
@@ -102,14 +103,19 @@ export function LessonPlayer({
   }
 
   const unanswered = isExercise && !verdict?.right;
-  const exercise = {
-    intro,
-    onVerdict: setVerdict,
-    children: <SpokenPaging onNext={next} onPrevious={previous} />,
-  };
   const banner = verdict && (
     <Banner text={verdict.text} tone={verdict.right ? 'success' : 'warning'} />
   );
+  const exercise = {
+    intro,
+    onVerdict: setVerdict,
+    children: (
+      <>
+        {shape === 'tablet' && banner}
+        <SpokenPaging onNext={next} onPrevious={previous} />
+      </>
+    ),
+  };
   return (
     <Page
       title={title}
@@ -120,10 +126,10 @@ export function LessonPlayer({
           {pageOfPart} of {part.length}
         </AppText>
       }
-      notice={!sideways && banner}
+      notice={shape === 'upright' && banner}
       footer={
         <Inline>
-          {sideways && banner && <View style={styles.verdict}>{banner}</View>}
+          {shape === 'sideways' && banner && <View style={styles.verdict}>{banner}</View>}
           {index > 0 && <Button label="Previous" onPress={previous} />}
           <Button
             label={unanswered ? 'Skip' : isLast ? doneLabel : 'Next'}
@@ -162,5 +168,6 @@ export function LessonPlayer({
 
 const styles = StyleSheet.create({
   words: { flex: 1 },
+  allWidth: { width: '100%' },
   verdict: { flex: 4 },
 });

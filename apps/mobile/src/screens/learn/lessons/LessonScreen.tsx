@@ -3,6 +3,7 @@ import { beginnerSteps } from '@cube-timer/core/coach/beginner';
 import { useState, type ReactElement } from 'react';
 import { NoSuchPage } from '../../../components/NoSuchPage';
 import { openTab } from '../../../flows/app-navigation';
+import { useOwnColours } from '../../../flows/own-colours';
 import { reportingFailure } from '../../../flows/report-failure';
 import { completeLesson, useCompletedLessons } from '../../../store/lesson-progress';
 import type { ScreenProps } from '../../../types/routes';
@@ -11,11 +12,12 @@ import { LessonPlayer } from './LessonPlayer';
 
 export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): ReactElement {
   const [finishedId, setFinishedId] = useState<string>();
-  const index = basicsLessons.findIndex(({ id }) => id === route.params.lessonId);
+  const lessons = useOwnColours(basicsLessons);
+  const index = lessons.findIndex(({ id }) => id === route.params.lessonId);
   const completed = useCompletedLessons();
   if (index < 0) return <NoSuchPage thing="Lesson" />;
 
-  const lesson = basicsLessons[index];
+  const lesson = lessons[index];
   if (finishedId !== lesson.id) {
     const finish = async (): Promise<void> => {
       if (await reportingFailure(completeLesson(lesson.id))) setFinishedId(lesson.id);
@@ -23,12 +25,12 @@ export function LessonScreen({ route, navigation }: ScreenProps<'Lesson'>): Reac
     return <LessonPlayer key={lesson.id} lesson={lesson} onDone={() => void finish()} />;
   }
 
-  const following = basicsLessons.at(index + 1);
+  const following = lessons.at(index + 1);
   const next = following
     ? { title: following.title, open: () => navigation.setParams({ lessonId: following.id }) }
     : { title: beginnerSteps[0].title, open: () => navigation.replace('Step', { step: '1' }) };
-  const done = basicsLessons.filter(({ id }) => completed.has(id)).length;
-  const total = basicsLessons.length;
+  const done = lessons.filter(({ id }) => completed.has(id)).length;
+  const total = lessons.length;
   return (
     <LessonFinished
       title={lesson.title}

@@ -61,6 +61,7 @@ export function TryExercise({
       turns={pressed.length + Number(hinting)}
       stage={
         <Cube3D
+          large
           {...cube}
           arrow={cube.arrow ?? parseMoves(hint ?? '')[0]}
           subject={page.title}

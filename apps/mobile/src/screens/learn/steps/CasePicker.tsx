@@ -4,7 +4,7 @@ import { RADII, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { AppText } from '../../../ui/AppText';
 import { Icon } from '../../../ui/Icon';
-import { Column, Inline, useIsTablet } from '../../../ui/layout';
+import { Column, Inline, useHasTwoColumns, useHasWidthFor } from '../../../ui/layout';
 import { themedStyles } from '../../../ui/palette';
 import { Touchable } from '../../../ui/Touchable';
 import { StillCube, SubHeading } from '../../../components/coach/parts';
@@ -18,7 +18,8 @@ interface CasePickerProps {
 
 export function CasePicker({ step, onPick }: CasePickerProps): ReactElement {
   const styles = useStyles();
-  const wide = useIsTablet();
+  const wide = useHasTwoColumns();
+  const beside = useHasWidthFor('pictureBesideWords');
   return (
     <Column gap="xl">
       <AppText tone="muted">
@@ -33,7 +34,7 @@ export function CasePicker({ step, onPick }: CasePickerProps): ReactElement {
               <Touchable
                 key={id}
                 onPress={() => onPick(id)}
-                style={[styles.option, wide && styles.half]}
+                style={[styles.option, wide && styles.half, !beside && styles.stacked]}
               >
                 <StillCube
                   stickers={startingStickers(cube)}
@@ -41,13 +42,13 @@ export function CasePicker({ step, onPick }: CasePickerProps): ReactElement {
                   size={wide ? PICTURE_SIZE.tablet : PICTURE_SIZE.phone}
                   label={null}
                 />
-                <Column gap="xs" style={styles.words}>
+                <Column gap="xs" style={beside ? styles.words : styles.below}>
                   <AppText bold>{title}</AppText>
                   <AppText variant="label" tone="muted">
                     {look}
                   </AppText>
                 </Column>
-                <Icon name="play-circle-outline" size={24} tone="muted" />
+                {beside && <Icon name="play-circle-outline" size={24} tone="muted" />}
               </Touchable>
             ))}
           </Inline>
@@ -71,5 +72,7 @@ const useStyles = themedStyles((palette) => ({
     backgroundColor: palette.card,
   },
   half: { width: '49.4%' },
+  stacked: { flexDirection: 'column' },
+  below: { alignSelf: 'stretch' },
   words: { flex: 1 },
 }));

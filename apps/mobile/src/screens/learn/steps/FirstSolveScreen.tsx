@@ -2,6 +2,7 @@ import { beginnerSteps, stepsNeedingHelp } from '@cube-timer/core/coach/beginner
 import { startingStickers } from '@cube-timer/core/lessons';
 import type { ReactElement } from 'react';
 import { openTab } from '../../../flows/app-navigation';
+import { useOwnColours } from '../../../flows/own-colours';
 import { useCompletedLessons } from '../../../store/lesson-progress';
 import { useUserProfile } from '../../../store/user-profile';
 import type { ScreenProps } from '../../../types/routes';
@@ -10,7 +11,6 @@ import { Inline } from '../../../ui/layout';
 import { Occasion } from './Occasion';
 import { StepTrack } from './StepTrack';
 
-const { won } = beginnerSteps[beginnerSteps.length - 1];
 const ALL_ALONE = {
   title: 'You solved it by yourself!',
   text: 'You can do all seven steps with no help. Now try it against the clock. Ten minutes is a fine first time.',
@@ -18,6 +18,7 @@ const ALL_ALONE = {
 
 export function FirstSolveScreen({ navigation }: ScreenProps<'FirstSolve'>): ReactElement {
   const left: number[] = stepsNeedingHelp(useCompletedLessons());
+  const { won, goal } = useOwnColours(beginnerSteps[beginnerSteps.length - 1]);
   const isLearning = useUserProfile().level === 'never' && left.length > 0;
   const time = {
     icon: 'stopwatch-outline',
@@ -45,7 +46,7 @@ export function FirstSolveScreen({ navigation }: ScreenProps<'FirstSolve'>): Rea
   return (
     <Occasion
       {...(left.length > 0 ? won : ALL_ALONE)}
-      stickers={startingStickers({})}
+      stickers={startingStickers({ lastLayer: goal.cube.lastLayer })}
       footer={footer}
     >
       {left.length < beginnerSteps.length ? (

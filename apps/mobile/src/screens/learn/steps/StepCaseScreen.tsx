@@ -5,6 +5,7 @@ import { casesOfStep, demonstrationOf, stepNumbered } from '@cube-timer/core/coa
 import type { ReactElement } from 'react';
 import { NoSuchPage } from '../../../components/NoSuchPage';
 import { MoveViewer } from '../../../components/viewer/MoveViewer';
+import { useOwnColours } from '../../../flows/own-colours';
 import type { ScreenProps } from '../../../types/routes';
 import { AppText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
@@ -15,7 +16,7 @@ export function StepCaseScreen({
   route: { params },
   navigation,
 }: ScreenProps<'StepCase'>): ReactElement {
-  const step = stepNumbered(params.step);
+  const step = useOwnColours(stepNumbered(params.step));
   const stepCase = step && casesOfStep(step).find(({ id }) => id === params.caseId);
   if (!stepCase) return <NoSuchPage thing="Step" />;
 

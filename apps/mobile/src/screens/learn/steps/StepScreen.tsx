@@ -9,6 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { NoSuchPage } from '../../../components/NoSuchPage';
 import { ChoiceOfWays } from '../../../components/coach/parts';
 import { finishStep } from '../../../flows/first-solve';
+import { useOwnColours } from '../../../flows/own-colours';
 import { reportingFailure } from '../../../flows/report-failure';
 import { useCoachPlace } from '../../../store/coach-place';
 import { markLessons, useCompletedLessons } from '../../../store/lesson-progress';
@@ -126,7 +127,7 @@ function StepPages({ step, part, navigation }: StepPagesProps): ReactElement {
 }
 
 export function StepScreen({ route: { params }, navigation }: ScreenProps<'Step'>): ReactElement {
-  const step = stepNumbered(params.step);
+  const step = useOwnColours(stepNumbered(params.step));
   if (!step) return <NoSuchPage thing="Step" />;
   const part = PARTS.find(({ value }) => value === params.part)?.value ?? 'goal';
   return <StepPages key={step.number} step={step} part={part} navigation={navigation} />;

@@ -2,6 +2,7 @@ import { beginnerSteps, type Win } from '@cube-timer/core/coach/beginner';
 import type { ReactElement } from 'react';
 import { HandsFreeScope } from '../../../components/viewer/hands-free';
 import { SpokenPaging } from '../../../components/viewer/VoiceOptions';
+import { useOwnColours } from '../../../flows/own-colours';
 import { Button } from '../../../ui/Button';
 import { Occasion } from './Occasion';
 import { StepTrack } from './StepTrack';
@@ -15,9 +16,10 @@ interface StepWonProps {
 }
 
 export function StepWon({ win: { done, ...win }, onNext, onNotYet }: StepWonProps): ReactElement {
+  const next = useOwnColours(beginnerSteps[done].title);
   const footer = (
     <>
-      <Button kind="primary" label={`Next: ${beginnerSteps[done].title}`} onPress={onNext} />
+      <Button kind="primary" label={`Next: ${next}`} onPress={onNext} />
       <Button kind="quiet" label="Not done yet" onPress={onNotYet} />
     </>
   );

@@ -1,8 +1,14 @@
-import { helpWith, type BeginnerStep, type CoachPage } from '@cube-timer/core/coach/beginner';
+import {
+  helpWith,
+  retold,
+  type BeginnerStep,
+  type CoachPage,
+} from '@cube-timer/core/coach/beginner';
 import { primerLesson, primersDue } from '@cube-timer/core/coach/beginner/primers.ts';
 import type { Lesson } from '@cube-timer/core/lessons';
 import { useState } from 'react';
 import { reportingFailure } from '../../../flows/report-failure';
+import { lastLayerColour } from '../../../store/cube-colours';
 import { primersShown } from '../../../store/lesson-place';
 import { useCompletedLessons } from '../../../store/lesson-progress';
 import { useUserProfile } from '../../../store/user-profile';
@@ -17,6 +23,7 @@ interface PrimerPlayerProps {
 export function usePrimer(step: BeginnerStep, page?: CoachPage): PrimerPlayerProps | undefined {
   const { level } = useUserProfile();
   const completed = useCompletedLessons();
+  const lastLayer = lastLayerColour.useValue();
   const stored = primersShown.useValue();
   // Kept here too, so that a full disk can't hold anyone in a primer.
   const [shown, setShown] = useState<readonly string[]>([]);
@@ -26,7 +33,7 @@ export function usePrimer(step: BeginnerStep, page?: CoachPage): PrimerPlayerPro
   if (due.length === 0) return undefined;
   const ids = due.map(({ id }) => id);
   return {
-    lesson: primerLesson(step, due),
+    lesson: retold(primerLesson(step, due), lastLayer),
     doneLabel: 'I’m ready',
     onDone() {
       setShown([...shown, ...ids]);
