@@ -8,7 +8,7 @@ type WindowShape = 'upright' | 'sideways' | 'tablet';
 
 const HEIGHT = { least: 170, most: 400, phoneShare: 0.3, largeShare: 0.4, tabletShare: 0.5 };
 /** The smallest that a cube becomes, to make room for long words. */
-export const SQUEEZED_HEIGHT = 112;
+export const SQUEEZED_HEIGHT = 104;
 /** What a sideways window spends on the page's bars, and on the line under the cube. */
 const SIDEWAYS = { least: 130, bars: 150, line: 64 };
 
