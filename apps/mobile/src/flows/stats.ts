@@ -13,9 +13,9 @@ import { solveStats } from '../store/solve-stats';
 import { currentDay } from '../store/today';
 import { betweenSolves } from './between-solves';
 
-/** The figures. The caller renders again whenever the records change. */
+/** The figures. The caller renders again whenever a solve or a session changes. */
 export function useSolveStats(): SolveStats {
-  useFromRecords((revision) => revision);
+  useFromRecords(() => solveStats.revision);
   return solveStats;
 }
 

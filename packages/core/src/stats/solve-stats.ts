@@ -1,9 +1,9 @@
 import type { Solve } from '@cube-timer/shared/records';
 import { STAGES, type Stage } from '../results';
-import { compareSolves, type RecordStore, type SessionSolves } from '../storage';
+import type { RecordStore, SessionSolves } from '../storage';
 import { finiteOrNull, type AverageSize, type ResultSize } from './averages';
 import { AVERAGES_A_SLICE, SessionTally } from './session-tally';
-import { StageTally, type SplitSource } from './stage-tally';
+import { StageTally, endOf, type SplitSource } from './stage-tally';
 import { STAGE_SAMPLE_SOLVES, type SplitSolve } from './weakest-stage';
 
 /**
@@ -13,19 +13,30 @@ import { STAGE_SAMPLE_SOLVES, type SplitSolve } from './weakest-stage';
 export class SolveStats {
   private readonly tallies = new Map<string, SessionTally>();
   private readonly stageTallies = new Map<string, StageTally>();
+  private changes = 0;
 
   constructor(
     private readonly sessions: SessionSolves,
     private readonly records: RecordStore,
   ) {
     sessions.on('spliced', (splice) => {
+      this.changes++;
       this.tallies.get(splice.sessionId)?.apply(splice);
       this.stageTallies.get(splice.sessionId)?.apply(splice);
     });
     sessions.on('replaced', ({ sessionId }) => {
+      this.changes++;
       this.tallies.delete(sessionId);
       this.stageTallies.delete(sessionId);
     });
+    records.on('changed', (changes) => {
+      if (changes.some(({ type }) => type === 'session')) this.changes++;
+    });
+  }
+
+  /** It changes whenever a figure may have: with a solve or a session, and no other record. */
+  get revision(): number {
+    return this.changes;
   }
 
   solvesOf(sessionId: string): readonly Solve[] {
@@ -114,10 +125,11 @@ export class SolveStats {
     sessionIds = this.countedSessionIds(),
     source: SplitSource = 'voice',
   ): SplitSolve[] {
-    return sessionIds
-      .flatMap((id) => this.stageTally(id).latest(count, source))
-      .sort(compareSolves)
-      .slice(-count);
+    return endOf(
+      sessionIds.map((id) => this.stageTally(id).solvesFrom(source)),
+      count,
+      'latest',
+    );
   }
 }
 

@@ -1,5 +1,4 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import { STAGE_NAMES, byStage, formatTime, localDayOf, type Stage } from '../results';
 import { compareSolves } from '../storage';
@@ -12,10 +11,12 @@ import {
   stageSpreadMs,
   type StageChange,
 } from './stage-changes';
+import { endOf } from './stage-tally';
 import { STAGE_SAMPLE_SOLVES, stageTargetMs, type SplitSolve } from './weakest-stage';
 
 const CURRENT_SOLVES = 12;
 const TREND_MAX_POINTS = 60;
+const DAY_MS = 86_400_000;
 const PERIOD_DAYS = { week: 7, month: 30 };
 
 export type Period = keyof typeof PERIOD_DAYS | 'all';
@@ -75,28 +76,30 @@ function pointsWithinDay(solves: SplitSolve[]): StageTrend['points'] {
   }));
 }
 
-function pointsOf(solves: SplitSolve[]): StageTrend['points'] {
+function pointsOf(lists: SplitSolve[][]): StageTrend['points'] {
   const byDay = new Map<string, SplitSolve[]>();
-  for (const solve of solves) {
-    const ofDay = byDay.get(solve.day);
-    if (ofDay) ofDay.push(solve);
-    else byDay.set(solve.day, [solve]);
+  for (const solves of lists) {
+    for (const solve of solves) {
+      const ofDay = byDay.get(solve.day);
+      if (ofDay) ofDay.push(solve);
+      else byDay.set(solve.day, [solve]);
+    }
   }
   // Old csTimer files have no dates.
   byDay.delete(localDayOf(0));
   if (byDay.size === 0) return [];
   if (byDay.size === 1) return pointsWithinDay([...byDay.values()][0].sort(compareSolves));
   const days = [...byDay].sort(([a], [b]) => (a < b ? 1 : -1));
-  const latest = parseISO(days[0][0]);
-  const daysAPoint = Math.ceil(
-    (differenceInCalendarDays(latest, parseISO(days[days.length - 1][0])) + 1) / TREND_MAX_POINTS,
-  );
+  // A bare date is read as UTC, in which every day is as long. It is far quicker than date-fns.
+  const latestMs = Date.parse(days[0][0]);
+  const daysBack = (day: string): number => (latestMs - Date.parse(day)) / DAY_MS;
+  const daysAPoint = Math.ceil((daysBack(days[days.length - 1][0]) + 1) / TREND_MAX_POINTS);
   const points = new Map<number, StageTrend['points'][number]>();
   for (const [day, ofDay] of days) {
-    const date = parseISO(day);
-    const back = Math.floor(differenceInCalendarDays(latest, date) / daysAPoint);
-    const point = points.get(back) ?? { atMs: date.getTime(), solves: [] };
-    points.set(back, { ...point, solves: point.solves.concat(ofDay) });
+    const back = Math.floor(daysBack(day) / daysAPoint);
+    const point = points.get(back) ?? { atMs: parseISO(day).getTime(), solves: [] };
+    points.set(back, point);
+    for (const solve of ofDay) point.solves.push(solve);
   }
   return [...points.values()].reverse();
 }
@@ -106,11 +109,9 @@ function firstAgainstLatest(lists: SplitSolve[][], period: Period): StageCompari
   const total = lists.reduce((sum, solves) => sum + solves.length, 0);
   const count = Math.min(STAGE_SAMPLE_SOLVES, Math.floor(total / 2));
   if (count < CHANGE_MIN_SOLVES) return null;
-  const first = lists.flatMap((solves) => solves.slice(0, count)).sort(compareSolves);
-  const latest = lists.flatMap((solves) => solves.slice(-count)).sort(compareSolves);
   const within = period === 'all' ? '' : ` this ${period}`;
   return {
-    changes: compareStages(first.slice(0, count), latest.slice(-count)),
+    changes: compareStages(endOf(lists, count, 'first'), endOf(lists, count, 'latest')),
     later: `your last ${count} solves`,
     earlier: `your first ${count}${within}`,
     than: `in your first ${count} solves${within}`,
@@ -126,7 +127,7 @@ export function stageTrend(
 ): StageTrend {
   const all = sessionIds.map((id) => stats.stageTally(id).solves);
   if (period === 'all')
-    return { points: pointsOf(all.flat()), comparison: firstAgainstLatest(all, period) };
+    return { points: pointsOf(all), comparison: firstAgainstLatest(all, period) };
   const days = PERIOD_DAYS[period];
   const startOf = (periods: number): string =>
     localDayOf(addDays(parseISO(today), 1 - periods * days).getTime());
@@ -145,7 +146,7 @@ export function stageTrend(
           earlier: `the ${days} before`,
           than: `the ${period} before`,
         };
-  return { points: pointsOf(during), comparison };
+  return { points: pointsOf(lists), comparison };
 }
 
 /** One sentence on what has changed most. */

@@ -1,6 +1,6 @@
 import type { Solve } from '@cube-timer/shared/records';
 import { STAGES, byStage, shownSplitMs, type Stage } from '../results';
-import { placeOfSolve, type SolveSplice } from '../storage';
+import { compareSolves, placeOfSolve, type SolveSplice } from '../storage';
 import { RunningBest } from './running-best';
 import { REFERENCE_SHARES, countsForStages, type SplitSolve } from './weakest-stage';
 
@@ -30,6 +30,23 @@ function spliceIn(solves: SplitSolve[], leaving: SplitSolve[], entering: SplitSo
   if (at) solves.splice(placeOfSolve(solves, at), leaving.length, ...entering);
 }
 
+/** The first or latest solves of several lists together. Each list, and the result, is oldest first. */
+export function endOf(
+  lists: readonly (readonly SplitSolve[])[],
+  count: number,
+  end: 'first' | 'latest',
+): SplitSolve[] {
+  const take = <T>(items: readonly T[]): T[] =>
+    end === 'first' ? items.slice(0, count) : items.slice(-count);
+  const outermost = (solves: readonly SplitSolve[]): SplitSolve =>
+    solves[end === 'first' ? 0 : solves.length - 1];
+  // No more than `count` lists can have a share in it, however many sessions there are.
+  const inTurn = lists
+    .filter(({ length }) => length > 0)
+    .sort((a, b) => compareSolves(outermost(a), outermost(b)));
+  return take(take(inTurn).flatMap(take).sort(compareSolves));
+}
+
 /** One session's solves that count for the stages, and each stage's best, kept up edit by edit. */
 export class StageTally {
   /** Oldest first. */
@@ -42,8 +59,8 @@ export class StageTally {
     this.voiceSolves = this.solves.filter(isByVoice);
   }
 
-  latest(count: number, source: SplitSource): SplitSolve[] {
-    return (source === 'voice' ? this.voiceSolves : this.solves).slice(-count);
+  solvesFrom(source: SplitSource): readonly SplitSolve[] {
+    return source === 'voice' ? this.voiceSolves : this.solves;
   }
 
   /** Infinity with none. */

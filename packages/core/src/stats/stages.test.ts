@@ -191,3 +191,34 @@ it('writes an average as cubers paste it', () => {
     '5. 14.00   R U',
   ]);
 });
+
+describe('figures over many sessions', () => {
+  // Thirty sessions that take turns, so that neither end of the history lies in one of them.
+  const solves = Array.from({ length: 300 }, (_, index) =>
+    voiceSolve(index, [3000, 20_000 - 10 * index, 3000, 4000], {
+      sessionId: `session-${index < 290 ? (index * 7) % 30 : 3}`,
+    }),
+  );
+
+  it('takes the first and the latest solves from whichever sessions hold them', async () => {
+    const { stats } = await deviceWithSolves(solves);
+    const idsOf = (some) => some.map(({ id }) => id);
+    expect(idsOf(stats.recentSplitSolves(20))).toEqual(idsOf(solves.slice(-20)));
+    const { comparison } = stageTrend(stats, stats.countedSessionIds(), 'all', TODAY);
+    expect(comparison.changes).toEqual(compareStages(solves.slice(0, 50), solves.slice(-50)));
+  });
+
+  it('has a new revision after a solve or a session changes, and after nothing else', async () => {
+    const { stats, records } = await deviceWithSolves(solves);
+    const changedBy = async (write) => {
+      const before = stats.revision;
+      await write();
+      return stats.revision !== before;
+    };
+    const session = { id: 'session-3', name: 'Slow', createdAt: 1, practice: true };
+    expect(await changedBy(() => records.edit('solve', solves[0].id, { note: 'Pop' }))).toBe(true);
+    expect(await changedBy(() => records.save('session', session))).toBe(true);
+    expect(await changedBy(() => records.save('device', { id: 'speed', value: 2 }))).toBe(false);
+    expect(await changedBy(() => records.erase())).toBe(true);
+  });
+});
