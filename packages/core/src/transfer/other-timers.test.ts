@@ -119,6 +119,19 @@ describe('formats', () => {
     expect([file.sessions[0].name, file.solves.map(hasDate)]).toEqual(['Home', [false]]);
   });
 
+  it('reads a long CSV file in steps, and numbers its rows throughout', () => {
+    const rows = Array.from(
+      { length: 10_002 },
+      (_, index) => `${10 + index / 100},"Two\nlines",${FULL},2024-03-01 10:00:00 +0000`,
+    );
+    const text = ['Time,Comment,Scramble,Date', ...rows].join('\n');
+    const { solves } = readImport(text);
+    expect(solves).toHaveLength(10_002);
+    expect(new Set(solves.map(({ note }) => note))).toEqual(new Set(['Two\nlines']));
+    expect(() => readImport(`${text}\nsoon,,${FULL},`)).toThrow(/Row 10004/);
+    expect(() => readImport(`${text}\n12.5,"Cut`)).toThrow(/Row 10004/);
+  });
+
   it('orders CubeTime’s csTimer export by date', () => {
     const [first, second] = around(20_000, 2);
     const sessionData = JSON.stringify({ 1: { name: 'CubeTime Export - Home', scrType: '333' } });

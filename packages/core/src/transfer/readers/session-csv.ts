@@ -27,14 +27,16 @@ interface Table {
   rows: CsvRow[];
 }
 
-function tableOf(text: string): Table {
-  if (!hasLine(text, HEADER))
-    return { source: 'Twisty Timer', columns: TWISTY_COLUMNS, rows: csvRows(text, TWISTY_ROW) };
+function* tableOf(text: string): Steps<Table> {
+  if (!hasLine(text, HEADER)) {
+    const rows = yield* csvRows(text, TWISTY_ROW);
+    return { source: 'Twisty Timer', columns: TWISTY_COLUMNS, rows };
+  }
   const requoted = text.replace(
     UNQUOTED_COMMENT,
     (_, start: string, comment: string) => `${start}"${comment.replace(/"/g, '""')}"`,
   );
-  const [header, ...rows] = csvRows(requoted, HEADER);
+  const [header, ...rows] = yield* csvRows(requoted, HEADER);
   const columns = header.cells.map((name) => name.toLowerCase().replace(/\.$/, ''));
   const missing = ['time', 'scramble', 'date'].find((name) => !columns.includes(name));
   if (missing) throw unreadable('The file', `it has no ${missing} column`);
@@ -67,7 +69,7 @@ export function isSessionCsv(text: string): boolean {
 }
 
 export function* readSessionCsv(text: string, fileName: string): Steps<ImportFile> {
-  const { source, columns, rows } = tableOf(text);
+  const { source, columns, rows } = yield* tableOf(text);
   const column = (name: string): ((row: CsvRow) => string) => {
     const index = columns.indexOf(name);
     return ({ cells }) => cells[index] ?? '';
@@ -83,14 +85,18 @@ export function* readSessionCsv(text: string, fileName: string): Steps<ImportFil
   const phases = columns.filter((name) => /^p\.\d+$/.test(name)).map(column);
   // A spreadsheet may have sorted them by time.
   if (rows.every((row) => /^\d+$/.test(place(row)))) rows.sort((a, b) => +place(a) - +place(b));
-  // A Square-1 scramble is cut at its first comma when it isn't quoted.
-  const scrambles = rows.map((row) => scramble(row).replace(/^[/ ]*\(-?\d$/, '$&,0)'));
-  const kinds = scrambles.map(scrambleKind);
-  const count = (kind: string): number => kinds.filter((each) => each === kind).length;
+  const scrambles: string[] = [];
+  const kinds = { full: 0, special: 0, other: 0, unclear: 0 };
+  for (const row of rows) {
+    // A Square-1 scramble is cut at its first comma when it isn't quoted.
+    const whole = scramble(row).replace(/^[/ ]*\(-?\d$/, '$&,0)');
+    kinds[scrambleKind(whole)]++;
+    if (scrambles.push(whole) % RECORDS_A_STEP === 0) yield 0;
+  }
   const file = new ForeignFile(source);
   const add = file.session(
     sessionName(fileName, source),
-    count('other') > count('full') ? 'otherPuzzle' : 'ordinary',
+    kinds.other > kinds.full ? 'otherPuzzle' : 'ordinary',
   );
   const dateOf = dateReader(rows.map(date));
   let createdAt = 0;
