@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { reportingFailure } from '../../../flows/report-failure';
 import { tryFirst } from '../../../store/cfop-coach-options';
+import { LimitedText } from '../../../ui/AppText';
 import { Button } from '../../../ui/Button';
 import { Inline } from '../../../ui/layout';
 import { Selector } from '../../../ui/Selector';
@@ -24,21 +25,23 @@ export function StageBar({ pages, stage, onStage }: StageBarProps): ReactElement
     greyed: !pages.some((page) => page.stage === value),
   }));
   return (
-    <Inline wrap>
-      <View style={styles.stages}>
-        <Selector label="Stage" choices={choices} value={stage} onChange={onStage} />
-      </View>
-      <Button
-        role="switch"
-        aria-checked={asks}
-        label="Try first"
-        icon={asks ? 'eye-off' : 'eye-off-outline'}
-        kind={asks ? 'primary' : 'outline'}
-        accessibilityHint="Hides each step’s moves until you ask for them."
-        onPress={() => void reportingFailure(tryFirst.set(!asks))}
-        style={styles.toggle}
-      />
-    </Inline>
+    <LimitedText>
+      <Inline wrap>
+        <View style={styles.stages}>
+          <Selector label="Stage" choices={choices} value={stage} onChange={onStage} />
+        </View>
+        <Button
+          role="switch"
+          aria-checked={asks}
+          label="Try first"
+          icon={asks ? 'eye-off' : 'eye-off-outline'}
+          kind={asks ? 'primary' : 'outline'}
+          accessibilityHint="Hides each step’s moves until you ask for them."
+          onPress={() => void reportingFailure(tryFirst.set(!asks))}
+          style={styles.toggle}
+        />
+      </Inline>
+    </LimitedText>
   );
 }
 

@@ -95,23 +95,25 @@ export const CaseGroup = memo(function CaseGroup({
         >
           {title}
         </AppText>
-        {ids.some((id) => progressOf(id).status !== 'known') && (
+        <Inline gap="xs">
+          {ids.some((id) => progressOf(id).status !== 'known') && (
+            <Button
+              kind="quiet"
+              label="Mark known"
+              aria-label={`Mark known: ${title}`}
+              onPress={() => markKnown(ids)}
+              style={styles.drill}
+            />
+          )}
           <Button
             kind="quiet"
-            label="Mark known"
-            aria-label={`Mark known: ${title}`}
-            onPress={() => markKnown(ids)}
+            icon="play-outline"
+            label="Drill"
+            aria-label={`Drill ${title}`}
+            onPress={() => openDrill(navigation, { caseIds: ids, title, firstLook: byEdges })}
             style={styles.drill}
           />
-        )}
-        <Button
-          kind="quiet"
-          icon="play-outline"
-          label="Drill"
-          aria-label={`Drill ${title}`}
-          onPress={() => openDrill(navigation, { caseIds: ids, title, firstLook: byEdges })}
-          style={styles.drill}
-        />
+        </Inline>
       </Inline>
       <View style={styles.rows}>
         {cases.map((algCase) => {
