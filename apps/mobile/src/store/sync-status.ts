@@ -58,3 +58,14 @@ export function useCheckpoint(): Checkpoint | undefined {
 export function useHasUnsent(): boolean {
   return useFromRecords(() => records.unsentRows(1).length > 0);
 }
+
+/** Part of the account has arrived on this device, and the rest has yet to. */
+export function isHalfFetched(): boolean {
+  const checkpoint = checkpointIn(records);
+  const isSignedIn = authStateIn(records).phase === 'signedIn';
+  return isSignedIn && checkpoint?.joining !== undefined && checkpoint.cursor > 0;
+}
+
+export function useIsHalfFetched(): boolean {
+  return useFromRecords(isHalfFetched);
+}

@@ -8,32 +8,46 @@ import { useAnyClockRunning } from '../../store/running-clocks';
 import {
   useEndedSignIn,
   useHasUnsent,
+  useIsHalfFetched,
   useSyncStatus,
   type SyncFailure,
 } from '../../store/sync-status';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { Button, IconButton } from '../../ui/Button';
-import { Icon } from '../../ui/Icon';
+import { Icon, type IconName } from '../../ui/Icon';
 import { Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { endedText, failureText } from './sync-texts';
 
-function Strip({ text, children }: { text: string; children?: ReactNode }): ReactElement | null {
+interface StripProps {
+  text: string;
+  icon?: IconName;
+  children?: ReactNode;
+}
+
+function Strip({
+  text,
+  icon = 'cloud-offline-outline',
+  children,
+}: StripProps): ReactElement | null {
   const styles = useStyles();
   if (useAnyClockRunning()) return null;
   return (
     <Inline role="status" aria-live="polite" style={styles.strip}>
-      <Icon name="cloud-offline-outline" size={16} />
-      <AppText variant="caption" bold style={styles.text}>
-        {text}
-      </AppText>
-      {children}
+      <Icon name={icon} size={16} />
+      <LimitedText>
+        <AppText variant="caption" bold style={styles.text}>
+          {text}
+        </AppText>
+        {children}
+      </LimitedText>
     </Inline>
   );
 }
 
 function QueueNotice({ failure }: { failure: SyncFailure }): ReactElement | null {
-  return useHasUnsent() ? <Strip text={failureText(failure)} /> : null;
+  const isHalfFetched = useIsHalfFetched();
+  return useHasUnsent() || isHalfFetched ? <Strip text={failureText(failure)} /> : null;
 }
 
 function EndedNotice({ ended }: { ended: EndedSignIn }): ReactElement {
@@ -53,12 +67,16 @@ function EndedNotice({ ended }: { ended: EndedSignIn }): ReactElement {
   );
 }
 
-/** A thin strip, shown while changes wait for a sync that has failed or ended, but never in a solve. */
+/** A thin strip, shown while records wait to be sent or fetched, but never in a solve. */
 export function SyncBanner(): ReactElement | null {
   const failure = useSyncStatus((status) => status.failure);
   const ended = useEndedSignIn();
+  const isHalfFetched = useIsHalfFetched();
   if (ended) return <EndedNotice ended={ended} />;
-  return failure && <QueueNotice failure={failure} />;
+  if (failure) return <QueueNotice failure={failure} />;
+  return isHalfFetched ? (
+    <Strip icon="cloud-download-outline" text="Fetching your solves…" />
+  ) : null;
 }
 
 const useStyles = themedStyles((palette) => ({

@@ -16,7 +16,7 @@ import { deviceClock } from '../../lib/device/clock';
 import { causeOf, logError } from '../../lib/device/errors';
 import { newId } from '../../lib/device/ids';
 import { records } from '../../store/records';
-import { NO_SYNC_YET, useSyncStatus } from '../../store/sync-status';
+import { NO_SYNC_YET, isHalfFetched, useSyncStatus } from '../../store/sync-status';
 import { betweenSolves } from '../between-solves';
 import { keepSessionInUse, resumeLastSession } from '../session-choice';
 
@@ -40,10 +40,8 @@ const syncClient = new SyncClient(parts);
 const queries = new QueryClient();
 
 async function syncOnce(): Promise<SyncOutcome> {
-  const { cursor = 0, lastSyncAt } = checkpointIn(records) ?? {};
-  const isHalfFetched = cursor > 0 && !lastSyncAt;
   try {
-    if (!isHalfFetched) await keepSessionInUse();
+    if (!isHalfFetched()) await keepSessionInUse();
     const outcome = await syncClient.sync((progress) => useSyncStatus.setState({ progress }));
     if (outcome.kind === 'synced') await resumeLastSession();
     const unsendable = outcome.kind === 'synced' ? outcome.unsendable : 0;

@@ -1,5 +1,6 @@
 import { MemoryBackend, SAMPLE_PASSWORD, syncingDevice } from '@cube-timer/core/sync/testing';
-import { sampleSolve } from '@cube-timer/core/testing';
+import { sampleHistory, sampleSolve } from '@cube-timer/core/testing';
+import { PAGE_MAX_RECORDS } from '@cube-timer/shared/contract';
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { setConnected } from 'expo-network';
@@ -185,6 +186,28 @@ it('signs in without the device’s solves, and carries on in the account’s la
   expect(records.list('solve').map(({ id }) => id)).toEqual(kept);
   expect(solvesOf('other').map(({ id }) => id)).toEqual(kept);
   expect(chosenServerUrl.get()).toBe(SERVER);
+});
+
+it('says that a long history is still arriving, until it all has', async () => {
+  const other = await syncingDevice(backend.transport);
+  const solves = sampleHistory(PAGE_MAX_RECORDS + 1);
+  await other.records.commit(() => solves.map((solve) => other.records.edited('solve', solve)));
+  await other.join('signup', 'other');
+  await other.client.sync();
+  const { adapter } = axios.defaults;
+  let sendTheRest;
+  const held = new Promise((resolve) => (sendTheRest = resolve));
+  axios.defaults.adapter = async (config) => {
+    if (JSON.parse(config.data).cursor > 0) await held;
+    return adapter(config);
+  };
+  await startOnAccount([]);
+  await enter('Sign in', 'other');
+  await press('Back');
+  await shown('Fetching your solves…');
+  sendTheRest();
+  await waitFor(() => expect(screen.queryByText('Fetching your solves…')).toBeNull());
+  expect(records.list('solve')).toHaveLength(solves.length);
 });
 
 it('erases nothing if the new account is refused', async () => {
