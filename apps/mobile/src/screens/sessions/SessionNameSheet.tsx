@@ -40,7 +40,10 @@ export function SessionNameSheet({
         autoFocus
         selectTextOnFocus
         value={name}
-        onChangeText={setName}
+        onChangeText={(text) => {
+          setName(text);
+          setError(undefined);
+        }}
         onSubmitEditing={save}
         error={error}
       />

@@ -1,12 +1,16 @@
 import { formatCount } from '@cube-timer/core/results';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useHistoryLoaded, useSessionSolves } from '../../store/records';
 import { AppText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { Touchable } from '../../ui/Touchable';
+
+/** With less room than this for the name, at the usual text size, the buttons go under it. */
+const NAME_MIN_WIDTH = 130;
 
 interface SessionRowProps {
   id: string;
@@ -33,9 +37,13 @@ export function SessionRow({
   const styles = useStyles();
   const { solves } = useSessionSolves(id);
   const count = useHistoryLoaded() ? formatCount(solves.length, 'solve') : 'Counting…';
+  const flexBasis = NAME_MIN_WIDTH * useWindowDimensions().fontScale;
   return (
-    <Inline gap="xs">
-      <Touchable onPress={onOpen} style={[styles.session, current && styles.current]}>
+    <Inline gap="xs" wrap style={styles.row}>
+      <Touchable
+        onPress={onOpen}
+        style={[styles.session, { flexBasis }, current && styles.current]}
+      >
         <AppText bold tone={current ? 'onPrimary' : 'text'}>
           {name}
         </AppText>
@@ -43,22 +51,26 @@ export function SessionRow({
           {[current && 'Current', practice && 'Practice', count].filter(Boolean).join(' · ')}
         </AppText>
       </Touchable>
-      {onChooseKind && (
-        <IconButton
-          label={`Counted or practice: ${name}`}
-          icon="options-outline"
-          onPress={onChooseKind}
-        />
-      )}
-      <IconButton label={`Rename ${name}`} icon="create-outline" onPress={onRename} />
-      <IconButton label={`Delete ${name}`} icon="trash-outline" onPress={onDelete} />
+      <Inline gap="xs">
+        {onChooseKind && (
+          <IconButton
+            label={`Counted or practice: ${name}`}
+            icon="options-outline"
+            onPress={onChooseKind}
+          />
+        )}
+        <IconButton label={`Rename ${name}`} icon="create-outline" onPress={onRename} />
+        <IconButton label={`Delete ${name}`} icon="trash-outline" onPress={onDelete} />
+      </Inline>
     </Inline>
   );
 }
 
 const useStyles = themedStyles((palette) => ({
+  row: { justifyContent: 'flex-end' },
   session: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: SIZES.touchTarget,
     padding: SPACE.md,
     borderWidth: 1,

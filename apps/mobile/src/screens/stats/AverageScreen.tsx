@@ -19,6 +19,9 @@ import { Page } from '../../ui/Page';
 import { Waiting } from '../../ui/Waiting';
 import { SolveRow } from './SolveRow';
 
+/** Any larger, and a time of over a minute would break in two on a small phone. */
+const TIME_MAX_SCALE = 1.2;
+
 /** The solves of the average that ends with this one. */
 export function AverageScreen({ route, navigation }: ScreenProps<'Average'>): ReactElement {
   const size = AVERAGE_SIZES.find((each) => String(each) === route.params.size);
@@ -49,7 +52,13 @@ export function AverageScreen({ route, navigation }: ScreenProps<'Average'>): Re
   return (
     <Page title={resultName(size)} actions={<ShareButton subject={{ solves }} />}>
       <View>
-        <AppText variant="stage" tabular centred testID="average-time">
+        <AppText
+          variant="stage"
+          tabular
+          centred
+          maxFontSizeMultiplier={TIME_MAX_SCALE}
+          testID="average-time"
+        >
           {formatTime(averageOf(solves))}
         </AppText>
         <AppText variant="label" tone="muted" centred>

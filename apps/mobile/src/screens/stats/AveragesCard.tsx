@@ -31,8 +31,10 @@ function ResultRow({ sessionId, ready, size }: AveragesProps & { size: ResultSiz
   const stats = useSolveStats();
   const solves = stats.solvesOf(sessionId);
   const name = resultName(size);
-  const currentMs =
-    size === 1 ? countedMs(solves[solves.length - 1]) : currentAverage(solves, size);
+  const last = solves[solves.length - 1];
+  const currentMs = size === 1 ? countedMs(last) : currentAverage(solves, size);
+  // With no sign, a doubtful time under the best single looks like a mistake in the best.
+  const isDoubtful = size === 1 && last.doubtful === true && last.penalty !== 'dnf';
   const tally = ready ? stats.tally(sessionId) : null;
   const bestMs = tally && (size === 1 ? tally.bestSingleMs : tally.bestAverageMs(size));
   const best = tally ? formatTime(bestMs) : PENDING;
@@ -42,11 +44,16 @@ function ResultRow({ sessionId, ready, size }: AveragesProps & { size: ResultSiz
         {name}
       </Cell>
       <ResultLink
-        label={`Current ${name}: ${formatTime(currentMs)}`}
+        label={`Current ${name}: ${formatTime(currentMs)}${isDoubtful ? ', doubtful' : ''}`}
         solves={currentMs === null ? undefined : () => solves.slice(-size)}
         style={styles.cell}
       >
         <Cell testID={`current-${name.toLowerCase()}`}>{formatTime(currentMs)}</Cell>
+        {isDoubtful && (
+          <Cell bold tone="warning">
+            ?
+          </Cell>
+        )}
       </ResultLink>
       <ResultLink
         label={`Best ${name}: ${best}`}

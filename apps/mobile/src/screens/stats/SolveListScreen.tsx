@@ -52,7 +52,10 @@ export function SolveListScreen({ route }: ScreenProps<'SolveList'>): ReactEleme
           label="Sort by"
           choices={hasSplits ? [...SORTS, ...STAGE_SORTS] : SORTS}
           value={sort}
-          onChange={setSort}
+          onChange={(chosen) => {
+            setSort(chosen);
+            setReversed(false);
+          }}
         />
       )}
       <VirtualizedList<Solve>

@@ -15,15 +15,18 @@ import { parseISO } from 'date-fns/parseISO';
 import { memo, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../flows/app-navigation';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { SplitStrip } from '../../ui/charts/SplitStrip';
 import { Chip } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
 import { Column, Inline } from '../../ui/layout';
 import { themedStyles } from '../../ui/palette';
 import { Touchable } from '../../ui/Touchable';
+import { Cell } from './Cell';
 
 const ROW_HEIGHT = 56;
+/** From this text size a solve's marks have a line of their own. */
+const MARKS_BELOW_SCALE = 1.4;
 
 /** Every row is this high, so that a list of 100,000 can jump to any of them. */
 export function useSolveRowHeight(): number {
@@ -69,23 +72,29 @@ export const SolveRow = memo(function SolveRow({
   const words = [
     ...new Set([result, ...marks, split, detail, trimmed && 'trimmed', ...splits]),
   ].filter(Boolean);
+  const marksBelow = useWindowDimensions().fontScale >= MARKS_BELOW_SCALE && marks.length > 0;
+  const chips = (
+    <LimitedText>
+      {marks.map((mark) => (
+        <Chip key={mark} label={mark} tone={mark === 'Retry' ? 'muted' : 'warning'} />
+      ))}
+    </LimitedText>
+  );
   return (
     <Touchable
       aria-label={`Solve ${formatWhole(number)}: ${words.join(', ')}`}
       onPress={() => navigation.navigate('SolveDetail', { solveId: solve.id })}
       style={[styles.row, { height: useSolveRowHeight() }]}
     >
-      <AppText variant="caption" tone="muted" tabular style={styles.number}>
+      <Cell variant="caption" tone="muted" style={styles.number}>
         {formatWhole(number)}
-      </AppText>
+      </Cell>
       <Column gap="xs" style={styles.body}>
         <Inline>
           <AppText bold={!trimmed} tone={trimmed ? 'muted' : 'text'} tabular>
             {trimmed ? `(${result})` : result}
           </AppText>
-          {marks.map((mark) => (
-            <Chip key={mark} label={mark} tone={mark === 'Retry' ? 'muted' : 'warning'} />
-          ))}
+          {!marksBelow && chips}
           <AppText
             variant={split ? 'label' : 'caption'}
             tone={split ? 'text' : 'muted'}
@@ -96,6 +105,7 @@ export const SolveRow = memo(function SolveRow({
             {split ?? detail}
           </AppText>
         </Inline>
+        {marksBelow && <Inline gap="xs">{chips}</Inline>}
         {splitsMs && <SplitStrip splitsMs={splitsMs} />}
       </Column>
       <Icon name="chevron-forward" size={18} tone="muted" />

@@ -33,6 +33,16 @@ it('shows the figures, charts and badges, and opens every solve and the sessions
   expect(await screen.findByText('Current · 130 solves')).toBeOnTheScreen();
 });
 
+it('marks a doubtful current single, and starts each order of the list from its best', async () => {
+  const solves = [sampleSolve(0), sampleSolve(1, { timeMs: 7150, doubtful: true })];
+  await startApp({ rows: rowsOf('solve', solves), path: 'stats' });
+  expect(await screen.findByLabelText('Current Single: 7.15, doubtful')).toHaveTextContent(/\?/);
+  await press('All solves');
+  await press('Latest first');
+  await press('Time', 'radio');
+  expect(await screen.findByRole('button', { name: 'Fastest first' })).toBeOnTheScreen();
+});
+
 describe('the streak and today’s recap', () => {
   const solves = [1, 0].map((back) => sampleSolve(back, { createdAt: NOON_MS - back * DAY_MS }));
   const open = async () => {

@@ -86,7 +86,7 @@ export function Chart({
           </Inline>
         </View>
       </View>
-      <Inline gap="xs" wrap style={styles.legend}>
+      <View style={styles.legend}>
         {legend.map((entry) => (
           <Inline key={entry.label} gap="xs">
             <View
@@ -105,7 +105,7 @@ export function Chart({
             <AppText variant="caption">{note}</AppText>
           </Inline>
         )}
-      </Inline>
+      </View>
     </Column>
   );
 }
@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
   },
   plotAndScale: { flex: 1, gap: SPACE.xs },
   plot: { height: PLOT_HEIGHT, marginTop: OVERHANG, overflow: 'hidden' },
-  legend: { columnGap: SPACE.md },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACE.xs, columnGap: SPACE.md },
   centred: { justifyContent: 'center' },
   dash: { height: 2 },
   swatch: { width: SPACE.md, height: SPACE.md, borderRadius: RADII.xs },

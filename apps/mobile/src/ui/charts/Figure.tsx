@@ -1,3 +1,4 @@
+import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, type AppTextProps, type Tone } from '../AppText';
@@ -7,11 +8,14 @@ interface FigureProps extends Pick<AppTextProps, 'variant' | 'testID'> {
   value: string;
 }
 
+/** Any larger, and three would no longer share a small phone's row. */
+const VALUE_MAX_SCALE = 1.3;
+
 /** A number over its name. Three share a row. */
 export function Figure({ label, value, variant = 'title', testID }: FigureProps): ReactElement {
   return (
     <View accessible style={styles.figure}>
-      <AppText variant={variant} tabular testID={testID}>
+      <AppText variant={variant} tabular maxFontSizeMultiplier={VALUE_MAX_SCALE} testID={testID}>
         {value}
       </AppText>
       <AppText variant="caption" tone="muted">
@@ -27,4 +31,4 @@ export function changeTone({ byMs, clear }: { byMs: number; clear: boolean }): T
   return byMs < 0 ? 'success' : 'danger';
 }
 
-const styles = StyleSheet.create({ figure: { minWidth: '31%' } });
+const styles = StyleSheet.create({ figure: { minWidth: '31%', paddingRight: SPACE.sm } });
