@@ -1,4 +1,5 @@
 import { CHECKS_A_SOLVE } from '../keywords';
+import { memoized } from '../memo';
 import type { SolveTiming } from './solve-timing';
 import { courseOf, type VoiceMarks } from './voice-course';
 import { checksIn, isSure } from './voice-mark';
@@ -30,7 +31,7 @@ export type VoiceSolve =
     };
 
 /** A voice solve is a function of its marks alone, so revising or withdrawing one needs no undoing. */
-export function readVoiceSolve(marks: VoiceMarks): VoiceSolve {
+export const readVoiceSolve = memoized((marks: VoiceMarks): VoiceSolve => {
   const course = courseOf(marks);
   if (!course) return { phase: 'waiting' };
   const { start, between, end, earlyStop } = course;
@@ -55,4 +56,4 @@ export function readVoiceSolve(marks: VoiceMarks): VoiceSolve {
     resumed: earlyStop !== undefined,
     endId: end.id ?? null,
   };
-}
+});
