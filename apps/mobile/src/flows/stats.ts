@@ -7,15 +7,19 @@ import {
   type SolveStats,
 } from '@cube-timer/core/stats';
 import type { Solve } from '@cube-timer/shared/records';
-import { useEffect, useReducer } from 'react';
+import { createContext, useContext, useEffect, useReducer } from 'react';
 import { records, useFromRecords } from '../store/records';
 import { solveStats } from '../store/solve-stats';
 import { currentDay } from '../store/today';
 import { betweenSolves } from './between-solves';
 
+/** Under this, figures follow the given revision of the stats, which may lag, and not each change at once. */
+export const StatsRevision = createContext<number | null>(null);
+
 /** The figures. The caller renders again whenever a solve or a session changes. */
 export function useSolveStats(): SolveStats {
-  useFromRecords(() => solveStats.revision);
+  const given = useContext(StatsRevision);
+  useFromRecords(() => given ?? solveStats.revision);
   return solveStats;
 }
 

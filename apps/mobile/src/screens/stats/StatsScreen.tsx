@@ -1,11 +1,11 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
-import { useDeferredValue, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ExportReminder } from '../../components/import/ExportReminder';
 import { useAppNavigation } from '../../flows/app-navigation';
-import { useStatsReady } from '../../flows/stats';
+import { StatsRevision, useSolveStats, useStatsReady } from '../../flows/stats';
 import { useCurrentSession } from '../../store/current-session';
-import { useSessionSolves } from '../../store/records';
+import { sessionSolves, useFromRecords } from '../../store/records';
 import { Button } from '../../ui/Button';
 import { TwoPanes } from '../../ui/layout';
 import { Page } from '../../ui/Page';
@@ -20,40 +20,50 @@ import { TimesCard } from './TimesCard';
 import { TodayCard } from './TodayCard';
 import { WeakestStageCard } from './WeakestStageCard';
 
-function SessionStats({ sessionId }: { sessionId: string }): ReactElement {
-  const { solves } = useSessionSolves(sessionId);
+/** Cards that follow an edit once its own result is on screen. */
+function LaterCards({ children }: { children: ReactNode }): ReactElement {
+  const revision = useDeferredValue(useSolveStats().revision);
+  return <StatsRevision value={revision}>{children}</StatsRevision>;
+}
+
+const SessionStats = memo(function SessionStats({
+  sessionId,
+}: {
+  sessionId: string;
+}): ReactElement {
+  const isEmpty = useFromRecords(() => sessionSolves.of(sessionId).solves.length === 0);
   const ready = useStatsReady();
   // The averages show at once, and the cards below them follow without holding up the tab.
   const whole = useDeferredValue(ready, false) && ready;
-  if (solves.length === 0) return <EmptySession sessionId={sessionId} ready={whole} />;
+  if (isEmpty) return <EmptySession sessionId={sessionId} ready={whole} />;
   return (
     <TwoPanes
       first={
         <>
           <AveragesCard sessionId={sessionId} ready={ready} />
           {whole && (
-            <>
+            <LaterCards>
               <StagesCard sessionId={sessionId} />
               <TodayCard sessionId={sessionId} />
               <WeakestStageCard />
-            </>
+            </LaterCards>
           )}
         </>
       }
       second={
         whole && (
-          <>
+          <LaterCards>
             <TimesCard sessionId={sessionId} />
             <SplitsCard sessionId={sessionId} />
             <LatestSolvesCard sessionId={sessionId} />
             <PersonalBestsCard />
             <BadgesCard />
-          </>
+          </LaterCards>
         )
       }
     />
   );
-}
+});
 
 export function StatsScreen(): ReactElement {
   const navigation = useAppNavigation();
