@@ -26,15 +26,37 @@
       #root {
         display: flex;
       }
+      /* Only a slow first visit lasts long enough to show this. */
+      #loading {
+        margin: auto;
+        font:
+          16px/24px -apple-system,
+          BlinkMacSystemFont,
+          'Segoe UI',
+          Roboto,
+          Helvetica,
+          Arial,
+          sans-serif;
+        text-align: center;
+        animation: appear 0s 0.3s backwards;
+      }
+      @keyframes appear {
+        from {
+          opacity: 0;
+        }
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #000;
+          color: #fff;
         }
       }
     </style>
   </head>
   <body>
     <noscript>Voice Cube Timer needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root">
+      <p id="loading"><b>Voice Cube Timer</b><br />Loading…</p>
+    </div>
   </body>
 </html>

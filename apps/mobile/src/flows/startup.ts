@@ -1,5 +1,4 @@
 import type { Recovery } from '@cube-timer/core/storage';
-import { useEffect } from 'react';
 import { create } from 'zustand';
 import { causeOf } from '../lib/device/errors';
 import { records } from '../store/records';
@@ -36,6 +35,5 @@ export function dismissRecovery(): void {
 }
 
 export function useStartup(): Startup {
-  useEffect(() => void openRecords(), []);
   return useStartupState();
 }
