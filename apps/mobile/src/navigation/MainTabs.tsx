@@ -53,6 +53,8 @@ const BAR_HEIGHT = 60;
 const RAIL_ICON_HEIGHT = 34;
 /** A phone on its side has no width to spare for the rail's labels. */
 const ICON_RAIL_WIDTH = 80;
+/** The longest label, at the usual text size. */
+const RAIL_LABEL_WIDTH = 60;
 const ABOVE_BAR: PagePlace = { edges: ['top', 'left', 'right'] };
 const BESIDE_RAIL: PagePlace = { edges: ['top', 'right'] };
 
@@ -85,7 +87,8 @@ function useBarOptions(wide: boolean): BottomTabNavigationOptions {
   const { bottom, left } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const iconsOnly = useIsSideways() && wide;
-  const width = left + (iconsOnly ? ICON_RAIL_WIDTH : SIZES.rail);
+  const labelGrowth = RAIL_LABEL_WIDTH * Math.max(0, fontScale - 1);
+  const width = left + (iconsOnly ? ICON_RAIL_WIDTH : SIZES.rail + labelGrowth);
   const size = wide ? { width, minWidth: width } : { height: BAR_HEIGHT + bottom };
   return {
     headerShown: false,

@@ -1,7 +1,7 @@
 import { TYPE_SCALE } from '@cube-timer/shared/tokens';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
-import { usePalette } from './palette';
+import { themedStyles } from './palette';
 
 export type Tone = 'text' | 'muted' | 'onPrimary' | 'danger' | 'success' | 'warning' | 'info';
 
@@ -25,6 +25,11 @@ export function LimitedText({ children }: { children: ReactNode }): ReactElement
   return <TextScaleLimit value={roomy ? undefined : LIMITED_SCALE}>{children}</TextScaleLimit>;
 }
 
+/** Lifts that cap, for a part that scrolls by itself. */
+export function UnlimitedText({ children }: { children: ReactNode }): ReactElement {
+  return <TextScaleLimit value={undefined}>{children}</TextScaleLimit>;
+}
+
 export function AppText({
   variant = 'body',
   tone = 'text',
@@ -34,7 +39,7 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps): ReactElement {
-  const color = usePalette()[tone];
+  const tones = useTones();
   const limit = useContext(TextScaleLimit);
   return (
     <Text
@@ -42,7 +47,7 @@ export function AppText({
       {...rest}
       style={[
         sizes[variant],
-        { color },
+        tones[tone],
         centred && styles.centred,
         bold && styles.bold,
         tabular && styles.tabular,
@@ -51,6 +56,16 @@ export function AppText({
     />
   );
 }
+
+const useTones = themedStyles(({ text, muted, onPrimary, danger, success, warning, info }) => ({
+  text: { color: text },
+  muted: { color: muted },
+  onPrimary: { color: onPrimary },
+  danger: { color: danger },
+  success: { color: success },
+  warning: { color: warning },
+  info: { color: info },
+}));
 
 const sizes = StyleSheet.create(TYPE_SCALE);
 

@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, LimitedText } from './AppText';
+import { AppText, LimitedText, UnlimitedText } from './AppText';
 import { Banner } from './Banner';
 import { Button, IconButton } from './Button';
 import { Inline, useIsTablet } from './layout';
@@ -75,7 +75,7 @@ export function BottomSheet({ title, onClose, unsaved, children }: BottomSheetPr
                 </Inline>
               </Banner>
             )}
-            {children}
+            <UnlimitedText>{children}</UnlimitedText>
           </ScrollView>
         </View>
       </KeyboardAvoidingView>

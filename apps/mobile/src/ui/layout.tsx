@@ -32,7 +32,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', style, ...rest }: StackProps): ReactElement {
-  return <View {...rest} style={[{ gap: SPACE[gap] }, style]} />;
+  return <View {...rest} style={[gaps[gap], style]} />;
 }
 
 export function Inline({
@@ -45,13 +45,7 @@ export function Inline({
   return (
     <View
       {...rest}
-      style={[
-        styles.inline,
-        { gap: SPACE[gap] },
-        wrap && styles.wrap,
-        spread && styles.spread,
-        style,
-      ]}
+      style={[styles.inline, gaps[gap], wrap && styles.wrap, spread && styles.spread, style]}
     />
   );
 }
@@ -73,6 +67,11 @@ export function TwoPanes({ first, second, stacked }: TwoPanesProps): ReactElemen
     </Column>
   );
 }
+
+// A browser turns a created style into a class once, and an inline one into CSS at every render.
+const gaps = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },

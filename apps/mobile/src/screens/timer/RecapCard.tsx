@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LazyTodayRecap } from '../../components/stats/LazyTodayRecap';
 import { useTimerState } from '../../store/timer-state';
-import { AppText } from '../../ui/AppText';
+import { AppText, LimitedText } from '../../ui/AppText';
 import { IconButton } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Inline } from '../../ui/layout';
@@ -14,13 +14,16 @@ const close = (): void => useTimerState.setState({ recapping: false });
 export function RecapCard(): ReactElement {
   return (
     <Card>
-      <Inline spread style={styles.head}>
-        <AppText role="heading" aria-level={2} variant="heading">
-          Today
-        </AppText>
-        <IconButton label="Close recap" icon="close" onPress={close} />
-      </Inline>
-      <LazyTodayRecap onLeave={close} />
+      <LimitedText>
+        {' '}
+        <Inline spread style={styles.head}>
+          <AppText role="heading" aria-level={2} variant="heading">
+            Today
+          </AppText>
+          <IconButton label="Close recap" icon="close" onPress={close} />
+        </Inline>
+        <LazyTodayRecap onLeave={close} />
+      </LimitedText>
     </Card>
   );
 }
