@@ -1,6 +1,7 @@
 import { VOICE_READY, installFakeSpeech, say, sayFinal, sayInterim } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, openTab, test } from '../support/test';
+import { stageLabel } from '../support/timer';
 
 async function arm(page) {
   await page.clock.install();
@@ -32,7 +33,7 @@ test('talk neither starts, advances, stops nor cancels a solve', async ({ page }
   for (const talk of ['check this out', 'I am not done yet', 'the city council said']) {
     await say(page, talk);
   }
-  await expect(page.getByTestId('stage-label')).toHaveText('Cross');
+  await expect(stageLabel(page)).toHaveText('Cross');
   await hear(page, ['check', 'check', 'check', 'done']);
   await expectOneSolve(page, 4);
 });

@@ -9,7 +9,14 @@ import {
 } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, openTab, test } from '../support/test';
-import { chooseMode, fingersOn, outlastStrayTouches, storedText, tapSolve } from '../support/timer';
+import {
+  chooseMode,
+  fingersOn,
+  outlastStrayTouches,
+  storedText,
+  tapSolve,
+  stageLabel,
+} from '../support/timer';
 
 const STAGE_MS = 450;
 
@@ -24,7 +31,7 @@ async function arm(page, solves = []) {
 async function solveUpTo(page, lastStage) {
   for (const stage of ['Cross', 'F2L', 'OLL', 'PLL']) {
     await say(page, stage === 'Cross' ? 'go' : 'check');
-    await expect(page.getByTestId('stage-label')).toHaveText(stage);
+    await expect(stageLabel(page)).toHaveText(stage);
     await page.waitForTimeout(STAGE_MS);
     if (stage === lastStage) return;
   }
@@ -97,7 +104,7 @@ test('a kill while waiting for the final result loses nothing', async ({ page })
   // With the page's timers stopped, the wait can't end before the reload.
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
   await sayInterim(page, 'done');
-  await expect(page.getByTestId('stage-label')).toBeHidden();
+  await expect(stageLabel(page)).toBeHidden();
   const frozen = await page.getByTestId('clock').textContent();
   await expect.poll(() => storedText(page)).toContain('"scramble"');
   await expect(page.getByTestId('result-time')).toBeHidden();
@@ -129,7 +136,7 @@ test('"Hold to stop" ignores a tap, and stops when held', async ({ page }) => {
   const { x, y } = await control.boundingBox();
   await control.tap();
   await page.waitForTimeout(1200);
-  await expect(page.getByTestId('stage-label')).toBeVisible();
+  await expect(stageLabel(page)).toBeVisible();
   const fingers = await fingersOn(page);
   await fingers.down([{ x: x + 20, y: y + 20 }]);
   await expect(page.getByText('Voice lost. Saved without splits.')).toBeVisible();
@@ -241,6 +248,6 @@ test('while the clock runs, only the clock renders', async ({ page }) => {
   expect(await rendersOver(60)).toBe(0);
 
   await say(page, 'check');
-  await expect(page.getByTestId('stage-label')).toHaveText('F2L');
+  await expect(stageLabel(page)).toHaveText('F2L');
   expect(await page.evaluate('rendered.elsewhere')).toBeGreaterThan(0);
 });

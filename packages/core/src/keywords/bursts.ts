@@ -127,12 +127,14 @@ export function findBursts(trace: LevelTrace): Burst[] {
   return peaks.flatMap((peak) => {
     const stay = stays[peak];
     const reachFrom = Math.max(0, peak - reach);
+    // Of the peaks with no dip between them, only the first of the highest counts.
+    let from = peak;
+    for (; from > reachFrom && stays[from - 1] > stay - DIP_DB; from--)
+      if (stays[from - 1] >= stay) return [];
+    for (let to = peak + 1; to <= peak + reach && stays[to] > stay - DIP_DB; to++)
+      if (stays[to] > stay) return [];
     const loudestDb = Math.max(...stays.slice(reachFrom, peak + reach + 1));
-    let [from, to] = [peak, peak];
-    while (from > reachFrom && stays[from - 1] > stay - DIP_DB) from--;
-    while (to < peak + reach && stays[to + 1] > stay - DIP_DB) to++;
-    const own = stays.slice(from, to + 1);
-    if (from + own.indexOf(Math.max(...own)) !== peak || loudestDb - stay > DIP_DB) return [];
+    if (loudestDb - stay > DIP_DB) return [];
     const nearby = levels.slice(Math.max(0, peak - near), peak + near);
     const thresholdDb = quantile(nearby, rule.backgroundShare) + rule.clearDb;
     const marginDb = stay - thresholdDb;

@@ -12,7 +12,7 @@ export function ClockSlot({
   covered,
   children,
 }: {
-  /** True while a running clock lies over this one. */
+  /** True while the other clock is the one on show. */
   covered?: boolean;
   children: ReactNode;
 }): ReactElement {

@@ -1,7 +1,7 @@
 import { SIZES, SPACE } from '@cube-timer/shared/tokens';
 import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { isTiming, useTimerState } from '../../store/timer-state';
+import { isTiming, modeOf, useTimerState } from '../../store/timer-state';
 
 const HEAD_HEIGHT = 2 * (SIZES.touchTarget + SPACE.xs);
 
@@ -11,7 +11,7 @@ const HEAD_HEIGHT = 2 * (SIZES.touchTarget + SPACE.xs);
  */
 export function RestingScroll({ children }: { children: ReactNode }): ReactElement {
   const ref = useRef<ScrollView>(null);
-  const covered = useTimerState(isTiming);
+  const underThumbs = useTimerState((state) => modeOf(state) === 'tournament' && isTiming(state));
   const givesWay = useTimerState(({ armed, outcome }) => armed && !outcome);
   // A scroll view goes no further than its content needs.
   const settle = (): void =>
@@ -23,7 +23,7 @@ export function RestingScroll({ children }: { children: ReactNode }): ReactEleme
       ref={ref}
       onContentSizeChange={() => givesWay && settle()}
       // Thumbs that drift during a long inspection must not become a scroll.
-      scrollEnabled={!covered}
+      scrollEnabled={!underThumbs}
       alwaysBounceVertical={false}
       // A sheet opened from here is part of this view, and its Save must work at the first tap.
       keyboardShouldPersistTaps="handled"

@@ -1,7 +1,7 @@
 import { STAGES, STAGE_NAMES, formatTime, type Stage } from '@cube-timer/core/results';
 import { shownSplitsMs } from '@cube-timer/core/timer';
 import { RADII, SPACE } from '@cube-timer/shared/tokens';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../ui/AppText';
 import { Column, Inline } from '../../ui/layout';
@@ -10,11 +10,14 @@ import { themedStyles, usePalette } from '../../ui/palette';
 interface StageBandProps {
   stage: Stage;
   /** The stages that have ended, as far as their times may be shown. */
-  splitsMs: readonly number[];
+  splitsMs?: readonly number[];
 }
 
 /** Large and in the stage's colour, so that a Check shows in the corner of the eye. */
-export function StageBand({ stage, splitsMs }: StageBandProps): ReactElement {
+export const StageBand = memo(function StageBand({
+  stage,
+  splitsMs = [],
+}: StageBandProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const endedMs = shownSplitsMs(splitsMs);
@@ -54,7 +57,7 @@ export function StageBand({ stage, splitsMs }: StageBandProps): ReactElement {
       </Inline>
     </Column>
   );
-}
+});
 
 const useStyles = themedStyles((palette) => ({
   stack: { flex: 1, pointerEvents: 'none' },

@@ -33,7 +33,7 @@ export function TimerStage({ children }: { children: ReactNode }): ReactElement 
       >
         <ListeningContext value={listening}>{children}</ListeningContext>
       </View>
-      {timing && run}
+      {(timing || (armed && listening)) && run}
     </ThumbCounter>
   );
 }

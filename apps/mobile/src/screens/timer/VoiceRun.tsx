@@ -7,7 +7,7 @@ import {
   type VoiceSolve,
 } from '@cube-timer/core/timer';
 import { RADII, SIZES, SPACE } from '@cube-timer/shared/tokens';
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { stopByHold } from '../../flows/timer/timer-input';
 import { useKeywordNames } from '../../flows/voice/names';
 import { touchTimeMs } from '../../lib/device/solve-clock';
@@ -26,6 +26,14 @@ import { useClockSize } from './timer-fit';
 
 type Solving = Extract<VoiceSolve, { phase: 'solving' }>;
 
+const UNSTARTED: Solving = {
+  phase: 'solving',
+  startedAtMs: 0,
+  splitsMs: [],
+  lost: false,
+  missedStop: false,
+};
+
 function hintFor(
   { lost, missedStop, splitsMs }: Solving,
   { check, done }: Record<Keyword, string>,
@@ -37,7 +45,7 @@ function hintFor(
   return `Say "${splitsMs.length < CHECKS_A_SOLVE ? check : done}"`;
 }
 
-function HoldToStop(): ReactElement {
+const HoldToStop = memo(function HoldToStop(): ReactElement {
   const styles = useStyles();
   const heldFromMs = useRef(0);
   return (
@@ -55,9 +63,9 @@ function HoldToStop(): ReactElement {
       </AppText>
     </Touchable>
   );
-}
+});
 
-export function VoiceRun(): ReactElement | null {
+export function VoiceRun(): ReactElement {
   const voice = useTimerState((state) => state.voice);
   const fromMs = useTimerState((state) => state.voiceInspectionFromMs);
   const solve = voiceSolveOf({ voice, voiceInspectionFromMs: fromMs });
@@ -66,8 +74,8 @@ export function VoiceRun(): ReactElement | null {
   const unheard = useVoiceStatus((status) => status.unheard);
   const size = useClockSize('voice', 'running');
   const countdownSize = useClockSize('voice', 'countdown');
-  if (solve.phase === 'waiting') {
-    if (fromMs === null) return null;
+  const standingBy = solve.phase === 'waiting';
+  if (standingBy && fromMs !== null) {
     return (
       <RunFrame
         above={<InspectionBar fromMs={fromMs} />}
@@ -83,26 +91,33 @@ export function VoiceRun(): ReactElement | null {
       />
     );
   }
-  if (solve.phase !== 'solving') {
+  if ('timing' in solve) {
     const cancelled = solve.phase === 'cancelled';
     const text = cancelled ? formatTime(solve.timing.timeMs) : formatResult(solve.timing);
     const clock = <ClockDigits text={text} size={size} tone={cancelled ? 'muted' : 'text'} />;
     return <RunFrame clock={clock} hint={cancelled ? 'Cancelled' : ''} />;
   }
-  const { startedAtMs, splitsMs, lost } = solve;
+  const shown = standingBy ? UNSTARTED : solve;
+  const { startedAtMs, splitsMs, lost } = shown;
   return (
     <RunFrame
+      standingBy={standingBy}
       above={
-        !lost && <StageBand stage={STAGES[splitsMs.length]} splitsMs={hideTime ? [] : splitsMs} />
+        !lost && (
+          <StageBand
+            stage={STAGES[splitsMs.length]}
+            splitsMs={hideTime || splitsMs.length === 0 ? undefined : splitsMs}
+          />
+        )
       }
       clock={
-        hideTime ? (
+        hideTime || standingBy ? (
           <ClockDigits text="Solving" size={size} tone="muted" />
         ) : (
           <RunningClock startedAtMs={startedAtMs} size={size} />
         )
       }
-      hint={hintFor(solve, names, unheard)}
+      hint={hintFor(shown, names, unheard)}
       below={!lost && <HoldToStop />}
     />
   );
