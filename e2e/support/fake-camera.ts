@@ -1,31 +1,43 @@
-import { COLOUR_NAMES, ORIENTATIONS, applyMoves, centreIndex } from '@cube-timer/core/cube';
+import {
+  COLOUR_NAMES,
+  ORIENTATIONS,
+  applyMoves,
+  centreIndex,
+  type Colour,
+  type Face,
+} from '@cube-timer/core/cube';
 import { facePicture, typicalSamples, type Scene } from '@cube-timer/core/testing';
 import { expect, type Page } from '@playwright/test';
 
 const FRAME = { width: 320, height: 240 };
 
+type Access = 'granted' | 'prompt' | 'denied' | 'absent';
+
+declare global {
+  var fakeCamera: { context: CanvasRenderingContext2D; access: Access; tracks: MediaStreamTrack[] };
+}
+
 /**
  * Gives the page a camera that shows whatever `showPicture` last drew. Call it before `goto`. The
  * stream is a real one, from a canvas, so the preview, the capture and the crop all run.
  */
-export async function installCamera(
-  page: Page,
-  access: 'granted' | 'prompt' | 'denied' | 'absent' = 'granted',
-): Promise<void> {
+export async function installCamera(page: Page, access: Access = 'granted'): Promise<void> {
   await page.addInitScript(
     ({ frame, access }) => {
       const canvas = Object.assign(document.createElement('canvas'), frame);
-      const camera = { canvas, access, tracks: [] };
-      Object.assign(window, { fakeCamera: camera });
+      const context = canvas.getContext('2d') as CanvasRenderingContext2D;
+      const camera: typeof fakeCamera = (window.fakeCamera = { context, access, tracks: [] });
       const { mediaDevices, permissions } = navigator;
       const realMedia = mediaDevices.getUserMedia.bind(mediaDevices);
       const realQuery = permissions.query.bind(permissions);
       permissions.query = async (asked) =>
         asked.name === 'camera'
-          ? { state: camera.access === 'absent' ? 'prompt' : camera.access }
+          ? ({ state: camera.access === 'absent' ? 'prompt' : camera.access } as PermissionStatus)
           : realQuery(asked);
       mediaDevices.enumerateDevices = async () =>
-        camera.access === 'absent' ? [] : [{ kind: 'videoinput', deviceId: 'fake', label: '' }];
+        camera.access === 'absent'
+          ? []
+          : [{ kind: 'videoinput', deviceId: 'fake', label: '' } as MediaDeviceInfo];
       mediaDevices.getUserMedia = async (wanted) => {
         if (!wanted?.video) return realMedia(wanted);
         if (camera.access === 'denied') throw new DOMException('Denied', 'NotAllowedError');
@@ -36,11 +48,11 @@ export async function installCamera(
         // A canvas sends a frame only when it is drawn on.
         const frames = setInterval(() => {
           if (track.readyState === 'ended') clearInterval(frames);
-          canvas.getContext('2d').drawImage(canvas, 0, 0);
+          context.drawImage(canvas, 0, 0);
         }, 100);
         return stream;
       };
-      canvas.getContext('2d').fillRect(0, 0, frame.width, frame.height);
+      context.fillRect(0, 0, frame.width, frame.height);
     },
     { frame: FRAME, access },
   );
@@ -59,8 +71,8 @@ export async function showPicture(page: Page, face: string, scene: Scene = {}): 
   const mark = 40 + (picturesShown++ % 8) * 25;
   await page.evaluate(
     ({ size, bytes, mark }) => {
-      const { canvas } = fakeCamera;
-      const context = canvas.getContext('2d');
+      const { context } = fakeCamera;
+      const { canvas } = context;
       const data = Uint8ClampedArray.from(atob(bytes), (byte) => byte.charCodeAt(0));
       context.fillStyle = `rgb(${mark} ${mark} ${mark})`;
       context.fillRect(0, 0, canvas.width, canvas.height);
@@ -71,7 +83,7 @@ export async function showPicture(page: Page, face: string, scene: Scene = {}): 
   await page.waitForFunction((mark) => {
     const video = document.querySelector('video');
     if (!video?.videoWidth) return false;
-    const context = document.createElement('canvas').getContext('2d');
+    const context = document.createElement('canvas').getContext('2d') as CanvasRenderingContext2D;
     context.drawImage(video, 0, 0);
     return Math.abs(context.getImageData(0, 0, 1, 1).data[0] - mark) < 10;
   }, mark);
@@ -80,11 +92,14 @@ export async function showPicture(page: Page, face: string, scene: Scene = {}): 
 /** The face that the camera sees when the cube is held as the screen now asks. */
 export async function faceAskedFor(page: Page, stickers: string): Promise<string> {
   const asked = (await page.getByTestId('scan-hold').innerText()).toLowerCase();
-  const [front, top] = asked.match(new RegExp(Object.values(COLOUR_NAMES).join('|'), 'g'));
-  const shows = (cube, face, name) => COLOUR_NAMES[cube[centreIndex(face)]] === name;
-  return ORIENTATIONS.map((hold) => applyMoves(stickers, hold))
-    .find((cube) => shows(cube, 'F', front) && shows(cube, 'U', top))
-    .slice(18, 27);
+  const [front, top] = asked.match(new RegExp(Object.values(COLOUR_NAMES).join('|'), 'g')) ?? [];
+  const shows = (cube: string, face: Face, name?: string): boolean =>
+    COLOUR_NAMES[cube[centreIndex(face)] as Colour] === name;
+  const held = ORIENTATIONS.map((hold) => applyMoves(stickers, hold)).find(
+    (cube) => shows(cube, 'F', front) && shows(cube, 'U', top),
+  );
+  if (!held) throw new Error(`No cube can be held like this: ${asked}`);
+  return held.slice(18, 27);
 }
 
 export async function photograph(page: Page, face: string, scene?: Scene): Promise<void> {
