@@ -121,8 +121,8 @@ function parsedOrNull(text: string): unknown {
 }
 
 export function writeChunk(rows: readonly Row[]): string {
-  const lines = rows.map((row) => `,\n${JSON.stringify(packRow(row))}`);
-  return `[${STORAGE_FORMAT_VERSION}${lines.join('')}\n]`;
+  const lines = rows.map((row) => JSON.stringify(packRow(row)));
+  return `${[`[${STORAGE_FORMAT_VERSION}`, ...lines].join(',\n')}\n]`;
 }
 
 export interface ChunkContents {
