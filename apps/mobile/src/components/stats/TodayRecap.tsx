@@ -56,17 +56,10 @@ export interface TodayRecapProps {
   onLeave?: () => void;
 }
 
-/** Today's solves, summed up. It has no frame or title, and is empty on a day with no solves. */
-export function TodayRecap({ onLeave }: TodayRecapProps): ReactElement | null {
+function RecapAdvice({ recap, onLeave }: TodayRecapProps & { recap: Recap }): ReactElement {
   const navigation = useAppNavigation();
-  const sessionId = useCurrentSession()?.id ?? '';
-  const today = useToday();
-  const loaded = useHistoryLoaded();
-  const stats = useSolveStats();
   const path = usePath();
-  const recap = loaded ? recapOf(stats, stats.peersOf(sessionId), today) : null;
-  if (!recap) return null;
-  const { solves, meanMs, bestMs, stages, slipped } = recap;
+  const { stages, slipped } = recap;
   const now = nowItem(path);
   const notes = [
     stages?.cross.change && 'Against the days before.',
@@ -74,17 +67,8 @@ export function TodayRecap({ onLeave }: TodayRecapProps): ReactElement | null {
     path.weakest !== 'none' && `${STAGE_NAMES[path.weakest]} is your weakest stage.`,
   ].filter(Boolean);
   return (
-    <Column role="group" aria-label="Today’s recap">
-      <Inline wrap gap="xs">
-        <Figure
-          label={solves.length === 1 ? 'Solve' : 'Solves'}
-          value={formatWhole(solves.length)}
-          testID="recap-count"
-        />
-        <Figure label="Mean" value={formatTime(meanMs)} testID="recap-mean" />
-        <Figure label="Best" value={formatTime(bestMs)} testID="recap-best" />
-      </Inline>
-      {stages && <RecapStages stages={stages} />}
+    <>
+      {' '}
       {notes.length > 0 && (
         <AppText variant="caption" tone="muted">
           {notes.join(' ')}
@@ -102,6 +86,32 @@ export function TodayRecap({ onLeave }: TodayRecapProps): ReactElement | null {
         />
         <ShareButton kind="outline" label="Share today’s recap" subject={{ recap }} />
       </Inline>
+    </>
+  );
+}
+
+/** Today's solves, summed up. It has no frame or title, and is empty on a day with no solves. */
+export function TodayRecap({ onLeave }: TodayRecapProps): ReactElement | null {
+  const sessionId = useCurrentSession()?.id ?? '';
+  const today = useToday();
+  const loaded = useHistoryLoaded();
+  const stats = useSolveStats();
+  const recap = loaded ? recapOf(stats, stats.peersOf(sessionId), today) : null;
+  if (!recap) return null;
+  const { solves, meanMs, bestMs, stages } = recap;
+  return (
+    <Column role="group" aria-label="Today’s recap">
+      <Inline wrap gap="xs">
+        <Figure
+          label={solves.length === 1 ? 'Solve' : 'Solves'}
+          value={formatWhole(solves.length)}
+          testID="recap-count"
+        />
+        <Figure label="Mean" value={formatTime(meanMs)} testID="recap-mean" />
+        <Figure label="Best" value={formatTime(bestMs)} testID="recap-best" />
+      </Inline>
+      {stages && <RecapStages stages={stages} />}
+      <RecapAdvice recap={recap} onLeave={onLeave} />
     </Column>
   );
 }

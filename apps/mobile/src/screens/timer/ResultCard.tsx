@@ -105,8 +105,7 @@ export const ResultCard = memo(function ResultCard({
   const [asking, setAsking] = useState(solve.mode === 'beginner');
   const [sheet, setSheet] = useState<SolveSheetPage | null>(null);
   // A spoken Go starts a solve even under a sheet, which must not hide it.
-  const covered = useTimerState(isTiming);
-  if (covered && sheet !== null) setSheet(null);
+  if (useTimerState((state) => sheet !== null && isTiming(state))) setSheet(null);
   const result = formatResult(solve);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(result);
