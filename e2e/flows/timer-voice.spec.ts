@@ -165,7 +165,16 @@ test('armed, the Timer can be read from afar on any screen', async ({ page }) =>
   const fontSize = (locator) =>
     locator.evaluate((text) => parseFloat(getComputedStyle(text).fontSize));
   const scramble = page.getByTestId('scramble');
+  const cutTimes = () =>
+    page
+      .getByText(/^\d+\.\d\d$/)
+      .evaluateAll((times) =>
+        times.filter((time) => time.scrollWidth > time.clientWidth).map((time) => time.textContent),
+      );
   await arm(page, sampleHistory(12));
+  await page.addStyleTag({
+    content: '[data-testid=last-times] * { font-family: "DejaVu Sans", Verdana }',
+  });
   await solveUpTo(page, 'PLL');
   await say(page, 'done');
   await page.getByRole('button', { name: 'Yes' }).click();
@@ -185,6 +194,7 @@ test('armed, the Timer can be read from afar on any screen', async ({ page }) =>
     await expect.poll(() => fontSize(page.getByTestId('split-f2l'))).toBeGreaterThanOrEqual(24);
     for (const testId of ['scramble', 'result-time', 'split-pll', 'last-times'])
       await expect(page.getByTestId(testId)).toBeInViewport({ ratio: 0.9 });
+    await expect.poll(cutTimes).toEqual([]);
   }
 });
 

@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, type Tone } from '../AppText';
 import { useMeasuredWidth } from './measured-width';
 
-// The widest system fonts, in ems. `adjustsFontSizeToFit` does nothing in a browser.
-const DIGIT_EMS = 0.66;
-const SEPARATOR_EMS = 0.36;
+// DejaVu Sans Bold, the widest system font, in ems. `adjustsFontSizeToFit` does nothing in a browser.
+const EMS = { separator: 0.41, capital: 0.84, other: 0.7 };
 const LINE_EMS = TYPE_SCALE.clock.lineHeight / TYPE_SCALE.clock.fontSize;
 
 export interface ClockLook {
@@ -22,11 +21,13 @@ interface ClockDigitsProps extends ClockLook {
   among?: readonly string[];
 }
 
+function emsOf(character: string): number {
+  if (/[.:() ]/.test(character)) return EMS.separator;
+  return /[A-Z+]/.test(character) ? EMS.capital : EMS.other;
+}
+
 function widthInEms(text: string): number {
-  return Array.from(text).reduce(
-    (ems, character) => ems + (/[.:() ]/.test(character) ? SEPARATOR_EMS : DIGIT_EMS),
-    0,
-  );
+  return Array.from(text).reduce((ems, character) => ems + emsOf(character), 0);
 }
 
 /** A time in large digits. Its height stays the same as they shrink, so nothing around it moves. */
