@@ -63,3 +63,15 @@ test('hands-free goes from the question to the hint and the moves', async ({ pag
   await say(page, 'cancel');
   await expect(heading(page, /^Try the/)).toBeVisible();
 });
+
+test('Cancel at the start of a step goes back to the end of the last one', async ({ page }) => {
+  await installFakeSpeech(page);
+  await openSeeded(page, `/cfop-coach?scramble=${SCRAMBLE}`, { device: VOICE_READY });
+  await page.getByLabel('Hands-free').click();
+  await button(page, 'I made the moves').click();
+  await button(page, 'My cube matches').click();
+  await expect(heading(page, 'F2L: pair 1 of 4')).toBeVisible();
+  await say(page, 'cancel');
+  await expect(page.getByRole('radio', { name: 'Cross' })).toBeChecked();
+  await expect(button(page, 'My cube matches')).toBeVisible();
+});

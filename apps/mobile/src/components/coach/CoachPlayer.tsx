@@ -37,8 +37,11 @@ interface CoachPlayerProps {
   onMove: (move: number) => void;
   onNext: () => void;
   onPrevious: () => void;
-  /** “Cancel” was said before the first move. By default it is `onPrevious`. */
-  onBackOne?: () => void;
+  /**
+   * “Cancel” was said before the first move. It leads to the end of the last page, since the real
+   * cube has made those moves and would be spoilt by making them again.
+   */
+  onBackOne: () => void;
   /** A question was answered wrongly, or passed over. */
   onHelped?: () => void;
   /** The footer's second button, once the moves are shown. */
@@ -74,7 +77,7 @@ function Player({
   onMove,
   onNext,
   onPrevious,
-  onBackOne = onPrevious,
+  onBackOne,
   onHelped,
   other,
   progress = <ProgressBar label="Your solve" done={index} total={total} />,

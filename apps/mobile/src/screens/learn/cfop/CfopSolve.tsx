@@ -8,6 +8,7 @@ import {
   type CfopPlace,
 } from '@cube-timer/core/coach/cfop';
 import type { Colour } from '@cube-timer/core/cube';
+import { movesOf } from '@cube-timer/core/playback';
 import type { Stage } from '@cube-timer/core/results';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { CoachPlayer } from '../../../components/coach/CoachPlayer';
@@ -88,6 +89,10 @@ export function CfopSolve({
 
   const step = (to: number): void =>
     setPosition({ index: Math.max(0, to), move: 0, jumped: false });
+  const backOne = (): void => {
+    if (index === 0) return;
+    setPosition({ index: index - 1, move: movesOf(pages[index - 1].groups).length, jumped: false });
+  };
   const next = (): void => {
     step(index + 1);
     if (index + 1 === pages.length) keepPlace(null);
@@ -124,6 +129,7 @@ export function CfopSolve({
         onMove={(made) => setPosition({ ...position, move: made })}
         onNext={next}
         onPrevious={() => step(index - 1)}
+        onBackOne={backOne}
         other={{ label: 'Moves so far', onPress: () => setListing(true) }}
         progress={!cramped && stageBar}
       >

@@ -68,7 +68,6 @@ export function CoachedSolve({ place, onPlace, onNewCube }: CoachedSolveProps): 
   };
   const previous = (): void =>
     goTo(placeAt(place, slip === undefined ? pages[Math.max(0, index - 1)] : page));
-  // The real cube has made the last page's moves, and would be spoilt by making them again.
   const backOne = (): void => {
     if (slip !== undefined || index === 0) return previous();
     const last = pages[index - 1];
