@@ -1,4 +1,5 @@
 import { expectAccessible } from '../support/access';
+import { devtoolsOf } from '../support/browser';
 import { framesDrawn, watchGraphics } from '../support/graphics';
 import { SCREEN_PATHS, TOUR_SOLVES, openScreen } from '../support/screens';
 import { seedRecords } from '../support/seed';
@@ -71,7 +72,7 @@ test.describe('once installed', () => {
     await seedRecords(page, { solves: TOUR_SOLVES });
     await page.goto('/');
     await page.waitForFunction(() => navigator.serviceWorker.controller);
-    const devtools = await context.newCDPSession(page);
+    const devtools = await devtoolsOf(page);
     const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
     expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
 

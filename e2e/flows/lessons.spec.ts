@@ -1,7 +1,7 @@
 import { PRIMERS } from '@cube-timer/core/coach/beginner/primers.ts';
 import { basicsLessons, startingStickers } from '@cube-timer/core/lessons';
 import { expectAccessible } from '../support/access';
-import { SAFE_AREAS } from '../support/browser';
+import { SAFE_AREAS, devtoolsOf } from '../support/browser';
 import { VOICE_READY, installFakeSpeech, say } from '../support/fake-speech';
 import { framesDrawn, liveContexts, watchGraphics } from '../support/graphics';
 import { openSeeded } from '../support/seed';
@@ -32,7 +32,7 @@ async function atRest(page) {
 }
 
 async function swipe(page, x, y, dx, dy) {
-  const session = await page.context().newCDPSession(page);
+  const session = await devtoolsOf(page);
   const touch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', [{ x, y }]);

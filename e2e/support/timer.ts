@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { devtoolsOf } from './browser';
 
 export interface Point {
   x: number;
@@ -13,7 +14,7 @@ export interface Fingers {
 
 /** Real touches, several at once, through the browser's own input pipeline. */
 export async function fingersOn(page: Page): Promise<Fingers> {
-  const devtools = await page.context().newCDPSession(page);
+  const devtools = await devtoolsOf(page);
   const send = async (type: 'touchStart' | 'touchEnd', points: Point[], atMs = Date.now()) => {
     const touchPoints = points.map((point, id) => ({ ...point, id }));
     await devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: atMs / 1000 });
@@ -67,7 +68,7 @@ export async function doubleTap(control: Locator, gapMs = 200): Promise<void> {
   const box = await control.boundingBox();
   if (!box) throw new Error('The control is not on screen.');
   const touchPoints = [{ x: box.x + box.width / 2, y: box.y + box.height / 2 }];
-  const devtools = await page.context().newCDPSession(page);
+  const devtools = await devtoolsOf(page);
   const firstMs = Date.now();
   for (const atMs of [firstMs, firstMs + gapMs]) {
     await page.waitForTimeout(Math.max(0, atMs - Date.now()));
