@@ -191,7 +191,8 @@ export class WordTimer {
     });
     if (isAmiss) {
       // Looks further back, for words that were very late or were held until the next was said.
-      const further = soundsIn(this.levels.trace(KEPT_MS), this.solver);
+      const wereHeld = lone.some((word) => cameWithLater(word, words));
+      const further = wereHeld ? soundsIn(this.levels.trace(KEPT_MS), this.solver) : sounds;
       const windows = lone.map((word) => ({
         fromMs: word.seenMs - (cameWithLater(word, words) ? KEPT_MS : LONGEST_SLOW_DELAY_MS),
         toMs: word.seenMs + REPORTED_BEFORE_VOWEL_MS,
