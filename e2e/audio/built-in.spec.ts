@@ -11,7 +11,6 @@ import {
 import { openSeeded } from '../support/seed';
 import { fromWav } from '../support/sound';
 import { expect, openTab, test } from '../support/test';
-import { stageLabel } from '../support/timer';
 import { launchWithMicrophone, shownSplitsMs } from './microphone';
 
 const STAND_INS = { go: 'go', check: 'left', stop: 'stop', done: 'down', cancel: 'right' };
@@ -73,7 +72,10 @@ async function clearSpeaker() {
 
 /** How the next solve ended, or null if its splits are not those of the recording. */
 async function nextWholeSolve(page) {
-  const [stage, undo] = [stageLabel(page), page.getByRole('button', { name: 'Undo' })];
+  const [stage, undo] = [
+    page.getByTestId('stage-label'),
+    page.getByRole('button', { name: 'Undo' }),
+  ];
   await stage.waitFor();
   await stage.waitFor({ state: 'hidden', timeout: 3 * SOLVE_EVERY_MS });
   await undo.or(page.getByTestId('result-time')).first().waitFor();

@@ -4,7 +4,6 @@ import { VOICE_READY } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { mixInto, samplesIn, synthesise } from '../support/sound';
 import { expect, openTab, test } from '../support/test';
-import { stageLabel } from '../support/timer';
 import { launchWithMicrophone, shownSplitsMs } from './microphone';
 import { attachPocketSphinx } from './pocketsphinx';
 
@@ -43,7 +42,7 @@ async function speakSolve(
     await openSeeded(page, '/timer', { device: VOICE_READY });
     await page.getByRole('radio', { name: 'Voice' }).click();
     await page.getByRole('button', { name: 'Arm', exact: true }).click();
-    await expect(stageLabel(page)).toHaveText('F2L', { timeout: SOLVE_TAKES_MS });
+    await expect(page.getByTestId('stage-label')).toHaveText('F2L', { timeout: SOLVE_TAKES_MS });
     await check(page);
     expect(recogniser.heard).toEqual(['go', 'check', 'check', 'check', lastWord]);
   } finally {

@@ -1,7 +1,6 @@
 import { VOICE_READY, installFakeSpeech, say, sayFinal, sayInterim } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, openTab, test } from '../support/test';
-import { stageLabel } from '../support/timer';
 
 async function arm(page) {
   await page.clock.install();
@@ -33,7 +32,7 @@ test('talk neither starts, advances, stops nor cancels a solve', async ({ page }
   for (const talk of ['check this out', 'I am not done yet', 'the city council said']) {
     await say(page, talk);
   }
-  await expect(stageLabel(page)).toHaveText('Cross');
+  await expect(page.getByTestId('stage-label')).toHaveText('Cross');
   await hear(page, ['check', 'check', 'check', 'done']);
   await expectOneSolve(page, 4);
 });

@@ -9,14 +9,7 @@ import {
 } from '../support/fake-speech';
 import { openSeeded } from '../support/seed';
 import { expect, openTab, test } from '../support/test';
-import {
-  chooseMode,
-  fingersOn,
-  outlastStrayTouches,
-  storedText,
-  tapSolve,
-  stageLabel,
-} from '../support/timer';
+import { chooseMode, fingersOn, outlastStrayTouches, storedText, tapSolve } from '../support/timer';
 
 const STAGE_MS = 450;
 
@@ -31,7 +24,7 @@ async function arm(page, solves = []) {
 async function solveUpTo(page, lastStage) {
   for (const stage of ['Cross', 'F2L', 'OLL', 'PLL']) {
     await say(page, stage === 'Cross' ? 'go' : 'check');
-    await expect(stageLabel(page)).toHaveText(stage);
+    await expect(page.getByTestId('stage-label')).toHaveText(stage);
     await page.waitForTimeout(STAGE_MS);
     if (stage === lastStage) return;
   }
@@ -104,7 +97,7 @@ test('a kill while waiting for the final result loses nothing', async ({ page })
   // With the page's timers stopped, the wait can't end before the reload.
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5000));
   await sayInterim(page, 'done');
-  await expect(stageLabel(page)).toBeHidden();
+  await expect(page.getByTestId('stage-label')).toBeHidden();
   const frozen = await page.getByTestId('clock').textContent();
   await expect.poll(() => storedText(page)).toContain('"scramble"');
   await expect(page.getByTestId('result-time')).toBeHidden();
@@ -136,7 +129,7 @@ test('"Hold to stop" ignores a tap, and stops when held', async ({ page }) => {
   const { x, y } = await control.boundingBox();
   await control.tap();
   await page.waitForTimeout(1200);
-  await expect(stageLabel(page)).toBeVisible();
+  await expect(page.getByTestId('stage-label')).toBeVisible();
   const fingers = await fingersOn(page);
   await fingers.down([{ x: x + 20, y: y + 20 }]);
   await expect(page.getByText('Voice lost. Saved without splits.')).toBeVisible();
@@ -159,6 +152,15 @@ test('the result marks the stage that cost most against the solver’s average',
   await expect(page.getByText(/^OLL: \d+\.\d s over your average$/)).toBeVisible();
   await expect(page.getByText('New best')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Disarm' })).toBeInViewport({ ratio: 1 });
+});
+
+test('nothing of a solve can be seen or reached before Go', async ({ page }) => {
+  await arm(page);
+  await expect(page.getByTestId('stage-label')).toHaveCount(0);
+  await expect(page.getByTestId('clock')).toHaveText('0.00');
+  await expect(page.getByText('Hold to stop')).toBeHidden();
+  await say(page, 'go');
+  await expect(page.getByRole('button', { name: 'Hold to stop' })).toBeVisible();
 });
 
 test('armed, the Timer can be read from afar on any screen', async ({ page }) => {
@@ -258,6 +260,6 @@ test('while the clock runs, only the clock renders', async ({ page }) => {
   expect(await rendersOver(60)).toBe(0);
 
   await say(page, 'check');
-  await expect(stageLabel(page)).toHaveText('F2L');
+  await expect(page.getByTestId('stage-label')).toHaveText('F2L');
   expect(await page.evaluate('rendered.elsewhere')).toBeGreaterThan(0);
 });

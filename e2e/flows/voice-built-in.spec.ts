@@ -9,7 +9,7 @@ import {
 } from '../support/built-in-voice';
 import { openSeeded } from '../support/seed';
 import { expect, openTab, test } from '../support/test';
-import { storedText, stageLabel } from '../support/timer';
+import { storedText } from '../support/timer';
 
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 
@@ -24,7 +24,7 @@ const sayUntil = (page, word, check) =>
   }).toPass({ timeout: 30_000 });
 
 async function solveUpToPll(page) {
-  const stage = stageLabel(page);
+  const stage = page.getByTestId('stage-label');
   for (const next of ['Cross', 'F2L', 'OLL', 'PLL']) {
     const word = next === 'Cross' ? 'go' : 'check';
     await sayUntil(page, word, (wait) => expect(stage).toHaveText(next, wait));
@@ -48,7 +48,7 @@ test('with no recogniser and no network, taught words time solves', async ({ pag
   const splits = page.getByTestId(/^split-(cross|f2l|oll|pll)$/).filter({ visible: true });
   for (const word of ['done', 'stop', 'done']) {
     await solveUpToPll(page);
-    await sayUntil(page, word, (wait) => expect(stageLabel(page)).toBeHidden(wait));
+    await sayUntil(page, word, (wait) => expect(page.getByTestId('stage-label')).toBeHidden(wait));
     await expect(splits).toHaveCount(4);
   }
   await solveUpToPll(page);

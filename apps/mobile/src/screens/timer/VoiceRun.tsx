@@ -105,6 +105,7 @@ export function VoiceRun(): ReactElement {
       above={
         !lost && (
           <StageBand
+            testID={standingBy ? undefined : 'stage-label'}
             stage={STAGES[splitsMs.length]}
             splitsMs={hideTime || splitsMs.length === 0 ? undefined : splitsMs}
           />
