@@ -44,7 +44,8 @@ export function watchedForDeafness(
         const nowMs = clock.monotonicMs();
         onReading(reading);
         levels.add(reading, nowMs);
-        if (unheard || nowMs - lookedMs < LOOK_EVERY_MS) return;
+        const isAnswering = nowMs - answeredMs <= ANSWER_WITHIN_MS;
+        if (unheard || isAnswering || nowMs - lookedMs < LOOK_EVERY_MS) return;
         lookedMs = nowMs;
         report(
           findBursts(levels.trace(LOOK_BACK_MS))
