@@ -19,8 +19,8 @@ interface ArmControlProps {
 }
 
 /** Covered by a solve, it would only take time from the clock. */
-function RestingMeter(): ReactElement | null {
-  return useTimerState(isTiming) ? null : <LevelMeter inverted />;
+function RestingMeter(): ReactElement {
+  return <LevelMeter inverted paused={useTimerState(isTiming)} />;
 }
 
 /** The microphone slab, inverted while live. */

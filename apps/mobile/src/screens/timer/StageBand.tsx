@@ -7,50 +7,43 @@ import { AppText } from '../../ui/AppText';
 import { Column, Inline } from '../../ui/layout';
 import { themedStyles, usePalette } from '../../ui/palette';
 
-interface StageProps {
+interface StepProps {
   stage: Stage;
-  /** The stages that have ended, as far as their times may be shown. */
-  splitsMs?: readonly number[];
+  reached: boolean;
+  text: string;
 }
 
-const StageSteps = memo(function StageSteps({ stage, splitsMs = [] }: StageProps): ReactElement {
+const Step = memo(function Step({ stage, reached, text }: StepProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
-  const endedMs = shownSplitsMs(splitsMs);
   return (
-    <Inline gap="xs">
-      {STAGES.map((step, index) => {
-        const reached = index <= STAGES.indexOf(stage);
-        return (
-          <View
-            key={step}
-            style={[styles.step, reached && { backgroundColor: palette.stage[step] }]}
-          >
-            <AppText
-              variant="label"
-              tone="muted"
-              tabular
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.3}
-              style={reached && { color: palette.onStage[step] }}
-            >
-              {index < endedMs.length ? formatTime(endedMs[index], 1) : STAGE_NAMES[step]}
-            </AppText>
-          </View>
-        );
-      })}
-    </Inline>
+    <View style={[styles.step, reached && { backgroundColor: palette.stage[stage] }]}>
+      <AppText
+        variant="label"
+        tone="muted"
+        tabular
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.3}
+        style={reached && { color: palette.onStage[stage] }}
+      >
+        {text}
+      </AppText>
+    </View>
   );
 });
 
+interface StageBandProps {
+  stage: Stage;
+  /** The stages that have ended, as far as their times may be shown. */
+  splitsMs: readonly number[];
+  testID?: string;
+}
+
 /** Large and in the stage's colour, so that a Check shows in the corner of the eye. */
-export function StageBand({
-  stage,
-  splitsMs,
-  testID,
-}: StageProps & { testID?: string }): ReactElement {
+export function StageBand({ stage, splitsMs, testID }: StageBandProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const endedMs = shownSplitsMs(splitsMs);
   return (
     <Column gap="xs" style={styles.stack}>
       <View style={[styles.band, { backgroundColor: palette.stage[stage] }]}>
@@ -63,7 +56,16 @@ export function StageBand({
           {STAGE_NAMES[stage]}
         </AppText>
       </View>
-      <StageSteps stage={stage} splitsMs={splitsMs} />
+      <Inline gap="xs">
+        {STAGES.map((step, index) => (
+          <Step
+            key={step}
+            stage={step}
+            reached={index <= STAGES.indexOf(stage)}
+            text={index < endedMs.length ? formatTime(endedMs[index], 1) : STAGE_NAMES[step]}
+          />
+        ))}
+      </Inline>
     </Column>
   );
 }

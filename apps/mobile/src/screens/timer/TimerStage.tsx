@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode } from 'react';
+import { createContext, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTimerLifecycle } from '../../flows/timer/timer-lifecycle';
 import { countThumbs, useSpaceBar } from '../../flows/timer/timer-pad';
@@ -18,6 +18,8 @@ export function TimerStage({ children }: { children: ReactNode }): ReactElement 
   const timing = useTimerState(isTiming);
   const armed = useTimerState((state) => state.armed);
   const { listening } = useVoiceTimer();
+  // The next solve's screen is laid out once the last result has been drawn.
+  const standingBy = useDeferredValue(listening && !timing) && armed;
   useTimerLifecycle();
   useSpaceBar(mode !== 'voice' || armed || timing);
 
@@ -33,7 +35,7 @@ export function TimerStage({ children }: { children: ReactNode }): ReactElement 
       >
         <ListeningContext value={listening}>{children}</ListeningContext>
       </View>
-      {(timing || (armed && listening)) && run}
+      {(timing || standingBy) && run}
     </ThumbCounter>
   );
 }

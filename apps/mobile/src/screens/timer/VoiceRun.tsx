@@ -107,7 +107,7 @@ export function VoiceRun(): ReactElement {
           <StageBand
             testID={standingBy ? undefined : 'stage-label'}
             stage={STAGES[splitsMs.length]}
-            splitsMs={hideTime || splitsMs.length === 0 ? undefined : splitsMs}
+            splitsMs={hideTime ? [] : splitsMs}
           />
         )
       }
