@@ -40,11 +40,11 @@ test('a lesson draws its cube in 3D, and turns it', async ({ tab }) => {
 
 // WebKitGTK shows only the first frame of a stream that comes from a canvas.
 const STREAM_EACH_PICTURE = `{
-  const context = fakeCamera.canvas.getContext('2d');
+  const { context } = fakeCamera;
   context.putImageData = (...picture) => {
     CanvasRenderingContext2D.prototype.putImageData.apply(context, picture);
     const video = document.querySelector('video');
-    if (video?.srcObject) video.srcObject = fakeCamera.canvas.captureStream();
+    if (video?.srcObject) video.srcObject = context.canvas.captureStream();
   };
 }`;
 
