@@ -83,6 +83,19 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/mobile/**/*.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/^(App)?Text$/]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'A browser ignores a space outside a Text, but on a phone it is an error.',
+        },
+      ],
+    },
+  },
+  {
     files: ['packages/**/*.ts'],
     ignores: TESTS,
     rules: restrictImports([

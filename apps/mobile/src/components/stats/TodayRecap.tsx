@@ -68,7 +68,6 @@ function RecapAdvice({ recap, onLeave }: TodayRecapProps & { recap: Recap }): Re
   ].filter(Boolean);
   return (
     <>
-      {' '}
       {notes.length > 0 && (
         <AppText variant="caption" tone="muted">
           {notes.join(' ')}

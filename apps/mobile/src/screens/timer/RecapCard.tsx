@@ -15,7 +15,6 @@ export function RecapCard(): ReactElement {
   return (
     <Card>
       <LimitedText>
-        {' '}
         <Inline spread style={styles.head}>
           <AppText role="heading" aria-level={2} variant="heading">
             Today
