@@ -11,29 +11,25 @@ interface Startup {
   recovery: Recovery | null;
 }
 
-const useStartupState = create<Startup>(() => ({ opened: false, failure: null, recovery: null }));
+export const useStartup = create<Startup>(() => ({ opened: false, failure: null, recovery: null }));
 
 records.on('repaired', (recovery) =>
-  useStartupState.setState((state) => ({
+  useStartup.setState((state) => ({
     recovery: state.recovery === 'salvaged' ? 'salvaged' : recovery,
   })),
 );
 
 export async function openRecords(): Promise<void> {
-  useStartupState.setState({ failure: null });
+  useStartup.setState({ failure: null });
   try {
     await records.open();
-    useStartupState.setState({ opened: true });
+    useStartup.setState({ opened: true });
     await records.loadHistory(betweenSolves);
   } catch (error) {
-    useStartupState.setState({ failure: causeOf(error) });
+    useStartup.setState({ failure: causeOf(error) });
   }
 }
 
 export function dismissRecovery(): void {
-  useStartupState.setState({ recovery: null });
-}
-
-export function useStartup(): Startup {
-  return useStartupState();
+  useStartup.setState({ recovery: null });
 }

@@ -45,8 +45,13 @@ function Strip({
   );
 }
 
-function QueueNotice({ failure }: { failure: SyncFailure }): ReactElement | null {
-  const isHalfFetched = useIsHalfFetched();
+function QueueNotice({
+  failure,
+  isHalfFetched,
+}: {
+  failure: SyncFailure;
+  isHalfFetched: boolean;
+}): ReactElement | null {
   return useHasUnsent() || isHalfFetched ? <Strip text={failureText(failure)} /> : null;
 }
 
@@ -73,7 +78,7 @@ export function SyncBanner(): ReactElement | null {
   const ended = useEndedSignIn();
   const isHalfFetched = useIsHalfFetched();
   if (ended) return <EndedNotice ended={ended} />;
-  if (failure) return <QueueNotice failure={failure} />;
+  if (failure) return <QueueNotice failure={failure} isHalfFetched={isHalfFetched} />;
   return isHalfFetched ? (
     <Strip icon="cloud-download-outline" text="Fetching your solves…" />
   ) : null;

@@ -6,6 +6,7 @@ import {
   resultName,
   type ResultSize,
 } from '@cube-timer/core/stats';
+import { questionOn } from '@cube-timer/core/timer';
 import { SPACE } from '@cube-timer/shared/tokens';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -34,7 +35,7 @@ function ResultRow({ sessionId, ready, size }: AveragesProps & { size: ResultSiz
   const last = solves[solves.length - 1];
   const currentMs = size === 1 ? countedMs(last) : currentAverage(solves, size);
   // With no sign, a doubtful time under the best single looks like a mistake in the best.
-  const isDoubtful = size === 1 && last.doubtful === true && last.penalty !== 'dnf';
+  const isDoubtful = size === 1 && questionOn(last) === 'time';
   const tally = ready ? stats.tally(sessionId) : null;
   const bestMs = tally && (size === 1 ? tally.bestSingleMs : tally.bestAverageMs(size));
   const best = tally ? formatTime(bestMs) : PENDING;
